@@ -1,0 +1,45 @@
+import { FORMS, type Form } from '../values/forms'
+
+export const CATEGORIES = ['pet', 'vehicle', 'toy', 'food', 'other'] as const
+export type Category = (typeof CATEGORIES)[number]
+
+export const RARITIES = ['common', 'uncommon', 'rare', 'ultra_rare', 'legendary'] as const
+export type Rarity = (typeof RARITIES)[number]
+
+/** Units per form. A form that is absent is "Not listed", never 0. */
+export type FormValues = Partial<Record<Form, number>>
+
+export interface Item {
+  id: string
+  name: string
+  category: Category
+  rarity: Rarity | null
+  /** A moderator's upload, as a path on the server. Without one the app draws a tile. */
+  imageUrl: string | null
+  /** When a value last changed, in epoch milliseconds. */
+  updatedAt: number
+  values: FormValues
+  /** The values of seven days ago, where history reaches that far. */
+  weekAgoValues: FormValues
+  /** The external set. Empty unless the viewer is Pro. */
+  externalValues: FormValues
+  /** Forms whose value is still a starter estimate. */
+  estimatedForms: readonly Form[]
+}
+
+/** The value sets of an item. They are on different scales or dates and are never mixed in one total. */
+export type ValueSet = 'values' | 'weekAgoValues' | 'externalValues'
+
+export interface Catalogue {
+  items: Item[]
+  byId: ReadonlyMap<string, Item>
+}
+
+export const catalogueOf = (items: Item[]): Catalogue => ({ items, byId: new Map(items.map((item) => [item.id, item])) })
+
+const SINGLE_FORM: readonly Form[] = ['NP']
+
+export const formsOf = ({ category }: Pick<Item, 'category'>): readonly Form[] => (category === 'pet' ? FORMS : SINGLE_FORM)
+
+/** The wanted form for a pet, and the only form for anything else. */
+export const formFor = (item: Pick<Item, 'category'>, wanted: Form): Form => (item.category === 'pet' ? wanted : 'NP')

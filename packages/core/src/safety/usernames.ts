@@ -1,0 +1,8 @@
+/** 3 to 20 letters or digits, with at most one inner underscore. */
+export const isGameUsername = (text: string): boolean => /^(?=.{3,20}$)[a-z0-9]+(_[a-z0-9]+)?$/i.test(text)
+
+/** A username as typed, without the spaces or the @ around it. */
+export const cleanUsername = (text: string): string => text.trim().replace(/^@/, '')
+
+/** Usernames match whatever their case or a leading @. */
+export const usernameKeyOf = (text: string): string => cleanUsername(text).toLowerCase()

@@ -1,0 +1,41 @@
+/** Values are whole units, so that sums and the verdict are exact. */
+export const UNITS_PER_POINT = 100_000
+export const MAX_POINTS = 10_000_000
+export const MAX_UNITS = MAX_POINTS * UNITS_PER_POINT
+
+const DECIMALS = 5
+/** A spreadsheet's float noise (0.6699999999999999) is a run of zeros or nines after the last real digit. */
+const FLOAT_NOISE = /^(0+|0{4}\d*|9{4}\d*)$/
+const VALUE = /^(?<whole>[1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(?<fraction>\d*))?(?:e(?<exponent>[+-]?\d{1,2})| ?(?<suffix>[km]))?$/i
+const SUFFIX_EXPONENT: Record<string, number> = { k: 3, m: 6 }
+
+export class ValueError extends Error {}
+
+/** Reads points ("0.5", "1,250", "1.2k", "4E-05") as units. Works on the digits, never on a float. */
+export const parseValue = (text: string): number => {
+  const shown = `"${text.trim().slice(0, 30)}"`
+  const { whole = '', fraction = '', exponent = '0', suffix = '' } = VALUE.exec(text.trim())?.groups ?? {}
+  if (!whole && !fraction) throw new ValueError(`${shown} is not a value. Write a number such as 12.5, 1,250 or 1.2k.`)
+
+  const wholeDigits = whole.replaceAll(',', '')
+  const cut = wholeDigits.length + DECIMALS + Number(exponent) + (SUFFIX_EXPONENT[suffix.toLowerCase()] ?? 0)
+  const digits = '0'.repeat(Math.max(-cut, 0)) + (wholeDigits + fraction).padEnd(cut, '0')
+  const rest = digits.slice(Math.max(cut, 0))
+  const units = Number(digits.slice(0, Math.max(cut, 0))) + (rest.startsWith('9') ? 1 : 0)
+
+  const vanishes = units === 0 && /[1-9]/.test(rest)
+  if (vanishes || (rest && !FLOAT_NOISE.test(rest))) throw new ValueError(`${shown} has more than ${DECIMALS} decimal places.`)
+  if (units > MAX_UNITS) throw new ValueError(`${shown} is above the limit of ${displayValue(MAX_UNITS)} points.`)
+  return units
+}
+
+/** Points with the digits they need and no grouping: the form for sheets and fields. */
+export const formatValue = (units: number): string => {
+  const digits = String(Math.abs(units)).padStart(DECIMALS + 1, '0')
+  const fraction = digits.slice(-DECIMALS).replace(/0+$/, '')
+  return `${units < 0 ? '-' : ''}${digits.slice(0, -DECIMALS)}${fraction && `.${fraction}`}`
+}
+
+/** Points with thousands grouped: the form for reading. */
+export const displayValue = (units: number): string =>
+  formatValue(units).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','))
