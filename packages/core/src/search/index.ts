@@ -1,1 +1,2 @@
-export {}
+export { byValue, searchOf } from './catalogueSearch'
+export { createSearch, type Search, type SearchResult } from './createSearch'

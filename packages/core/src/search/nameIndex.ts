@@ -1,0 +1,49 @@
+import { wordsOf } from '../catalogue/names'
+import { WELL_KNOWN } from './nicknames'
+
+export interface Named {
+  id: string
+  name: string
+}
+
+export interface IndexedName<T> {
+  item: T
+  /** Its place in `names`. */
+  rank: number
+  words: string[]
+  key: string
+  initials: string
+}
+
+export interface NameIndex<T> {
+  /** Well-known items first, and otherwise in the given order. */
+  names: IndexedName<T>[]
+  /** Every word of every name, with the names that hold it. */
+  vocabulary: { word: string; names: IndexedName<T>[] }[]
+  nicknames: { key: string; name: IndexedName<T> }[]
+}
+
+export const indexNames = <T extends Named>(items: T[]): NameIndex<T> => {
+  const wellKnown: IndexedName<T>[] = []
+  const others: IndexedName<T>[] = []
+  const byWord = new Map<string, NameIndex<T>['vocabulary'][number]>()
+
+  for (const item of items) {
+    const name = { item, rank: 0, words: wordsOf(item.name), key: '', initials: '' }
+    name.key = name.words.join('')
+    for (const word of name.words) {
+      name.initials += word[0]
+      const known = byWord.get(word)
+      if (known) known.names.push(name)
+      else byWord.set(word, { word, names: [name] })
+    }
+    const group = WELL_KNOWN.has(name.key) ? wellKnown : others
+    group.push(name)
+  }
+
+  wellKnown.sort((a, b) => WELL_KNOWN.get(a.key)!.place - WELL_KNOWN.get(b.key)!.place)
+  const names = wellKnown.concat(others)
+  names.forEach((name, rank) => (name.rank = rank))
+  const nicknames = wellKnown.flatMap((name) => WELL_KNOWN.get(name.key)!.nicknames.map((key) => ({ key, name })))
+  return { names, vocabulary: [...byWord.values()], nicknames }
+}
