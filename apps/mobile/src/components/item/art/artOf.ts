@@ -1,0 +1,20 @@
+import type { Item } from '@pet-trade/core'
+import { accentOf } from './accentOf'
+import { glyphNameOf } from './glyphNameOf'
+import { GLYPHS } from './glyphs'
+
+export interface Art {
+  /** An image source. */
+  glyph: number
+  /** A hex colour to draw behind the glyph, so that two dragons differ. */
+  accent: string
+}
+
+const known = new Map<string, Art>()
+
+export const artOf = (item: Pick<Item, 'name' | 'category'>): Art => {
+  const key = `${item.category}:${item.name}`
+  const art = known.get(key) ?? { glyph: GLYPHS[glyphNameOf(item)], accent: accentOf(item.name) }
+  known.set(key, art)
+  return art
+}
