@@ -20,7 +20,7 @@ const MAX_QUERY_WORDS = 16
  * The form that is left once the name has had its own words: "neon Mr Whiskerpips" is no Mega Ride.
  * No pet has "neon" in its name, so "neon b" keeps its form for the pets listed under Neon Black Scooter.
  */
-const formBeside = ({ name }: Named, words: string[]): Form | null => {
+export const formBeside = ({ name }: Named, words: string[]): Form | null => {
   const left = [...words]
   for (const word of wordsOf(name)) if (word !== 'neon' && left.includes(word)) left.splice(left.indexOf(word), 1)
   return splitForm(left).form

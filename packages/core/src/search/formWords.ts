@@ -10,6 +10,7 @@ const MARKS: ReadonlyMap<string, string> = new Map([
     nnp: 'NP',
     mnp: 'MP',
     neon: 'N',
+    luminous: 'N',
     mega: 'M',
     meganeon: 'M',
     fly: 'F',

@@ -21,6 +21,8 @@ export interface Matches<T> {
   items: T[]
   /** The fit of the first item. */
   fit: number
+  /** The second item fits as well as the first. */
+  tied: boolean
 }
 
 type Offer<T> = (name: IndexedName<T>, fit: number) => void
@@ -126,5 +128,6 @@ export const matchWords = <T>(index: NameIndex<T>, words: readonly string[], for
   const order = Uint32Array.from(ranks.map((rank) => fits[rank]! * fits.length + rank)).sort()
   const items: T[] = []
   for (const place of order) items.push(index.names[place % fits.length]!.item)
-  return { items, fit: items.length > 0 ? Math.floor(order[0]! / fits.length) : FIT.none }
+  const fitAt = (at: number): number => (at < order.length ? Math.floor(order[at]! / fits.length) : FIT.none)
+  return { items, fit: fitAt(0), tied: fitAt(0) === fitAt(1) }
 }

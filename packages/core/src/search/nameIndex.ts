@@ -20,7 +20,7 @@ export interface NameIndex<T> {
   names: IndexedName<T>[]
   /** Every word of every name, with the names that hold it. */
   vocabulary: { word: string; names: IndexedName<T>[] }[]
-  nicknames: { key: string; name: IndexedName<T> }[]
+  nicknames: { text: string; key: string; name: IndexedName<T> }[]
 }
 
 export const indexNames = <T extends Named>(items: T[]): NameIndex<T> => {
@@ -44,6 +44,8 @@ export const indexNames = <T extends Named>(items: T[]): NameIndex<T> => {
   wellKnown.sort((a, b) => WELL_KNOWN.get(a.key)!.place - WELL_KNOWN.get(b.key)!.place)
   const names = wellKnown.concat(others)
   names.forEach((name, rank) => (name.rank = rank))
-  const nicknames = wellKnown.flatMap((name) => WELL_KNOWN.get(name.key)!.nicknames.map((key) => ({ key, name })))
+  const nicknames = wellKnown.flatMap((name) =>
+    WELL_KNOWN.get(name.key)!.nicknames.map((text) => ({ text, key: text.replaceAll(' ', ''), name }))
+  )
   return { names, vocabulary: [...byWord.values()], nicknames }
 }

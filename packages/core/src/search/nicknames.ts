@@ -19,7 +19,7 @@ const TALKED_ABOUT: [names: string, nicknames?: string][] = [
   ['Blazing Lion', 'blazing'],
   ['Diamond Butterfly'],
   ['Dalmatian', 'dalm|dal|dalmation'],
-  ['Arctic Reindeer', 'arctic|arctic rein|ar'],
+  ['Arctic Reindeer', 'arctic rein|ar'],
   ['Cow'],
   ['Turtle', 'turt'],
   ['Strawberry Shortcake Bat Dragon', 'ssbd|strawberry shortcake|strawberry bat dragon'],
@@ -29,7 +29,7 @@ const TALKED_ABOUT: [names: string, nicknames?: string][] = [
   ['Monkey King', 'mk'],
   ['Flamingo', 'mingo'],
   ['Kangaroo', 'kanga|roo'],
-  ['Albino Monkey', 'albino'],
+  ['Albino Monkey'],
   ['Elephant', 'ele'],
   ['Crocodile', 'croc'],
   ['Blue Dog'],
@@ -61,10 +61,10 @@ const TALKED_ABOUT: [names: string, nicknames?: string][] = [
   ['Griffin'],
 ]
 
-/** The place in that list and the nickname keys of each well-known item, by its name key. */
+/** The place in that list and the nicknames of each well-known item, by its name key. */
 export const WELL_KNOWN: ReadonlyMap<string, { place: number; nicknames: string[] }> = new Map(
   TALKED_ABOUT.flatMap(([names, nicknames], place) =>
-    names.split('|').map((name) => [nameKeyOf(name), { place, nicknames: nicknames?.split('|').map(nameKeyOf) ?? [] }] as const)
+    names.split('|').map((name) => [nameKeyOf(name), { place, nicknames: nicknames?.split('|') ?? [] }] as const)
   )
 )
 

@@ -17,6 +17,11 @@ export const singularsOf = (word: string): string[] => {
   return spellings
 }
 
+const agreesFrom = (typed: string, inTyped: number, word: string, inWord: number): boolean => {
+  while (inTyped < typed.length && typed[inTyped] === word[inWord++]) inTyped++
+  return inTyped >= typed.length
+}
+
 /**
  * Whether one wrong, missing, extra or swapped letter at most separates `typed` from `word`,
  * or from the start of `word` when it may be unfinished.
@@ -27,11 +32,11 @@ export const isNear = (typed: string, word: string, unfinished = false): boolean
 
   let at = 0
   while (at < typed.length && typed[at] === word[at]) at++
-  const agreesFrom = (inTyped: number, inWord: number): boolean => {
-    if (!unfinished && inWord - inTyped !== extra) return false
-    while (inTyped < typed.length && typed[inTyped] === word[inWord++]) inTyped++
-    return inTyped >= typed.length
-  }
   const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at]
-  return agreesFrom(at + 1, at + 1) || agreesFrom(at, at + 1) || agreesFrom(at + 1, at) || (swapped && agreesFrom(at + 2, at + 2))
+  const sameLength = unfinished || extra === 0
+  return (
+    (sameLength && (agreesFrom(typed, at + 1, word, at + 1) || (swapped && agreesFrom(typed, at + 2, word, at + 2)))) ||
+    ((unfinished || extra === 1) && agreesFrom(typed, at, word, at + 1)) ||
+    ((unfinished || extra === -1) && agreesFrom(typed, at + 1, word, at))
+  )
 }
