@@ -1,1 +1,10 @@
-export {}
+export { FAIR_PERCENT, GAUGE_BAND, shownPercentOf, type Shortfall } from './balance'
+export { compareVerdicts, explainTrade, type FallingLine, type TradeExplanation, type VerdictComparison } from './explanation'
+export { applyFix, type Fix } from './fixes/fix'
+export { suggestFixes, type FixOptions } from './fixes/suggestFixes'
+export { decodeTrade, encodeTrade, type DecodedTrade } from './share/tradeCode'
+export { lineTextOf, tradeLinkOf, tradeTextOf, type TradeTextOptions } from './share/tradeText'
+export { inTradeUnit, TRADE_UNITS, tradeUnitsOf, type TradeUnit } from './tradeUnits'
+export { answerEntry, hasQuestions, typedSidesOf } from './typed/entries'
+export type { QuestionEntry, QuestionReason, TypedEntry, TypedTrade, UnderstoodEntry } from './typed/entries'
+export { MAX_TYPED_LENGTH, readTypedTrade, type TypedRefusal } from './typed/readTypedTrade'

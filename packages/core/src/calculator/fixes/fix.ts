@@ -1,0 +1,44 @@
+import { addLine, lineKeyOf, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
+
+export interface Fix {
+  action: 'add' | 'remove'
+  side: Side
+  /** One or two lines to add, or one to take away. `qty` is how many are added or taken, which may be part of a stack. */
+  lines: TradeLine[]
+  /** What those lines are worth. */
+  units: number
+  /** All that it adds comes from the user's own pets. */
+  owned: boolean
+}
+
+/** A fix with what it costs to suggest. Lower is better. */
+export interface RatedFix {
+  fix: Fix
+  cost: number
+}
+
+/** How much a side may change by, both ends included, for the trade to be Fair. */
+export interface Gap {
+  min: number
+  max: number
+}
+
+/** From 0 in the middle of the gap to 1 at its ends, where the trade is only just Fair. */
+export const offCentre = (units: number, { min, max }: Gap): number => Math.abs(2 * units - min - max) / Math.max(max - min, 1)
+
+const removeLine = (lines: TradeLine[], removed: TradeLine): TradeLine[] | null => {
+  const twin = lines.find((line) => lineKeyOf(line) === lineKeyOf(removed))
+  if (!twin || twin.qty < removed.qty) return null
+  return lines.map((line) => (line === twin ? { ...line, qty: line.qty - removed.qty } : line)).filter(({ qty }) => qty > 0)
+}
+
+/** The trade after the fix. A fix that no longer fits, because the trade has changed since, returns `sides` itself. */
+export const applyFix = (sides: TradeSides, { action, side, lines }: Fix): TradeSides => {
+  let changed = sides[side]
+  for (const line of lines) {
+    const next = action === 'add' ? addLine(changed, line) : removeLine(changed, line)
+    if (!Array.isArray(next)) return sides
+    changed = next
+  }
+  return { ...sides, [side]: changed }
+}
