@@ -15,10 +15,22 @@ test.each([
   ['10000000', MAX_UNITS],
 ])('reads %s', (text, units) => expect(parseValue(text)).toBe(units))
 
-test.each(['', '.', 'abc', '-1', '1,25', '0,125', '1.2.3', 'NaN', 'Infinity', '0x10', '0.000001', '1.234567', '1e-20', '10000000.00001'])(
-  'refuses "%s"',
-  (text) => expect(() => parseValue(text)).toThrow(`"${text}"`)
-)
+test.each([
+  '',
+  '.',
+  'abc',
+  '-1',
+  '1,25',
+  '0,125',
+  '1.2.3',
+  'NaN',
+  'Infinity',
+  '0x10',
+  '0.000001',
+  '1.234567',
+  '1e-20',
+  '10000000.00001',
+])('refuses "%s"', (text) => expect(() => parseValue(text)).toThrow(`"${text}"`))
 
 test('shows the digits a value needs', () => {
   expect([425, 0, 100_000, -150_000].map(formatValue)).toEqual(['0.00425', '0', '1', '-1.5'])

@@ -1,0 +1,12 @@
+import { Command } from 'commander'
+import { OperatorError } from '#server/config'
+import { addServeCommand } from './serve'
+
+const program = new Command('pet-trade').description('The Pet Trade server and its tools. Settings come from the environment.')
+addServeCommand(program)
+
+await program.parseAsync().catch((error: unknown) => {
+  if (!(error instanceof OperatorError)) throw error
+  console.error(error.message)
+  process.exitCode = 1
+})

@@ -1,0 +1,38 @@
+import * as z from 'zod'
+import { WEB_BUILD_DIR } from './paths'
+
+const list = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('.data/main'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected postgres://USER:PASSWORD@HOST/NAME' }).optional(),
+  MODERATOR_EMAILS: list.pipe(z.array(z.email().toLowerCase())),
+  LOCAL_MODE: z.stringbool().default(false),
+  SAMPLE_DATA: z.stringbool().default(false),
+  WEB_DIR: z.string().default(WEB_BUILD_DIR),
+  TRUST_PROXY: list,
+  CORS_ORIGINS: list.pipe(z.array(z.url())),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+})
+
+export type Environment = Record<string, string | undefined>
+export type Config = z.infer<typeof settingsSchema> & { env: Environment }
+
+/** A fault that the operator can mend. Commands print its message alone. */
+export class OperatorError extends Error {}
+
+/** Checks settings against a schema. A feature with settings of its own calls this when it starts. */
+export const readSettings = <Schema extends z.ZodType>(schema: Schema, env: Environment): z.infer<Schema> => {
+  const result = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)))
+  if (result.success) return result.data
+  throw new OperatorError(result.error.issues.map(({ path, message }) => `Setting ${String(path[0])}: ${message}`).join('\n'))
+}
+
+export const readConfig = (env: Environment): Config => ({ ...readSettings(settingsSchema, env), env })
+
+export const isLoopback = (host: string): boolean => /^(localhost|::1|127(\.\d{1,3}){3})$/.test(host)

@@ -1,0 +1,49 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify'
+import type { ZodTypeProvider } from 'fastify-type-provider-zod'
+import type { Logger } from 'pino'
+import type { Config } from './config'
+import type { Db } from './db/database'
+import type { CatalogueCache } from './shared/catalogueCache'
+import type { Live, PlayerSocket } from './shared/live'
+
+export interface Clock {
+  now: () => Date
+}
+
+/** What every feature works with. */
+export interface Context {
+  config: Config
+  db: Db
+  clock: Clock
+  log: Logger
+  live: Live
+  catalogue: CatalogueCache
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>
+
+/** Timed work. One process runs each turn of it. */
+export interface Job {
+  name: string
+  everyMs: number
+  run: (context: Context) => Promise<void>
+}
+
+export interface Feature {
+  /** Registers routes under /api. It may first check its own settings or set up data. */
+  routes: (api: Api, context: Context) => void | Promise<void>
+  jobs?: Job[]
+  onSocket?: (socket: PlayerSocket, context: Context) => void
+}

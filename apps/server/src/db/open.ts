@@ -1,0 +1,9 @@
+import type { Logger } from 'pino'
+import type { Config } from '#server/config'
+import type { Database } from './database'
+
+/** Opens and migrates the database. Only the driver in use is loaded. */
+export const openDatabase = async ({ DATABASE_URL, DATA_DIR }: Config, log: Logger): Promise<Database> =>
+  DATABASE_URL
+    ? (await import('./postgres')).openPostgres(DATABASE_URL, log)
+    : (await import('./embedded')).openEmbedded(DATA_DIR)

@@ -1,0 +1,39 @@
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { time } from './columns'
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  /** Both names are empty until the first sign-in is finished. */
+  displayName: text().notNull().default(''),
+  gameUsername: text().notNull().default(''),
+  avatarId: uuid(),
+  bio: text(),
+  bannerColor: text(),
+  proExpiresAt: time(),
+  ratingSum: integer().notNull().default(0),
+  ratingCount: integer().notNull().default(0),
+  completedTrades: integer().notNull().default(0),
+  createdAt: time().notNull(),
+})
+export type UserRow = typeof users.$inferSelect
+
+/** A column for the player a row belongs to. The row goes when the account does. */
+export const ownedBy = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
+
+/** A column for a player whom a row outlives. */
+export const leftBy = () => uuid().references(() => users.id, { onDelete: 'set null' })
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text().primaryKey(), userId: ownedBy(), createdAt: time().notNull(), expiresAt: time().notNull() },
+  (table) => [index().on(table.userId)]
+)
+
+/** Every game username an account has had, so that a rename does not shake off a scam warning. */
+export const usernameHistory = pgTable('username_history', { userId: ownedBy(), usernameKey: text().notNull() }, (table) => [
+  primaryKey({ columns: [table.userId, table.usernameKey] }),
+])

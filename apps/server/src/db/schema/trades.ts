@@ -1,0 +1,65 @@
+import { OFFER_STATUSES, TRADE_STATUSES, VERDICTS, type TradeLine } from '@pet-trade/core'
+import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { ownedBy } from './accounts'
+import { sequence, time, units } from './columns'
+
+const lines = () => jsonb().$type<TradeLine[]>().notNull()
+
+export const trades = pgTable(
+  'trades',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: sequence(),
+    ownerId: ownedBy(),
+    give: lines(),
+    get: lines(),
+    note: text(),
+    status: text({ enum: TRADE_STATUSES }).notNull().default('open'),
+    boostedUntil: time(),
+    idempotencyKey: text(),
+    createdAt: time().notNull(),
+    closesAt: time().notNull(),
+    /** The owner's totals and verdict for the accepted offer, at the moment of completion. */
+    completedAt: time(),
+    completedGive: units(),
+    completedGet: units(),
+    completedVerdict: text({ enum: VERDICTS }),
+  },
+  (table) => [index().on(table.ownerId, table.seq), unique().on(table.ownerId, table.idempotencyKey)]
+)
+export type TradeRow = typeof trades.$inferSelect
+
+export const tradeRef = () =>
+  uuid()
+    .notNull()
+    .references(() => trades.id, { onDelete: 'cascade' })
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: sequence(),
+    tradeId: tradeRef(),
+    fromUserId: ownedBy(),
+    items: lines(),
+    status: text({ enum: OFFER_STATUSES }).notNull().default('pending'),
+    idempotencyKey: text(),
+    createdAt: time().notNull(),
+  },
+  (table) => [
+    index().on(table.tradeId),
+    index().on(table.fromUserId, table.seq),
+    unique().on(table.fromUserId, table.idempotencyKey),
+  ]
+)
+
+export const dailyCounters = pgTable(
+  'daily_counters',
+  {
+    userId: ownedBy(),
+    day: date().notNull(),
+    tradesPosted: integer().notNull().default(0),
+    boostsUsed: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.day] })]
+)

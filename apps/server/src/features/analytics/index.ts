@@ -1,0 +1,3 @@
+import type { Feature } from '#server/context'
+
+export const analyticsFeature: Feature = { routes: () => {} }

@@ -1,0 +1,54 @@
+import type { AddressInfo } from 'node:net'
+import { createAdapter } from '@socket.io/postgres-adapter'
+import type { FastifyInstance } from 'fastify'
+import { isLoopback, OperatorError, type Config } from './config'
+import type { Context } from './context'
+import { features } from './features'
+import { buildApp } from './http/app'
+import { openContext, type Overrides } from './openContext'
+import { scheduleJobs } from './shared/jobs'
+import { acceptSockets } from './shared/live'
+
+export interface RunningServer {
+  url: string
+  app: FastifyInstance
+  context: Context
+  stop: () => Promise<void>
+}
+
+export const jobs = features.flatMap((feature) => feature.jobs ?? [])
+
+const listen = async (app: FastifyInstance, { HOST, PORT }: Config): Promise<string> => {
+  await app.listen({ host: HOST, port: PORT, listenTextResolver: () => 'listening' }).catch((error: NodeJS.ErrnoException) => {
+    throw error.syscall ? new OperatorError(`Cannot listen on ${HOST} port ${PORT} (${error.code}). Check HOST and PORT.`) : error
+  })
+  return `http://${isLoopback(HOST) ? 'localhost' : HOST}:${(app.server.address() as AddressInfo).port}`
+}
+
+export const startServer = async (config: Config, overrides?: Overrides): Promise<RunningServer> => {
+  const { context, database } = await openContext(config, overrides)
+  const { io } = context.live
+  try {
+    const app = await buildApp(context, features)
+    const url = await listen(app, config)
+    if (database.pool) {
+      io.adapter(
+        createAdapter(database.pool, { errorHandler: (error) => context.log.warn({ err: error }, 'socket relay failed') })
+      )
+    }
+    acceptSockets(context, features)
+    io.attach(app.server)
+    const stopJobs = scheduleJobs(context, jobs)
+
+    const stop = async (): Promise<void> => {
+      io.engine.close()
+      await Promise.all([app.close(), stopJobs()])
+      await io.sockets.adapter.close()
+      await database.close()
+    }
+    return { url, app, context, stop }
+  } catch (error) {
+    await database.close()
+    throw error
+  }
+}

@@ -1,0 +1,28 @@
+import { utcDayOf } from '@pet-trade/core'
+import { and, eq, lt, sql } from 'drizzle-orm'
+import type { Db } from '#server/db/database'
+import { dailyCounters } from '#server/db/schema/trades'
+
+type Counter = 'tradesPosted' | 'boostsUsed'
+
+export const usedToday = async (db: Db, userId: string, counter: Counter, now: Date): Promise<number> => {
+  const [row] = await db
+    .select({ used: dailyCounters[counter] })
+    .from(dailyCounters)
+    .where(and(eq(dailyCounters.userId, userId), eq(dailyCounters.day, utcDayOf(now))))
+  return row?.used ?? 0
+}
+
+/** Takes one from the UTC day's allowance in a single statement. Returns false when none is left. */
+export const spendToday = async (tx: Db, userId: string, counter: Counter, limit: number, now: Date): Promise<boolean> => {
+  const spent = await tx
+    .insert(dailyCounters)
+    .values({ userId, day: utcDayOf(now), [counter]: 1 })
+    .onConflictDoUpdate({
+      target: [dailyCounters.userId, dailyCounters.day],
+      set: { [counter]: sql`${dailyCounters[counter]} + 1` },
+      setWhere: lt(dailyCounters[counter], limit),
+    })
+    .returning({ userId: dailyCounters.userId })
+  return spent.length > 0
+}

@@ -1,0 +1,65 @@
+import { DATA_CHANGED, type Topic } from '@pet-trade/core/api/live'
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
+import type { Config } from '#server/config'
+import type { Context, Feature } from '#server/context'
+import { replyFor } from '#server/http/errors'
+import { signInFirst } from '#server/http/access'
+import { findViewer, type Viewer } from './sessions'
+
+const MAX_EVENT_BYTES = 20_000
+
+interface SocketData {
+  /** The account as it was when the socket connected. */
+  viewer: Viewer
+}
+export type PlayerSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
+
+/** Reaches open apps, whichever process they are connected to. Call it after the transaction has committed. */
+export interface Live {
+  io: Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>
+  emit: (userIds: string[], event: string, payload: unknown) => void
+  /** Tells apps to fetch a topic again. */
+  refresh: (userIds: string[] | 'everyone', topic: Topic) => void
+  /** Ends the sockets of a user id or of a session's token hash. */
+  disconnect: (userIdOrTokenHash: string) => void
+}
+
+export const createLive = ({ CORS_ORIGINS }: Config): Live => {
+  // WebSocket alone needs no sticky sessions in front of several processes.
+  const io: Live['io'] = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    cors: { origin: CORS_ORIGINS },
+  })
+  const emit: Live['emit'] = (userIds, event, payload) => {
+    // An empty list of rooms would reach everyone.
+    if (userIds.length > 0) io.to(userIds).emit(event, payload)
+  }
+  return {
+    io,
+    emit,
+    refresh: (userIds, topic) =>
+      userIds === 'everyone' ? void io.emit(DATA_CHANGED, topic) : emit(userIds, DATA_CHANGED, topic),
+    disconnect: (room) => io.in(room).disconnectSockets(true),
+  }
+}
+
+export const acceptSockets = (context: Context, features: Feature[]): void => {
+  const { io } = context.live
+  io.use(async (socket, next) => {
+    try {
+      const { token } = socket.handshake.auth
+      const viewer = typeof token === 'string' && (await findViewer(context, token))
+      if (!viewer) throw signInFirst()
+      socket.data.viewer = viewer
+      next()
+    } catch (error) {
+      next(new Error(replyFor(error).body.code))
+    }
+  })
+  io.on('connection', (socket) => {
+    void socket.join([socket.data.viewer.id, socket.data.viewer.tokenHash])
+    for (const feature of features) feature.onSocket?.(socket, context)
+  })
+}

@@ -1,0 +1,47 @@
+import { HOUR_MS, MINUTE_MS } from '@pet-trade/core'
+import { lte, sql } from 'drizzle-orm'
+import type { Context, Job } from '#server/context'
+import { prepared } from '#server/db/prepared'
+import { rateWindows } from '#server/db/schema/system'
+import { Refusal } from '#server/http/errors'
+import { hashOf } from './hash'
+
+export interface Rate {
+  name: string
+  max: number
+  windowMs: number
+}
+
+const countCall = prepared((db) => {
+  const isOver = lte(rateWindows.endsAt, sql.placeholder('now'))
+  return db
+    .insert(rateWindows)
+    .values({ keyHash: sql.placeholder('keyHash'), count: 1, endsAt: sql.placeholder('endsAt') })
+    .onConflictDoUpdate({
+      target: rateWindows.keyHash,
+      set: {
+        count: sql`case when ${isOver} then 1 else ${rateWindows.count} + 1 end`,
+        endsAt: sql`case when ${isOver} then excluded.ends_at else ${rateWindows.endsAt} end`,
+      },
+    })
+    .returning()
+    .prepare('count_call')
+})
+
+/** Counts a call by `who` in the database, so that every process sees it, and refuses past the rate. Call it outside a transaction. */
+export const limitRate = async ({ db, clock }: Pick<Context, 'db' | 'clock'>, rate: Rate, who: string): Promise<void> => {
+  const now = clock.now()
+  const endsAt = new Date(now.getTime() + rate.windowMs)
+  const [window] = await countCall(db).execute({ keyHash: hashOf(`${rate.name}:${who}`), endsAt, now: now.toISOString() })
+  if (window!.count <= rate.max) return
+  const minutes = Math.ceil((window!.endsAt.getTime() - now.getTime()) / MINUTE_MS)
+  throw new Refusal(429, 'too_fast', `That is too many tries. Wait ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`)
+}
+
+export const dropOldRateWindows: Job = {
+  name: 'drop-old-rate-windows',
+  everyMs: HOUR_MS,
+  run: async ({ db, clock }) => {
+    await db.delete(rateWindows).where(lte(rateWindows.endsAt, clock.now()))
+  },
+}

@@ -1,0 +1,47 @@
+import { randomBytes } from 'node:crypto'
+import { DAY_MS } from '@pet-trade/core'
+import { and, eq, gt, sql } from 'drizzle-orm'
+import type { Context } from '#server/context'
+import { prepared } from '#server/db/prepared'
+import { sessions, users, type UserRow } from '#server/db/schema/accounts'
+import { hashOf } from './hash'
+import { isProAt } from './users'
+
+const SESSION_LIFETIME_MS = 180 * DAY_MS
+
+export interface Viewer extends UserRow {
+  tokenHash: string
+  isPro: boolean
+  isModerator: boolean
+  hasProfile: boolean
+}
+
+/** Returns the token. Only its hash is stored. */
+export const createSession = async ({ db, clock }: Pick<Context, 'db' | 'clock'>, userId: string): Promise<string> => {
+  const token = randomBytes(32).toString('base64url')
+  const createdAt = clock.now()
+  const expiresAt = new Date(createdAt.getTime() + SESSION_LIFETIME_MS)
+  await db.insert(sessions).values({ tokenHash: hashOf(token), userId, createdAt, expiresAt })
+  return token
+}
+
+const userOfSession = prepared((db) =>
+  db
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql.placeholder('now'))))
+    .prepare('user_of_session')
+)
+
+export const findViewer = async (
+  { db, clock, config }: Pick<Context, 'db' | 'clock' | 'config'>,
+  token: string
+): Promise<Viewer | null> => {
+  const now = clock.now()
+  const tokenHash = hashOf(token)
+  const [{ user } = {}] = await userOfSession(db).execute({ tokenHash, now: now.toISOString() })
+  if (!user) return null
+  const isModerator = config.MODERATOR_EMAILS.includes(user.email)
+  return { ...user, tokenHash, isPro: isProAt(user, now), isModerator, hasProfile: user.displayName !== '' }
+}

@@ -1,0 +1,32 @@
+import type { TradeStatus } from '@pet-trade/core'
+import { and, eq, gt } from 'drizzle-orm'
+import type { Db } from '#server/db/database'
+import { offers, trades, type TradeRow } from '#server/db/schema/trades'
+import { notFound } from '#server/http/errors'
+import { statusAt } from './tradeSummaries'
+
+/** Reads a trade and holds it for the rest of the transaction, so that changes to it happen one at a time. */
+export const lockTrade = async (tx: Db, tradeId: string, now: Date): Promise<TradeRow> => {
+  const [trade] = await tx.select().from(trades).where(eq(trades.id, tradeId)).for('no key update')
+  if (!trade) throw notFound('trade')
+  return { ...trade, status: statusAt(trade, now) }
+}
+
+/**
+ * The one way a trade's status changes, inside the transaction that locked it. Leaving `open` ends its boost
+ * and declines the offers still waiting. Returns the players whose offers were declined.
+ */
+export const setTradeStatus = async (tx: Db, tradeId: string, status: TradeStatus, now: Date): Promise<string[]> => {
+  await tx.update(trades).set({ status }).where(eq(trades.id, tradeId))
+  if (status === 'open') return []
+  await tx
+    .update(trades)
+    .set({ boostedUntil: now })
+    .where(and(eq(trades.id, tradeId), gt(trades.boostedUntil, now)))
+  const declined = await tx
+    .update(offers)
+    .set({ status: 'declined' })
+    .where(and(eq(offers.tradeId, tradeId), eq(offers.status, 'pending')))
+    .returning({ userId: offers.fromUserId })
+  return declined.map(({ userId }) => userId)
+}

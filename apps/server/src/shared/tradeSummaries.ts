@@ -1,0 +1,53 @@
+import type { TradeStatus } from '@pet-trade/core'
+import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
+import { eq, inArray } from 'drizzle-orm'
+import type { Db } from '#server/db/database'
+import { users } from '#server/db/schema/accounts'
+import { trades, type TradeRow } from '#server/db/schema/trades'
+import { userSummaryColumns, userSummaryOf, type UserSummaryRow } from './users'
+
+/** A trade closes itself on time, whether or not the job that records it has run. */
+export const statusAt = ({ status, closesAt }: Pick<TradeRow, 'status' | 'closesAt'>, now: Date): TradeStatus =>
+  (status === 'open' || status === 'pending') && closesAt <= now ? 'closed' : status
+
+const { id, seq, give, get, note, status, boostedUntil, createdAt, closesAt } = trades
+
+/** The columns to select, from `trades` joined to its owner in `users`, for `tradeSummaryOf`. */
+export const tradeSummaryColumns = {
+  id,
+  seq,
+  give,
+  get,
+  note,
+  status,
+  boostedUntil,
+  createdAt,
+  closesAt,
+  owner: userSummaryColumns,
+}
+export type TradeSummaryRow = Pick<TradeRow, Exclude<keyof typeof tradeSummaryColumns, 'owner'>> & { owner: UserSummaryRow }
+
+export const tradeSummaryOf = (trade: TradeSummaryRow, now: Date): TradeSummary => {
+  const status = statusAt(trade, now)
+  return {
+    id: trade.id,
+    owner: userSummaryOf(trade.owner, now),
+    give: trade.give,
+    get: trade.get,
+    note: status === 'hidden' ? null : trade.note,
+    status,
+    boostedUntil: status === 'open' && trade.boostedUntil && trade.boostedUntil > now ? trade.boostedUntil.toISOString() : null,
+    createdAt: trade.createdAt.toISOString(),
+    closesAt: trade.closesAt.toISOString(),
+  }
+}
+
+export const findTradeSummaries = async (db: Db, ids: string[], now: Date): Promise<Map<string, TradeSummary>> => {
+  if (ids.length === 0) return new Map()
+  const rows = await db
+    .select(tradeSummaryColumns)
+    .from(trades)
+    .innerJoin(users, eq(users.id, trades.ownerId))
+    .where(inArray(trades.id, ids))
+  return new Map(rows.map((row) => [row.id, tradeSummaryOf(row, now)]))
+}

@@ -1,0 +1,22 @@
+import type { UserSummary } from '@pet-trade/core/api/users'
+import { users, type UserRow } from '#server/db/schema/accounts'
+import { imageUrlOf } from './images'
+
+export const isProAt = ({ proExpiresAt }: Pick<UserRow, 'proExpiresAt'>, now: Date): boolean =>
+  proExpiresAt !== null && proExpiresAt > now
+
+const { id, displayName, gameUsername, avatarId, proExpiresAt, ratingSum, ratingCount } = users
+
+/** The columns to select for `userSummaryOf`. */
+export const userSummaryColumns = { id, displayName, gameUsername, avatarId, proExpiresAt, ratingSum, ratingCount }
+export type UserSummaryRow = Pick<UserRow, keyof typeof userSummaryColumns>
+
+export const userSummaryOf = (user: UserSummaryRow, now: Date): UserSummary => ({
+  id: user.id,
+  displayName: user.displayName,
+  gameUsername: user.gameUsername,
+  avatarUrl: imageUrlOf(user.avatarId),
+  isPro: isProAt(user, now),
+  rating: user.ratingCount > 0 ? user.ratingSum / user.ratingCount : null,
+  ratingCount: user.ratingCount,
+})

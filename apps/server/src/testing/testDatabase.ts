@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto'
+import pg from 'pg'
+
+/** Set by `npm run test:postgres`. Without it the tests run on the embedded database. */
+export const POSTGRES_URL = process.env.TEST_POSTGRES_URL
+
+/** Makes an empty database on a PostgreSQL server and returns its address. */
+export const createPostgresDatabase = async (serverUrl = POSTGRES_URL) => {
+  const name = `test_${randomUUID().replaceAll('-', '')}`
+  const admin = new pg.Client(serverUrl)
+  await admin.connect()
+  await admin.query(`create database ${name}`)
+  await admin.end()
+  return new URL(`/${name}`, serverUrl).href
+}
+
+export const freshDatabaseSettings = async () =>
+  POSTGRES_URL ? { DATABASE_URL: await createPostgresDatabase() } : { DATA_DIR: 'memory' }

@@ -1,0 +1,68 @@
+import { DAY_MS, lineOf, TRADE_LIFETIME_MS, usernameKeyOf } from '@pet-trade/core'
+import { readConfig } from '#server/config'
+import { usernameHistory, users } from '#server/db/schema/accounts'
+import { trades } from '#server/db/schema/trades'
+import { jobs, startServer } from '#server/server'
+import { runDueJobs } from '#server/shared/jobs'
+import { createSession } from '#server/shared/sessions'
+import { freshDatabaseSettings } from './testDatabase'
+
+const testClock = () => {
+  let time = Date.parse('2027-03-10T12:00:00Z')
+  return { now: () => new Date(time), set: (to) => (time = new Date(to).getTime()), advance: (ms) => (time += ms) }
+}
+
+let players = 0
+
+/** The real server on a free loopback port, with a fresh database that holds the starter catalogue, and a clock that stands still. */
+export const startTestServer = async (settings = {}, { clock = testClock(), log } = {}) => {
+  const database = settings.DATABASE_URL || settings.DATA_DIR ? {} : await freshDatabaseSettings()
+  const config = readConfig({ PORT: '0', LOCAL_MODE: 'true', LOG_LEVEL: 'error', WEB_DIR: 'none', ...database, ...settings })
+  const { url, app, context, stop } = await startServer(config, { clock, log })
+  const { db } = context
+
+  /** `call('POST /trades', { as: player, body })`. A FormData body goes as multipart. */
+  const call = async (route, { as, body, headers } = {}) => {
+    const [method, path] = route.split(' ')
+    const isJson = body !== undefined && !(body instanceof FormData)
+    const response = await fetch(`${url}/api${path}`, {
+      method,
+      body: isJson ? JSON.stringify(body) : body,
+      headers: {
+        ...(as && { authorization: `Bearer ${as.token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+    })
+    const isJsonReply = response.headers.get('content-type')?.includes('json')
+    const reply = isJsonReply ? await response.json() : Buffer.from(await response.arrayBuffer())
+    return { status: response.status, headers: response.headers, body: reply }
+  }
+
+  /** A signed-in player. `pro` lasts 30 days; any other field is a column of `users`. */
+  const addPlayer = async ({ pro = false, moderator = false, ...columns } = {}) => {
+    const name = `player${++players}`
+    const proExpiresAt = pro ? new Date(clock.now().getTime() + 30 * DAY_MS) : null
+    const row = {
+      email: `${name}@example.com`,
+      displayName: name,
+      gameUsername: name,
+      proExpiresAt,
+      createdAt: clock.now(),
+      ...columns,
+    }
+    const [user] = await db.insert(users).values(row).returning()
+    await db.insert(usernameHistory).values({ userId: user.id, usernameKey: usernameKeyOf(user.gameUsername) })
+    if (moderator) config.MODERATOR_EMAILS.push(user.email)
+    return { ...user, token: await createSession(context, user.id) }
+  }
+
+  /** An open trade, stored directly and so outside the daily limit. */
+  const addTrade = async (owner, columns = {}) => {
+    const times = { createdAt: clock.now(), closesAt: new Date(clock.now().getTime() + TRADE_LIFETIME_MS) }
+    const row = { ownerId: owner.id, give: [lineOf('frost-dragon', 'FR')], get: [lineOf('owl', 'FR')], ...times, ...columns }
+    return (await db.insert(trades).values(row).returning())[0]
+  }
+
+  return { url, app, context, config, db, clock, stop, call, addPlayer, addTrade, runJobs: () => runDueJobs(context, jobs) }
+}

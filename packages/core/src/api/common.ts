@@ -1,0 +1,35 @@
+import * as z from 'zod'
+import { findContactDetails, type ContactKind } from '../safety/contactDetails'
+
+export const errorSchema = z.object({ code: z.string(), message: z.string() })
+export type ErrorReply = z.infer<typeof errorSchema>
+
+export const timeSchema = z.iso.datetime()
+export const idParamsSchema = z.object({ id: z.uuid() })
+export const itemIdSchema = z.string().regex(/^[a-z0-9-]{1,120}$/, 'That is not an item id.')
+export const doneSchema = z.object({ ok: z.literal(true) })
+
+/** A retried request with the same key counts once. */
+export const idempotencyHeadersSchema = z.looseObject({ 'idempotency-key': z.string().min(1).max(200).optional() })
+
+/** Trimmed text without control characters, which a database cannot store and a screen cannot show. */
+export const textSchema = (min: number, max: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .min(min, min === 1 ? 'Write something first.' : `Use at least ${min} characters.`)
+    .max(max, { error: `Use at most ${max} characters.`, abort: true })
+    .regex(/^[^\0-\x08\x0b\x0c\x0e-\x1f\x7f\u202a-\u202e]*$/, 'Remove the hidden characters.')
+
+const CONTACT_REFUSALS: Record<ContactKind, string> = {
+  link: 'To keep everyone safe, links are not allowed here.',
+  email: 'To keep you safe, e-mail addresses are not allowed here.',
+  phone: 'To keep you safe, phone numbers are not allowed here.',
+}
+
+/** Text that other players read: no links, e-mail addresses or phone numbers. */
+export const publicTextSchema = (min: number, max: number): z.ZodString =>
+  textSchema(min, max).superRefine((text, context) => {
+    const kind = findContactDetails(text)
+    if (kind) context.addIssue({ code: 'custom', message: CONTACT_REFUSALS[kind] })
+  })

@@ -1,0 +1,4 @@
+import * as z from 'zod'
+
+export const healthSchema = z.object({ ok: z.literal(true), sampleData: z.boolean() })
+export type Health = z.infer<typeof healthSchema>

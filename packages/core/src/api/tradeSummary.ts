@@ -1,0 +1,34 @@
+import * as z from 'zod'
+import { TRADE_STATUSES } from '../trades/limits'
+import { MAX_LINES, MAX_QUANTITY } from '../trades/lines'
+import { VARIANTS } from '../values/forms'
+import { itemIdSchema, timeSchema } from './common'
+import { userSummarySchema } from './users'
+
+export const tradeLineSchema = z.object({
+  itemId: itemIdSchema,
+  variant: z.enum(VARIANTS),
+  fly: z.boolean(),
+  ride: z.boolean(),
+  qty: z.int().min(1).max(MAX_QUANTITY),
+})
+
+export const tradeSideSchema = z
+  .array(tradeLineSchema)
+  .min(1, 'Add at least one item.')
+  .max(MAX_LINES, `A side holds at most ${MAX_LINES} items.`)
+
+/** A trade as its card shows it. `give` and `get` are the owner's. */
+export const tradeSummarySchema = z.object({
+  id: z.uuid(),
+  owner: userSummarySchema,
+  give: z.array(tradeLineSchema),
+  get: z.array(tradeLineSchema),
+  note: z.string().nullable(),
+  status: z.enum(TRADE_STATUSES),
+  /** Null unless a boost is running. */
+  boostedUntil: timeSchema.nullable(),
+  createdAt: timeSchema,
+  closesAt: timeSchema,
+})
+export type TradeSummary = z.infer<typeof tradeSummarySchema>

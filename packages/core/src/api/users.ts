@@ -1,0 +1,28 @@
+import * as z from 'zod'
+import { timeSchema } from './common'
+
+export const ROLES = ['user', 'moderator'] as const
+
+/** What anyone may see of a player, wherever one is shown. Never the e-mail address. */
+export const userSummarySchema = z.object({
+  id: z.uuid(),
+  displayName: z.string(),
+  gameUsername: z.string(),
+  avatarUrl: z.string().nullable(),
+  isPro: z.boolean(),
+  rating: z.number().nullable(),
+  ratingCount: z.int(),
+})
+export type UserSummary = z.infer<typeof userSummarySchema>
+
+/** One's own account. The names are empty until the first sign-in is finished. */
+export const meSchema = userSummarySchema.extend({
+  email: z.string(),
+  role: z.enum(ROLES),
+  hasProfile: z.boolean(),
+  bio: z.string().nullable(),
+  bannerColor: z.string().nullable(),
+  proExpiresAt: timeSchema.nullable(),
+  createdAt: timeSchema,
+})
+export type Me = z.infer<typeof meSchema>

@@ -1,0 +1,33 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { createInterface } from 'node:readline'
+import { fileURLToPath } from 'node:url'
+
+/** The arguments that make Node run the `pet-trade` command from source. */
+export const CLI = [
+  '--import',
+  import.meta.resolve('tsx'),
+  fileURLToPath(new URL('../apps/server/src/cli/main.ts', import.meta.url)),
+]
+
+export interface ServerProcess {
+  url: string
+  pid: number
+  stop: (signal?: NodeJS.Signals) => Promise<void>
+}
+
+/** Runs the real server in local mode, in a process of its own, on a free loopback port unless PORT is given. */
+export const spawnServer = async (settings: Record<string, string> = {}): Promise<ServerProcess> => {
+  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: 'memory', LOG_LEVEL: 'error', ...settings }
+  const child = spawn(process.execPath, [...CLI, 'serve', '--local'], { env, stdio: ['ignore', 'pipe', 'inherit'] })
+  const exited = once(child, 'exit')
+  const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<void> => {
+    child.kill(signal)
+    await exited
+  }
+  for await (const line of createInterface(child.stdout)) {
+    const url = /running at (\S+)/.exec(line)?.[1]
+    if (url) return { url: url.replace('localhost', '127.0.0.1'), pid: child.pid!, stop }
+  }
+  throw new Error('The server did not start.')
+}
