@@ -1,1 +1,6 @@
 @import 'tailwindcss';
+@import 'uniwind';
+@import './tokens.colors.css';
+@import './tokens.layout.css';
+
+@source '..';

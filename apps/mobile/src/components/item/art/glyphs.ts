@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an image only from a static require */
 import type { GlyphName } from './glyphNameOf'
 
 /** Fluent Emoji, by Microsoft (MIT). */

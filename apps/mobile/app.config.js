@@ -1,0 +1,34 @@
+const BAND = '#a7c5eb'
+
+module.exports = {
+  name: 'Pet Trade',
+  slug: 'pet-trade',
+  version: require('./package.json').version,
+  scheme: 'pettrade',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: process.env.APP_ID ?? 'app.pettrade', supportsTablet: true },
+  android: {
+    package: process.env.APP_ID ?? 'app.pettrade',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BAND },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  },
+  web: { favicon: './assets/favicon.png', output: 'single', themeColor: BAND, lang: 'en' },
+  plugins: [
+    'expo-font',
+    'expo-secure-store',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BAND }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#3d6ba8' }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose pictures for your profile or a scam report.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+}

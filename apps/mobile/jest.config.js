@@ -1,0 +1,23 @@
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  '@lobehub',
+  'uniwind',
+  'culori',
+]
+
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  moduleNameMapper: { '\\.(css|otf|ttf)$': '<rootDir>/src/testing/emptyFile.ts', '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+})
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 }

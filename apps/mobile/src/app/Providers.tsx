@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { useColorScheme, View } from 'react-native'
+import { MD3DarkTheme, MD3LightTheme, Portal, ThemeProvider } from 'react-native-paper'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import ConfirmHost from '@/components/commons/ConfirmHost'
+import ToastHost from '@/components/commons/ToastHost'
+import { queryClient } from '@/lib/api/queryClient'
+import { i18n } from '@/lib/i18n'
+import { navigationRef } from '@/lib/navigation'
+import { coveredProps, useOverlays } from '@/store/overlays'
+import { PaletteContext, useThemeColors } from '@/styles/palette'
+import CrashBoundary from './CrashBoundary'
+import { linking } from './linking'
+
+const DOCUMENT_TITLE = { formatter: () => i18n.t('common.appName') }
+
+function Page({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useOverlays(({ open }) => open.length > 0)
+  return (
+    <View role="main" collapsable={false} className="bg-page flex-1" {...coveredProps(isCovered)}>
+      {children}
+    </View>
+  )
+}
+
+export default function Providers({ children }: { children: ReactNode }): ReactElement {
+  const palette = useThemeColors()
+  const isDark = useColorScheme() === 'dark'
+  const themes = useMemo(() => {
+    const [paper, navigation] = isDark ? [MD3DarkTheme, DarkTheme] : [MD3LightTheme, DefaultTheme]
+    const shared = { primary: palette.brand, background: palette.page }
+    return {
+      paper: {
+        ...paper,
+        colors: { ...paper.colors, ...shared, surface: palette.surface, surfaceVariant: palette['tint-strong'] },
+      },
+      navigation: { ...navigation, colors: { ...navigation.colors, ...shared, card: palette.surface, border: palette.line } },
+    }
+  }, [isDark, palette])
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <PaletteContext value={palette}>
+          <ThemeProvider theme={themes.paper}>
+            <CrashBoundary>
+              <NavigationContainer ref={navigationRef} theme={themes.navigation} linking={linking} documentTitle={DOCUMENT_TITLE}>
+                <Portal.Host>
+                  <Page>{children}</Page>
+                  <ConfirmHost />
+                </Portal.Host>
+                <ToastHost />
+              </NavigationContainer>
+            </CrashBoundary>
+            <StatusBar style="auto" />
+          </ThemeProvider>
+        </PaletteContext>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  )
+}

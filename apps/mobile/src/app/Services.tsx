@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react'
+import AccountService from '@/features/account/AccountService'
+import BoostService from '@/features/boosts/BoostService'
+import ChatService from '@/features/chat/ChatService'
+import TrackerService from '@/features/tracker/TrackerService'
+import CatalogueService from '@/features/values/CatalogueService'
+import { useConnectionWatch } from './useConnectionWatch'
+import { useLiveUpdates } from './useLiveUpdates'
+
+/** The work that goes on whichever screen is open. */
+export default function Services(): ReactElement {
+  useConnectionWatch()
+  useLiveUpdates()
+  return (
+    <>
+      <CatalogueService />
+      <AccountService />
+      <TrackerService />
+      <BoostService />
+      <ChatService />
+    </>
+  )
+}

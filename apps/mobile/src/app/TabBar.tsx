@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import AdSlot from '@/components/ads/AdSlot'
+import Icon from '@/components/commons/Icon'
+import Text from '@/components/commons/Text'
+import { useUnreadCount } from '@/features/chat/useUnreadCount'
+import { healthQuery } from '@/lib/api/system'
+import { cn } from '@/lib/cn'
+import type { TabName } from '@/lib/navigation'
+
+const ICONS = { Values: 'paw', Calculator: 'calculator', Trades: 'storefront', Chat: 'chatbubbles', Profile: 'person' } as const
+
+export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation()
+  const unreadCount = useUnreadCount()
+  const isSample = useQuery(healthQuery).data?.sampleData
+
+  return (
+    <View className="bg-surface" style={{ paddingBottom: insets.bottom }}>
+      {isSample && (
+        <Text variant="caption" className="bg-warn-soft text-warn px-2 py-0.5 text-center">
+          {t('common.sampleData')}
+        </Text>
+      )}
+      <AdSlot />
+      <View className="border-line border-t">
+        <View role="tablist" className="max-w-page w-full flex-row self-center">
+          {state.routes.map(({ key, name }, index) => {
+            const tab = name as TabName
+            const label = t(`common.tabs.${tab}`)
+            const isOpen = index === state.index
+            const unread = tab === 'Chat' ? unreadCount : 0
+            return (
+              <Pressable
+                key={key}
+                role="tab"
+                aria-selected={isOpen}
+                aria-label={unread > 0 ? t('common.unreadTab', { tab: label, unread }) : label}
+                onPress={() => {
+                  navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
+                  navigation.navigate(tab)
+                }}
+                className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+              >
+                <View className={cn('h-7 w-12 items-center justify-center rounded-full', isOpen && 'bg-tint-strong')}>
+                  <Icon name={isOpen ? ICONS[tab] : `${ICONS[tab]}-outline`} size={21} color={isOpen ? 'brand' : 'muted'} />
+                  {unread > 0 && (
+                    <Text
+                      allowFontScaling={false}
+                      className="bg-ride-fill text-on-fill font-strong absolute -top-1 left-7 min-w-4.5 overflow-hidden rounded-full px-1 text-center text-[11px] leading-[18px]"
+                      numberOfLines={1}
+                    >
+                      {unread > 99 ? '99+' : unread}
+                    </Text>
+                  )}
+                </View>
+                {/* Five labels cannot grow on a narrow phone. The system tab bars do not grow theirs either. */}
+                <Text
+                  variant="label"
+                  allowFontScaling={false}
+                  className={cn('text-[11px] leading-[14px]', isOpen ? 'text-brand' : 'text-muted')}
+                >
+                  {label}
+                </Text>
+              </Pressable>
+            )
+          })}
+        </View>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import type { ReactElement, Ref } from 'react'
+import { View } from 'react-native'
+
+const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 }
+/** FlashList otherwise holds the first visible row in place, which scrolls new rows at the top out of view. */
+const FOLLOW_TOP = { disabled: true }
+
+function Gap(): ReactElement {
+  return <View className="h-2" />
+}
+
+export interface ListProps<Row> extends FlashListProps<Row> {
+  ref?: Ref<FlashListRef<Row>>
+}
+
+/** A long list of cards, with the page's padding. */
+export default function List<Row>(props: ListProps<Row>): ReactElement {
+  return (
+    <FlashList
+      contentContainerStyle={PADDING}
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_TOP}
+      {...props}
+    />
+  )
+}

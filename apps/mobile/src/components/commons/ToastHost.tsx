@@ -1,0 +1,47 @@
+import { SECOND_MS } from '@pet-trade/core'
+import { useEffect, type ReactElement } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { hideToast, useToast, type Toast } from '@/store/toasts'
+import Button from './Button'
+import Icon, { type IconName } from './Icon'
+import Text from './Text'
+
+const ICONS: Record<Toast['tone'], IconName> = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' }
+/** Clears the tab bar and a screen's pinned button. */
+const LIFT = 84
+
+/** Draws the latest toast. Taps pass through it, except on its button. */
+export default function ToastHost(): ReactElement {
+  const current = useToast((state) => state.current)
+  const { bottom } = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (!current) return
+    AccessibilityInfo.announceForAccessibility(current.message)
+    const timer = setTimeout(hideToast, (current.action || current.tone === 'error' ? 6 : 3) * SECOND_MS)
+    return () => clearTimeout(timer)
+  }, [current])
+
+  const act = (): void => {
+    hideToast()
+    current?.action?.run()
+  }
+
+  return (
+    <View role="status" pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom: bottom + LIFT }}>
+      {current && (
+        <View
+          pointerEvents={current.action ? 'auto' : 'none'}
+          className="bg-inverse max-w-dialog min-h-12 w-full flex-row items-center gap-2 rounded-xl py-1.5 pr-1.5 pl-3"
+        >
+          <Icon name={ICONS[current.tone]} color="on-inverse" />
+          <Text variant="label" className="text-on-inverse flex-1">
+            {current.message}
+          </Text>
+          {current.action && <Button variant="soft" size="sm" label={current.action.label} onPress={act} />}
+        </View>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,25 @@
+import { displayValue, formOf, type Catalogue, type Form, type Item, type TradeLine } from '@pet-trade/core'
+import { i18n } from '@/lib/i18n'
+
+export const valueText = (units: number | undefined): string =>
+  units === undefined ? i18n.t('item.notListed') : displayValue(units)
+
+/** "FR Frost Dragon", as traders write it. */
+export const formedName = (item: Pick<Item, 'name'>, form: Form): string => (form === 'NP' ? item.name : `${form} ${item.name}`)
+
+/** "Legendary · Pet". */
+export const kindText = ({ rarity, category }: Pick<Item, 'rarity' | 'category'>): string =>
+  [rarity && i18n.t(`item.rarities.${rarity}`), i18n.t(`item.categories.${category}`)].filter(Boolean).join(' · ')
+
+type Shown = Pick<Item, 'name' | 'category' | 'rarity' | 'imageUrl'>
+
+/** An item to show for an id. One newer than the saved catalogue is named from its id. */
+export const shownItem = (itemId: string, catalogue: Catalogue): Shown =>
+  catalogue.byId.get(itemId) ?? { name: itemId.replaceAll('-', ' '), category: 'other', rarity: null, imageUrl: null }
+
+/** "FR Frost Dragon ×2". */
+export const lineText = (line: TradeLine, catalogue: Catalogue): string =>
+  formedName(shownItem(line.itemId, catalogue), formOf(line)) + (line.qty > 1 ? ` ×${line.qty}` : '')
+
+export const linesText = (lines: TradeLine[], catalogue: Catalogue): string =>
+  lines.map((line) => lineText(line, catalogue)).join(', ')

@@ -1,0 +1,17 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+declare module '@/lib/navigation' {
+  interface StackParams {
+    SignIn: undefined
+    Settings: undefined
+    Paywall: undefined
+    Player: { userId: string }
+  }
+}
+
+export const accountRoutes: ScreenRoutes = {
+  SignIn: { path: 'sign-in', load: () => require('./SignInScreen').default },
+  Settings: { path: 'settings', load: () => require('./SettingsScreen').default },
+  Paywall: { path: 'pro', load: () => require('./PaywallScreen').default },
+  Player: { path: 'players/:userId', load: () => require('./PlayerScreen').default },
+}

@@ -1,0 +1,11 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+declare module '@/lib/navigation' {
+  interface StackParams {
+    Analytics: undefined
+  }
+}
+
+export const analyticsRoutes: ScreenRoutes = {
+  Analytics: { path: 'analytics', load: () => require('./AnalyticsScreen').default },
+}

@@ -1,0 +1,11 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+declare module '@/lib/navigation' {
+  interface StackParams {
+    MyBoosts: undefined
+  }
+}
+
+export const boostsRoutes: ScreenRoutes = {
+  MyBoosts: { path: 'boosts', load: () => require('./MyBoostsScreen').default },
+}

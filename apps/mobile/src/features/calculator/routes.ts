@@ -1,0 +1,11 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+declare module '@/lib/navigation' {
+  interface StackParams {
+    SharedCheck: { code: string }
+  }
+}
+
+export const calculatorRoutes: ScreenRoutes = {
+  SharedCheck: { path: 'check/:code', load: () => require('./SharedCheckScreen').default },
+}

@@ -1,0 +1,2 @@
+// PENDING: chat
+export const useUnreadCount = (): number => 0

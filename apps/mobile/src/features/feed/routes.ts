@@ -1,0 +1,3 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+export const feedRoutes: ScreenRoutes = {}

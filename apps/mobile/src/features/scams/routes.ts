@@ -1,0 +1,13 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+declare module '@/lib/navigation' {
+  interface StackParams {
+    Scams: { username?: string } | undefined
+    ReportScam: { username?: string } | undefined
+  }
+}
+
+export const scamsRoutes: ScreenRoutes = {
+  Scams: { path: 'scams', load: () => require('./ScamsScreen').default },
+  ReportScam: { path: 'scams/report', load: () => require('./ReportScamScreen').default },
+}

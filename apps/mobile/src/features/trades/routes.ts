@@ -1,0 +1,15 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+declare module '@/lib/navigation' {
+  interface StackParams {
+    CreateTrade: { from?: 'calculator' } | undefined
+    TradeDetail: { tradeId: string; just?: 'posted' }
+    SavedTrades: undefined
+  }
+}
+
+export const tradesRoutes: ScreenRoutes = {
+  CreateTrade: { path: 'post', load: () => require('./CreateTradeScreen').default },
+  TradeDetail: { path: 'trades/:tradeId', load: () => require('./TradeDetailScreen').default },
+  SavedTrades: { path: 'saved', load: () => require('./SavedTradesScreen').default },
+}

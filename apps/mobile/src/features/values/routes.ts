@@ -1,0 +1,11 @@
+import type { ScreenRoutes } from '@/lib/navigation'
+
+declare module '@/lib/navigation' {
+  interface StackParams {
+    ItemDetail: { itemId: string; form?: string }
+  }
+}
+
+export const valuesRoutes: ScreenRoutes = {
+  ItemDetail: { path: 'items/:itemId', load: () => require('./ItemDetailScreen').default },
+}

@@ -1,0 +1,19 @@
+import { format } from 'date-fns/format'
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
+import { MINUTE_MS } from '@pet-trade/core'
+import { i18n } from './i18n'
+import { serverNow } from './serverClock'
+
+type Time = string | number | Date
+
+export const timeAgo = (time: Time): string => {
+  const now = serverNow()
+  return now - new Date(time).getTime() < MINUTE_MS
+    ? i18n.t('common.justNow')
+    : formatDistanceStrict(time, now, { addSuffix: true })
+}
+
+/** These three are in the device's time zone. */
+export const dayText = (time: Time): string => format(time, 'MMM d, yyyy')
+export const clockText = (time: Time): string => format(time, 'h:mm a')
+export const dayAndClockText = (time: Time): string => format(time, 'EEE, MMM d, h:mm a')

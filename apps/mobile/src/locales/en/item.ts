@@ -1,0 +1,15 @@
+export const item = {
+  search: 'Search items',
+  noMatch: 'No items match',
+  noMatchHint: 'Check the spelling, or try fewer words.',
+  notListed: 'Not listed',
+  estimate: 'Estimate',
+  variant: 'Variant',
+  variants: { normal: 'Normal', neon: 'Neon', mega: 'Mega' },
+  fly: 'Fly',
+  ride: 'Ride',
+  category: 'Category',
+  categories: { pet: 'Pet', vehicle: 'Vehicle', toy: 'Toy', food: 'Food', other: 'Other' },
+  rarity: 'Rarity',
+  rarities: { common: 'Common', uncommon: 'Uncommon', rare: 'Rare', ultra_rare: 'Ultra-Rare', legendary: 'Legendary' },
+} as const

@@ -1,0 +1,52 @@
+import { createContext, useContext, useMemo } from 'react'
+import { useCSSVariable } from 'uniwind'
+
+const TOKENS = [
+  'page',
+  'surface',
+  'sunken',
+  'band',
+  'on-band',
+  'ink',
+  'muted',
+  'line',
+  'line-strong',
+  'brand',
+  'brand-soft',
+  'tint',
+  'tint-strong',
+  'fill',
+  'on-fill',
+  'inverse',
+  'on-inverse',
+  'backdrop',
+  'cream',
+  'cream-line',
+  'on-cream',
+  'win',
+  'win-soft',
+  'fair',
+  'fair-soft',
+  'lose',
+  'lose-soft',
+  'warn',
+  'warn-soft',
+  'neutral-soft',
+  'neon',
+] as const
+
+export type ColorToken = (typeof TOKENS)[number]
+export type Palette = Record<ColorToken, string>
+
+const VARIABLES = TOKENS.map((token) => `--color-${token}`)
+
+/** Reads the current theme's colour tokens. Only the theme provider calls this. */
+export const useThemeColors = (): Palette => {
+  const colors = useCSSVariable(VARIABLES)
+  return useMemo(() => Object.fromEntries(TOKENS.map((token, index) => [token, colors[index]])) as Palette, [colors])
+}
+
+export const PaletteContext = createContext({} as Palette)
+
+/** The colour tokens as values, for what cannot take a class: SVG, icons and third-party props. */
+export const usePalette = (): Palette => useContext(PaletteContext)

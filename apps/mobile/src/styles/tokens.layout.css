@@ -1,0 +1,18 @@
+/* Text is in rem and everything else in px, so that a larger text setting enlarges the text alone. */
+@theme {
+  --spacing: 4px;
+
+  --radius-md: 6px;
+  --radius-lg: 8px;
+  --radius-xl: 12px;
+  --radius-2xl: 20px;
+
+  --container-page: 640px;
+  --container-dialog: 400px;
+
+  --shadow-card: 0 1px 4px #1c3a7814;
+
+  --font-body: 'Pretendard';
+  --font-strong: 'PretendardStrong';
+  --font-display: 'Jua';
+}

@@ -1,0 +1,68 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { encodeCatalogue } from '@pet-trade/core'
+import { act, render, screen } from '@testing-library/react-native'
+import App from '@/app/App'
+import { restoreDevice } from '@/app/restoreDevice'
+import { queryClient } from '@/lib/api/queryClient'
+import { goTo, goToTab } from '@/lib/navigation'
+import { useQuestion } from '@/store/confirm'
+import { useConnection } from '@/store/connection'
+import { startSession } from '@/store/session'
+import { hideToast } from '@/store/toasts'
+import { anItem } from '../../../../packages/core/src/testing/items'
+import { fakeApi } from './fakeApi'
+
+export { anItem }
+
+export const aPlayer = (fields = {}) => ({
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'player@example.com',
+  displayName: 'Player One',
+  gameUsername: 'player_one',
+  avatarUrl: null,
+  role: 'user',
+  hasProfile: true,
+  isPro: false,
+  proExpiresAt: null,
+  rating: null,
+  ratingCount: 0,
+  bio: null,
+  bannerColor: null,
+  createdAt: '2026-01-01T00:00:00.000Z',
+  ...fields,
+})
+
+const ITEMS = [anItem('Frost Dragon', 200), anItem('Owl', 100), anItem('Crow', 50), anItem('Shark', 1)]
+
+// Timers for dropping unused data would keep Jest running.
+const { queries, mutations } = queryClient.getDefaultOptions()
+queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations: { ...mutations, gcTime: Infinity } })
+
+beforeEach(() => AsyncStorage.clear())
+
+/**
+ * Launches the whole app against a table of API answers, as `me` or as a guest, and opens a `tab` or a screen (`open: [name, params]`).
+ * Storage is cleared between tests and not between calls, so a second call is a restart. Returns the list of requests.
+ */
+export const renderApp = async ({ me, items = ITEMS, api = {}, tab, open } = {}) => {
+  if (!screen.isDetached) screen.unmount()
+  queryClient.clear()
+  hideToast()
+  useQuestion.setState({ current: null })
+  useConnection.setState({ isDeviceOffline: false, isServerUnreachable: false })
+  const requests = fakeApi({
+    'GET /health': { ok: true, sampleData: false },
+    'GET /items': () => encodeCatalogue(items, { external: Boolean(me?.isPro) }),
+    'GET /me': me,
+    ...api,
+  })
+  await restoreDevice()
+  if (me) await startSession('token', me)
+
+  render(<App />)
+  await screen.findByRole('tab', { name: 'Values' }, { timeout: 30_000 })
+  await act(() => new Promise(setImmediate))
+  if (tab) await act(async () => goToTab(tab))
+  if (open) await act(async () => goTo(...open))
+  return requests
+}

@@ -1,0 +1,43 @@
+import 'react-native-gesture-handler/jestSetup'
+import fc from 'fast-check'
+import '@/lib/i18n'
+
+fc.configureGlobal({ seed: 20270106 })
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+)
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null], isLoaded: () => true }))
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `pettrade://${path}` }))
+jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: () => require('node:crypto').randomUUID() }))
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map()
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  }
+})
+
+// Styles compile in Metro, so here every colour token is one colour.
+jest.mock('uniwind', () => {
+  const colors = Array(100).fill('#000000')
+  return { useCSSVariable: () => colors, withUniwind: (component) => component }
+})
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height })
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(80),
+  }
+})
+
+jest.mock('expo-notifications', () => require('./fakeNotifications'))
+jest.mock('@/lib/api/socket', () => require('./fakeSocket'))

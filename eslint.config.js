@@ -1,0 +1,93 @@
+import { readdirSync } from 'node:fs'
+import expo from 'eslint-config-expo/flat.js'
+import prettier from 'eslint-config-prettier'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import typescript from 'typescript-eslint'
+
+const APP = 'apps/mobile/src'
+const SERVER = 'apps/server/src'
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**']
+
+const foldersIn = (path) =>
+  readdirSync(new URL(path, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name)
+
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: patterns.map(([regex, message]) => ({ regex, message })) }] },
+})
+
+const NO_PARENTS = ['^\\.\\./', 'Import from another folder by its alias.']
+const APP_RULES = [NO_PARENTS, ['^(date-fns|@expo/vector-icons)$', 'Import the one module: Metro bundles all that is imported.']]
+
+/** Imports point one way: app, then features, then the shared folders, then core. No feature reaches into another. */
+const boundaries = [
+  forbid([`${APP}/**`], ...APP_RULES, ['^@/(app|features)/', 'Shared code cannot import a feature.']),
+  forbid([`${APP}/app/**`], ...APP_RULES),
+  ...foldersIn(`${APP}/features`).map((name) =>
+    forbid([`${APP}/features/${name}/**`], ...APP_RULES, [
+      `^@/(app/|features/(?!${name}/))`,
+      'Move what two features need to a shared folder.',
+    ])
+  ),
+  forbid([`${SERVER}/{db,http,shared}/**`], NO_PARENTS, ['^#server/features', 'Shared code cannot import a feature.']),
+  ...foldersIn(`${SERVER}/features`).map((name) =>
+    forbid([`${SERVER}/features/${name}/**`], NO_PARENTS, [
+      `^#server/features/(?!${name}/)`,
+      'Move what two features need to shared/.',
+    ])
+  ),
+  forbid(['packages/core/src/**'], ['^(node:|react|@/|#server)', 'Core is pure TypeScript, for the server and the app alike.']),
+]
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/generated',
+    '**/.expo',
+    '.data',
+    'apps/mobile/{android,ios}',
+    'test-results',
+    'playwright-report',
+  ]),
+  { files: ['apps/mobile/**'], extends: [expo] },
+  { files: ['**/*.{ts,tsx,js}'], extends: [typescript.configs.eslintRecommended] },
+  { files: ['**/*.{ts,tsx}'], ignores: ['apps/mobile/**'], extends: [typescript.configs.recommended] },
+  { rules: { eqeqeq: 'error', 'prefer-const': 'error', 'no-var': 'error', 'no-unused-vars': 'error', 'no-debugger': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      'no-unused-vars': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-definitions': ['error', 'interface'],
+    },
+  },
+  {
+    files: ['apps/mobile/**'],
+    // tsc resolves imports, and far faster.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-duplicates',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off'])
+    ),
+  },
+  { files: ['apps/mobile/{*.js,build/*.js}'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: [`${APP}/**/*.tsx`], ignores: TESTS, rules: { 'react/jsx-no-literals': 'error' } },
+  {
+    // Screens are required when first opened, and fonts are assets.
+    files: [`${APP}/**/routes.ts`, `${APP}/app/Tabs.tsx`, `${APP}/styles/fonts.ts`, ...TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  boundaries,
+  prettier
+)

@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test'
+import { CHROMIUM } from './scripts/chromium'
+
+export default defineConfig({
+  testDir: 'e2e',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: CHROMIUM,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+})

@@ -1,0 +1,48 @@
+import { createHash } from 'node:crypto'
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, constants, gzip } from 'node:zlib'
+import { WEB_BUILD_DIR } from '../apps/server/src/paths'
+import { MOBILE_DIR, runExpo } from './expo'
+
+const STAMP = join(WEB_BUILD_DIR, '../web.stamp')
+const SOURCE_FOLDERS = ['src', 'assets', 'build', 'public', '../../packages/core/src', '../../packages/core/data']
+const SOURCE_FILES = ['app.config.js', 'babel.config.js', 'metro.config.js', 'index.ts', '../../package-lock.json']
+
+export const filesUnder = (folder: string): string[] =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+
+const fingerprint = (): string => {
+  const files = [
+    ...SOURCE_FOLDERS.flatMap((folder) => filesUnder(join(MOBILE_DIR, folder))),
+    ...SOURCE_FILES.map((file) => join(MOBILE_DIR, file)),
+  ]
+  const hash = createHash('sha256').update(
+    JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')))
+  )
+  for (const file of files.filter((path) => !/\.test\.|[\\/]testing[\\/]/.test(path)).sort()) hash.update(readFileSync(file))
+  return hash.digest('hex')
+}
+
+const precompress = async (file: string): Promise<void> => {
+  const data = readFileSync(file)
+  const params = { [constants.BROTLI_PARAM_QUALITY]: Number(process.env.BROTLI_QUALITY ?? constants.BROTLI_MAX_QUALITY) }
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(data, { params }))
+  writeFileSync(`${file}.gz`, await promisify(gzip)(data))
+}
+
+/** Builds the web app, unless the last build was made from the same sources. */
+export const ensureWebBuild = async (): Promise<void> => {
+  const sources = fingerprint()
+  if (existsSync(WEB_BUILD_DIR) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return
+  await runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIR])
+  await Promise.all(
+    filesUnder(WEB_BUILD_DIR)
+      .filter((file) => /\.(js|css|ttf|otf)$/.test(file))
+      .map(precompress)
+  )
+  writeFileSync(STAMP, sources)
+}
