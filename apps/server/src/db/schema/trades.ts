@@ -1,4 +1,5 @@
 import { OFFER_STATUSES, TRADE_STATUSES, VERDICTS, type TradeLine } from '@pet-trade/core'
+import { sql } from 'drizzle-orm'
 import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { ownedBy } from './accounts'
 import { sequence, time, units } from './columns'
@@ -25,7 +26,13 @@ export const trades = pgTable(
     completedGet: units(),
     completedVerdict: text({ enum: VERDICTS }),
   },
-  (table) => [index().on(table.ownerId, table.seq), unique().on(table.ownerId, table.idempotencyKey)]
+  (table) => [
+    index().on(table.ownerId, table.seq),
+    unique().on(table.ownerId, table.idempotencyKey),
+    index('trades_closing_index')
+      .on(table.status, table.closesAt)
+      .where(sql`${table.status} in ('open', 'pending')`),
+  ]
 )
 export type TradeRow = typeof trades.$inferSelect
 
@@ -52,6 +59,7 @@ export const offers = pgTable(
     unique().on(table.fromUserId, table.idempotencyKey),
   ]
 )
+export type OfferRow = typeof offers.$inferSelect
 
 export const dailyCounters = pgTable(
   'daily_counters',
