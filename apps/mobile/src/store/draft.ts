@@ -1,16 +1,37 @@
-import { addLine, type AddRefusal, type Side, type TradeLine, type TradeSides } from '@pet-trade/core'
+import { addLine, encodeTrade, hasBothSides, type AddRefusal, type Side, type TradeLine, type TradeSides } from '@pet-trade/core'
 import { createSavedStore } from '@/lib/storage/savedStore'
+import { rememberCheck } from './checks'
 
-// PENDING: calculator
-/** The trade in the calculator. */
-export const useDraft = createSavedStore<{ sides: TradeSides }>('draft', { sides: { give: [], get: [] } })
+const MAX_UNDOS = 30
 
-export const setDraft = (sides: TradeSides): void => useDraft.setState({ sides })
+export const NO_SIDES: TradeSides = { give: [], get: [] }
+
+/** The trade in the calculator, and what it was before each change, the latest last. */
+export const useDraft = createSavedStore<{ sides: TradeSides; past: TradeSides[] }>('draft', { sides: NO_SIDES, past: [] })
+
+export const currentDraft = (): TradeSides => useDraft.getState().sides
+
+/** Changes the trade that is being checked. It can be undone. */
+export const editDraft = (sides: TradeSides): void => {
+  const { sides: before, past } = useDraft.getState()
+  if (encodeTrade(sides) === encodeTrade(before)) return
+  if (!hasBothSides(sides)) rememberCheck(before)
+  useDraft.setState({ sides, past: [...past, before].slice(-MAX_UNDOS) })
+}
+
+/** Puts another trade in the calculator. It can be undone, and both trades are kept among the recent checks. */
+export const setDraft = ({ give, get }: TradeSides): void => {
+  rememberCheck(currentDraft())
+  rememberCheck({ give, get })
+  editDraft({ give, get })
+}
 
 export const addToDraft = (side: Side, line: TradeLine): AddRefusal | null => {
-  const { sides } = useDraft.getState()
-  const lines = addLine(sides[side], line)
+  const lines = addLine(currentDraft()[side], line)
   if (typeof lines === 'string') return lines
-  setDraft({ ...sides, [side]: lines })
+  editDraft({ ...currentDraft(), [side]: lines })
   return null
 }
+
+export const undoDraft = (): void =>
+  useDraft.setState(({ sides, past }) => ({ sides: past.at(-1) ?? sides, past: past.slice(0, -1) }))

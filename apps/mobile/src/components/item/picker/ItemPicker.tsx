@@ -1,15 +1,12 @@
-import { formFor, searchOf, type Form, type Item } from '@pet-trade/core'
-import { useState, type ReactElement } from 'react'
+import { addLine, lineOf, type Form, type Item, type TradeLine, type ValueSet } from '@pet-trade/core'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import Card from '@/components/commons/Card'
-import List from '@/components/commons/List'
-import SearchField from '@/components/commons/SearchField'
 import Sheet from '@/components/commons/Sheet'
-import Text from '@/components/commons/Text'
-import FormControls from '@/components/item/FormControls'
-import ItemTile from '@/components/item/ItemTile'
-import { useCatalogue } from '@/store/catalogue'
+import { useStableCallback } from '@/hooks/useStableCallback'
+import { toast } from '@/store/toasts'
+import { AddedLines } from './AddedCount'
+import Choices from './Choices'
+import { rememberChoice } from './pickerMemory'
 
 export interface ItemPickerProps {
   title: string
@@ -17,44 +14,42 @@ export interface ItemPickerProps {
   onPick: (item: Item, form: Form) => void
   onClose: () => void
   petsOnly?: boolean
-  /** False when only the item matters: no form controls. */
+  /** False when only the item matters: no form controls and no values. */
   withForm?: boolean
+  firstForm?: Form
+  valueSet?: ValueSet
+  /** The player is picking what they would give, so their tracked pets are offered. */
+  isOwn?: boolean
+  /** The side that is being filled. The picker counts what it holds, and refuses what does not fit with the reason. */
+  lines?: TradeLine[]
+  footer?: ReactNode
 }
 
-// PENDING: calculator
-function Choices({ onPick, petsOnly, withForm = true }: ItemPickerProps): ReactElement {
+export default function ItemPicker({
+  title,
+  onPick,
+  onClose,
+  withForm = true,
+  firstForm = 'FR',
+  valueSet = 'values',
+  lines,
+  footer,
+  ...scope
+}: ItemPickerProps): ReactElement {
   const { t } = useTranslation()
-  const [query, setQuery] = useState('')
-  const [chosen, setChosen] = useState<Form>('FR')
-  const { items, form } = searchOf(useCatalogue())(query)
-  return (
-    <>
-      <View className="px-4">
-        <SearchField label={t('item.search')} value={query} onChangeText={setQuery} />
-        {withForm && <FormControls form={form ?? chosen} onChange={setChosen} />}
-      </View>
-      <List
-        data={petsOnly ? items.filter((item) => item.category === 'pet') : items}
-        extraData={form ?? chosen}
-        renderItem={({ item }) => (
-          <Card
-            aria-label={item.name}
-            onPress={() => onPick(item, formFor(item, form ?? chosen))}
-            className="flex-row items-center gap-3"
-          >
-            <ItemTile item={item} size={44} />
-            <Text>{item.name}</Text>
-          </Card>
-        )}
-      />
-    </>
-  )
-}
 
-export default function ItemPicker(props: ItemPickerProps): ReactElement {
+  const pick = useStableCallback((item: Item, form: Form): void => {
+    const added = lines && addLine(lines, lineOf(item.id, form))
+    if (typeof added === 'string') return toast.error(t(`trade.refusals.${added}`))
+    if (withForm) rememberChoice({ itemId: item.id, form })
+    onPick(item, form)
+  })
+
   return (
-    <Sheet title={props.title} onClose={props.onClose} scrolls={false}>
-      <Choices {...props} />
+    <Sheet title={title} onClose={onClose} scrolls={false} footer={footer}>
+      <AddedLines value={lines}>
+        <Choices onPick={pick} valueSet={withForm ? valueSet : null} firstForm={firstForm} {...scope} />
+      </AddedLines>
     </Sheet>
   )
 }

@@ -1,0 +1,62 @@
+import { MAX_LINES, type TradeLine, type ValueSet } from '@pet-trade/core'
+import { memo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Text from '@/components/commons/Text'
+import Slot from './Slot'
+
+const SMALLEST_SLOT = 44
+const LARGEST_SLOT = 84
+/** From this width, a card that has its row to itself sets five slots in a line. */
+const WIDE = 270
+
+interface SideCardProps {
+  title: string
+  total: string
+  lines: TradeLine[]
+  valueSet?: ValueSet
+  /** Three by three at any width, as the game's trade window is. */
+  isSquare?: boolean
+  /** Undefined for a free slot. */
+  onPressSlot: (line: TradeLine | undefined) => void
+}
+
+/** A side's title, total and nine slots. */
+function SideCard({ title, total, lines, valueSet = 'values', isSquare, onPressSlot }: SideCardProps): ReactElement {
+  const { t } = useTranslation()
+  const [width, setWidth] = useState(3 * SMALLEST_SLOT)
+  const columns = width >= WIDE && !isSquare ? 5 : 3
+  const size = Math.min(Math.floor(width / columns), LARGEST_SLOT)
+
+  return (
+    <View role="group" aria-label={title} className="bg-tint shrink grow rounded-2xl p-1">
+      <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-1.5 px-1.5">
+        <Text variant="label">{title}</Text>
+        <Text variant="figure" className="shrink">
+          {total}
+        </Text>
+      </View>
+      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)} className="items-center">
+        <View className="max-w-full flex-row flex-wrap" style={{ width: size * columns }}>
+          {Array.from({ length: MAX_LINES }, (_, at) => (
+            <Slot
+              key={at}
+              line={lines[at]}
+              addLabel={at === lines.length ? t('calculator.side.add', { side: title }) : undefined}
+              valueSet={valueSet}
+              size={size}
+              onPress={onPressSlot}
+            />
+          ))}
+        </View>
+      </View>
+      {lines.length === MAX_LINES && (
+        <Text variant="caption" className="px-1.5 py-0.5 text-center">
+          {t('calculator.side.full', { max: MAX_LINES })}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+export default memo(SideCard)
