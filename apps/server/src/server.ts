@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net'
-import { createAdapter } from '@socket.io/postgres-adapter'
 import type { FastifyInstance } from 'fastify'
 import { isLoopback, OperatorError, type Config } from './config'
 import type { Context } from './context'
@@ -8,6 +7,7 @@ import { buildApp } from './http/app'
 import { openContext, type Overrides } from './openContext'
 import { scheduleJobs } from './shared/jobs'
 import { acceptSockets } from './shared/live'
+import { relaySockets } from './shared/relay'
 
 export interface RunningServer {
   url: string
@@ -31,11 +31,7 @@ export const startServer = async (config: Config, overrides?: Overrides): Promis
   try {
     const app = await buildApp(context, features)
     const url = await listen(app, config)
-    if (database.pool) {
-      io.adapter(
-        createAdapter(database.pool, { errorHandler: (error) => context.log.warn({ err: error }, 'socket relay failed') })
-      )
-    }
+    if (database.pool) relaySockets(context, database.pool)
     acceptSockets(context, features)
     io.attach(app.server)
     const stopJobs = scheduleJobs(context, jobs)

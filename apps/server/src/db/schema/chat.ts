@@ -1,16 +1,28 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { bigint, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { isNotNull } from 'drizzle-orm'
 import { leftBy, ownedBy } from './accounts'
 import { sequence, time } from './columns'
+import { trades } from './trades'
 
-export const blocks = pgTable('blocks', { blockerId: ownedBy(), blockedId: ownedBy(), createdAt: time().notNull() }, (table) => [
-  primaryKey({ columns: [table.blockerId, table.blockedId] }),
-  index().on(table.blockedId),
-])
+const shownTrade = () => uuid().references(() => trades.id, { onDelete: 'set null' })
 
-export const conversations = pgTable('conversations', {
-  id: uuid().primaryKey().defaultRandom(),
-  lastMessageAt: time().notNull(),
-})
+export const blocks = pgTable(
+  'blocks',
+  { blockerId: ownedBy(), blockedId: ownedBy(), seq: sequence(), createdAt: time().notNull() },
+  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)]
+)
+
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Keeps a pair to one conversation. It is a hash, so that it names no deleted account. */
+    pairHash: text().unique(),
+    tradeId: shownTrade(),
+    lastMessageAt: time().notNull(),
+  },
+  (table) => [index().on(table.tradeId).where(isNotNull(table.tradeId))]
+)
 
 export const conversationRef = () =>
   uuid()
@@ -19,16 +31,34 @@ export const conversationRef = () =>
 
 export const conversationMembers = pgTable(
   'conversation_members',
-  { conversationId: conversationRef(), userId: ownedBy() },
-  (table) => [primaryKey({ columns: [table.conversationId, table.userId] })]
+  {
+    conversationId: conversationRef(),
+    userId: ownedBy(),
+    /** The `seq` of the newest message, which orders the player's list. Null until there is one. */
+    lastSeq: bigint({ mode: 'number' }),
+    readSeq: bigint({ mode: 'number' }).notNull().default(0),
+    unreadCount: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.conversationId, table.userId] }), index().on(table.userId, table.lastSeq)]
 )
 
-export const messages = pgTable('messages', {
-  id: uuid().primaryKey().defaultRandom(),
-  seq: sequence(),
-  conversationId: conversationRef(),
-  senderId: leftBy(),
-  text: text(),
-  sentAt: time().notNull(),
-  hiddenAt: time(),
-})
+export const messages = pgTable(
+  'messages',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: sequence(),
+    conversationId: conversationRef(),
+    senderId: leftBy(),
+    clientId: text(),
+    text: text(),
+    tradeId: shownTrade(),
+    sentAt: time().notNull(),
+    hiddenAt: time(),
+  },
+  (table) => [
+    index().on(table.conversationId, table.seq),
+    unique().on(table.senderId, table.clientId),
+    index().on(table.tradeId).where(isNotNull(table.tradeId)),
+  ]
+)
+export type MessageRow = typeof messages.$inferSelect

@@ -1,0 +1,39 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { SECOND_MS } from '@pet-trade/core'
+import { createAdapter } from '@socket.io/postgres-adapter'
+import type { Pool, PoolClient, QueryResult } from 'pg'
+import type { Context } from '#server/context'
+
+const CHANNEL_PREFIX = 'socket.io'
+const QUERY_TRIES = 3
+
+/**
+ * Passes socket events between processes through PostgreSQL. Alone, the adapter drops an event that it fails to publish, misses
+ * those sent while it reconnects, and never returns a dead connection to the pool. So it gets a pool that makes up for all three.
+ */
+export const relaySockets = ({ live: { io }, log }: Context, pool: Pool): void => {
+  const query = async (text: string, values?: unknown[], triesLeft = QUERY_TRIES): Promise<QueryResult> => {
+    try {
+      return await pool.query(text, values)
+    } catch (error) {
+      if (triesLeft === 1) throw error
+      await sleep(SECOND_MS, undefined, { ref: false })
+      return query(text, values, triesLeft - 1)
+    }
+  }
+
+  const connect = async (): Promise<PoolClient> => {
+    const listener = await pool.connect()
+    await listener.query(`listen "${CHANNEL_PREFIX}#/"`).catch((error: Error) => {
+      listener.release(error)
+      throw error
+    })
+    listener.once('end', () => listener.release(true))
+    // These may have missed a message or a sign-out. Each app reconnects by itself, shows its token again and refetches.
+    for (const socket of io.sockets.sockets.values()) socket.conn.close()
+    return listener
+  }
+
+  const errorHandler = (error: Error): void => log.warn({ err: error }, 'socket relay failed')
+  io.adapter(createAdapter({ query, connect } as Pool, { channelPrefix: CHANNEL_PREFIX, errorHandler }))
+}
