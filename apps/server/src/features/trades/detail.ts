@@ -1,0 +1,84 @@
+import { MAX_SHOWN_OFFERS, type TradeStatus } from '@pet-trade/core'
+import type { TradeDetail, TradeOffer } from '@pet-trade/core/api/trades'
+import { and, desc, eq, sql } from 'drizzle-orm'
+import type { Context } from '#server/context'
+import { prepared } from '#server/db/prepared'
+import { users } from '#server/db/schema/accounts'
+import { ratings, savedTrades } from '#server/db/schema/tradeMarks'
+import { offers, trades, type OfferRow } from '#server/db/schema/trades'
+import { notFound } from '#server/http/errors'
+import type { Viewer } from '#server/shared/sessions'
+import { tradeSummaryColumns, tradeSummaryOf } from '#server/shared/tradeSummaries'
+import { userSummaryColumns, userSummaryOf } from '#server/shared/users'
+import { requireVisible } from './checks'
+
+export const offerColumns = { id: offers.id, items: offers.items, status: offers.status, createdAt: offers.createdAt }
+
+/** An offer left waiting on a trade that has just closed itself reads as declined, whether or not the job has run. */
+export const offerOf = (
+  { id, items, status, createdAt }: Pick<OfferRow, keyof typeof offerColumns>,
+  tradeStatus: TradeStatus
+): Omit<TradeOffer, 'from'> => ({
+  id,
+  items,
+  status: status === 'pending' && tradeStatus === 'closed' ? 'declined' : status,
+  createdAt: createdAt.toISOString(),
+})
+
+const tradeId = sql.placeholder('tradeId')
+const viewerId = sql.placeholder('viewerId')
+
+const tradeQuery = prepared((db) =>
+  db
+    .select({
+      ...tradeSummaryColumns,
+      completedAt: trades.completedAt,
+      completedGive: trades.completedGive,
+      completedGet: trades.completedGet,
+      savedAt: savedTrades.savedAt,
+      myRating: ratings.stars,
+    })
+    .from(trades)
+    .innerJoin(users, eq(users.id, trades.ownerId))
+    .leftJoin(savedTrades, and(eq(savedTrades.tradeId, trades.id), eq(savedTrades.userId, viewerId)))
+    .leftJoin(ratings, and(eq(ratings.tradeId, trades.id), eq(ratings.raterId, viewerId)))
+    .where(eq(trades.id, tradeId))
+    .prepare('trade_detail')
+)
+
+const offersQuery = prepared((db) =>
+  db
+    .select({ ...offerColumns, from: userSummaryColumns, total: sql`count(*) over ()`.mapWith(Number) })
+    .from(offers)
+    .innerJoin(users, eq(users.id, offers.fromUserId))
+    .where(eq(offers.tradeId, tradeId))
+    .orderBy(
+      desc(sql`${offers.status} = 'accepted'`),
+      desc(eq(offers.fromUserId, viewerId)),
+      desc(sql`${offers.status} = 'pending'`),
+      offers.seq
+    )
+    .limit(MAX_SHOWN_OFFERS)
+    .prepare('trade_offers')
+)
+
+export const tradeDetailOf = async ({ db, clock }: Context, viewer: Viewer | null, id: string): Promise<TradeDetail> => {
+  const now = clock.now()
+  const ids = { tradeId: id, viewerId: viewer?.id ?? null }
+  const [[trade], offerRows] = await Promise.all([tradeQuery(db).execute(ids), offersQuery(db).execute(ids)])
+  if (!trade) throw notFound('trade')
+  requireVisible(trade.status, trade.owner.id, viewer)
+
+  const summary = tradeSummaryOf(trade, now)
+  const { completedGive: give, completedGet: get } = trade
+  return {
+    ...summary,
+    note: trade.note,
+    offers: offerRows.map((offer) => ({ ...offerOf(offer, summary.status), from: userSummaryOf(offer.from, now) })),
+    offerCount: offerRows[0]?.total ?? 0,
+    completedTotals: give === null || get === null ? null : { give, get },
+    completedAt: trade.completedAt?.toISOString() ?? null,
+    isSaved: Boolean(viewer?.isPro && trade.savedAt),
+    myRating: trade.myRating,
+  }
+}

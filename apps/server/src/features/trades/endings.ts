@@ -1,0 +1,77 @@
+import { appraise, MINUTE_MS } from '@pet-trade/core'
+import { and, eq, inArray, lte, sql } from 'drizzle-orm'
+import type { Context, Job } from '#server/context'
+import type { Db } from '#server/db/database'
+import { users } from '#server/db/schema/accounts'
+import { trades } from '#server/db/schema/trades'
+import type { Viewer } from '#server/shared/sessions'
+import { setTradeStatus } from '#server/shared/tradeStatus'
+import { changeTrade, findAcceptedOffer } from './changeTrade'
+import { requireOwner, requireStatus, wrongStatus } from './checks'
+
+const CLOSED_PER_TURN = 2000
+
+export const completeTrade = async (context: Context, viewer: Viewer, tradeId: string): Promise<void> => {
+  const catalogue = await context.catalogue.current()
+  await changeTrade(context, viewer, tradeId, async ({ tx, trade, now, tell }) => {
+    requireOwner(trade, viewer)
+    if (trade.status === 'completed') return
+    requireStatus(trade, 'pending')
+    const offer = await findAcceptedOffer(tx, tradeId)
+    if (!offer) throw wrongStatus('open')
+
+    const { give, get, verdict } = appraise({ give: trade.give, get: offer.items }, catalogue)
+    await tx
+      .update(trades)
+      .set({ completedAt: now, ...(verdict && { completedGive: give, completedGet: get, completedVerdict: verdict }) })
+      .where(eq(trades.id, tradeId))
+    await setTradeStatus(tx, tradeId, 'completed', now)
+    // In a fixed order, so that two players completing trades with each other cannot deadlock.
+    for (const userId of [trade.ownerId, offer.fromUserId].sort())
+      await tx
+        .update(users)
+        .set({ completedTrades: sql`${users.completedTrades} + 1` })
+        .where(eq(users.id, userId))
+    tell(offer.fromUserId)
+  })
+}
+
+/** Returns the players whose offers this ends. */
+const close = async (tx: Db, tradeId: string, at: Date): Promise<string[]> => {
+  const accepted = await findAcceptedOffer(tx, tradeId)
+  const declined = await setTradeStatus(tx, tradeId, 'closed', at)
+  return accepted ? [accepted.fromUserId, ...declined] : declined
+}
+
+export const closeTrade = (context: Context, viewer: Viewer, tradeId: string): Promise<void> =>
+  changeTrade(context, viewer, tradeId, async ({ tx, trade, now, tell }) => {
+    requireOwner(trade, viewer)
+    if (trade.status === 'closed') return
+    requireStatus(trade, 'open', 'pending')
+    tell(...(await close(tx, tradeId, now)))
+  })
+
+/** Returns the players to tell, or null when no trade is due. */
+const closeNextDue = async (tx: Db, now: Date): Promise<string[] | null> => {
+  const [due] = await tx
+    .select({ id: trades.id, ownerId: trades.ownerId, closesAt: trades.closesAt })
+    .from(trades)
+    .where(and(inArray(trades.status, ['open', 'pending']), lte(trades.closesAt, now)))
+    .orderBy(trades.status, trades.closesAt)
+    .limit(1)
+    .for('no key update', { skipLocked: true })
+  return due ? [due.ownerId, ...(await close(tx, due.id, due.closesAt))] : null
+}
+
+/** A trade reads as closed from its closing time. This records it, and tells the players. */
+export const closeOldTrades: Job = {
+  name: 'close-old-trades',
+  everyMs: MINUTE_MS,
+  run: async ({ db, clock, live }) => {
+    for (let closed = 0; closed < CLOSED_PER_TURN; closed++) {
+      const players = await db.transaction((tx) => closeNextDue(tx, clock.now()))
+      if (!players) return
+      live.refresh(players, 'trades')
+    }
+  },
+}
