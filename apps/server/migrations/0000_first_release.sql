@@ -36,7 +36,9 @@ CREATE TABLE "item_values" (
 	"item_id" text NOT NULL,
 	"form" text NOT NULL,
 	"value" bigint,
+	"value_at" timestamp (3) with time zone,
 	"external_value" bigint,
+	"external_at" timestamp (3) with time zone,
 	"is_estimate" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "item_values_item_id_form_pk" PRIMARY KEY("item_id","form")
 );

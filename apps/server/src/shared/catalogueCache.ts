@@ -1,43 +1,98 @@
-import { catalogueOf, type Catalogue, type Form, type Item } from '@pet-trade/core'
+import { catalogueOf, DAY_MS, FORMS, type Catalogue, type Form, type Item } from '@pet-trade/core'
+import { gt, min, sql } from 'drizzle-orm'
 import type { Clock } from '#server/context'
 import type { Db } from '#server/db/database'
-import { catalogueState, items, itemValues } from '#server/db/schema/catalogue'
+import { prepared } from '#server/db/prepared'
+import { catalogueState, valuePoints } from '#server/db/schema/catalogue'
 import { imageUrlOf } from './images'
 
+const WEEK_MS = 7 * DAY_MS
+
 export interface CatalogueCache {
-  /** The catalogue as the database has it now, external values included. Call it outside a transaction. */
+  /**
+   * The catalogue as the database has it now, sorted by name, external values included. It is the same object until
+   * something in it may have changed. Call it outside a transaction.
+   */
   current: () => Promise<Catalogue>
 }
 
-const load = async (db: Db): Promise<Catalogue> => {
-  const rows = await db.select().from(items)
-  const catalogue = catalogueOf(
-    rows.map(({ imageId, updatedAt, ...item }): Item => ({
-      ...item,
-      imageUrl: imageUrlOf(imageId),
-      updatedAt: updatedAt.getTime(),
-      values: {},
-      weekAgoValues: {},
-      externalValues: {},
-      estimatedForms: [],
-    }))
-  )
-  for (const { itemId, form, value, externalValue, isEstimate } of await db.select().from(itemValues)) {
-    const item = catalogue.byId.get(itemId)!
-    if (value !== null) item.values[form] = value
-    if (externalValue !== null) item.externalValues[form] = externalValue
-    if (isEstimate) (item.estimatedForms as Form[]).push(form)
+type FormRow = [form: Form, value: number | null, externalValue: number | null, isEstimate: boolean, weekAgo: number | null]
+type ItemRow = [
+  item: [id: string, name: string, Item['category'], Item['rarity'], imageId: string | null, updatedAt: number],
+  forms: FormRow[] | null,
+]
+
+const itemOf = ([[id, name, category, rarity, imageId, updatedAt], forms]: ItemRow): Item => {
+  const sets: Pick<Item, 'values' | 'weekAgoValues' | 'externalValues'> = { values: {}, weekAgoValues: {}, externalValues: {} }
+  const estimated = new Set<Form>()
+  for (const [form, value, externalValue, isEstimate, weekAgo] of forms ?? []) {
+    if (value !== null) sets.values[form] = value
+    if (weekAgo !== null) sets.weekAgoValues[form] = weekAgo
+    if (externalValue !== null) sets.externalValues[form] = externalValue
+    if (isEstimate) estimated.add(form)
   }
-  return catalogue
+  const estimatedForms = FORMS.filter((form) => estimated.has(form))
+  return { id, name, category, rarity, imageUrl: imageUrlOf(imageId), updatedAt, ...sets, estimatedForms }
 }
 
-export const createCatalogueCache = (db: Db, _clock: Clock): CatalogueCache => {
-  let cached: { revision?: number; catalogue: Catalogue } | undefined
+const compareNames = new Intl.Collator('en').compare
+
+/** One statement, so it sees one state of the data, and one JSON cell, which the drivers read far faster than rows. */
+const readCatalogue = async (db: Db, weekAgo: Date): Promise<Catalogue> => {
+  const { rows } = await db.execute<{ items: ItemRow[] | null }>(sql`
+    select json_agg(json_build_array(
+      json_build_array(id, name, category, rarity, image_id, (extract(epoch from updated_at) * 1000)::bigint), forms
+    )) as items
+    from items left join (
+      select item_id, json_agg(json_build_array(form, value, external_value, is_estimate,
+        case when value is not null and not is_estimate then (
+          select p.value from value_points p
+          where p.item_id = v.item_id and p.form = v.form and p.recorded_at <= ${weekAgo.toISOString()}
+          order by p.recorded_at desc limit 1
+        ) end
+      )) as forms
+      from item_values v group by item_id
+    ) listed on item_id = id`)
+  const items = (rows[0]!.items ?? []).map(itemOf)
+  return catalogueOf(items.sort((a, b) => compareNames(a.name, b.name) || compareNames(a.id, b.id)))
+}
+
+interface Loaded {
+  catalogue: Catalogue
+  /** When the next point of history turns a week old, and so changes a week-ago value. */
+  staleAt: number
+}
+
+const load = async (db: Db, now: number): Promise<Loaded> => {
+  const weekAgo = new Date(now - WEEK_MS)
+  const [next] = await db
+    .select({ at: min(valuePoints.recordedAt) })
+    .from(valuePoints)
+    .where(gt(valuePoints.recordedAt, weekAgo))
+  return { catalogue: await readCatalogue(db, weekAgo), staleAt: next?.at ? next.at.getTime() + WEEK_MS : Infinity }
+}
+
+const readRevision = prepared((db) => db.select().from(catalogueState).prepare('catalogue_revision'))
+
+export const createCatalogueCache = (db: Db, clock: Clock): CatalogueCache => {
+  // The promise is what is kept, so callers that arrive during a load share it.
+  let cached: { revision: number; staleAt: number; catalogue: Promise<Catalogue> } | undefined
+
+  const reload = (revision: number): Promise<Catalogue> => {
+    const loading = load(db, clock.now().getTime())
+    const entry = { revision, staleAt: Infinity, catalogue: loading.then(({ catalogue }) => catalogue) }
+    loading.then(
+      ({ staleAt }) => (entry.staleAt = staleAt),
+      () => (entry.staleAt = -Infinity)
+    )
+    cached = entry
+    return entry.catalogue
+  }
+
   return {
     current: async () => {
-      const [{ revision } = {}] = await db.select().from(catalogueState)
-      if (!cached || cached.revision !== revision) cached = { revision, catalogue: await load(db) }
-      return cached.catalogue
+      const [{ revision } = { revision: 0 }] = await readRevision(db).execute()
+      return cached?.revision === revision && clock.now().getTime() < cached.staleAt ? cached.catalogue : reload(revision)
     },
   }
 }

@@ -22,7 +22,10 @@ export const itemValues = pgTable(
     itemId: itemRef(),
     form: text({ enum: FORMS }).notNull(),
     value: units(),
+    /** The latest time for which the value was stated. Rows of an earlier date do not replace it. */
+    valueAt: time(),
     externalValue: units(),
+    externalAt: time(),
     isEstimate: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.itemId, table.form] })]

@@ -1,43 +1,31 @@
-import { readFile } from 'node:fs/promises'
-import { encodeCatalogue, FORMS, parseValue, wordsOf, type Category, type Rarity } from '@pet-trade/core'
-import { parse } from 'csv-parse/sync'
-import type { Context, Feature } from '#server/context'
-import { catalogueState, items, itemValues } from '#server/db/schema/catalogue'
-import { STARTER_SHEET } from '#server/paths'
-
-const seed = async ({ db }: Context): Promise<void> => {
-  const rows = parse<Record<string, string>>(await readFile(STARTER_SHEET), { columns: true })
-  await db.transaction(async (tx) => {
-    const claimed = await tx.insert(catalogueState).values({ revision: 1 }).onConflictDoNothing().returning()
-    if (claimed.length === 0) return
-    const idOf = (row: Record<string, string>): string => wordsOf(row.name!).join('-')
-    await tx.insert(items).values(
-      rows.map((row) => ({
-        id: idOf(row),
-        name: row.name!,
-        category: row.category as Category,
-        rarity: (row.rarity || null) as Rarity | null,
-        updatedAt: new Date(row.date!),
-      }))
-    )
-    await tx.insert(itemValues).values(
-      rows.flatMap((row) =>
-        FORMS.filter((form) => row[form]).map((form) => ({
-          itemId: idOf(row),
-          form,
-          value: parseValue(row[form]!),
-          isEstimate: true,
-        }))
-      )
-    )
-  })
-}
+import { itemIdSchema } from '@pet-trade/core/api/common'
+import { historyQuerySchema, historySchema } from '@pet-trade/core/api/history'
+import * as z from 'zod'
+import type { Feature } from '#server/context'
+import { sendCatalogue } from './catalogueReply'
+import { historyOf } from './history'
+import { seedCatalogue } from './seed'
 
 export const catalogueFeature: Feature = {
   routes: async (api, context) => {
-    await seed(context)
-    api.get('/items', { config: { access: 'guest' } }, async ({ viewer }) =>
-      encodeCatalogue((await context.catalogue.current()).items, { external: viewer?.isPro ?? false })
+    await seedCatalogue(context)
+
+    api.get(
+      '/items',
+      {
+        config: { access: 'guest' },
+        schema: { description: 'The whole catalogue in the form that `decodeCatalogue` reads. Answers 304 to If-None-Match.' },
+      },
+      async (request, reply) => sendCatalogue(request, reply, await context.catalogue.current())
+    )
+
+    api.get(
+      '/items/:id/history',
+      {
+        config: { access: 'anonymous' },
+        schema: { params: z.object({ id: itemIdSchema }), querystring: historyQuerySchema, response: { 200: historySchema } },
+      },
+      ({ params, query }) => historyOf(context, params.id, query.range)
     )
   },
 }
