@@ -1,3 +1,4 @@
+export * from './boosts'
 export * from './calculator'
 export * from './catalogue/history'
 export * from './catalogue/item'

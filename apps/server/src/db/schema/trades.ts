@@ -1,10 +1,18 @@
-import { OFFER_STATUSES, TRADE_STATUSES, VERDICTS, type TradeLine } from '@pet-trade/core'
-import { sql } from 'drizzle-orm'
+import { MAX_LINES, OFFER_STATUSES, TRADE_STATUSES, VERDICTS, type TradeLine } from '@pet-trade/core'
+import { sql, type SQL } from 'drizzle-orm'
 import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { ownedBy } from './accounts'
 import { sequence, time, units } from './columns'
 
 const lines = () => jsonb().$type<TradeLine[]>().notNull()
+
+export const SLOTS = Array.from({ length: MAX_LINES }, (_, slot) => slot)
+
+/**
+ * The item that a trade wants in one of its slots. Each slot has indexes of its own, in the feed's order, so a page of
+ * any item's trades is a short merge of them. One GIN index would have to fetch and sort every trade of a common item.
+ */
+export const wantedIn = (slot: number): SQL => sql.raw(`("get" -> ${slot} ->> 'itemId')`)
 
 export const trades = pgTable(
   'trades',
@@ -32,6 +40,21 @@ export const trades = pgTable(
     index('trades_closing_index')
       .on(table.status, table.closesAt)
       .where(sql`${table.status} in ('open', 'pending')`),
+    index('trades_feed_index')
+      .on(table.seq)
+      .where(sql`${table.status} = 'open'`),
+    index('trades_boosted_index')
+      .on(table.boostedUntil, table.seq)
+      .where(sql`${table.status} = 'open' and ${table.boostedUntil} is not null`),
+    ...SLOTS.flatMap((slot) => {
+      const isListed = sql`${table.status} = 'open' and ${wantedIn(slot)} is not null`
+      return [
+        index(`trades_feed_slot_${slot}_index`).on(wantedIn(slot), table.seq).where(isListed),
+        index(`trades_boosted_slot_${slot}_index`)
+          .on(wantedIn(slot), table.boostedUntil, table.seq)
+          .where(sql`${isListed} and ${table.boostedUntil} is not null`),
+      ]
+    }),
   ]
 )
 export type TradeRow = typeof trades.$inferSelect

@@ -1,0 +1,58 @@
+import * as z from 'zod'
+import { MAX_VIEWS_IN_BATCH } from '../boosts/rules'
+import { timeSchema } from './common'
+import { tradeSummarySchema } from './tradeSummary'
+
+const hourly = z.array(z.int())
+const tallySchema = z.object({ ms: z.number(), reached: hourly, opens: hourly, offers: hourly })
+
+const boostTimesSchema = z.object({
+  id: z.uuid(),
+  tradeId: z.uuid(),
+  startedAt: timeSchema,
+  /** Less than 24 hours after the start when the trade stopped, or will stop, being open first. */
+  endsAt: timeSchema,
+})
+
+export const startedBoostSchema = boostTimesSchema.extend({ boostedUntil: timeSchema })
+export type StartedBoost = z.infer<typeof startedBoostSchema>
+
+export const boostSchema = boostTimesSchema.extend({
+  trade: tradeSummarySchema,
+  /** False when the trade had been boosted before. `before` is then the time before its first boost. */
+  isFirst: z.boolean(),
+  before: tallySchema,
+  during: tallySchema,
+})
+export type Boost = z.infer<typeof boostSchema>
+
+export const boostListQuerySchema = z.object({
+  tradeId: z.uuid().optional(),
+  cursor: z.coerce.number().int().min(1).max(Number.MAX_SAFE_INTEGER).optional(),
+})
+export const boostListSchema = z.object({ boosts: z.array(boostSchema), nextCursor: z.string().nullable() })
+export type BoostList = z.infer<typeof boostListSchema>
+
+export const boostAllowanceSchema = z.object({
+  /** Boosts not yet used this UTC day. Spending one takes Pro. */
+  left: z.int(),
+  resetsAt: timeSchema,
+  /** A confirmed scammer cannot boost. */
+  isBarred: z.boolean(),
+  /** The boosts started in the last 24 hours, running or ended early. */
+  recent: z.array(boostTimesSchema),
+})
+export type BoostAllowance = z.infer<typeof boostAllowanceSchema>
+
+export const busyHoursSchema = z.object({ busiest: z.object({ from: timeSchema, to: timeSchema }).nullable() })
+export type BusyHours = z.infer<typeof busyHoursSchema>
+
+export const viewBatchSchema = z.object({
+  /** A random id that a guest's device keeps. A signed-in viewer is counted by account. */
+  deviceId: z.uuid().optional(),
+  views: z
+    .array(z.object({ tradeId: z.uuid(), isOpened: z.boolean() }))
+    .min(1)
+    .max(MAX_VIEWS_IN_BATCH),
+})
+export type ViewBatch = z.infer<typeof viewBatchSchema>

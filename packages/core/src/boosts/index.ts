@@ -1,0 +1,3 @@
+export * from './busyHours'
+export * from './results'
+export * from './rules'
