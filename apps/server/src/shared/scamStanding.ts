@@ -1,22 +1,29 @@
 import { scamStatusOf, type ScamStatus } from '@pet-trade/core'
+import type { PlayerWarnings } from '@pet-trade/core/api/scams'
 import { eq, sql } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
 import { usernameHistory } from '#server/db/schema/accounts'
 import { scamReports } from '#server/db/schema/safety'
 
-export const reportCounts = {
+/** To select from the reports of one username. */
+export const standingColumns = {
+  gameUsername: sql<string>`min(${scamReports.gameUsername})`,
   pending: sql<number>`count(*) filter (where ${scamReports.status} = 'pending')::int`,
   confirmed: sql<number>`count(*) filter (where ${scamReports.status} = 'confirmed')::int`,
 }
 
-/** The worst standing among all the game usernames that an account has had. */
-export const scamStatusOfUser = async (db: Db, userId: string): Promise<ScamStatus | null> => {
+/** The worst listing among all the game usernames that an account has had. */
+export const scamListingOfUser = async (db: Db, userId: string): Promise<PlayerWarnings['listing']> => {
   const names = await db
-    .select(reportCounts)
+    .select(standingColumns)
     .from(usernameHistory)
     .innerJoin(scamReports, eq(scamReports.usernameKey, usernameHistory.usernameKey))
     .where(eq(usernameHistory.userId, userId))
     .groupBy(usernameHistory.usernameKey)
-  const statuses = names.map(scamStatusOf)
-  return statuses.includes('confirmed') ? 'confirmed' : (statuses.find(Boolean) ?? null)
+  const [worst] = names.toSorted((one, other) => other.confirmed - one.confirmed || other.pending - one.pending)
+  const status = worst && scamStatusOf(worst)
+  return status ? { gameUsername: worst.gameUsername, status } : null
 }
+
+export const scamStatusOfUser = async (db: Db, userId: string): Promise<ScamStatus | null> =>
+  (await scamListingOfUser(db, userId))?.status ?? null

@@ -6,3 +6,6 @@ export const cleanUsername = (text: string): string => text.trim().replace(/^@/,
 
 /** Usernames match whatever their case or a leading @. */
 export const usernameKeyOf = (text: string): string => cleanUsername(text).toLowerCase()
+
+/** A game username, or the `roblox_user_123` that the platform puts in place of a name it has taken away. */
+export const isReportableUsername = (text: string): boolean => isGameUsername(text) || /^roblox_user_\d{1,20}$/i.test(text)

@@ -1,26 +1,104 @@
-import { REPORT_STATUSES } from '@pet-trade/core'
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { leftBy } from './accounts'
+import { CASE_STATUSES, FLAG_REASONS, REPORT_STATUSES, TRADE_STATUSES } from '@pet-trade/core'
+import { sql } from 'drizzle-orm'
+import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { leftBy, ownedBy, users } from './accounts'
+import { messages } from './chat'
 import { sequence, time } from './columns'
+import { images } from './system'
+import { trades } from './trades'
 
 export const scamReports = pgTable(
   'scam_reports',
   {
     id: uuid().primaryKey().defaultRandom(),
+    seq: sequence(),
     reporterId: leftBy(),
+    /** The reporter, unless the report is confirmed. Others go with the account, or one person could sign up thrice and count as three. */
+    goesWithId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     gameUsername: text().notNull(),
     usernameKey: text().notNull(),
-    description: text().notNull(),
     status: text({ enum: REPORT_STATUSES }).notNull().default('pending'),
     createdAt: time().notNull(),
   },
-  (table) => [index().on(table.usernameKey)]
+  (table) => [
+    // In byte order, whatever the database's locale, so that the names with one prefix lie together.
+    index('scam_reports_search').using('btree', table.usernameKey.op('text_pattern_ops'), table.status, table.gameUsername),
+    uniqueIndex('scam_reports_one_pending')
+      .on(table.reporterId, table.usernameKey)
+      .where(sql`status = 'pending'`),
+    index().on(table.status, table.seq),
+    index().on(table.reporterId, table.seq),
+    index().on(table.goesWithId),
+  ]
 )
 
-export const moderationLog = pgTable('moderation_log', {
-  seq: sequence().primaryKey(),
-  moderatorId: leftBy(),
-  action: text().notNull(),
-  detail: text().notNull(),
-  at: time().notNull(),
-})
+const reportRef = () =>
+  uuid()
+    .notNull()
+    .references(() => scamReports.id, { onDelete: 'cascade' })
+
+/** What the reporter wrote. It always goes with the account, as their pictures do. */
+export const scamStatements = pgTable(
+  'scam_statements',
+  {
+    reportId: reportRef().primaryKey(),
+    authorId: ownedBy(),
+    description: text().notNull(),
+    /** A hash of all that was sent, by which a retry is known. */
+    fingerprint: text().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.authorId, table.fingerprint)]
+)
+
+export const scamEvidence = pgTable(
+  'scam_evidence',
+  {
+    imageId: uuid()
+      .primaryKey()
+      .references(() => images.id, { onDelete: 'cascade' }),
+    seq: sequence(),
+    reportId: reportRef(),
+  },
+  (table) => [index().on(table.reportId)]
+)
+
+/** One reported trade or one reported message, however many players flag it. */
+export const cases = pgTable(
+  'moderation_cases',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: sequence(),
+    tradeId: uuid().references(() => trades.id, { onDelete: 'cascade' }),
+    messageId: uuid().references(() => messages.id, { onDelete: 'cascade' }),
+    status: text({ enum: CASE_STATUSES }).notNull().default('open'),
+    /** The status that a hidden trade goes back to. */
+    tradeStatusBefore: text({ enum: TRADE_STATUSES }),
+    openedAt: time().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.tradeId), uniqueIndex().on(table.messageId), index().on(table.status, table.seq)]
+)
+export type CaseRow = typeof cases.$inferSelect
+
+export const flags = pgTable(
+  'flags',
+  {
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id, { onDelete: 'cascade' }),
+    reporterId: ownedBy(),
+    reason: text({ enum: FLAG_REASONS }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.caseId, table.reporterId] }), index().on(table.reporterId)]
+)
+
+export const moderationLog = pgTable(
+  'moderation_log',
+  {
+    seq: sequence().primaryKey(),
+    moderatorId: leftBy(),
+    action: text().notNull(),
+    detail: text().notNull(),
+    at: time().notNull(),
+  },
+  (table) => [index().on(table.moderatorId)]
+)
