@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@pet-trade/core'
-import { lte, sql } from 'drizzle-orm'
+import { eq, lte, sql } from 'drizzle-orm'
 import type { Context, Job } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { rateWindows } from '#server/db/schema/system'
@@ -11,6 +11,8 @@ export interface Rate {
   max: number
   windowMs: number
 }
+
+const keyHashOf = (rate: Rate, who: string): string => hashOf(`${rate.name}:${who}`)
 
 const countCall = prepared((db) => {
   const isOver = lte(rateWindows.endsAt, sql.placeholder('now'))
@@ -32,11 +34,14 @@ const countCall = prepared((db) => {
 export const limitRate = async ({ db, clock }: Pick<Context, 'db' | 'clock'>, rate: Rate, who: string): Promise<void> => {
   const now = clock.now()
   const endsAt = new Date(now.getTime() + rate.windowMs)
-  const [window] = await countCall(db).execute({ keyHash: hashOf(`${rate.name}:${who}`), endsAt, now: now.toISOString() })
+  const [window] = await countCall(db).execute({ keyHash: keyHashOf(rate, who), endsAt, now: now.toISOString() })
   if (window!.count <= rate.max) return
   const minutes = Math.ceil((window!.endsAt.getTime() - now.getTime()) / MINUTE_MS)
   throw new Refusal(429, 'too_fast', `That is too many tries. Wait ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`)
 }
+
+export const resetRate = async ({ db }: Pick<Context, 'db'>, rate: Rate, who: string): Promise<void> =>
+  void (await db.delete(rateWindows).where(eq(rateWindows.keyHash, keyHashOf(rate, who))))
 
 export const dropOldRateWindows: Job = {
   name: 'drop-old-rate-windows',
