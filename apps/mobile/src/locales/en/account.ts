@@ -1,1 +1,1 @@
-export const account = {} as const
+export const account = { ad: { mark: 'Ad', text: 'Boost trades and track your pets' } } as const
