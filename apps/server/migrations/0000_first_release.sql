@@ -5,6 +5,22 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"guesses" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"reference" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"check_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_reference_pk" PRIMARY KEY("store","reference")
+);
+--> statement-breakpoint
 CREATE TABLE "username_history" (
 	"user_id" uuid NOT NULL,
 	"username_key" text NOT NULL,
@@ -256,6 +272,7 @@ CREATE TABLE "trades" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "username_history" ADD CONSTRAINT "username_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boosts" ADD CONSTRAINT "boosts_trade_id_trades_id_fk" FOREIGN KEY ("trade_id") REFERENCES "public"."trades"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boosts" ADD CONSTRAINT "boosts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -290,6 +307,8 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_trade_id_trades_id_fk" FOREIGN KEY (
 ALTER TABLE "offers" ADD CONSTRAINT "offers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trades" ADD CONSTRAINT "trades_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "boosts_trade_id_seq_index" ON "boosts" USING btree ("trade_id","seq");--> statement-breakpoint
 CREATE INDEX "boosts_owner_id_seq_index" ON "boosts" USING btree ("owner_id","seq");--> statement-breakpoint
 CREATE INDEX "boosts_unsettled_index" ON "boosts" USING btree ("ends_at") WHERE "boosts"."during" is null;--> statement-breakpoint

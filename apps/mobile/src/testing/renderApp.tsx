@@ -26,6 +26,7 @@ export const aPlayer = (fields = {}) => ({
   proExpiresAt: null,
   rating: null,
   ratingCount: 0,
+  completedTrades: 0,
   bio: null,
   bannerColor: null,
   createdAt: '2026-01-01T00:00:00.000Z',

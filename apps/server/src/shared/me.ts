@@ -1,15 +1,28 @@
 import type { Me } from '@pet-trade/core/api/users'
+import { eq } from 'drizzle-orm'
 import type { Config } from '#server/config'
-import type { UserRow } from '#server/db/schema/accounts'
-import { userSummaryOf } from './users'
+import type { Db } from '#server/db/database'
+import { users, type UserRow } from '#server/db/schema/accounts'
+import { signInFirst } from '#server/http/access'
+import { profileOf } from './users'
 
 export const meOf = (user: UserRow, config: Config, now: Date): Me => ({
-  ...userSummaryOf(user, now),
+  ...profileOf(user, now),
   email: user.email,
   role: config.MODERATOR_EMAILS.includes(user.email) ? 'moderator' : 'user',
   hasProfile: user.displayName !== '',
-  bio: user.bio,
-  bannerColor: user.bannerColor,
   proExpiresAt: user.proExpiresAt?.toISOString() ?? null,
-  createdAt: user.createdAt.toISOString(),
 })
+
+/** Makes changes to one account take turns, and refuses if it has just been deleted. */
+export const lockAccount = async (tx: Db, userId: string): Promise<UserRow> => {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update')
+  if (!user) throw signInFirst()
+  return user
+}
+
+export const updateAccount = async (tx: Db, userId: string, columns: Partial<UserRow>): Promise<UserRow> => {
+  const [user] = await tx.update(users).set(columns).where(eq(users.id, userId)).returning()
+  if (!user) throw signInFirst()
+  return user
+}

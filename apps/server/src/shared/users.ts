@@ -1,3 +1,4 @@
+import type { Profile } from '@pet-trade/core/api/accounts'
 import type { UserSummary } from '@pet-trade/core/api/users'
 import { users, type UserRow } from '#server/db/schema/accounts'
 import { imageUrlOf } from './images'
@@ -20,3 +21,15 @@ export const userSummaryOf = (user: UserSummaryRow, now: Date): UserSummary => (
   rating: user.ratingCount > 0 ? user.ratingSum / user.ratingCount : null,
   ratingCount: user.ratingCount,
 })
+
+/** The bio and banner stay stored when Pro ends, and show again when it is renewed. */
+export const profileOf = (user: UserRow, now: Date): Profile => {
+  const summary = userSummaryOf(user, now)
+  return {
+    ...summary,
+    bio: summary.isPro ? user.bio : null,
+    bannerColor: summary.isPro ? user.bannerColor : null,
+    completedTrades: user.completedTrades,
+    createdAt: user.createdAt.toISOString(),
+  }
+}

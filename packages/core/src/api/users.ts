@@ -22,6 +22,7 @@ export const meSchema = userSummarySchema.extend({
   hasProfile: z.boolean(),
   bio: z.string().nullable(),
   bannerColor: z.string().nullable(),
+  completedTrades: z.int(),
   proExpiresAt: timeSchema.nullable(),
   createdAt: timeSchema,
 })

@@ -1,3 +1,4 @@
+import { STORE_NAMES } from '@pet-trade/core/api/billing'
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 
@@ -37,3 +38,25 @@ export const sessions = pgTable(
 export const usernameHistory = pgTable('username_history', { userId: ownedBy(), usernameKey: text().notNull() }, (table) => [
   primaryKey({ columns: [table.userId, table.usernameKey] }),
 ])
+
+/** The one code that an address may sign in with. */
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  guesses: integer().notNull(),
+  expiresAt: time().notNull(),
+})
+
+/** The key is what ties a purchase to one account. `users.proExpiresAt` is the latest `endsAt` of an account's rows. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  {
+    store: text({ enum: STORE_NAMES }).notNull(),
+    reference: text().notNull(),
+    userId: ownedBy(),
+    endsAt: time().notNull(),
+    /** When to ask the store about it again. Null once it cannot come back. */
+    checkAt: time(),
+  },
+  (table) => [primaryKey({ columns: [table.store, table.reference] }), index().on(table.userId), index().on(table.checkAt)]
+)

@@ -1,12 +1,29 @@
-import { meSchema } from '@pet-trade/core/api/users'
-import type { Feature } from '#server/context'
-import { viewerOf } from '#server/http/access'
-import { meOf } from '#server/shared/me'
+import { HOUR_MS } from '@pet-trade/core'
+import { lte } from 'drizzle-orm'
+import { readSettings } from '#server/config'
+import type { Feature, Job } from '#server/context'
+import { sessions, signInCodes } from '#server/db/schema/accounts'
+import { legalRoutes } from './legalPages'
+import { profileRoutes } from './profileRoutes'
+import { accountSettingsSchema } from './settings'
+import { signInRoutes } from './signInRoutes'
+
+const dropExpiredSecrets: Job = {
+  name: 'drop-expired-codes-and-sessions',
+  everyMs: HOUR_MS,
+  run: async ({ db, clock, live }) => {
+    await db.delete(signInCodes).where(lte(signInCodes.expiresAt, clock.now()))
+    const ended = await db.delete(sessions).where(lte(sessions.expiresAt, clock.now())).returning()
+    for (const { tokenHash } of ended) live.disconnect(tokenHash)
+  },
+}
 
 export const accountsFeature: Feature = {
-  routes: (api, { config, clock }) => {
-    api.get('/me', { config: { access: 'signedIn' }, schema: { response: { 200: meSchema } } }, (request) =>
-      meOf(viewerOf(request), config, clock.now())
-    )
+  jobs: [dropExpiredSecrets],
+  routes: async (api, context) => {
+    const settings = readSettings(accountSettingsSchema, context.config.env)
+    await signInRoutes(api, context, settings)
+    profileRoutes(api, context)
+    legalRoutes(api, settings)
   },
 }

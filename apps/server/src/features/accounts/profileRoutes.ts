@@ -1,0 +1,90 @@
+import { HOUR_MS } from '@pet-trade/core'
+import { AVATAR_SIDE, profileEditSchema, profileSchema } from '@pet-trade/core/api/accounts'
+import { doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
+import { meSchema, type Me } from '@pet-trade/core/api/users'
+import { and, eq, ne } from 'drizzle-orm'
+import type { Api, Context } from '#server/context'
+import { users, type UserRow } from '#server/db/schema/accounts'
+import { requireAccess, viewerOf } from '#server/http/access'
+import { invalid, notFound } from '#server/http/errors'
+import { reencodeImage } from '#server/shared/images'
+import { meOf, updateAccount } from '#server/shared/me'
+import { logModeration } from '#server/shared/moderationLog'
+import { limitRate, type Rate } from '#server/shared/rateLimit'
+import { profileOf } from '#server/shared/users'
+import { replaceAvatar, saveProfile } from './profiles'
+
+const EDITS: Rate = { name: 'profile-edits', max: 60, windowMs: HOUR_MS }
+
+const signedIn = { access: 'signedIn' } as const
+const repliesMe = { response: { 200: meSchema } }
+
+export const profileRoutes = (api: Api, context: Context): void => {
+  const { db, config, clock, live } = context
+
+  /** Tells the player's other devices, and makes the reply for this one. */
+  const announce = (user: UserRow): Me => {
+    live.refresh([user.id], 'me')
+    return meOf(user, config, clock.now())
+  }
+
+  const findPlayer = async (id: string): Promise<UserRow> => {
+    const [user] = await db
+      .select()
+      .from(users)
+      .where(and(eq(users.id, id), ne(users.displayName, '')))
+    if (!user) throw notFound('player')
+    return user
+  }
+
+  api.get('/me', { config: signedIn, schema: repliesMe }, (request) => meOf(viewerOf(request), config, clock.now()))
+
+  api.put('/me', { config: signedIn, schema: { body: profileEditSchema, ...repliesMe } }, async (request) => {
+    const viewer = viewerOf(request)
+    if (request.body.bio || request.body.bannerColor) requireAccess(viewer, 'pro')
+    await limitRate(context, EDITS, viewer.id)
+    return announce(await saveProfile(db, viewer.id, request.body))
+  })
+
+  api.delete('/me', { config: signedIn, schema: { response: { 200: doneSchema } } }, async (request) => {
+    const { id } = viewerOf(request)
+    await db.delete(users).where(eq(users.id, id))
+    live.disconnect(id)
+    return { ok: true } as const
+  })
+
+  api.put(
+    '/me/avatar',
+    { config: { access: 'trader' }, schema: { consumes: ['multipart/form-data'], ...repliesMe } },
+    async (request) => {
+      const { id } = viewerOf(request)
+      await limitRate(context, EDITS, id)
+      const file = request.isMultipart() && (await request.file({ limits: { files: 1 } }))
+      if (!file) throw invalid('image', 'Choose a picture.')
+      const picture = await reencodeImage(await file.toBuffer(), AVATAR_SIDE)
+      return announce(await db.transaction((tx) => replaceAvatar(tx, id, picture)))
+    }
+  )
+
+  api.delete('/me/avatar', { config: signedIn, schema: repliesMe }, async (request) =>
+    announce(await db.transaction((tx) => replaceAvatar(tx, viewerOf(request).id, null)))
+  )
+
+  const ofPlayer = { params: idParamsSchema, response: { 200: profileSchema } }
+
+  api.get('/users/:id', { config: { access: 'anonymous' }, schema: ofPlayer }, async ({ params }) =>
+    profileOf(await findPlayer(params.id), clock.now())
+  )
+
+  api.post('/users/:id/clear', { config: { access: 'moderator' }, schema: ofPlayer }, async (request) => {
+    const { id, displayName } = await findPlayer(request.params.id)
+    const detail = `Removed the picture and bio of ${displayName}`
+    const cleared = await db.transaction(async (tx) => {
+      await replaceAvatar(tx, id, null)
+      await logModeration(tx, { moderatorId: viewerOf(request).id, action: 'clear_profile', detail, at: clock.now() })
+      return updateAccount(tx, id, { bio: null })
+    })
+    live.refresh([id], 'me')
+    return profileOf(cleared, clock.now())
+  })
+}

@@ -1,0 +1,88 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pet-trade/core'
+import type { ProductId, StoreName } from '@pet-trade/core/api/billing'
+import { eq, max, sql, type SQL } from 'drizzle-orm'
+import type { Context } from '#server/context'
+import type { Db } from '#server/db/database'
+import { subscriptions } from '#server/db/schema/accounts'
+import { Refusal } from '#server/http/errors'
+import { lockAccount, updateAccount } from '#server/shared/me'
+import { isProAt } from '#server/shared/users'
+import type { Standing } from './store'
+
+const LOCAL_DAYS: Record<ProductId, number> = { pro_monthly: 30, pro_yearly: 365 }
+
+export const RETRY_MS = 5 * MINUTE_MS
+const REFUND_CHECK_MS = 6 * HOUR_MS
+/** Both stores go on trying a failed payment for up to this long. */
+const RECOVERY_MS = 60 * DAY_MS
+
+export interface Subscription {
+  store: StoreName
+  reference: string
+  userId: string
+}
+
+const rowOf = ({ store, reference }: Subscription): SQL =>
+  sql`${subscriptions.store} = ${store} and ${subscriptions.reference} = ${reference}`
+
+/** While it runs: for a refund, and at its end for the renewal. After that: ever less often, for a late payment. */
+const nextCheck = (endsAt: Date, now: Date): Date | null => {
+  const leftMs = endsAt.getTime() - now.getTime()
+  if (-leftMs > RECOVERY_MS) return null
+  const waitMs = leftMs > 0 ? Math.min(leftMs, REFUND_CHECK_MS) : Math.min(Math.max(-leftMs, RETRY_MS), DAY_MS)
+  return new Date(now.getTime() + waitMs)
+}
+
+/** Ties the subscription to its account, or refuses if another has it. With no `paidUntil` it ends now, unless it already has. */
+const claim = async (tx: Db, subscription: Subscription, paidUntil: Date | null, now: Date): Promise<Date> => {
+  const [row] = await tx
+    .insert(subscriptions)
+    .values({ ...subscription, endsAt: paidUntil ?? now })
+    .onConflictDoUpdate({
+      target: [subscriptions.store, subscriptions.reference],
+      set: { endsAt: paidUntil ?? sql`least(${subscriptions.endsAt}, excluded.ends_at)`, checkAt: null },
+      setWhere: eq(subscriptions.userId, subscription.userId),
+    })
+    .returning()
+  if (!row) throw new Refusal(409, 'receipt_taken', 'That purchase belongs to another Pet Trade account. Sign in to that one.')
+  return row.endsAt
+}
+
+export const checkAgainAt = async (db: Db, subscription: Subscription, checkAt: Date | null): Promise<void> =>
+  void (await db.update(subscriptions).set({ checkAt }).where(rowOf(subscription)))
+
+/** Stores how a subscription stands, and from all of the account's subscriptions, when its Pro ends. */
+export const recordStanding = async (
+  { db, clock, live }: Context,
+  subscription: Subscription,
+  standing: Standing
+): Promise<void> => {
+  const { userId, store } = subscription
+  const now = clock.now()
+  const hasChanged = await db.transaction(async (tx) => {
+    const before = await lockAccount(tx, userId)
+    if (standing.replaces) await claim(tx, { ...subscription, reference: standing.replaces }, null, now)
+    const endsAt = await claim(tx, subscription, standing.paidUntil, now)
+    if (store !== 'local') await checkAgainAt(tx, subscription, nextCheck(endsAt, now))
+
+    const [latest] = await tx
+      .select({ proExpiresAt: max(subscriptions.endsAt) })
+      .from(subscriptions)
+      .where(eq(subscriptions.userId, userId))
+    const after = await updateAccount(tx, userId, latest!)
+    return before.proExpiresAt?.getTime() !== after.proExpiresAt?.getTime()
+  })
+  if (hasChanged) live.refresh([userId], 'me')
+}
+
+/** As in a real store, buying what one already has changes nothing. */
+export const buyLocally = async (
+  context: Context,
+  buyer: { id: string; proExpiresAt: Date | null },
+  productId: ProductId
+): Promise<void> => {
+  const now = context.clock.now()
+  if (isProAt(buyer, now)) return
+  const paidUntil = new Date(now.getTime() + LOCAL_DAYS[productId] * DAY_MS)
+  await recordStanding(context, { store: 'local', reference: buyer.id, userId: buyer.id }, { paidUntil })
+}
