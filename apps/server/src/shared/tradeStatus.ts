@@ -1,8 +1,10 @@
 import type { TradeStatus } from '@pet-trade/core'
 import { and, eq, gt } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
+import { boosts } from '#server/db/schema/boosts'
 import { offers, trades, type TradeRow } from '#server/db/schema/trades'
 import { notFound } from '#server/http/errors'
+import { forgetViewers, settleBoosts } from './boostTallies'
 import { statusAt } from './tradeSummaries'
 
 /** Reads a trade and holds it for the rest of the transaction, so that changes to it happen one at a time. */
@@ -12,6 +14,19 @@ export const lockTrade = async (tx: Db, tradeId: string, now: Date): Promise<Tra
   return { ...trade, status: statusAt(trade, now) }
 }
 
+const endBoost = async (tx: Db, tradeId: string, now: Date): Promise<void> => {
+  await tx
+    .update(trades)
+    .set({ boostedUntil: now })
+    .where(and(eq(trades.id, tradeId), gt(trades.boostedUntil, now)))
+  await tx
+    .update(boosts)
+    .set({ endsAt: now })
+    .where(and(eq(boosts.tradeId, tradeId), gt(boosts.endsAt, now)))
+  await settleBoosts(tx, now, tradeId)
+  await forgetViewers(tx, tradeId)
+}
+
 /**
  * The one way a trade's status changes, inside the transaction that locked it. Leaving `open` ends its boost
  * and declines the offers still waiting. Returns the players whose offers were declined.
@@ -19,10 +34,7 @@ export const lockTrade = async (tx: Db, tradeId: string, now: Date): Promise<Tra
 export const setTradeStatus = async (tx: Db, tradeId: string, status: TradeStatus, now: Date): Promise<string[]> => {
   await tx.update(trades).set({ status }).where(eq(trades.id, tradeId))
   if (status === 'open') return []
-  await tx
-    .update(trades)
-    .set({ boostedUntil: now })
-    .where(and(eq(trades.id, tradeId), gt(trades.boostedUntil, now)))
+  await endBoost(tx, tradeId, now)
   const declined = await tx
     .update(offers)
     .set({ status: 'declined' })

@@ -6,16 +6,14 @@ import { tradeSummarySchema } from './tradeSummary'
 const hourly = z.array(z.int())
 const tallySchema = z.object({ ms: z.number(), reached: hourly, opens: hourly, offers: hourly })
 
-const boostTimesSchema = z.object({
+export const boostTimesSchema = z.object({
   id: z.uuid(),
   tradeId: z.uuid(),
   startedAt: timeSchema,
   /** Less than 24 hours after the start when the trade stopped, or will stop, being open first. */
   endsAt: timeSchema,
 })
-
-export const startedBoostSchema = boostTimesSchema.extend({ boostedUntil: timeSchema })
-export type StartedBoost = z.infer<typeof startedBoostSchema>
+export type BoostTimes = z.infer<typeof boostTimesSchema>
 
 export const boostSchema = boostTimesSchema.extend({
   trade: tradeSummarySchema,

@@ -1,0 +1,67 @@
+import { BOOST_MS, DAILY_BOOSTS, nextUtcMidnight } from '@pet-trade/core'
+import type { BoostAllowance, BoostList, BoostTimes } from '@pet-trade/core/api/boosts'
+import { and, desc, eq, gt, lt } from 'drizzle-orm'
+import type { Context } from '#server/context'
+import { boosts, type BoostRow } from '#server/db/schema/boosts'
+import { duringOf } from '#server/shared/boostTallies'
+import { usedToday } from '#server/shared/dailyCounters'
+import { findTradeSummaries } from '#server/shared/tradeSummaries'
+import { isBarred } from './startBoost'
+
+const PAGE_SIZE = 20
+
+export const timesOf = ({ id, tradeId, startedAt, endsAt }: BoostRow): BoostTimes => ({
+  id,
+  tradeId,
+  startedAt: startedAt.toISOString(),
+  endsAt: endsAt.toISOString(),
+})
+
+export const allowanceOf = async ({ db, clock }: Context, userId: string): Promise<BoostAllowance> => {
+  const now = clock.now()
+  const recent = await db
+    .select()
+    .from(boosts)
+    .where(and(eq(boosts.ownerId, userId), gt(boosts.startedAt, new Date(now.getTime() - BOOST_MS))))
+    .orderBy(desc(boosts.seq))
+  return {
+    left: DAILY_BOOSTS - (await usedToday(db, userId, 'boostsUsed', now)),
+    resetsAt: nextUtcMidnight(now).toISOString(),
+    isBarred: await isBarred(db, userId),
+    recent: recent.map(timesOf),
+  }
+}
+
+export const listBoosts = async (
+  { db, clock }: Context,
+  userId: string,
+  { tradeId, cursor }: { tradeId?: string; cursor?: number }
+): Promise<BoostList> => {
+  const now = clock.now()
+  const rows = await db
+    .select()
+    .from(boosts)
+    .where(
+      and(
+        eq(boosts.ownerId, userId),
+        tradeId ? eq(boosts.tradeId, tradeId) : undefined,
+        cursor ? lt(boosts.seq, cursor) : undefined
+      )
+    )
+    .orderBy(desc(boosts.seq))
+    .limit(PAGE_SIZE + 1)
+  const page = rows.slice(0, PAGE_SIZE)
+  const trades = await findTradeSummaries(
+    db,
+    page.map((boost) => boost.tradeId),
+    now
+  )
+  const withResults = page.map(async (boost) => ({
+    ...timesOf(boost),
+    trade: trades.get(boost.tradeId)!,
+    isFirst: boost.isFirst,
+    before: boost.before,
+    during: await duringOf(db, boost, now),
+  }))
+  return { boosts: await Promise.all(withResults), nextCursor: rows.length > PAGE_SIZE ? String(page.at(-1)!.seq) : null }
+}

@@ -1,0 +1,72 @@
+import { BOOST_MS, boostEndOf, DAILY_BOOSTS, type Tally } from '@pet-trade/core'
+import { and, eq } from 'drizzle-orm'
+import type { Context } from '#server/context'
+import type { Db } from '#server/db/database'
+import { boosts, type BoostRow } from '#server/db/schema/boosts'
+import { trades, type TradeRow } from '#server/db/schema/trades'
+import { Refusal } from '#server/http/errors'
+import { forgetViewers, tallyOf } from '#server/shared/boostTallies'
+import { spendToday } from '#server/shared/dailyCounters'
+import { scamStatusOfUser } from '#server/shared/scamStanding'
+import { lockTrade } from '#server/shared/tradeStatus'
+
+interface BoostRequest {
+  userId: string
+  tradeId: string
+  idempotencyKey: string | undefined
+}
+
+export const isBarred = async (db: Db, userId: string): Promise<boolean> => (await scamStatusOfUser(db, userId)) === 'confirmed'
+
+const findRetried = async (tx: Db, { userId, tradeId, idempotencyKey }: BoostRequest): Promise<BoostRow | undefined> => {
+  if (!idempotencyKey) return undefined
+  const [boost] = await tx
+    .select()
+    .from(boosts)
+    .where(and(eq(boosts.ownerId, userId), eq(boosts.idempotencyKey, idempotencyKey)))
+  if (boost && boost.tradeId !== tradeId) throw new Refusal(409, 'key_reused', 'That Idempotency-Key boosted another trade.')
+  return boost
+}
+
+const spendBoost = async (tx: Db, trade: TradeRow, now: Date): Promise<void> => {
+  if (trade.status !== 'open') throw new Refusal(409, 'not_open', 'Only open trades can be boosted.')
+  if (trade.boostedUntil && trade.boostedUntil > now) throw new Refusal(409, 'already_boosted', 'This trade is already boosted.')
+  if (await isBarred(tx, trade.ownerId))
+    throw new Refusal(403, 'confirmed_scammer', 'Your game username is listed as a confirmed scammer, so you cannot boost.')
+  if (!(await spendToday(tx, trade.ownerId, 'boostsUsed', DAILY_BOOSTS, now)))
+    throw new Refusal(429, 'boost_used', "You have used today's boost. The next is ready at 00:00 UTC.")
+}
+
+/** Viewers are not counted again once a trade's boost has ended, so a later boost is set beside the same time as the first. */
+const takeBefore = async (tx: Db, trade: TradeRow, now: Date): Promise<{ isFirst: boolean; before: Tally }> => {
+  const [earlier] = await tx.select({ before: boosts.before }).from(boosts).where(eq(boosts.tradeId, trade.id)).limit(1)
+  if (earlier) return { isFirst: false, before: earlier.before }
+  const from = new Date(Math.max(trade.createdAt.getTime(), now.getTime() - BOOST_MS))
+  const before = await tallyOf(tx, { tradeId: trade.id, subjectId: trade.id, from, to: new Date(now.getTime() - 1) })
+  await forgetViewers(tx, trade.id)
+  return { isFirst: true, before: { ...before, ms: now.getTime() - from.getTime() } }
+}
+
+/** Boosts a Pro player's trade in one transaction, so that a refusal spends nothing. */
+export const startBoost = ({ db, clock }: Pick<Context, 'db' | 'clock'>, request: BoostRequest): Promise<BoostRow> =>
+  db.transaction(async (tx) => {
+    const { userId, tradeId, idempotencyKey } = request
+    const now = clock.now()
+    const trade = await lockTrade(tx, tradeId, now)
+    if (trade.ownerId !== userId) throw new Refusal(403, 'not_yours', 'You can only boost your own trades.')
+    const retried = await findRetried(tx, request)
+    if (retried) return retried
+
+    await spendBoost(tx, trade, now)
+    // The feed ranks boosts by this, so it is the full 24 hours even when the trade closes first.
+    await tx
+      .update(trades)
+      .set({ boostedUntil: new Date(now.getTime() + BOOST_MS) })
+      .where(eq(trades.id, tradeId))
+    const endsAt = new Date(boostEndOf(now.getTime(), trade.closesAt.getTime()))
+    const [boost] = await tx
+      .insert(boosts)
+      .values({ tradeId, ownerId: userId, idempotencyKey, startedAt: now, endsAt, ...(await takeBefore(tx, trade, now)) })
+      .returning()
+    return boost!
+  })

@@ -1,0 +1,174 @@
+import { DAY_MS, HOUR_MS, lineOf, TRADE_LIFETIME_MS } from '@pet-trade/core'
+import { feedPageSchema } from '@pet-trade/core/api/feed'
+import { eq } from 'drizzle-orm'
+import { beforeEach, expect, test } from 'vitest'
+import { blocks } from '#server/db/schema/chat'
+import { offers, trades } from '#server/db/schema/trades'
+import { feedPage, idsOf, walkFeed } from '#server/testing/feedWalk'
+import { serverForTests } from '#server/testing/serverForTests'
+
+const server = serverForTests()
+let owner
+
+beforeEach(async () => {
+  await server.db.delete(trades)
+  server.clock.advance(HOUR_MS)
+  owner = await server.addPlayer()
+})
+
+const inMs = (ms) => new Date(server.clock.now().getTime() + ms)
+const boostedAt = (n) => ({ boostedUntil: inMs(HOUR_MS + n) })
+
+/** Returns them newest first. */
+const addTrades = async (count, columnsOf = () => ({})) => {
+  const added = []
+  for (let n = 0; n < count; n++) added.unshift(await server.addTrade(owner, columnsOf(n)))
+  return added
+}
+
+test('lists open trades only, newest first, with nothing beyond the schema', async () => {
+  for (const status of ['pending', 'completed', 'closed', 'hidden']) await server.addTrade(owner, { status, ...boostedAt(0) })
+  await server.addTrade(owner, { closesAt: server.clock.now(), ...boostedAt(0) })
+  const open = await addTrades(45)
+
+  const page = await feedPage(server)
+  expect(feedPageSchema.parse(page)).toEqual(page)
+  expect(page.trades).toHaveLength(20)
+  expect(page.trades[0]).toMatchObject({ boostedUntil: null, owner: { displayName: owner.displayName }, get: open[0].get })
+  expect(idsOf(await walkFeed(server))).toEqual(idsOf(open))
+})
+
+test('a full last page has no cursor', async () => {
+  await addTrades(20, (n) => (n < 2 ? boostedAt(n) : {}))
+  expect(await feedPage(server)).toMatchObject({ nextCursor: null, pinnedCount: 2, hasMoreBoosted: false })
+})
+
+test('the filter finds the wanted item in any slot, once, and not among the items given', async () => {
+  const filler = (count) => Array.from({ length: count }, (_, n) => lineOf(`other-${n}`))
+  const wanting = await addTrades(27, (n) => ({ get: [...filler(n % 9), lineOf('crow')] }))
+  const twice = await addTrades(25, () => ({ get: [lineOf('crow', 'FR'), lineOf('crow', 'NFR')] }))
+  await server.addTrade(owner, { give: [lineOf('crow')], ...boostedAt(2) })
+  const boosted = await server.addTrade(owner, { get: [...filler(7), lineOf('crow'), lineOf('crow', 'M')], ...boostedAt(1) })
+
+  expect(idsOf(await walkFeed(server, { wants: 'crow' }))).toEqual(idsOf([boosted, ...twice, ...wanting]))
+  expect(idsOf(await walkFeed(server, { wants: 'crow', boosted: true }))).toEqual([boosted.id])
+  expect(await walkFeed(server, { wants: 'no-such-item' })).toEqual([])
+})
+
+test('a block hides trades in both directions, boosted or not', async () => {
+  const [viewer, blocked, blocker] = await Promise.all([server.addPlayer(), server.addPlayer(), server.addPlayer()])
+  const createdAt = server.clock.now()
+  await server.db.insert(blocks).values([
+    { blockerId: viewer.id, blockedId: blocked.id, createdAt },
+    { blockerId: blocker.id, blockedId: viewer.id, createdAt },
+  ])
+  const shown = await server.addTrade(owner, boostedAt(0))
+  for (const player of [blocked, blocker]) for (const columns of [{}, boostedAt(1)]) await server.addTrade(player, columns)
+
+  for (const query of [{}, { wants: 'owl' }, { boosted: true }])
+    expect(idsOf(await walkFeed(server, query, viewer))).toEqual([shown.id])
+  expect(await walkFeed(server)).toHaveLength(5)
+})
+
+test('five boosts are all pinned, newest boost first', async () => {
+  const boosted = await addTrades(5, (n) => boostedAt(-n))
+  const plain = await addTrades(2)
+  const page = await feedPage(server)
+  expect(idsOf(page.trades)).toEqual(idsOf([...boosted.toReversed(), ...plain]))
+  expect(page).toMatchObject({ pinnedCount: 5, hasMoreBoosted: false })
+})
+
+test('of more than five, the newest and four others are pinned, and the rest keep their label and place', async () => {
+  const boosted = await addTrades(30, boostedAt)
+  const plain = await addTrades(3)
+  const first = await feedPage(server)
+  const pinned = idsOf(first.trades.slice(0, 5))
+  const rest = [...first.trades.slice(5), ...(await walkFeed(server, { cursor: first.nextCursor }))]
+
+  expect(first).toMatchObject({ pinnedCount: 5, hasMoreBoosted: true })
+  expect(pinned[0]).toBe(boosted[0].id)
+  expect(idsOf(rest)).toEqual(idsOf([...plain, ...boosted]).filter((id) => !pinned.includes(id)))
+  expect(rest.filter((trade) => trade.boostedUntil)).toHaveLength(25)
+  expect(idsOf((await feedPage(server)).trades.slice(0, 5))).not.toEqual(pinned)
+  expect(idsOf(await walkFeed(server, { boosted: true }))).toEqual(idsOf(boosted))
+})
+
+test('no trade repeats or goes missing when boosts start and end between pages', async () => {
+  const all = await addTrades(70, (n) => (n < 3 ? boostedAt(n) : {}))
+  const first = await feedPage(server)
+  server.clock.advance(2 * HOUR_MS)
+  for (const { id } of [all[1], all[50]])
+    await server.db
+      .update(trades)
+      .set({ boostedUntil: inMs(DAY_MS) })
+      .where(eq(trades.id, id))
+  await addTrades(2)
+
+  const seen = [...first.trades, ...(await walkFeed(server, { cursor: first.nextCursor }))]
+  expect(idsOf(seen).toSorted()).toEqual(idsOf(all).toSorted())
+})
+
+test.each([
+  ['the whole feed', {}],
+  ['a filter', { wants: 'crow' }],
+])('200 boosts share the pins of 1,000 viewers evenly, on %s', { timeout: 120_000 }, async (_name, query) => {
+  // Uneven gaps, and other boosts in between, must give nobody a longer turn.
+  const columnsOf = (n) => ({ get: [lineOf(query.wants && n % 3 === 2 ? 'owl' : 'crow')], ...boostedAt(n ** 3) })
+  const added = await addTrades(query.wants ? 299 : 200, columnsOf)
+  const [newest, ...others] = added.filter(({ get }) => get[0].itemId === 'crow')
+  const shown = new Map(idsOf([newest, ...others]).map((id) => [id, 0]))
+
+  for (let crowd = 0; crowd < 20; crowd++) {
+    const pages = await Promise.all(Array.from({ length: 50 }, () => feedPage(server, query)))
+    for (const { id } of pages.flatMap((page) => page.trades.slice(0, page.pinnedCount))) shown.set(id, shown.get(id) + 1)
+  }
+
+  expect(shown.get(newest.id)).toBe(1000)
+  // The mean is 4,000 / 199, or 20.1.
+  expect(new Set(others.map(({ id }) => shown.get(id)))).toEqual(new Set([20, 21]))
+})
+
+test('boosts that start after the turns were laid out soon get theirs', async () => {
+  await feedPage(server)
+  const boosted = await addTrades(13, boostedAt)
+  const pinned = new Set()
+  for (let viewer = 0; viewer < 4; viewer++) for (const { id } of (await feedPage(server)).trades.slice(0, 5)) pinned.add(id)
+  expect(pinned).toEqual(new Set(idsOf(boosted)))
+})
+
+test('"mine" pages through one\'s own trades of every status, with their waiting offers', async () => {
+  const visitor = await server.addPlayer()
+  await server.addTrade(visitor)
+  const own = await addTrades(25, (n) => ({ status: n % 2 ? 'closed' : 'open', get: [lineOf(n ? 'owl' : 'crow')] }))
+  const offer = { tradeId: own[0].id, fromUserId: visitor.id, items: own[0].get, createdAt: server.clock.now() }
+  await server.db.insert(offers).values([offer, { ...offer, status: 'withdrawn' }])
+
+  const listed = await walkFeed(server, { mine: true }, owner)
+  expect(idsOf(listed)).toEqual(idsOf(own))
+  expect(listed.slice(0, 2)).toMatchObject([{ waitingOffers: 1 }, { status: 'closed', waitingOffers: 0 }])
+  expect(idsOf(await walkFeed(server, { mine: true, wants: 'crow' }, owner))).toEqual([own.at(-1).id])
+  expect((await server.call('GET /trades?mine=true')).status).toBe(401)
+
+  server.clock.advance(TRADE_LIFETIME_MS)
+  expect((await feedPage(server, { mine: true }, owner)).trades[0]).toMatchObject({ status: 'closed', waitingOffers: 0 })
+})
+
+test('a damaged cursor or filter is refused by name', async () => {
+  await addTrades(21)
+  const { nextCursor } = await feedPage(server)
+  const damaged = [
+    '',
+    'nonsense',
+    '%00',
+    nextCursor.slice(0, -1),
+    `1${nextCursor}`,
+    `${nextCursor}&boosted=true`,
+    'z'.repeat(300),
+  ]
+  for (const cursor of damaged)
+    expect(await server.call(`GET /trades?cursor=${cursor}`)).toMatchObject({
+      status: 400,
+      body: { message: expect.stringMatching(/^cursor: /) },
+    })
+  expect((await server.call("GET /trades?wants=owl'--")).body.message).toMatch(/^wants: /)
+})

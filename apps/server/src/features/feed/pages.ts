@@ -1,0 +1,104 @@
+import { MAX_PINNED } from '@pet-trade/core'
+import type { FeedPage, FeedTrade } from '@pet-trade/core/api/feed'
+import { and, desc, eq, lt, sql } from 'drizzle-orm'
+import type { Db } from '#server/db/database'
+import { users } from '#server/db/schema/accounts'
+import { offers, trades } from '#server/db/schema/trades'
+import { tradeSummaryColumns, tradeSummaryOf } from '#server/shared/tradeSummaries'
+import { cursorOf, readCursor } from './cursor'
+import type { Place, Rotation } from './rotation'
+import { PAGE_SIZE, readBoostedPage, readFirstPage, readLaterPage, type FeedArguments } from './statements'
+
+const BEFORE_ALL_BOOSTS: Place = { until: '9999-01-01T00:00:00Z', seq: 0 }
+const AFTER_ALL_BOOSTS: Place = { until: '1970-01-01T00:00:00Z', seq: 0 }
+
+export interface PageRequest {
+  db: Db
+  now: Date
+  viewerId: string | null
+  wants: string | null
+  cursor: string | undefined
+}
+
+const argumentsOf = ({ now, viewerId, wants }: PageRequest, place: Partial<Place>, skipped: number[] = []): FeedArguments => ({
+  now: now.toISOString(),
+  viewerId,
+  wants,
+  until: place.until ?? null,
+  seq: place.seq ?? null,
+  skipped,
+})
+
+const pageOf = <Row>(rows: Row[], tradeOf: (row: Row) => FeedTrade, cursorAfter: (last: Row) => string): FeedPage => ({
+  trades: rows.slice(0, PAGE_SIZE).map(tradeOf),
+  pinnedCount: 0,
+  hasMoreBoosted: false,
+  nextCursor: rows.length > PAGE_SIZE ? cursorAfter(rows[PAGE_SIZE - 1]!) : null,
+})
+
+/**
+ * Below the pins, trades run by age alone, boosted or not, and the cursor names those that were pinned.
+ * A boost that starts or ends therefore moves nothing in a list that someone is part-way down.
+ */
+export const openPage = async (request: PageRequest, rotation: Rotation): Promise<FeedPage> => {
+  const { db, now, wants, cursor } = request
+  if (cursor !== undefined) {
+    const [seq, ...skipped] = readCursor('open', cursor)
+    const rows = await readLaterPage(db, argumentsOf(request, { seq }, skipped))
+    return pageOf(
+      rows,
+      (row) => tradeSummaryOf(row, now),
+      (last) => cursorOf('open', [last.seq, ...skipped])
+    )
+  }
+
+  const rows = await readFirstPage(db, argumentsOf(request, (await rotation.nextTurn(wants, now)) ?? AFTER_ALL_BOOSTS))
+  const pinned = rows.filter(({ found }) => found > 0)
+  const hasMoreBoosted = pinned.some(({ found }) => found > MAX_PINNED)
+  if (hasMoreBoosted) rotation.notice(pinned)
+  const page = pageOf(
+    rows,
+    (row) => tradeSummaryOf(row, now),
+    (last) =>
+      cursorOf(
+        'open',
+        [last, ...pinned].map(({ seq }) => seq)
+      )
+  )
+  return { ...page, pinnedCount: pinned.length, hasMoreBoosted }
+}
+
+export const boostedPage = async (request: PageRequest): Promise<FeedPage> => {
+  const [until, seq = 0] = request.cursor === undefined ? [] : readCursor('boosted', request.cursor)
+  const place = until === undefined ? BEFORE_ALL_BOOSTS : { until: new Date(until).toISOString(), seq }
+  return pageOf(
+    await readBoostedPage(request.db, argumentsOf(request, place)),
+    (row) => tradeSummaryOf(row, request.now),
+    (last) => cursorOf('boosted', [last.boostedUntil!.getTime(), last.seq])
+  )
+}
+
+export const ownPage = async ({ db, now, wants, cursor }: PageRequest, ownerId: string): Promise<FeedPage> => {
+  const waitingOffers = db.$count(offers, and(eq(offers.tradeId, trades.id), eq(offers.status, 'pending')))
+  const rows = await db
+    .select({ ...tradeSummaryColumns, waitingOffers })
+    .from(trades)
+    .innerJoin(users, eq(users.id, trades.ownerId))
+    .where(
+      and(
+        eq(trades.ownerId, ownerId),
+        cursor === undefined ? undefined : lt(trades.seq, readCursor('mine', cursor)[0]),
+        wants ? sql`${trades.get} @> jsonb_build_array(jsonb_build_object('itemId', ${wants}::text))` : undefined
+      )
+    )
+    .orderBy(desc(trades.seq))
+    .limit(PAGE_SIZE + 1)
+  return pageOf(
+    rows,
+    (row) => {
+      const trade = tradeSummaryOf(row, now)
+      return { ...trade, waitingOffers: trade.status === 'open' ? row.waitingOffers : 0 }
+    },
+    (last) => cursorOf('mine', [last.seq])
+  )
+}
