@@ -15,8 +15,17 @@ export type FlagReason = (typeof FLAG_REASONS)[number]
 export const CASE_STATUSES = ['open', 'hidden', 'dismissed'] as const
 export type CaseStatus = (typeof CASE_STATUSES)[number]
 
-export const CASE_ACTIONS = ['hide', 'unhide', 'dismiss'] as const
+export const CASE_ACTIONS = ['dismiss', 'hide', 'unhide'] as const
 export type CaseAction = (typeof CASE_ACTIONS)[number]
+
+export const CASE_STEPS: Record<CaseAction, { from: CaseStatus[]; to: CaseStatus }> = {
+  dismiss: { from: ['open'], to: 'dismissed' },
+  hide: { from: ['open', 'dismissed'], to: 'hidden' },
+  unhide: { from: ['hidden'], to: 'dismissed' },
+}
+
+/** The short form of a case's id, which ties a line of the log to a card in the queue. */
+export const caseNumberOf = (caseId: string): string => caseId.slice(0, 8)
 
 export const NEW_ACCOUNT_DAYS = 3
 

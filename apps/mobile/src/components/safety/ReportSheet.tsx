@@ -1,11 +1,70 @@
-import type { ReactElement } from 'react'
+import { FLAG_REASONS, type FlagKind, type FlagReason } from '@pet-trade/core'
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import Notice from '@/components/commons/Notice'
+import OfflineNotice from '@/components/commons/OfflineNotice'
+import PillGroup from '@/components/commons/PillGroup'
+import Section from '@/components/commons/Section'
+import Sheet from '@/components/commons/Sheet'
+import Text from '@/components/commons/Text'
+import { messageOf } from '@/lib/api/errors'
+import { refetchModerated, sendFlag, settleCase } from '@/lib/api/moderation'
+import { useIsOffline } from '@/store/connection'
+import { useMe } from '@/store/session'
+import { toast } from '@/store/toasts'
 
-// PENDING: safety
-/** Reports a trade or a message to the moderators. */
-export default function ReportSheet(_props: {
-  kind: 'trade' | 'message'
+interface ReportSheetProps {
+  kind: FlagKind
   targetId: string
   onClose: () => void
-}): ReactElement | null {
-  return null
+}
+
+/** Reports a trade or a message to the moderators. A moderator can hide it in the same step. */
+export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const [reason, setReason] = useState<FlagReason | null>(null)
+  const isOffline = useIsOffline()
+  const isModerator = useMe()?.role === 'moderator'
+
+  const send = useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: async (step: 'report' | 'hide') => {
+      const { caseId } = await sendFlag({ kind, targetId, reason: reason! })
+      if (step === 'hide') await settleCase(caseId, 'hide').then(refetchModerated)
+    },
+    onSuccess: (_nothing, step) => {
+      toast.success(t(step === 'hide' ? 'scams.flag.hidden' : 'scams.form.sent'))
+      onClose()
+    },
+  })
+
+  const button = (step: 'report' | 'hide'): ReactElement => (
+    <Button
+      variant={step === 'hide' ? 'danger' : 'primary'}
+      label={t(step === 'hide' ? 'scams.flag.hideNow' : 'scams.form.send')}
+      disabled={!reason || isOffline}
+      isBusy={send.isPending && send.variables === step}
+      onPress={() => send.mutate(step)}
+    />
+  )
+
+  return (
+    <Sheet title={t(`scams.flag.titles.${kind}`)} onClose={onClose} footer={button('report')}>
+      <OfflineNotice message={t('scams.flag.offline')} />
+      {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
+      <Section title={t('scams.flag.why')}>
+        <PillGroup
+          label={t('scams.flag.why')}
+          options={FLAG_REASONS}
+          value={reason}
+          labelOf={(option) => t(`scams.flag.reasons.${option}`)}
+          onChange={setReason}
+        />
+      </Section>
+      <Text variant="meta">{t('scams.flag.note')}</Text>
+      {isModerator && button('hide')}
+    </Sheet>
+  )
 }

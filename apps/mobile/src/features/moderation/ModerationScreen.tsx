@@ -1,7 +1,61 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Badge from '@/components/commons/Badge'
+import MenuRow from '@/components/commons/MenuRow'
 import Screen from '@/components/commons/Screen'
+import Section from '@/components/commons/Section'
+import ModeratorOnly from '@/components/user/ModeratorOnly'
+import { useWaitingCounts } from '@/lib/api/moderation'
+import { goTo } from '@/lib/navigation'
 
-// PENDING: moderation
+function Hub(): ReactElement {
+  const { t } = useTranslation()
+  const { data } = useWaitingCounts()
+  const waiting = (total?: number): ReactElement | null =>
+    total === undefined ? null : (
+      <Badge tone={total > 0 ? 'warn' : 'neutral'} label={t('moderation.waiting', { total })} className="max-w-1/4" />
+    )
+
+  return (
+    <>
+      <Section title={t('moderation.queues')}>
+        <MenuRow
+          icon="shield-outline"
+          label={t('moderation.scamReports')}
+          aside={waiting(data?.scamReports)}
+          onPress={() => goTo('ScamQueue')}
+        />
+        <MenuRow
+          icon="flag-outline"
+          label={t('moderation.cases')}
+          aside={waiting(data?.cases)}
+          onPress={() => goTo('CaseQueue')}
+        />
+      </Section>
+      <Section title={t('moderation.catalogue')}>
+        <MenuRow
+          icon="add-outline"
+          label={t('moderation.editItem')}
+          hint={t('moderation.editItemHint')}
+          onPress={() => goTo('EditItem')}
+        />
+        <MenuRow icon="document-attach-outline" label={t('moderation.importSheet')} onPress={() => goTo('ImportSheet')} />
+        <MenuRow icon="paw-outline" label={t('moderation.growthTable')} onPress={() => goTo('GrowthTable')} />
+      </Section>
+      <Section title={t('moderation.history')}>
+        <MenuRow icon="time-outline" label={t('moderation.log')} onPress={() => goTo('ModerationLog')} />
+      </Section>
+    </>
+  )
+}
+
 export default function ModerationScreen(): ReactElement {
-  return <Screen title="Moderation">{null}</Screen>
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('moderation.title')}>
+      <ModeratorOnly>
+        <Hub />
+      </ModeratorOnly>
+    </Screen>
+  )
 }

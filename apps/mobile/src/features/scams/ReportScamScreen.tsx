@@ -1,7 +1,94 @@
-import type { ReactElement } from 'react'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { REPORT_LENGTH } from '@pet-trade/core'
+import { scamReportFormSchema, type ScamReportForm } from '@pet-trade/core/api/scams'
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import FormField from '@/components/commons/FormField'
+import Notice from '@/components/commons/Notice'
+import OfflineNotice from '@/components/commons/OfflineNotice'
 import Screen from '@/components/commons/Screen'
+import Text from '@/components/commons/Text'
+import SignInFirst from '@/components/user/SignInFirst'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { messageOf } from '@/lib/api/errors'
+import { queryClient } from '@/lib/api/queryClient'
+import { sendScamReport } from '@/lib/api/scams'
+import type { ScreenProps } from '@/lib/navigation'
+import { pickImages } from '@/lib/platform/pickImages'
+import { useIsOffline } from '@/store/connection'
+import { useMe } from '@/store/session'
+import { toast } from '@/store/toasts'
+import PictureField from './components/PictureField'
+import { usernameIn } from './usernameIn'
 
-// PENDING: scams
-export default function ReportScamScreen(): ReactElement {
-  return <Screen title="ReportScam">{null}</Screen>
+export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const isOffline = useIsOffline()
+  const isSignedIn = useMe()?.hasProfile
+  const [uris, setUris] = useState<string[]>([])
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(scamReportFormSchema),
+    defaultValues: { gameUsername: usernameIn(route.params?.username), description: '' },
+  })
+  const allowLeaving = useDiscardGuard(formState.isDirty || uris.length > 0)
+
+  const picker = useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: pickImages,
+    onSuccess: (picked) => picked !== 'denied' && setUris((earlier) => [...earlier, ...picked]),
+  })
+
+  const send = useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: (report: ScamReportForm) => sendScamReport(report, uris),
+    onSuccess: () => {
+      void queryClient.invalidateQueries({ queryKey: ['scams'] })
+      toast.success(t('scams.form.sent'))
+      allowLeaving()
+      if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('MyReports'))
+    },
+  })
+
+  const footer = (
+    <>
+      <OfflineNotice message={t('scams.form.offline')} />
+      {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
+      <Button
+        label={t('scams.form.send')}
+        disabled={isOffline || picker.isPending}
+        isBusy={send.isPending}
+        onPress={handleSubmit((report) => send.mutate(report))}
+      />
+    </>
+  )
+
+  return (
+    <Screen title={t('scams.report')} footer={isSignedIn && footer}>
+      <SignInFirst hint={t('scams.form.signIn')}>
+        <Text variant="meta">{t('scams.form.intro')}</Text>
+        <FormField
+          control={control}
+          name="gameUsername"
+          label={t('scams.form.username')}
+          hint={t('scams.form.usernameHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormField
+          control={control}
+          name="description"
+          label={t('scams.form.description')}
+          hint={t('scams.form.descriptionHint', { min: REPORT_LENGTH.min })}
+          limit={REPORT_LENGTH.max}
+          multiline
+        />
+        <PictureField uris={uris} picker={picker} onRemove={(uri) => setUris(uris.filter((other) => other !== uri))} />
+      </SignInFirst>
+    </Screen>
+  )
 }

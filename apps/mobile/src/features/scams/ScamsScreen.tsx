@@ -1,7 +1,29 @@
-import type { ReactElement } from 'react'
+import { cleanUsername } from '@pet-trade/core'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
 import Screen from '@/components/commons/Screen'
+import SearchField from '@/components/commons/SearchField'
+import { whenSignedIn } from '@/lib/gates'
+import { goTo, type ScreenProps } from '@/lib/navigation'
+import CommonScams from './components/CommonScams'
+import SearchResults from './components/SearchResults'
+import { usernameIn } from './usernameIn'
 
-// PENDING: scams
-export default function ScamsScreen(): ReactElement {
-  return <Screen title="Scams">{null}</Screen>
+export default function ScamsScreen({ route }: ScreenProps<'Scams'>): ReactElement {
+  const { t } = useTranslation()
+  const [text, setText] = useState(usernameIn(route.params?.username))
+  const username = cleanUsername(text)
+  const report = (): void => goTo('ReportScam', usernameIn(text) ? { username } : undefined)
+
+  return (
+    <Screen
+      title={t('scams.title')}
+      scrolls={!username}
+      bandContent={<SearchField label={t('scams.search')} value={text} onChangeText={setText} />}
+      footer={<Button icon="flag-outline" label={t('scams.report')} onPress={() => whenSignedIn(report)} />}
+    >
+      {username ? <SearchResults username={username} /> : <CommonScams />}
+    </Screen>
+  )
 }

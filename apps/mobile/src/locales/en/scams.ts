@@ -1,1 +1,88 @@
-export const scams = {} as const
+export const scams = {
+  title: 'Scam Database',
+  search: 'Search an in-game username',
+  report: 'Report a scammer',
+  myReports: 'My reports',
+  statuses: { confirmed: 'Confirmed scammer', suspected: 'Suspected' },
+  statusMeanings: {
+    confirmed: 'A moderator checked a report and confirmed it.',
+    suspected: 'Three or more players sent reports. A moderator has not checked them yet.',
+  },
+  reportCount: 'Reports: {{total}}',
+  notListed: 'No confirmed reports for “{{username}}”',
+  notSafe: 'That does not mean they are safe. Scammers change names and make new accounts, so never go first.',
+  otherNames: 'These are other names that start the same way.',
+  more: 'There are more. Type more of the name.',
+  commonScams: 'Common scams',
+  kinds: {
+    goFirst: { name: 'The trust trade', advice: 'They say “you go first”, then keep your pet. Put both sides in one trade.' },
+    switch: { name: 'The last-second switch', advice: 'They swap a pet for a look-alike. Check again before you confirm.' },
+    addAfter: { name: '“I’ll add after”', advice: 'The second trade never comes. Count only what is in the trade window.' },
+    failTrade: { name: 'The fail trade', advice: 'They say the trade will fail. It goes through, and your pet is gone.' },
+    fakeStaff: { name: 'Fake staff', advice: 'Real staff never ask for your pets or your password.' },
+    outsideTrade: {
+      name: 'Money or other games',
+      advice: 'Nothing makes them pay with Robux, money or another game’s items, and you can be banned for it.',
+    },
+    borrow: { name: 'Borrowing or copying', advice: 'Nobody can copy a pet, and a borrowed one does not come back.' },
+    account: { name: 'Account stealing', advice: 'Never share a password or a code, and never let anyone log in as you.' },
+    screenshot: { name: 'The fake screenshot', advice: 'A calculator picture can be edited. Enter the trade yourself.' },
+  },
+
+  warnings: {
+    confirmed: 'Warning: {{username}} is a confirmed scammer, and this player has used that name.',
+    suspected: 'Careful: {{username}} is a suspected scammer, and this player has used that name.',
+    seeReports: 'See the reports',
+    newAccount: 'This account is less than {{days}} days old. Take extra care.',
+    notChecked: 'Could not check this player in the scam database.',
+    line: 'This sounds like a known scam. {{name}}: {{advice}}',
+  },
+
+  evidence: {
+    title: 'Evidence',
+    picture: 'Picture {{number}} of {{total}}',
+    notLoaded: 'This picture did not load',
+    previous: 'Previous picture',
+    next: 'Next picture',
+  },
+
+  form: {
+    signIn: 'Sign in to report a scammer. Nobody is told who sent a report.',
+    intro: 'A moderator reads every report. Nobody is told who sent it.',
+    offline: 'You are offline. You can send this report when you are back online.',
+    username: 'Their in-game username',
+    usernameHint: 'The name after the @, not their display name.',
+    description: 'What happened?',
+    descriptionHint: 'At least {{min}} characters. Only moderators read this.',
+    pictures: 'Screenshots (optional)',
+    picturesHint: 'Everyone can see these if the report is confirmed. Crop out your own name first.',
+    addPictures: 'Add screenshots',
+    removePicture: 'Remove picture {{number}}',
+    denied:
+      'Photo access is off. You can still send the report without screenshots. To add some, open settings and allow Photos.',
+    notAPicture: 'That file is not a picture. Choose a JPEG, PNG or WebP image.',
+    send: 'Send report',
+    sent: 'Report sent. Thank you!',
+  },
+
+  reportStatuses: { pending: 'Pending', confirmed: 'Confirmed', rejected: 'Rejected' },
+  reporterGone: 'The reporter deleted their account, and their words and pictures went with it.',
+  mine: {
+    signIn: 'Sign in to see your reports.',
+    empty: 'You have not reported anyone',
+    emptyHint: 'If someone scams you or tries to, a report helps other players.',
+    pending: 'Waiting for a moderator.',
+    confirmed: 'This name is now listed as a confirmed scammer.',
+    rejected: 'A moderator could not confirm this. You can report again with more evidence.',
+  },
+
+  flag: {
+    titles: { trade: 'Report this trade', message: 'Report this message' },
+    why: 'What is wrong with it?',
+    reasons: { scam: 'Scam', mean: 'Mean or rude', personal: 'Personal info', spam: 'Spam', other: 'Something else' },
+    note: 'A moderator will look at it. Nobody is told who reported it. If anything scares you, tell an adult you trust.',
+    offline: 'You are offline. You can report this when you are back online.',
+    hideNow: 'Hide it now',
+    hidden: 'Hidden from players.',
+  },
+} as const

@@ -1,4 +1,4 @@
-import type { CaseAction, CaseStatus } from '@pet-trade/core'
+import { CASE_STEPS, caseNumberOf, type CaseAction } from '@pet-trade/core'
 import { eq } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
@@ -10,11 +10,7 @@ import { logModeration } from '#server/shared/moderationLog'
 import { refreshModerators } from '#server/shared/moderators'
 import { lockTrade, setTradeStatus } from '#server/shared/tradeStatus'
 
-const STEPS: Record<CaseAction, { from: CaseStatus[]; to: CaseStatus; verb: string }> = {
-  hide: { from: ['open', 'dismissed'], to: 'hidden', verb: 'Hid' },
-  unhide: { from: ['hidden'], to: 'dismissed', verb: 'Unhid' },
-  dismiss: { from: ['open'], to: 'dismissed', verb: 'Dismissed the reports on' },
-}
+const VERBS: Record<CaseAction, string> = { hide: 'Hid', unhide: 'Unhid', dismiss: 'Dismissed the reports on' }
 
 /** These two return the players whose screens show the target. */
 const setTradeHidden = async (tx: Db, found: CaseRow, isHidden: boolean, now: Date): Promise<string[]> => {
@@ -50,7 +46,7 @@ const setMessageHidden = async (tx: Db, found: CaseRow, isHidden: boolean, now: 
 /** Hides, unhides or dismisses. Asking again for the status a case already has changes nothing. */
 export const settleCase = async (context: Context, moderatorId: string, caseId: string, action: CaseAction): Promise<void> => {
   const { db, clock, live } = context
-  const { from, to, verb } = STEPS[action]
+  const { from, to } = CASE_STEPS[action]
   const now = clock.now()
   const { kind, concerned } = await db.transaction(async (tx) => {
     const [found] = await tx.select().from(cases).where(eq(cases.id, caseId)).for('no key update')
@@ -62,7 +58,7 @@ export const settleCase = async (context: Context, moderatorId: string, caseId: 
 
     await tx.update(cases).set({ status: to }).where(eq(cases.id, caseId))
     // The log outlives accounts, so it names the case and not the player.
-    const detail = `${verb} a ${kind} (case ${caseId.slice(0, 8)})`
+    const detail = `${VERBS[action]} a ${kind} (case ${caseNumberOf(caseId)})`
     await logModeration(tx, { moderatorId, at: now, action: `${kind}.${action}`, detail })
     const setHidden = kind === 'trade' ? setTradeHidden : setMessageHidden
     return { kind, concerned: action === 'dismiss' ? [] : await setHidden(tx, found, action === 'hide', now) }

@@ -1,0 +1,36 @@
+import { CASE_STATUSES, type CaseStatus } from '@pet-trade/core'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Screen from '@/components/commons/Screen'
+import ModeratorOnly from '@/components/user/ModeratorOnly'
+import { useCases } from '@/lib/api/moderation'
+import CaseCard from './components/CaseCard'
+import Queue from './components/Queue'
+
+function CaseQueue(): ReactElement {
+  const { t } = useTranslation()
+  const [status, setStatus] = useState<CaseStatus>('open')
+  const query = useCases(status)
+  return (
+    <Queue
+      statuses={CASE_STATUSES}
+      status={status}
+      labelOf={(option) => t(`moderation.caseStatuses.${option}`)}
+      onStatus={setStatus}
+      query={query}
+      rows={query.data?.pages.flatMap((page) => page.cases)}
+      cardOf={(reported) => <CaseCard reported={reported} />}
+    />
+  )
+}
+
+export default function CaseQueueScreen(): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('moderation.cases')} scrolls={false}>
+      <ModeratorOnly>
+        <CaseQueue />
+      </ModeratorOnly>
+    </Screen>
+  )
+}

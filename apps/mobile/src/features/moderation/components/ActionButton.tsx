@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import Button from '@/components/commons/Button'
+import { refetchModerated } from '@/lib/api/moderation'
+import { confirm, type Question } from '@/store/confirm'
+import { useIsOffline } from '@/store/connection'
+import { toast } from '@/store/toasts'
+
+interface ActionButtonProps {
+  label: string
+  isSevere: boolean
+  /** Asked first. */
+  question?: Question
+  act: () => Promise<void>
+  done: string
+}
+
+/** One moderator action. The lists are fetched again after a refusal too, which means that someone else acted first. */
+export default function ActionButton({ label, isSevere, question, act, done }: ActionButtonProps): ReactElement {
+  const { mutate, isPending } = useMutation({
+    mutationFn: act,
+    onSuccess: () => toast.success(done),
+    onSettled: refetchModerated,
+  })
+  return (
+    <Button
+      size="sm"
+      variant={isSevere ? 'danger' : 'soft'}
+      label={label}
+      disabled={useIsOffline()}
+      isBusy={isPending}
+      className="grow"
+      onPress={async () => (!question || (await confirm(question))) && mutate()}
+    />
+  )
+}

@@ -1,0 +1,26 @@
+import type { Scammer } from '@pet-trade/core/api/scams'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Badge from '@/components/commons/Badge'
+import Card from '@/components/commons/Card'
+import Text from '@/components/commons/Text'
+import EvidenceStrip from '@/components/safety/EvidenceStrip'
+
+export default function ScammerCard({ scammer }: { scammer: Scammer }): ReactElement {
+  const { t } = useTranslation()
+  const { gameUsername, status, reportCount, imageUrls } = scammer
+  return (
+    <Card className="gap-2">
+      <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+        <View className="max-w-full">
+          <Text variant="heading">{gameUsername}</Text>
+          <Text variant="caption">{t('scams.reportCount', { total: reportCount })}</Text>
+        </View>
+        <Badge tone={status === 'confirmed' ? 'lose' : 'warn'} icon="warning-outline" label={t(`scams.statuses.${status}`)} />
+      </View>
+      <Text variant="meta">{t(`scams.statusMeanings.${status}`)}</Text>
+      <EvidenceStrip urls={imageUrls} />
+    </Card>
+  )
+}
