@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react'
+import { usePushResponses } from '@/hooks/usePushResponses'
 
-// PENDING: tracker
+const ignore = (): void => {}
+
 /** Runs for as long as the app does. */
-export default function TrackerService(): ReactElement | null {
+export default function TrackerService(): null {
+  usePushResponses(ignore)
   return null
 }
