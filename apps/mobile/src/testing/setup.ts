@@ -41,3 +41,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo-notifications', () => require('./fakeNotifications'))
 jest.mock('@/lib/api/socket', () => require('./fakeSocket'))
+beforeEach(() => require('./fakeNotifications').resetPhone())

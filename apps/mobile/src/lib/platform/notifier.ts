@@ -12,7 +12,12 @@ const isAndroid = Platform.OS === 'android'
 
 Notifications.setNotificationHandler({
   // Android shows no banner for a notification without sound.
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
 })
 
 /** Each kind has its Android channel, and reminders have a snooze button. Doing this again changes nothing. */
@@ -35,8 +40,7 @@ const prepare = async (): Promise<void> => {
 }
 
 /** The whole push travels in `data`, because iOS hands a date trigger back as an interval. */
-const pushOf = ({ identifier, content }: Notifications.NotificationRequest): Push =>
-  ({ ...content.data, id: identifier }) as Push
+const pushOf = ({ identifier, content }: Notifications.NotificationRequest): Push => ({ ...content.data, id: identifier }) as Push
 
 const triggerOf = ({ at, kind: channelId }: Push): Notifications.NotificationTriggerInput => {
   if (at <= Date.now()) return isAndroid ? { channelId } : null
