@@ -1,7 +1,66 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Badge from '@/components/commons/Badge'
+import OfflineNotice from '@/components/commons/OfflineNotice'
 import Screen from '@/components/commons/Screen'
+import PlayerWarning from '@/components/safety/PlayerWarning'
+import ReportSheet from '@/components/safety/ReportSheet'
+import BoostPanel from '@/components/trade/BoostPanel'
+import StatusBadge from '@/components/trade/StatusBadge'
+import type { ScreenProps } from '@/lib/navigation'
+import { useMe } from '@/store/session'
+import EndButton from './components/EndButton'
+import HeaderActions from './components/HeaderActions'
+import MainActions, { hasMainActions } from './components/MainActions'
+import NextStep from './components/NextStep'
+import NoTrade from './components/NoTrade'
+import Offers from './components/Offers'
+import PlayerLink from './components/PlayerLink'
+import Terms from './components/Terms'
+import { useTrade } from './useTrade'
+import { viewpointOf, type Viewpoint } from './viewpoint'
 
-// PENDING: trades
-export default function TradeDetailScreen(): ReactElement {
-  return <Screen title="TradeDetail">{null}</Screen>
+function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolean }): ReactElement {
+  const { t } = useTranslation()
+  const { trade, isOwner } = view
+  const boostPanel = isOwner && <BoostPanel trade={trade} isJustPosted={isJustPosted} />
+  return (
+    <>
+      <OfflineNotice message={t('trades.detail.offline')} />
+      {!isOwner && <PlayerWarning userId={trade.owner.id} />}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <PlayerLink user={trade.owner} since={trade.createdAt} />
+        <View testID="trade-status" className="flex-row flex-wrap gap-1">
+          {trade.boostedUntil && <Badge tone="cream" icon="rocket" label={t('trade.boosted')} />}
+          <StatusBadge status={trade.status} />
+        </View>
+      </View>
+      {isJustPosted && boostPanel}
+      <NextStep view={view} />
+      <Terms view={view} />
+      {!isJustPosted && boostPanel}
+      <Offers view={view} />
+      {isOwner && (trade.status === 'open' || trade.status === 'pending') && <EndButton tradeId={trade.id} ending="close" />}
+    </>
+  )
+}
+
+export default function TradeDetailScreen({ route: { params } }: ScreenProps<'TradeDetail'>): ReactElement {
+  const { t } = useTranslation()
+  const { trade, ...loading } = useTrade(params.tradeId)
+  const viewerId = useMe()?.id
+  const [isReporting, setIsReporting] = useState(false)
+  const view = trade && viewpointOf(trade, viewerId)
+
+  return (
+    <Screen
+      title={t('trades.detail.title')}
+      actions={view && view.trade.status !== 'hidden' && <HeaderActions view={view} onReport={() => setIsReporting(true)} />}
+      footer={view && hasMainActions(view) && <MainActions view={view} />}
+    >
+      {view ? <Details key={params.tradeId} view={view} isJustPosted={params.just === 'posted'} /> : <NoTrade {...loading} />}
+      {isReporting && <ReportSheet kind="trade" targetId={params.tradeId} onClose={() => setIsReporting(false)} />}
+    </Screen>
+  )
 }

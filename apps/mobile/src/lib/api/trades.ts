@@ -21,11 +21,12 @@ export const tradeQuery = (tradeId: string) =>
     staleTime: 0,
   })
 
-export const postAllowanceQuery = queryOptions({
-  queryKey: ['trades', 'posts-left'],
-  queryFn: () => dataOf(client.get<PostAllowance>('/me/posts-left')),
-  staleTime: 0,
-})
+export const postAllowanceQuery = (isPro: boolean) =>
+  queryOptions({
+    queryKey: ['trades', 'posts-left', isPro],
+    queryFn: () => dataOf(client.get<PostAllowance>('/me/posts-left')),
+    staleTime: 0,
+  })
 
 const pagedQuery = <Page extends { nextCursor: string | null }>(path: string) =>
   infiniteQueryOptions({

@@ -31,7 +31,9 @@ describe('the daily limit', () => {
     const refused = (await atOnce(30, () => post(player))).filter(({ status }) => status !== 200)
 
     expect(await storedBy(player)).toBe(limit)
-    expect(refused.map(({ status, body }) => [status, body.message])).toEqual(Array(30 - limit).fill([429, 'Daily limit reached']))
+    expect(refused.map(({ status, body }) => [status, body.message])).toEqual(
+      Array(30 - limit).fill([429, 'Daily limit reached'])
+    )
     expect(await allowanceOf(player)).toMatchObject({ limit, left: 0 })
   })
 
@@ -108,7 +110,7 @@ test.each([
   ['give.0.qty', { give: [lineOf('owl', 'NP', 1.5)] }],
   ['get.0.variant', { get: [{ ...lineOf('owl'), variant: 'shiny' }] }],
   ['get.1.itemId', { get: [lineOf('owl'), lineOf('no-such-pet')] }],
-  ['give.0', { give: [lineOf('ride-a-pet-potion', 'N')] }],
+  ['give.0', { give: [lineOf('ride-a-pet-potion-forever', 'N')] }],
   ['note', { note: 'a'.repeat(201) }],
   ['note', { note: 'see example.com' }],
   ['note', { note: 'nul\0' }],

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import IconButton from '@/components/commons/IconButton'
+import { linesText } from '@/components/item/itemText'
+import { useTradeAction } from '@/features/trades/useTradeAction'
+import type { Viewpoint } from '@/features/trades/viewpoint'
+import { setTradeSaved } from '@/lib/api/trades'
+import { whenPro, whenSignedIn } from '@/lib/gates'
+import { shareText } from '@/lib/platform/share'
+import { urlOf } from '@/lib/serverUrl'
+import { currentCatalogue } from '@/store/catalogue'
+
+export default function HeaderActions({
+  view: { trade, isOwner },
+  onReport,
+}: {
+  view: Viewpoint
+  onReport: () => void
+}): ReactElement {
+  const { t } = useTranslation()
+  const saving = useTradeAction({
+    send: () => setTradeSaved(trade.id, !trade.isSaved),
+    done: t(trade.isSaved ? 'trades.detail.unsaved' : 'trades.detail.saved'),
+  })
+  const share = (): Promise<void> =>
+    shareText(
+      t('trades.detail.shareText', {
+        name: trade.owner.displayName,
+        give: linesText(trade.give, currentCatalogue()),
+        get: linesText(trade.get, currentCatalogue()),
+        link: urlOf(`/trades/${trade.id}`),
+      })
+    )
+
+  return (
+    <>
+      <IconButton icon="share-social-outline" color="on-band" label={t('common.share')} onPress={share} />
+      <IconButton
+        icon={trade.isSaved ? 'bookmark' : 'bookmark-outline'}
+        color="on-band"
+        label={t(trade.isSaved ? 'trades.detail.unsave' : 'common.save')}
+        disabled={saving.disabled || saving.isBusy}
+        onPress={() => whenPro(saving.onPress)}
+      />
+      {!isOwner && (
+        <IconButton
+          icon="flag-outline"
+          color="on-band"
+          label={t('trades.detail.report')}
+          onPress={() => whenSignedIn(onReport)}
+        />
+      )}
+    </>
+  )
+}

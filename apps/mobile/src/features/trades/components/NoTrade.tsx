@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import QueryState from '@/components/commons/QueryState'
+import type { LoadedTrade } from '@/features/trades/useTrade'
+import { goToTab } from '@/lib/navigation'
+
+export default function NoTrade({ isGone, query }: Omit<LoadedTrade, 'trade'>): ReactElement {
+  const { t } = useTranslation()
+  if (!isGone) return <QueryState query={query} />
+  return (
+    <EmptyState icon="swap-horizontal" title={t('trades.detail.gone')} hint={t('trades.detail.goneHint')}>
+      <Button variant="soft" label={t('trades.detail.browse')} onPress={() => goToTab('Trades')} />
+    </EmptyState>
+  )
+}

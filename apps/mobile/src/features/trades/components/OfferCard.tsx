@@ -1,0 +1,85 @@
+import { appraise } from '@pet-trade/core'
+import type { TradeOffer } from '@pet-trade/core/api/trades'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Card from '@/components/commons/Card'
+import Text from '@/components/commons/Text'
+import { linesText, valueText } from '@/components/item/itemText'
+import PlayerWarning from '@/components/safety/PlayerWarning'
+import StatusBadge from '@/components/trade/StatusBadge'
+import VerdictBadge from '@/components/trade/VerdictBadge'
+import { sidesOfOffer, type Viewpoint } from '@/features/trades/viewpoint'
+import { answerOffer } from '@/lib/api/trades'
+import { cn } from '@/lib/cn'
+import { useCatalogue } from '@/store/catalogue'
+import ActionButton from './ActionButton'
+import ChatButton from './ChatButton'
+import ItemRows from './ItemRows'
+import PlayerLink from './PlayerLink'
+
+interface OfferCardProps {
+  offer: TradeOffer
+  view: Viewpoint
+}
+
+function Answers({ offer, view: { trade, viewerId, isOwner } }: OfferCardProps): ReactElement | null {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const button = (answer: 'accept' | 'decline' | 'withdraw') =>
+    ({
+      size: 'sm',
+      className: 'grow',
+      label: t(`trades.${answer}.action`),
+      done: t(`trades.${answer}.done`),
+      send: () => answerOffer(offer.id, answer),
+    }) as const
+
+  if (offer.from.id === viewerId) return <ActionButton {...button('withdraw')} variant="secondary" />
+  if (!isOwner) return null
+  const message = t('trades.accept.message', { give: linesText(trade.give, catalogue), get: linesText(offer.items, catalogue) })
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <ChatButton user={offer.from} tradeId={trade.id} size="sm" />
+      <ActionButton {...button('decline')} variant="secondary" />
+      <ActionButton
+        {...button('accept')}
+        question={{ title: t('trades.accept.title'), message, action: t('trades.accept.action') }}
+      />
+    </View>
+  )
+}
+
+/** An offer with its verdict: the owner's side for the owner, and the maker's side for everyone else. */
+export default function OfferCard({ offer, view }: OfferCardProps): ReactElement {
+  const { t } = useTranslation()
+  const { trade, viewerId, isOwner } = view
+  const { give, get, verdict } = appraise(sidesOfOffer(trade, offer, viewerId), useCatalogue())
+  const isWaiting = offer.status === 'pending'
+  const isMine = offer.from.id === viewerId
+  const totals = { give: valueText(give), get: valueText(get) }
+
+  return (
+    <Card testID="offer" className={cn('gap-2', !isWaiting && offer !== view.deal && 'bg-neutral-soft')}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <PlayerLink user={offer.from} since={offer.createdAt} />
+        <StatusBadge status={offer.status} />
+      </View>
+      {isWaiting && !isMine && <PlayerWarning userId={offer.from.id} />}
+      <ItemRows lines={offer.items} hasValues={isWaiting} />
+      {isWaiting && (
+        <>
+          <View className="flex-row flex-wrap items-center gap-2">
+            <VerdictBadge verdict={verdict} />
+            {verdict && (
+              <Text variant="meta" className="shrink">
+                {t(isOwner || isMine ? 'trades.offers.yourTotals' : 'trades.offers.theirTotals', totals)}
+              </Text>
+            )}
+          </View>
+          <Answers offer={offer} view={view} />
+        </>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,21 @@
+import type { UserSummary } from '@pet-trade/core/api/users'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable } from 'react-native'
+import UserLine from '@/components/user/UserLine'
+import { timeAgo } from '@/lib/dates'
+import { goTo } from '@/lib/navigation'
+
+export default function PlayerLink({ user, since }: { user: UserSummary; since: string }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('trades.detail.profileOf', { name: user.displayName })}
+      onPress={() => goTo('Player', { userId: user.id })}
+      className="min-h-11 shrink justify-center active:opacity-60"
+    >
+      <UserLine user={user} detail={`@${user.gameUsername} · ${timeAgo(since)}`} />
+    </Pressable>
+  )
+}

@@ -1,0 +1,92 @@
+import { appraise, itemsKeyOf, SIDES, verdictOf } from '@pet-trade/core'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import Text from '@/components/commons/Text'
+import { linesText } from '@/components/item/itemText'
+import ScamLineWarning from '@/components/safety/ScamLineWarning'
+import { sendOffer } from '@/features/trades/useTradeAction'
+import type { Viewpoint } from '@/features/trades/viewpoint'
+import { dayAndClockText, dayText } from '@/lib/dates'
+import { goToTab } from '@/lib/navigation'
+import { useCatalogue } from '@/store/catalogue'
+import { setDraft } from '@/store/draft'
+import ActionButton from './ActionButton'
+import SideList from './SideList'
+import VerdictBanner from './VerdictBanner'
+
+function AcceptAsPosted({ view: { trade, viewerId } }: { view: Viewpoint }): ReactElement | null {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const isSent = trade.offers.some(
+    ({ from, status, items }) => from.id === viewerId && status === 'pending' && itemsKeyOf(items) === itemsKeyOf(trade.get)
+  )
+  if (isSent) return null
+
+  const terms = { give: linesText(trade.get, catalogue), get: linesText(trade.give, catalogue), name: trade.owner.displayName }
+  return (
+    <ActionButton
+      variant="soft"
+      size="sm"
+      icon="checkmark"
+      label={t('trades.offer.asPosted')}
+      done={t('trades.offer.done')}
+      question={{
+        title: t('trades.offer.asPostedTitle'),
+        message: t('trades.offer.asPostedMessage', terms),
+        action: t('trades.offer.send'),
+      }}
+      send={() => sendOffer(trade.id, trade.get)}
+      className="grow"
+    />
+  )
+}
+
+/** What changes hands, from the viewer's side, with the verdict and the owner's note. */
+export default function Terms({ view }: { view: Viewpoint }): ReactElement {
+  const { t } = useTranslation()
+  const { trade, sides, keptTotals: kept, isOwner } = view
+  const today = appraise(sides, useCatalogue())
+  const check = (): void => {
+    setDraft(sides)
+    goToTab('Calculator')
+  }
+
+  return (
+    <View className="gap-2">
+      <VerdictBanner appraisal={kept ? { ...kept, unlisted: [], verdict: verdictOf(kept.give, kept.get) } : today} />
+      {SIDES.map((side) => (
+        <SideList key={side} title={t(`trade.sides.${side}`)} lines={sides[side]} keptTotal={kept?.[side]} />
+      ))}
+      {trade.note ? (
+        <>
+          <View className="bg-sunken rounded-xl p-3">
+            <Text variant="caption">{t('trades.detail.note')}</Text>
+            <Text>{trade.note}</Text>
+          </View>
+          {!isOwner && <ScamLineWarning text={trade.note} />}
+        </>
+      ) : null}
+      <View className="flex-row flex-wrap gap-2">
+        {trade.status === 'open' && !isOwner && <AcceptAsPosted view={view} />}
+        <Button
+          variant="soft"
+          size="sm"
+          icon="calculator-outline"
+          label={t('trades.detail.check')}
+          onPress={check}
+          className="grow"
+        />
+      </View>
+      {(trade.status === 'open' || trade.status === 'pending') && (
+        <Text variant="caption">{t('trades.detail.closes', { time: dayAndClockText(trade.closesAt) })}</Text>
+      )}
+      {trade.completedAt && (
+        <Text variant="caption">
+          {t(kept ? 'trades.detail.keptValues' : 'trades.detail.completedOn', { day: dayText(trade.completedAt) })}
+        </Text>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,19 @@
+import type { TradeDetail } from '@pet-trade/core/api/trades'
+import { useQuery } from '@tanstack/react-query'
+import type { QueryStatus } from '@/components/commons/QueryState'
+import { ApiError } from '@/lib/api/errors'
+import { tradeQuery } from '@/lib/api/trades'
+
+export interface LoadedTrade {
+  /** Undefined while loading, and once the trade is gone. It stays when only the connection is. */
+  trade: TradeDetail | undefined
+  /** Deleted, hidden, or behind a damaged link. */
+  isGone: boolean
+  query: QueryStatus
+}
+
+export const useTrade = (tradeId: string): LoadedTrade => {
+  const query = useQuery(tradeQuery(tradeId))
+  const isGone = query.error instanceof ApiError && [400, 404].includes(query.error.status)
+  return { trade: isGone ? undefined : query.data, isGone, query }
+}

@@ -1,0 +1,33 @@
+import type { TradeLine } from '@pet-trade/core'
+import { useMutation } from '@tanstack/react-query'
+import { makeOffer, refreshTrades } from '@/lib/api/trades'
+import { confirm, type Question } from '@/store/confirm'
+import { useIsOffline } from '@/store/connection'
+import { toast } from '@/store/toasts'
+import { sendOnce } from './sendOnce'
+
+export interface TradeAction {
+  send: () => Promise<unknown>
+  /** The toast that confirms it. */
+  done: string
+  /** Asked first, when given. */
+  question?: Question
+}
+
+interface ActionControl {
+  onPress: () => Promise<void>
+  isBusy: boolean
+  disabled: boolean
+}
+
+/** The props of a button that changes a trade. A refusal is toasted, and either way the trade is read again. */
+export const useTradeAction = ({ send, done, question }: TradeAction): ActionControl => {
+  const { mutate, isPending } = useMutation({ mutationFn: send, onSuccess: () => toast.success(done), onSettled: refreshTrades })
+  const onPress = async (): Promise<void> => {
+    if (!question || (await confirm(question))) mutate()
+  }
+  return { onPress, isBusy: isPending, disabled: useIsOffline() }
+}
+
+export const sendOffer = (tradeId: string, items: TradeLine[]): Promise<unknown> =>
+  sendOnce([tradeId, items], (key) => makeOffer(tradeId, { items }, key))
