@@ -3,9 +3,11 @@ import { publicTextSchema, timeSchema, type ErrorReply } from './common'
 import { tradeSummarySchema } from './tradeSummary'
 import { userSummarySchema } from './users'
 
-export const MAX_MESSAGE_LENGTH = 1000
+const MAX_MESSAGE_LENGTH = 1000
 
-export const messageTextSchema = publicTextSchema(1, MAX_MESSAGE_LENGTH)
+const messageTextSchema = publicTextSchema(1, MAX_MESSAGE_LENGTH)
+
+export const messageFormSchema = z.object({ text: messageTextSchema })
 
 /** Ids are compared as text, so they are kept in the database's spelling. */
 const idSchema = z.uuid().toLowerCase()

@@ -1,7 +1,46 @@
+import type { UserSummary } from '@pet-trade/core/api/users'
+import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Card from '@/components/commons/Card'
+import EmptyState from '@/components/commons/EmptyState'
+import QueryList from '@/components/commons/QueryList'
 import Screen from '@/components/commons/Screen'
+import SignInFirst from '@/components/user/SignInFirst'
+import UserLine from '@/components/user/UserLine'
+import { blockedPlayersQuery } from '@/lib/api/chat'
+import UnblockButton from './components/UnblockButton'
 
-// PENDING: chat
+function BlockedCard({ player }: { player: UserSummary }): ReactElement {
+  return (
+    <Card className="flex-row flex-wrap items-center justify-between gap-2">
+      <UserLine user={player} detail={`@${player.gameUsername}`} />
+      <UnblockButton key={player.id} player={player} />
+    </Card>
+  )
+}
+
+function BlockedList(): ReactElement {
+  const { t } = useTranslation()
+  const query = useInfiniteQuery(blockedPlayersQuery)
+  return (
+    <QueryList
+      query={query}
+      rows={query.data?.pages.flatMap((page) => page.players)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <BlockedCard player={item} />}
+      empty={<EmptyState icon="ban-outline" title={t('chat.noBlockedTitle')} hint={t('chat.noBlockedHint')} />}
+    />
+  )
+}
+
 export default function BlockedPlayersScreen(): ReactElement {
-  return <Screen title="BlockedPlayers">{null}</Screen>
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('chat.blockedPlayers')} scrolls={false}>
+      <SignInFirst hint={t('chat.blockedSignInHint')}>
+        <BlockedList />
+      </SignInFirst>
+    </Screen>
+  )
 }

@@ -1,7 +1,12 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
+import { useMe } from '@/store/session'
+import { runLiveChat } from './liveChat'
+import { useUnreadNotification } from './useUnreadNotification'
 
-// PENDING: chat
 /** Runs for as long as the app does. */
 export default function ChatService(): ReactElement | null {
+  const myId = useMe()?.id
+  useEffect(() => (myId ? runLiveChat(myId) : undefined), [myId])
+  useUnreadNotification(myId)
   return null
 }

@@ -1,7 +1,46 @@
-import type { ReactElement } from 'react'
+import type { OpenConversation } from '@pet-trade/core/api/chat'
+import { useNavigation, type NavigationProp } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useEffect, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import QueryState from '@/components/commons/QueryState'
 import Screen from '@/components/commons/Screen'
+import SignInFirst from '@/components/user/SignInFirst'
+import { chatKeys, openingQuery } from '@/lib/api/chat'
+import { queryClient } from '@/lib/api/queryClient'
+import type { ScreenProps, StackParamList } from '@/lib/navigation'
+import { useMe } from '@/store/session'
+import OpenThread from './components/OpenThread'
 
-// PENDING: chat
-export default function ThreadScreen(): ReactElement {
-  return <Screen title="Thread">{null}</Screen>
+/** Finds the conversation with a player, and makes it this screen's link. */
+function Opening(target: OpenConversation): ReactElement {
+  const navigation = useNavigation<NavigationProp<StackParamList, 'Thread'>>()
+  const query = useQuery(openingQuery(target))
+  const conversation = query.data
+
+  useEffect(() => {
+    if (!conversation) return
+    queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation)
+    navigation.replaceParams({ conversationId: conversation.id })
+  }, [conversation, navigation])
+
+  return (
+    <View className="p-4">
+      <QueryState query={query} rows={3} />
+    </View>
+  )
+}
+
+export default function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
+  const { t } = useTranslation()
+  const { conversationId, userId = '', tradeId } = route.params ?? {}
+  if (useMe()?.hasProfile && conversationId) return <OpenThread key={conversationId} conversationId={conversationId} />
+  return (
+    <Screen title={t('chat.title')} scrolls={false}>
+      <SignInFirst hint={t('chat.signInHint')}>
+        <Opening userId={userId} tradeId={tradeId} />
+      </SignInFirst>
+    </Screen>
+  )
 }

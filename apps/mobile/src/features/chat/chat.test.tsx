@@ -1,0 +1,181 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { pushGateway } from '@/lib/platform/pushGateway'
+import { endSession } from '@/store/session'
+import { socketServer } from '@/testing/fakeSocket'
+import { aPlayer, renderApp } from '@/testing/renderApp'
+
+const me = aPlayer()
+const peer = aPlayer({ id: 'peer', displayName: 'Sample Trader 2' })
+const conversation = { id: 'c1', peer, trade: null, blockedBy: null }
+const aMessage = (seq, text, fields) => ({
+  id: `m${seq}`,
+  seq,
+  conversationId: 'c1',
+  senderId: peer.id,
+  clientId: `client${seq}`,
+  text,
+  trade: null,
+  isHidden: false,
+  sentAt: '2027-01-01T12:00:00.000Z',
+  ...fields,
+})
+const pageOf = (...messages) => ({ messages, nextCursor: null })
+
+const openThread = (api, params = { conversationId: 'c1' }) =>
+  renderApp({
+    me,
+    open: ['Thread', params],
+    api: { 'GET /conversations/c1': conversation, 'GET /conversations/c1/messages': pageOf(aMessage(1, 'hello')), ...api },
+  })
+
+const send = async (text) => {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text)
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })))
+}
+const sentAs = (name) => socketServer.received.filter(({ event }) => event === name).map(({ payload }) => payload)
+const sentTexts = () => sentAs('message:send').map(({ text }) => text)
+const shownTexts = () => screen.queryAllByTestId('message-text').map(({ props }) => props.children)
+const refusal = (code, message) => () => ({ ok: false, error: { code, message } })
+
+test('a guest is asked to sign in', async () => {
+  const requests = await renderApp({ tab: 'Chat' })
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+  expect(requests.filter(({ route }) => route.includes('conversations'))).toEqual([])
+})
+
+test('lists conversations with unread counts, and a new message raises the badge and a notification without its text', async () => {
+  const notify = jest.spyOn(pushGateway, 'send')
+  let total = 2
+  const rows = () => [
+    { id: 'c1', peer, unreadCount: total, lastMessage: aMessage(2, 'owl?') },
+    { id: 'c2', peer: null, unreadCount: 0, lastMessage: aMessage(1, 'bye', { senderId: me.id }) },
+  ]
+  const api = {
+    'GET /conversations': () => ({ conversations: rows(), nextCursor: null }),
+    'GET /conversations/unread': () => ({ total }),
+  }
+  await renderApp({ me, tab: 'Chat', api })
+  expect(await screen.findByRole('button', { name: /^Sample Trader 2, 2 unread, owl\?/ })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /^Deleted user, You: bye/ })).toBeOnTheScreen()
+  expect(notify).not.toHaveBeenCalled()
+
+  total = 3
+  await act(async () => socketServer.push('message:new', aMessage(3, 'secret')))
+  expect(await screen.findByRole('tab', { name: 'Chat, 3 unread' })).toBeOnTheScreen()
+  expect(notify.mock.calls).toEqual([
+    [me.id, 'New messages', 'You have 3 unread messages.', undefined, expect.objectContaining({ kind: 'chat' })],
+  ])
+})
+
+test('opens by player, shows arrivals once and in order, and marks them as read', async () => {
+  const requests = await openThread({ 'POST /conversations': conversation }, { userId: peer.id, tradeId: 't1' })
+  await screen.findByText('hello')
+  for (const message of [aMessage(3, 'third'), aMessage(2, 'second'), aMessage(3, 'third'), aMessage(1, 'hello')])
+    await act(async () => socketServer.push('message:new', message))
+  expect(shownTexts().sort()).toEqual(['hello', 'second', 'third'])
+  expect(sentAs('conversation:read').at(-1)).toEqual({ conversationId: 'c1', seq: 3 })
+  expect(requests.filter(({ route }) => route === 'POST /conversations')).toMatchObject([
+    { body: { userId: 'peer', tradeId: 't1' } },
+  ])
+})
+
+test('a reconnect fetches what was missed', async () => {
+  let page = pageOf(aMessage(1, 'hello'))
+  await openThread({ 'GET /conversations/c1/messages': () => page })
+  await screen.findByText('hello')
+  await act(async () => socketServer.setUp(false))
+  page = pageOf(aMessage(2, 'missed'), aMessage(1, null, { isHidden: true }))
+  await act(async () => socketServer.setUp(true))
+  expect(await screen.findByText('missed')).toBeOnTheScreen()
+  expect(screen.getByText('A moderator hid this message.')).toBeOnTheScreen()
+})
+
+test('a message is on disk before it is sent', async () => {
+  let onDisk
+  socketServer.answer = (event, payload) => {
+    onDisk = AsyncStorage.__INTERNAL_MOCK_STORAGE__['chat-outbox']
+    return socketServer.echo(event, payload)
+  }
+  await openThread()
+  await send(' my owl? ')
+  expect(await screen.findByText(/^Sent /)).toBeOnTheScreen()
+  expect(onDisk).toContain('"my owl?"')
+  expect(await AsyncStorage.getItem('chat-outbox')).not.toContain('my owl?')
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
+})
+
+test('messages queued offline survive a restart, and go once each, in order', async () => {
+  socketServer.setUp(false)
+  await openThread()
+  for (const text of ['one', 'two', 'three']) await send(text)
+  await openThread()
+  expect(await screen.findAllByText('Sending…')).toHaveLength(3)
+
+  await act(async () => socketServer.setUp(true))
+  await waitFor(() => expect(screen.getAllByText(/^Sent /)).toHaveLength(3))
+  expect(sentTexts()).toEqual(['one', 'two', 'three'])
+})
+
+test.each([
+  ['a lost acknowledgement', () => Promise.reject(new Error('timed out'))],
+  ['a server fault', refusal('server_error', 'Something went wrong.')],
+  ['too fast a rate', refusal('too_fast', 'Wait a minute.')],
+])('after %s a message is sent again by itself, with the same client id', async (_fault, answer) => {
+  await openThread()
+  socketServer.answer = answer
+  await send('one')
+  await waitFor(() => expect(sentTexts()).toEqual(['one']))
+  socketServer.answer = socketServer.echo
+  await screen.findByText(/^Sent /, {}, { timeout: 10_000 })
+  const [first, second] = sentAs('message:send')
+  expect(second).toEqual(first)
+})
+
+test('a refused message says why, keeps its text, holds nothing up and can be tried again', async () => {
+  await openThread()
+  socketServer.answer = refusal('blocked', 'This player is not taking messages from you.')
+  await send('one')
+  expect(await screen.findByText('Not sent. This player is not taking messages from you.')).toBeOnTheScreen()
+  socketServer.answer = socketServer.echo
+  await send('two')
+  await screen.findByText(/^Sent /)
+  expect(screen.getByText('one')).toBeOnTheScreen()
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }))
+  await waitFor(() => expect(screen.getAllByText(/^Sent /)).toHaveLength(2))
+  expect(sentTexts()).toEqual(['one', 'two', 'one'])
+})
+
+test('a link is refused before sending, and stays in the field', async () => {
+  await openThread()
+  await send('see example.com')
+  expect(await screen.findByText(/links are not allowed/)).toBeOnTheScreen()
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('see example.com')
+  expect(sentTexts()).toEqual([])
+})
+
+test('signing out leaves no unsent message on the device', async () => {
+  socketServer.setUp(false)
+  await openThread()
+  await send('private')
+  await act(endSession)
+  expect(await AsyncStorage.getItem('chat-outbox')).toBeNull()
+  expect(screen.queryByText('private')).toBeNull()
+})
+
+test('blocking asks first and closes the field, and unblocking opens it', async () => {
+  let blockedBy = null
+  await openThread({
+    'GET /conversations/c1': () => ({ ...conversation, blockedBy }),
+    'PUT /blocks/peer': () => ((blockedBy = 'me'), { ok: true }),
+    'DELETE /blocks/peer': () => ((blockedBy = null), { ok: true }),
+  })
+  fireEvent.press(await screen.findByRole('button', { name: 'Block' }))
+  await screen.findByText('Block Sample Trader 2?')
+  fireEvent.press(screen.getAllByRole('button', { name: 'Block' }).at(-1))
+  await screen.findByText('You blocked this player.')
+  expect(screen.queryByLabelText('Message')).toBeNull()
+  fireEvent.press(screen.getByRole('button', { name: 'Unblock Sample Trader 2' }))
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen()
+})

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Badge from '@/components/commons/Badge'
+import Card from '@/components/commons/Card'
+import Text from '@/components/commons/Text'
+import Avatar from '@/components/user/Avatar'
+import type { InboxEntry } from '@/features/chat/inboxEntries'
+import { cn } from '@/lib/cn'
+import { timeAgo } from '@/lib/dates'
+import { goTo } from '@/lib/navigation'
+
+export default function ConversationCard({ entry }: { entry: InboxEntry }): ReactElement {
+  const { t } = useTranslation()
+  const { conversationId, peer, preview, sentAt, unreadCount, mark } = entry
+  const markText = mark && t(`chat.${mark}`)
+  const time = sentAt && timeAgo(sentAt)
+  const unreadText = unreadCount > 0 && t('chat.unread', { count: unreadCount })
+
+  return (
+    <Card
+      aria-label={[peer.displayName, unreadText, preview, markText ?? time].filter(Boolean).join(', ')}
+      onPress={() => goTo('Thread', { conversationId })}
+      className="flex-row items-center gap-3"
+    >
+      <Avatar user={peer} size={44} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="heading" numberOfLines={1} className="shrink">
+            {peer.displayName}
+          </Text>
+          {markText ? (
+            <Badge tone={mark === 'notSent' ? 'lose' : 'neutral'} label={markText} />
+          ) : (
+            <Text variant="caption">{time}</Text>
+          )}
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text variant="meta" numberOfLines={1} className={cn('flex-1', unreadCount > 0 && 'text-ink font-strong')}>
+            {preview}
+          </Text>
+          {unreadCount > 0 && (
+            <Text
+              variant="label"
+              className="bg-ride-fill text-on-fill min-w-5 overflow-hidden rounded-full px-1.5 py-0.5 text-center text-xs"
+            >
+              {unreadCount}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Card>
+  )
+}

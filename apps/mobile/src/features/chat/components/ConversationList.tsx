@@ -1,0 +1,37 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import OfflineNotice from '@/components/commons/OfflineNotice'
+import QueryList from '@/components/commons/QueryList'
+import { inboxEntriesOf } from '@/features/chat/inboxEntries'
+import { useOutbox } from '@/features/chat/outbox'
+import { conversationsQuery } from '@/lib/api/chat'
+import { goToTab } from '@/lib/navigation'
+import { useMe } from '@/store/session'
+import ConversationCard from './ConversationCard'
+
+export default function ConversationList(): ReactElement {
+  const { t } = useTranslation()
+  const query = useInfiniteQuery(conversationsQuery)
+  const conversations = query.data?.pages.flatMap((page) => page.conversations)
+  const entries = inboxEntriesOf(conversations ?? [], useOutbox().unsent, useMe()?.id)
+
+  return (
+    <>
+      <OfflineNotice message={t('chat.offline')} className="mx-4 mt-2" />
+      <QueryList
+        query={query}
+        rows={conversations || entries.length > 0 ? entries : undefined}
+        keyExtractor={({ conversationId }) => conversationId}
+        renderItem={({ item }) => <ConversationCard entry={item} />}
+        empty={
+          <EmptyState icon="chatbubbles-outline" title={t('chat.emptyTitle')} hint={t('chat.emptyHint')}>
+            <Button variant="soft" label={t('chat.browseTrades')} onPress={() => goToTab('Trades')} />
+          </EmptyState>
+        }
+      />
+    </>
+  )
+}

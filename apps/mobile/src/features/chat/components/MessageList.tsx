@@ -1,0 +1,81 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import List from '@/components/commons/List'
+import QueryState from '@/components/commons/QueryState'
+import Spinner from '@/components/commons/Spinner'
+import ReportSheet from '@/components/safety/ReportSheet'
+import { useOutbox } from '@/features/chat/outbox'
+import type { ThreadRow } from '@/features/chat/threadRows'
+import { useThread } from '@/features/chat/useThread'
+import SentMessage from './SentMessage'
+import UnsentMessage from './UnsentMessage'
+
+const FOLLOW_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25, animateAutoScrollToBottom: false }
+
+export default function MessageList({ conversationId }: { conversationId: string }): ReactElement {
+  const { t } = useTranslation()
+  const { query, rows } = useThread(conversationId)
+  const [reportedId, setReportedId] = useState<string | null>(null)
+  const list = useRef<FlashListRef<ThreadRow>>(null)
+
+  // Sending brings the newest into view, however far back the player has scrolled.
+  useEffect(
+    () =>
+      useOutbox.subscribe((now, before) => {
+        if (now.unsent.length > before.unsent.length) requestAnimationFrame(() => list.current?.scrollToEnd({ animated: false }))
+      }),
+    []
+  )
+
+  // The list is laid out from the bottom once, so it waits for the first answer.
+  if (rows.length === 0 || !query.isFetched)
+    return (
+      <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="p-4">
+        {query.data ? (
+          <EmptyState icon="chatbubbles-outline" title={t('chat.threadEmptyTitle')} hint={t('chat.threadEmptyHint')} />
+        ) : (
+          <QueryState query={query} rows={3} />
+        )}
+      </ScrollView>
+    )
+
+  const loadOlder = (): unknown => (query.data ? query.fetchNextPage() : query.refetch())
+
+  return (
+    <>
+      <List
+        ref={list}
+        testID="messages"
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        maintainVisibleContentPosition={FOLLOW_NEWEST}
+        onStartReached={() => query.hasNextPage && !query.isFetching && !query.isFetchNextPageError && loadOlder()}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={
+          query.hasNextPage || !query.data ? (
+            <View className="min-h-13 items-center justify-center">
+              {query.isFetching ? (
+                <Spinner />
+              ) : (
+                <Button variant="ghost" size="sm" label={t('chat.loadOlder')} onPress={loadOlder} />
+              )}
+            </View>
+          ) : null
+        }
+        renderItem={({ item }) =>
+          item.kind === 'unsent' ? (
+            <UnsentMessage unsent={item.unsent} />
+          ) : (
+            <SentMessage message={item.message} isMine={item.isMine} newDay={item.newDay} onReport={setReportedId} />
+          )
+        }
+      />
+      {reportedId && <ReportSheet kind="message" targetId={reportedId} onClose={() => setReportedId(null)} />}
+    </>
+  )
+}

@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import OfflineNotice from '@/components/commons/OfflineNotice'
+import QueryState from '@/components/commons/QueryState'
+import Screen from '@/components/commons/Screen'
+import PlayerWarning from '@/components/safety/PlayerWarning'
+import { queueMessage, useOutbox, type Content } from '@/features/chat/outbox'
+import { conversationQuery } from '@/lib/api/chat'
+import { ApiError } from '@/lib/api/errors'
+import { pushGateway } from '@/lib/platform/pushGateway'
+import { useNotificationSettings } from '@/store/notificationSettings'
+import { currentMe } from '@/store/session'
+import Composer from './Composer'
+import MessageList from './MessageList'
+import PeerActions from './PeerActions'
+import PinnedTrade from './PinnedTrade'
+
+/** A player who has just written wants to hear of the reply, so that is the moment to ask. */
+const askToNotify = (): void => {
+  const me = currentMe()
+  if (me && useNotificationSettings.getState().chat) void pushGateway.register(me.id)
+}
+
+export default function OpenThread({ conversationId }: { conversationId: string }): ReactElement {
+  const { t } = useTranslation()
+  const query = useQuery(conversationQuery(conversationId))
+  const conversation = query.data
+  const queuedName = useOutbox(({ unsent }) => unsent.find((entry) => entry.conversationId === conversationId)?.peerName)
+  const peerName = conversation ? (conversation.peer?.displayName ?? t('chat.deletedUser')) : (queuedName ?? t('chat.title'))
+
+  const send = (content: Content): void => {
+    queueMessage({ conversationId, peerName, content })
+    askToNotify()
+  }
+
+  if (!conversation && !queuedName && query.error instanceof ApiError && !query.error.isPassing)
+    return (
+      <Screen title={peerName}>
+        <QueryState query={query} />
+      </Screen>
+    )
+
+  return (
+    <Screen
+      title={peerName}
+      scrolls={false}
+      actions={conversation?.peer && <PeerActions peer={conversation.peer} canBlock={conversation.blockedBy !== 'me'} />}
+      footer={<Composer conversationId={conversationId} conversation={conversation} onSend={send} />}
+    >
+      <ScrollView tabIndex={0} className="max-h-[40%] shrink-0 grow-0" contentContainerClassName="gap-2 px-4 pt-2">
+        {conversation?.peer && <PlayerWarning userId={conversation.peer.id} />}
+        <OfflineNotice message={t('chat.offline')} />
+        {conversation?.trade && <PinnedTrade trade={conversation.trade} />}
+      </ScrollView>
+      <MessageList conversationId={conversationId} />
+    </Screen>
+  )
+}

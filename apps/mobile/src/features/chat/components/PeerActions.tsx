@@ -1,0 +1,22 @@
+import type { UserSummary } from '@pet-trade/core/api/users'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import IconButton from '@/components/commons/IconButton'
+import { useBlocking } from '@/features/chat/useBlocking'
+import { goTo } from '@/lib/navigation'
+
+export default function PeerActions({ peer, canBlock }: { peer: UserSummary; canBlock: boolean }): ReactElement {
+  const { t } = useTranslation()
+  const { block, isBusy } = useBlocking(peer)
+  return (
+    <>
+      <IconButton
+        icon="person-circle-outline"
+        color="on-band"
+        label={t('chat.viewProfile')}
+        onPress={() => goTo('Player', { userId: peer.id })}
+      />
+      {canBlock && <IconButton icon="ban-outline" color="on-band" label={t('chat.block')} disabled={isBusy} onPress={block} />}
+    </>
+  )
+}

@@ -1,0 +1,59 @@
+import type { MessagePage } from '@pet-trade/core/api/chat'
+import { CONVERSATION_READ } from '@pet-trade/core/api/chatEvents'
+import { useIsFocused } from '@react-navigation/native'
+import { focusManager, useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useEffect, useMemo, useSyncExternalStore } from 'react'
+import { messagesQuery } from '@/lib/api/chat'
+import { socket } from '@/lib/api/socket'
+import { useMe } from '@/store/session'
+import { useLiveChat } from './liveChat'
+import { useOutbox } from './outbox'
+import { mergeMessages, threadRowsOf, type ThreadRow } from './threadRows'
+
+export interface Thread {
+  query: UseInfiniteQueryResult<InfiniteData<MessagePage>>
+  rows: ThreadRow[]
+}
+
+const isAppInFront = (): boolean => focusManager.isFocused()
+
+/** While the thread is in view, marks it as read up to `seq`. */
+const useReadMark = (conversationId: string, seq: number | undefined): void => {
+  const isInFront = useSyncExternalStore(focusManager.subscribe, isAppInFront)
+  const isInView = useIsFocused() && isInFront
+
+  useEffect(() => {
+    if (!isInView) return
+    useLiveChat.setState({ viewedId: conversationId })
+    return () => useLiveChat.setState({ viewedId: null })
+  }, [conversationId, isInView])
+
+  useEffect(() => {
+    if (!isInView || !seq) return
+    const mark = (): void => void socket.emit(CONVERSATION_READ, { conversationId, seq })
+    if (socket.connected) mark()
+    socket.on('connect', mark)
+    return () => void socket.off('connect', mark)
+  }, [conversationId, isInView, seq])
+}
+
+export const useThread = (conversationId: string): Thread => {
+  const myId = useMe()?.id
+  const query = useInfiniteQuery({ ...messagesQuery(conversationId), staleTime: 0 })
+  const arrivals = useLiveChat((state) => state.arrivals[conversationId])
+  const { unsent } = useOutbox()
+
+  const messages = useMemo(
+    () => mergeMessages(query.data?.pages.flatMap((page) => page.messages) ?? [], arrivals ?? []),
+    [query.data, arrivals]
+  )
+  const rows = useMemo(() => {
+    const unsentHere = unsent.filter((entry) => entry.conversationId === conversationId)
+    return threadRowsOf(messages, unsentHere, myId)
+  }, [messages, unsent, conversationId, myId])
+
+  // Until a fetch has caught up, the player has not seen what came before the newest arrival.
+  const isCaughtUp = query.data && !query.isRefetching && !query.isRefetchError
+  useReadMark(conversationId, isCaughtUp ? messages.filter(({ senderId }) => senderId !== myId).pop()?.seq : undefined)
+  return { query, rows }
+}

@@ -1,0 +1,137 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { messages } from '../apps/server/src/db/schema/chat'
+import { startTestServer } from '../apps/server/src/testing/testServer'
+import { spawnServer } from '../scripts/serverProcess'
+import { signedInDevice } from '../scripts/signedInDevice'
+import { expect, test } from './support/fixtures'
+
+const pairOn = async (server) => {
+  const [ann, ben] = [await server.addPlayer({ displayName: 'Ann' }), await server.addPlayer({ displayName: 'Ben' })]
+  const { id } = (await server.call('POST /conversations', { as: ann, body: { userId: ben.id } })).body
+  return { ann, ben, id, path: `/chat/thread?conversationId=${id}` }
+}
+
+const field = (page) => page.getByRole('textbox', { name: 'Message' })
+const bubbles = (page) => page.getByTestId('message-text')
+const say = async (page, text) => {
+  await field(page).fill(text)
+  await field(page).press('Enter')
+  await expect(field(page)).toHaveValue('')
+}
+
+/** The list reuses its rows, so their order on screen is not their order in the page. */
+const textsTopDown = (page) =>
+  bubbles(page).evaluateAll((all) =>
+    all.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map(({ textContent }) => textContent)
+  )
+
+test('check 6: a message sent on one device appears on the other within 2 seconds', async ({ server, device }) => {
+  const { ann, ben, path } = await pairOn(server)
+  const [annPage, benPage] = [await device(ann, path), await device(ben, path)]
+  for (const page of [annPage, benPage]) await expect(page.getByText('Say hello')).toBeVisible()
+
+  await say(annPage, 'Frost for your owl?')
+  await expect(bubbles(benPage)).toHaveText(['Frost for your owl?'], { timeout: 2000 })
+
+  const markup = '<img src=x onerror=alert(1)> <b>deal</b> {{name}} $t(chat.title)'
+  await say(benPage, markup)
+  await expect(annPage.getByText(markup, { exact: true })).toBeVisible({ timeout: 2000 })
+  await expect(annPage.locator('img[src=x]')).toHaveCount(0)
+  await benPage.getByRole('button', { name: 'Back' }).click()
+  await benPage.getByRole('tab', { name: 'Chat' }).click()
+  await expect(benPage.getByText(`You: ${markup}`, { exact: true })).toBeVisible()
+})
+
+test('a chat about a trade pins it, raises the badge, carries a card and can be blocked', async ({ server, device }) => {
+  const { ann, ben } = await pairOn(server)
+  const trade = await server.addTrade(ben)
+  const benPage = await device(ben, '/chat')
+  await expect(benPage.getByText('No chats yet')).toBeVisible()
+  const annPage = await device(ann, `/chat/thread?userId=${ben.id}&tradeId=${trade.id}`)
+  await expect(annPage.getByTestId('pinned-trade')).toContainText('You get FR Frost Dragon')
+
+  await say(annPage, 'Is this still on?')
+  await annPage.getByRole('button', { name: 'Send a trade' }).click()
+  await annPage.getByRole('button', { name: /Ben’s trade/ }).click()
+  await expect(benPage.getByRole('tab', { name: 'Chat, 2 unread' })).toBeVisible()
+  await benPage.getByRole('button', { name: /^Ann, 2 unread/ }).click()
+  await expect(benPage.getByTestId('pinned-trade')).toContainText('You give FR Frost Dragon')
+  await expect(benPage.getByTestId('trade-card')).toBeVisible()
+
+  await benPage.getByRole('button', { name: 'Block', exact: true }).click()
+  await benPage.getByRole('dialog').getByRole('button', { name: 'Block' }).click()
+  await expect(annPage.getByText('This player is not taking messages from you.')).toBeVisible()
+
+  await benPage.getByRole('button', { name: 'Back' }).click()
+  await expect(benPage.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible()
+  await benPage.getByRole('button', { name: 'Blocked players' }).click()
+  await benPage.getByRole('button', { name: 'Unblock Ann' }).click()
+  await expect(benPage.getByText('Nobody is blocked')).toBeVisible()
+  await expect(field(annPage)).toBeVisible()
+})
+
+test('a long thread opens at its newest message, pages back to its first, and returns on sending', async ({ server, device }) => {
+  const { ann, ben, id, path } = await pairOn(server)
+  const row = (_, index) => ({
+    conversationId: id,
+    senderId: [ann, ben][index % 2].id,
+    text: `offer ${index}`,
+    sentAt: new Date(),
+  })
+  await server.db.insert(messages).values(Array.from({ length: 130 }, row))
+  const page = await device(ann, path)
+  await expect(page.getByText('offer 129', { exact: true })).toBeInViewport()
+
+  const seen = new Set()
+  await page.getByText('offer 128', { exact: true }).hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, -500)
+    for (const text of await bubbles(page).allTextContents()) seen.add(text)
+    expect(seen).toContain('offer 0')
+  }).toPass({ intervals: [200] })
+  expect(seen.size).toBe(130)
+
+  await say(page, 'deal')
+  await expect(page.getByText('deal', { exact: true })).toBeInViewport()
+})
+
+test('three messages queued offline arrive once each, in order, after the app and the server both restart', async ({
+  browser,
+}) => {
+  test.slow()
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'pet-trade-chat-'))
+  const seeding = await startTestServer({ DATA_DIR })
+  const { ann, ben, id, path } = await pairOn(seeding).finally(seeding.stop)
+  let server = await spawnServer({ DATA_DIR })
+  const { url } = server
+  const [annPhone, benPhone] = await Promise.all(
+    [ann, ben].map(async ({ token }) => browser.newContext({ storageState: await signedInDevice(url, token) }))
+  )
+  const launch = async (phone) => {
+    const page = await phone.newPage()
+    await page.goto(url + path)
+    return page
+  }
+
+  try {
+    const [annPage, benPage] = [await launch(annPhone), await launch(benPhone)]
+    for (const page of [annPage, benPage]) await expect(page.getByText('Say hello')).toBeVisible()
+    await server.stop()
+    for (const text of ['one', 'two', 'three']) await say(annPage, text)
+    await expect(annPage.getByText('Sending…')).toHaveCount(3)
+    await annPage.close()
+
+    server = await spawnServer({ DATA_DIR, PORT: new URL(url).port })
+    const relaunched = await launch(annPhone)
+    for (const page of [benPage, relaunched])
+      await expect.poll(() => textsTopDown(page), { timeout: 20_000 }).toEqual(['one', 'two', 'three'])
+    await expect(relaunched.getByText('Sending…')).toHaveCount(0)
+    const stored = await fetch(`${url}/api/conversations/${id}/messages`, { headers: { authorization: `Bearer ${ben.token}` } })
+    expect((await stored.json()).messages.map(({ text }) => text)).toEqual(['three', 'two', 'one'])
+  } finally {
+    await Promise.all([annPhone.close(), benPhone.close(), server.stop()])
+    rmSync(DATA_DIR, { recursive: true })
+  }
+})
