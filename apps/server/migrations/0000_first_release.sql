@@ -73,7 +73,8 @@ CREATE TABLE "viewer_marks" (
 --> statement-breakpoint
 CREATE TABLE "catalogue_state" (
 	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
-	"revision" integer NOT NULL
+	"revision" integer NOT NULL,
+	"announced_revision" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "item_values" (

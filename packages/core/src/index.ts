@@ -1,5 +1,6 @@
 export * from './boosts'
 export * from './calculator'
+export * from './catalogue/editing'
 export * from './catalogue/history'
 export * from './catalogue/item'
 export * from './catalogue/names'

@@ -1,9 +1,11 @@
 import { Command } from 'commander'
 import { OperatorError } from '#server/config'
 import { addServeCommand } from './serve'
+import { addSheetCommands } from './sheets'
 
 const program = new Command('pet-trade').description('The Pet Trade server and its tools. Settings come from the environment.')
 addServeCommand(program)
+addSheetCommands(program)
 
 await program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof OperatorError)) throw error

@@ -38,4 +38,9 @@ export const valuePoints = pgTable(
 )
 
 /** One row. Every change to the catalogue raises the revision, which tells each process to reload. */
-export const catalogueState = pgTable('catalogue_state', { id: integer().primaryKey().default(1), revision: integer().notNull() })
+export const catalogueState = pgTable('catalogue_state', {
+  id: integer().primaryKey().default(1),
+  revision: integer().notNull(),
+  /** The last revision that open apps were told of. */
+  announcedRevision: integer().notNull().default(1),
+})

@@ -1,34 +1,24 @@
 import { readFile } from 'node:fs/promises'
-import { FORMS, parseValue, wordsOf, type Category, type Rarity } from '@pet-trade/core'
-import { parse } from 'csv-parse/sync'
+import { FORMS } from '@pet-trade/core'
 import type { Context } from '#server/context'
-import { catalogueState, items, itemValues } from '#server/db/schema/catalogue'
+import { catalogueState } from '#server/db/schema/catalogue'
 import { STARTER_SHEET } from '#server/paths'
+import { openDraft, saveDraft } from './draftStore'
+import { readSheet } from './sheet/readSheet'
 
-export const seedCatalogue = async ({ db }: Context): Promise<void> => {
-  const rows = parse<Record<string, string>>(await readFile(STARTER_SHEET), { columns: true })
-  await db.transaction(async (tx) => {
-    const claimed = await tx.insert(catalogueState).values({ revision: 1 }).onConflictDoNothing().returning()
+/** Fills a fresh database with the starter sheet, as estimates. A database that has been filled is left alone. */
+export const seedCatalogue = (context: Context): Promise<void> =>
+  context.db.transaction(async (tx) => {
+    const claimed = await tx.insert(catalogueState).values({ revision: 0 }).onConflictDoNothing().returning()
     if (claimed.length === 0) return
-    const idOf = (row: Record<string, string>): string => wordsOf(row.name!).join('-')
-    await tx.insert(items).values(
-      rows.map((row) => ({
-        id: idOf(row),
-        name: row.name!,
-        category: row.category as Category,
-        rarity: (row.rarity || null) as Rarity | null,
-        updatedAt: new Date(row.date!),
-      }))
-    )
-    await tx.insert(itemValues).values(
-      rows.flatMap((row) =>
-        FORMS.filter((form) => row[form]).map((form) => ({
-          itemId: idOf(row),
-          form,
-          value: parseValue(row[form]!),
-          isEstimate: true,
-        }))
-      )
-    )
+    const draft = await openDraft(tx, context)
+    const { rows } = await readSheet(await readFile(STARTER_SHEET, 'utf8'))
+    for (const { name, category = 'other', rarity = null, at = draft.now, values } of rows) {
+      const item = draft.add({ name, category, rarity })
+      draft.update(item, { updatedAt: at })
+      for (const form of FORMS) {
+        if (values[form] !== undefined) draft.state(item, form, 'own', { value: values[form], at: null }, true)
+      }
+    }
+    await saveDraft(tx, draft)
   })
-}

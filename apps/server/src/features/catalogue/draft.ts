@@ -1,0 +1,107 @@
+import { FORMS, formsOf, wordsOf, type Category, type Form, type Rarity } from '@pet-trade/core'
+import { Refusal } from '#server/http/errors'
+
+const MAX_ITEMS = 50_000
+const MAX_SLUG_LENGTH = 90
+
+export type SetName = 'own' | 'external'
+
+/** A value, and the latest time for which it was stated. Times are epoch milliseconds. */
+export interface Stated {
+  value: number | null
+  at: number | null
+}
+
+export interface DraftForm extends Record<SetName, Stated> {
+  isEstimate: boolean
+}
+
+export interface ItemDetails {
+  name: string
+  category: Category
+  rarity: Rarity | null
+}
+
+export interface DraftItem extends ItemDetails {
+  id: string
+  imageId: string | null
+  updatedAt: number
+  forms: Partial<Record<Form, DraftForm>>
+}
+
+export interface Point {
+  itemId: string
+  form: Form
+  at: number
+  value: number
+}
+
+export const statedOf = (item: DraftItem, form: Form, set: SetName): Stated =>
+  item.forms[form]?.[set] ?? { value: null, at: null }
+
+/** A form that the item has a value for although its category has no such form. */
+export const strayFormOf = (item: DraftItem): Form | undefined =>
+  FORMS.find(
+    (form) =>
+      !formsOf(item).includes(form) && (statedOf(item, form, 'own').value ?? statedOf(item, form, 'external').value) !== null
+  )
+
+const slugOf = (text: string): string =>
+  wordsOf(text)
+    .join('-')
+    .replace(/[^a-z0-9]+/g, '-')
+    .slice(0, MAX_SLUG_LENGTH)
+    .replace(/^-|-$/g, '')
+
+/** The catalogue while one import or edit changes it. It notes what to write back. */
+export class CatalogueDraft {
+  readonly changedItems = new Set<DraftItem>()
+  readonly changedForms = new Map<DraftForm, { itemId: string; form: Form }>()
+  readonly points: Point[] = []
+  /** False while nothing that a player can see has changed, history aside. */
+  isChanged = false
+  private readonly lastSuffixes = new Map<string, number>()
+
+  constructor(
+    readonly items: Map<string, DraftItem>,
+    readonly now: number
+  ) {}
+
+  add({ name, category, rarity }: ItemDetails): DraftItem {
+    if (this.items.size >= MAX_ITEMS) {
+      throw new Refusal(409, 'catalogue_full', `The catalogue holds at most ${MAX_ITEMS.toLocaleString('en')} items.`)
+    }
+    const item = { id: this.freeIdFor(name), name, category, rarity, imageId: null, updatedAt: this.now, forms: {} }
+    this.items.set(item.id, item)
+    this.update(item, {})
+    return item
+  }
+
+  update(item: DraftItem, changes: Partial<Omit<DraftItem, 'id' | 'forms'>>): void {
+    this.changedItems.add(Object.assign(item, changes))
+    this.isChanged = true
+  }
+
+  /** Makes a value the current one. Stating the same value again only moves its time. */
+  state(item: DraftItem, form: Form, set: SetName, stated: Stated, isEstimate = false): void {
+    const entry = (item.forms[form] ??= {
+      own: { value: null, at: null },
+      external: { value: null, at: null },
+      isEstimate: false,
+    })
+    const differs = entry[set].value !== stated.value || (set === 'own' && entry.isEstimate !== isEstimate)
+    if (!differs && entry[set].at === stated.at) return
+    entry[set] = stated
+    if (set === 'own') entry.isEstimate = isEstimate
+    this.changedForms.set(entry, { itemId: item.id, form })
+    this.isChanged ||= differs
+  }
+
+  private freeIdFor(name: string): string {
+    const slug = slugOf(name) || 'item'
+    let [id, suffix] = [slug, this.lastSuffixes.get(slug) ?? 1]
+    while (this.items.has(id)) id = `${slug}-${++suffix}`
+    this.lastSuffixes.set(slug, suffix)
+    return id
+  }
+}

@@ -1,0 +1,101 @@
+import { DAY_MS, formatValue, FORMS, HOUR_MS, utcDayOf, type Form } from '@pet-trade/core'
+import type { ImportOptions, ValueChange } from '@pet-trade/core/api/catalogueAdmin'
+import { statedOf, type CatalogueDraft, type DraftItem, type SetName } from '#server/features/catalogue/draft'
+import { quoted, RowProblem } from './problems'
+import type { SheetRow } from './readSheet'
+
+/** How far the earliest time zone is ahead of UTC: its "today" is no mistake. */
+const ZONE_LEAD_MS = 14 * HOUR_MS
+
+export interface ValueTally {
+  changes: ValueChange[]
+  newerValuesKept: number
+  estimatesReplaced: number
+}
+
+export interface Application {
+  draft: CatalogueDraft
+  options: ImportOptions
+  tally: ValueTally
+}
+
+interface Quote {
+  at: number
+  value: number
+  row: SheetRow
+}
+
+/** When a row counts from. A day has no hours, so a row for today is as new as anything else that was said today. */
+const timeOf = (row: SheetRow, lastStatedAt: number, now: number): number => {
+  if (row.at === undefined) return now
+  if (row.at > now + ZONE_LEAD_MS) throw new RowProblem(`The date ${utcDayOf(new Date(row.at))} is in the future.`, row.number)
+  const isToday = row.at === now - (now % DAY_MS)
+  return row.at > now || (isToday && lastStatedAt > row.at) ? now : row.at
+}
+
+/** What the rows say of one form, oldest first, one quote to a moment. */
+const quotesOf = (rows: SheetRow[], form: Form, lastStatedAt: number, now: number): Quote[] => {
+  const rowsByDate = new Map<number, SheetRow>()
+  for (const row of rows) {
+    if (row.values[form] === undefined) continue
+    const twin = rowsByDate.get(row.at ?? Infinity)
+    if (twin && twin.values[form] !== row.values[form]) {
+      const [first, second] = [twin, row].map(({ values }) => formatValue(values[form]!))
+      const cause = `${quoted(row.name)} has the ${form} value ${second}, but row ${twin.number} says ${first}.`
+      throw new RowProblem(`${cause} Remove one, or give them different dates or rarities.`, row.number)
+    }
+    rowsByDate.set(row.at ?? Infinity, row)
+  }
+  const quotes = [...rowsByDate]
+    .sort(([a], [b]) => a - b)
+    .map(([, row]) => ({ at: timeOf(row, lastStatedAt, now), value: row.values[form]!, row }))
+  return [...new Map(quotes.map((quote) => [quote.at, quote])).values()].sort((a, b) => a.at - b.at)
+}
+
+/** Returns when the form's value changed, if it did. */
+const applyForm = ({ draft, options, tally }: Application, item: DraftItem, form: Form, rows: SheetRow[]): number | undefined => {
+  const set: SetName = options.external ? 'external' : 'own'
+  const before = statedOf(item, form, set)
+  const wasEstimate = set === 'own' && Boolean(item.forms[form]?.isEstimate)
+  const lastStatedAt = before.at ?? -Infinity
+  const quotes = quotesOf(rows, form, lastStatedAt, draft.now)
+  const newest = quotes.at(-1)
+  const noteChange = (to: number | null): void =>
+    void tally.changes.push({ name: item.name, form, isPet: item.category === 'pet', from: before.value, to })
+
+  if (!newest) {
+    if (!options.replace || before.value === null) return undefined
+    draft.state(item, form, set, { value: null, at: before.at })
+    noteChange(null)
+    return draft.now
+  }
+  // An exported estimate that nobody touched is still an estimate.
+  if (wasEstimate && newest.value === before.value && newest.row.estimates?.includes(form)) return undefined
+
+  const isOlder = newest.at < lastStatedAt
+  const isKept = isOlder && !options.replace && before.value !== null
+  const value = isKept ? before.value! : newest.value
+  const isChange = wasEstimate || value !== before.value
+  const at = isOlder && isChange ? draft.now : Math.max(newest.at, lastStatedAt)
+  draft.state(item, form, set, { value, at })
+
+  const history = quotes.filter((quote) => quote.at < draft.now)
+  // The last point of a chart is always the current value.
+  const needsLastPoint = history.at(-1)?.at !== at && (isChange || (history.at(-1)?.value ?? value) !== value)
+  if (set === 'own') {
+    const points = needsLastPoint ? [...history, { at, value }] : history
+    for (const point of points) draft.points.push({ itemId: item.id, form, at: point.at, value: point.value })
+  }
+  if (value !== newest.value) tally.newerValuesKept++
+  if (wasEstimate) tally.estimatesReplaced++
+  if (value !== before.value) noteChange(value)
+  return isChange ? at : undefined
+}
+
+/** Brings one item's values and history in line with its rows, of which it may have none. */
+export const applyValues = (application: Application, item: DraftItem, rows: SheetRow[]): void => {
+  const hadRealValues = Object.values(item.forms).some(({ own }) => own.at !== null)
+  const changedAt = FORMS.flatMap((form) => applyForm(application, item, form, rows) ?? [])
+  if (changedAt.length === 0 || application.options.external) return
+  application.draft.update(item, { updatedAt: Math.max(...changedAt, hadRealValues ? item.updatedAt : 0) })
+}
