@@ -19,6 +19,12 @@ export const currentMe = (): Me | null => (useToken.getState().token ? useAccoun
 
 export const useIsPro = (): boolean => useMe()?.isPro ?? false
 
+/** Whether a player's session ended without their signing out, which leaves their data on the device. */
+export const useIsSessionExpired = (): boolean => {
+  const hasToken = useToken(({ token }) => token !== null)
+  return useAccount(({ me }) => me !== null && !hasToken)
+}
+
 /** Takes the server's latest word on the signed-in player. A reply that outlived its session is ignored. */
 export const setMe = (me: Me): void => {
   if (me.id === currentMe()?.id) useAccount.setState({ me })

@@ -1,7 +1,69 @@
+import { DAILY_POSTS } from '@pet-trade/core'
+import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import Card from '@/components/commons/Card'
+import Icon from '@/components/commons/Icon'
 import Screen from '@/components/commons/Screen'
+import Text from '@/components/commons/Text'
+import { whenSignedIn } from '@/lib/gates'
+import { goBack } from '@/lib/navigation'
+import { billing } from '@/lib/platform/billing'
+import { useMe } from '@/store/session'
+import { toast } from '@/store/toasts'
+import LegalLinks from './components/LegalLinks'
+import Offer from './components/Offer'
+import { planText } from './planText'
 
-// PENDING: account
+const BENEFITS = [
+  ['boosts', 'rocket-outline'],
+  ['tracker', 'egg-outline'],
+  ['external', 'git-compare-outline'],
+  ['posts', 'storefront-outline'],
+  ['analytics', 'stats-chart-outline'],
+  ['warnings', 'shield-checkmark-outline'],
+  ['saved', 'bookmark-outline'],
+  ['profile', 'color-palette-outline'],
+  ['ads', 'eye-off-outline'],
+] as const
+
 export default function PaywallScreen(): ReactElement {
-  return <Screen title="Paywall">{null}</Screen>
+  const { t } = useTranslation()
+  const me = useMe()
+  const restoring = useMutation({
+    mutationFn: billing.restore,
+    onSuccess: ({ isPro }) => (isPro ? toast.success(t('account.pro.restored')) : toast.info(t('account.pro.nothingToRestore'))),
+  })
+
+  return (
+    <Screen title={t('account.pro.title')}>
+      <Card className="border-cream-line bg-cream gap-3 p-4">
+        <View>
+          <Text variant="display" role="heading" aria-level={2} className="text-on-cream">
+            {t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')}
+          </Text>
+          <Text variant="meta">{planText(me)}</Text>
+        </View>
+        {BENEFITS.map(([name, icon]) => (
+          <View key={name} className="flex-row items-center gap-3">
+            <Icon name={icon} color="on-cream" />
+            <Text className="flex-1">{t(`account.pro.benefits.${name}`, DAILY_POSTS)}</Text>
+          </View>
+        ))}
+      </Card>
+      {me?.isPro ? <Button label={t('common.done')} onPress={goBack} /> : <Offer />}
+      <View>
+        <Button
+          variant="soft"
+          size="sm"
+          label={t('account.pro.restore')}
+          isBusy={restoring.isPending}
+          onPress={() => whenSignedIn(() => restoring.mutate())}
+        />
+        <LegalLinks />
+      </View>
+    </Screen>
+  )
 }

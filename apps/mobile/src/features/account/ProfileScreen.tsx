@@ -1,11 +1,101 @@
+import { useFocusEffect } from '@react-navigation/native'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import Card from '@/components/commons/Card'
+import IconButton from '@/components/commons/IconButton'
+import MenuRow from '@/components/commons/MenuRow'
 import Screen from '@/components/commons/Screen'
+import Section from '@/components/commons/Section'
+import ProBadge from '@/components/user/ProBadge'
+import { meQuery } from '@/lib/api/account'
+import { queryClient } from '@/lib/api/queryClient'
+import { openSignIn } from '@/lib/gates'
+import { goTo } from '@/lib/navigation'
+import { useIsPro, useMe } from '@/store/session'
+import Intro from './components/Intro'
+import PlanRow from './components/PlanRow'
+import ProfileCard from './components/ProfileCard'
 
-// PENDING: account
-export default function ProfileScreen(): ReactElement {
+const PLACES = {
+  Tracker: { icon: 'egg-outline', needsPro: true },
+  SavedTrades: { icon: 'bookmark-outline', needsPro: true },
+  MyBoosts: { icon: 'rocket-outline', needsPro: true },
+  Analytics: { icon: 'stats-chart-outline', needsPro: true },
+  Scams: { icon: 'shield-checkmark-outline', needsPro: false },
+  Moderation: { icon: 'hammer-outline', needsPro: false },
+} as const
+
+const TOOLS = ['Tracker', 'SavedTrades', 'MyBoosts', 'Analytics', 'Scams'] as const
+
+/** Other players change one's trade count and rating. */
+const refreshMe = (): void => void queryClient.invalidateQueries({ queryKey: meQuery.queryKey }, { cancelRefetch: false })
+
+function PlaceRow({ name }: { name: keyof typeof PLACES }): ReactElement {
+  const { t } = useTranslation()
+  const isLocked = !useIsPro() && PLACES[name].needsPro
   return (
-    <Screen title="Profile" isTab>
-      {null}
+    <MenuRow
+      icon={PLACES[name].icon}
+      label={t(`account.hub.${name}.label`)}
+      hint={t(`account.hub.${name}.hint`)}
+      aside={isLocked && <ProBadge />}
+      onPress={() => goTo(name)}
+    />
+  )
+}
+
+function GuestCard({ hasSession }: { hasSession: boolean }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Card className="gap-3 p-4">
+      <Intro
+        icon="person-outline"
+        title={t(hasSession ? 'account.profile.unfinished' : 'account.profile.guest')}
+        text={t(hasSession ? 'account.signIn.namesWhy' : 'account.profile.guestHint')}
+      />
+      <Button label={t(hasSession ? 'account.signIn.namesTitle' : 'common.signIn')} onPress={() => openSignIn()} />
+    </Card>
+  )
+}
+
+export default function ProfileScreen(): ReactElement {
+  const { t } = useTranslation()
+  const me = useMe()
+  useFocusEffect(refreshMe)
+
+  const settings = (
+    <IconButton icon="settings-outline" color="on-band" label={t('account.settings.title')} onPress={() => goTo('Settings')} />
+  )
+  return (
+    <Screen title={t('common.tabs.Profile')} isTab actions={settings}>
+      {me?.hasProfile ? (
+        <ProfileCard profile={me}>
+          <Button
+            variant="secondary"
+            size="sm"
+            icon="create-outline"
+            label={t('account.edit.title')}
+            onPress={() => goTo('EditProfile')}
+          />
+        </ProfileCard>
+      ) : (
+        <GuestCard hasSession={me !== null} />
+      )}
+      <Section title={t('account.hub.tools')}>
+        <View>
+          {TOOLS.map((name) => (
+            <PlaceRow key={name} name={name} />
+          ))}
+        </View>
+      </Section>
+      <Section title={t('account.hub.account')}>
+        <View>
+          <PlanRow />
+          {me?.role === 'moderator' && <PlaceRow name="Moderation" />}
+        </View>
+      </Section>
     </Screen>
   )
 }

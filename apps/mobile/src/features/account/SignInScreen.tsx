@@ -1,7 +1,45 @@
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useEffect, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import QueryState from '@/components/commons/QueryState'
 import Screen from '@/components/commons/Screen'
+import { signInMethodsQuery } from '@/lib/api/account'
+import { resumeAfterSignIn } from '@/lib/gates'
+import { goBack } from '@/lib/navigation'
+import { useMe } from '@/store/session'
+import { toast } from '@/store/toasts'
+import CodeStep, { type SentCode } from './components/CodeStep'
+import MethodsStep from './components/MethodsStep'
+import NamesStep from './components/NamesStep'
 
-// PENDING: account
+function Steps(): ReactElement {
+  const methods = useQuery(signInMethodsQuery)
+  const [sent, setSent] = useState<SentCode>()
+  const [isEnteringCode, setIsEnteringCode] = useState(false)
+  const takeSent = (code: SentCode): void => {
+    setSent(code)
+    setIsEnteringCode(true)
+  }
+
+  if (!methods.data) return <QueryState query={methods} rows={2} />
+  if (!sent || !isEnteringCode) return <MethodsStep methods={methods.data} email={sent?.email} onSent={takeSent} />
+  return (
+    <CodeStep sent={sent} isMailed={methods.data.email === 'mail'} onSent={takeSent} onBack={() => setIsEnteringCode(false)} />
+  )
+}
+
 export default function SignInScreen(): ReactElement {
-  return <Screen title="SignIn">{null}</Screen>
+  const { t } = useTranslation()
+  const me = useMe()
+  const name = useIsFocused() && me?.displayName
+
+  useEffect(() => {
+    if (!name) return
+    toast.success(t('account.signIn.signedIn', { name }))
+    goBack()
+    resumeAfterSignIn()
+  }, [name, t])
+
+  return <Screen title={t('common.signIn')}>{me ? !me.hasProfile && <NamesStep /> : <Steps />}</Screen>
 }

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { MAX_BIO_LENGTH, profileEditSchema, type ProfileEdit } from '@pet-trade/core/api/accounts'
+import type { Me } from '@pet-trade/core/api/users'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import FormField from '@/components/commons/FormField'
+import Notice from '@/components/commons/Notice'
+import OfflineNotice from '@/components/commons/OfflineNotice'
+import Screen from '@/components/commons/Screen'
+import SignInFirst from '@/components/user/SignInFirst'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { saveProfile } from '@/lib/api/account'
+import { goBack, goTo } from '@/lib/navigation'
+import { useMe } from '@/store/session'
+import { toast } from '@/store/toasts'
+import AvatarEditor from './components/AvatarEditor'
+import BannerField from './components/BannerField'
+import FailureNotice from './components/FailureNotice'
+import NameFields from './components/NameFields'
+
+const valuesOf = ({ displayName, gameUsername, bio, bannerColor }: Me): ProfileEdit => ({
+  displayName,
+  gameUsername,
+  bio: bio ?? '',
+  bannerColor,
+})
+
+export default function EditProfileScreen(): ReactElement {
+  const { t } = useTranslation()
+  const me = useMe()
+  // What was typed outlasts a change to the account: a new picture, Pro, or signing in again.
+  const { control, handleSubmit, formState } = useForm<ProfileEdit>({
+    resolver: zodResolver(profileEditSchema),
+    values: me ? valuesOf(me) : undefined,
+    resetOptions: { keepDirtyValues: true },
+  })
+  const allowLeaving = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0)
+  const saving = useMutation({
+    // Without Pro the bio and banner are left out, which keeps the stored ones for a renewal.
+    mutationFn: ({ bio, bannerColor, ...names }: ProfileEdit) => saveProfile(me?.isPro ? { ...names, bio, bannerColor } : names),
+    onSuccess: () => {
+      toast.success(t('account.edit.saved'))
+      allowLeaving()
+      goBack()
+    },
+    meta: { showsOwnError: true },
+  })
+  const submit = handleSubmit((edit) => saving.mutate(edit))
+
+  const footer = me?.hasProfile && (
+    <>
+      <FailureNotice error={saving.error} />
+      <Button label={t('common.save')} isBusy={saving.isPending} onPress={() => submit()} />
+    </>
+  )
+  return (
+    <Screen title={t('account.edit.title')} footer={footer}>
+      <SignInFirst hint={t('account.profile.guestHint')}>
+        <OfflineNotice message={t('account.edit.offline')} />
+        {me && <AvatarEditor me={me} />}
+        <NameFields control={control} onSubmit={submit} />
+        {me?.isPro ? (
+          <>
+            <FormField control={control} name="bio" label={t('account.edit.bio')} limit={MAX_BIO_LENGTH} multiline />
+            <BannerField control={control} />
+          </>
+        ) : (
+          <Notice tone="cream" icon="star-outline" message={t('account.edit.proHint')}>
+            <Button variant="secondary" size="sm" label={t('common.seePro')} onPress={() => goTo('Paywall')} />
+          </Notice>
+        )}
+      </SignInFirst>
+    </Screen>
+  )
+}

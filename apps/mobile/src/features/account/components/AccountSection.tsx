@@ -1,0 +1,48 @@
+import type { Me } from '@pet-trade/core/api/users'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import MenuRow from '@/components/commons/MenuRow'
+import Section from '@/components/commons/Section'
+import Text from '@/components/commons/Text'
+import { forgetPlayer, signOut } from '@/features/account/leaving'
+import { deleteAccount } from '@/lib/api/account'
+import { goTo, goToTab } from '@/lib/navigation'
+import { confirm } from '@/store/confirm'
+import { toast } from '@/store/toasts'
+
+const finish = (message: string): void => {
+  goToTab('Profile')
+  toast.success(message)
+}
+
+export default function AccountSection({ me }: { me: Me }): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'account.settings' })
+  const signingOut = useMutation({ mutationFn: signOut, onSuccess: () => finish(t('signedOut')) })
+  const deleting = useMutation({ mutationFn: () => deleteAccount().then(forgetPlayer), onSuccess: () => finish(t('deleted')) })
+
+  const askToSignOut = async (): Promise<void> => {
+    if (await confirm({ title: t('signOutTitle'), message: t('signOutWhy'), action: t('signOut') })) signingOut.mutate()
+  }
+  const askToDelete = async (): Promise<void> => {
+    const question = { title: t('deleteTitle'), message: t('deleteWhy'), action: t('deleteAction'), isDestructive: true }
+    if (await confirm(question)) deleting.mutate()
+  }
+
+  return (
+    <Section title={t('account')}>
+      <Text variant="meta">{t('signedInAs', { email: me.email })}</Text>
+      <MenuRow icon="ban-outline" label={t('blocked')} onPress={() => goTo('BlockedPlayers')} />
+      <Button variant="secondary" size="sm" icon="log-out-outline" label={t('signOut')} onPress={askToSignOut} />
+      <Button
+        variant="danger"
+        size="sm"
+        icon="trash-outline"
+        label={t('delete')}
+        isBusy={deleting.isPending}
+        onPress={askToDelete}
+      />
+    </Section>
+  )
+}
