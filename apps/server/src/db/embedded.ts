@@ -26,5 +26,5 @@ export const openEmbedded = async (dataDir: string): Promise<Database> => {
     )
   })
   const { db, close } = await start(join(folder, 'database'))
-  return { db, close: () => close().then(unlock) }
+  return { db, close: () => close().then(() => unlock()) }
 }
