@@ -37,12 +37,12 @@ function OfferEditor({ trade, items, onChange }: OfferEditorProps): ReactElement
   const catalogue = useCatalogue()
   return (
     <>
-      <PlayerWarning userId={trade.owner.id} />
       <Notice message={t('trades.offer.wanted', { name: trade.owner.displayName, items: linesText(trade.get, catalogue) })}>
         {items.length === 0 && (
           <Button variant="secondary" size="sm" label={t('trades.offer.useWanted')} onPress={() => onChange(trade.get)} />
         )}
       </Notice>
+      <PlayerWarning userId={trade.owner.id} />
       <SideGrid title={t('trade.sides.give')} lines={items} onChange={onChange} isOwn />
       {items.length > 0 && <VerdictBanner appraisal={appraise({ give: items, get: trade.give }, catalogue)} />}
       <SideList title={t('trade.sides.get')} lines={trade.give} />

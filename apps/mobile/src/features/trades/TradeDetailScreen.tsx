@@ -28,7 +28,6 @@ function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolea
   return (
     <>
       <OfflineNotice message={t('trades.detail.offline')} />
-      {!isOwner && <PlayerWarning userId={trade.owner.id} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <PlayerLink user={trade.owner} since={trade.createdAt} />
         <View testID="trade-status" className="flex-row flex-wrap gap-1">
@@ -36,6 +35,7 @@ function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolea
           <StatusBadge status={trade.status} />
         </View>
       </View>
+      {!isOwner && <PlayerWarning userId={trade.owner.id} />}
       {isJustPosted && boostPanel}
       <NextStep view={view} />
       <Terms view={view} />

@@ -9,7 +9,7 @@ export const trades = {
   post: {
     title: 'Post a trade',
     note: 'Note (optional)',
-    notePlaceholder: 'Small adds welcome!',
+    notePlaceholder: 'Anything traders should know?',
     noteHint: 'Everyone can read this. No links, e-mail addresses or phone numbers.',
     action: 'Post',
     left: '{{left}} of {{limit}} posts left today. Resets at {{time}}.',
