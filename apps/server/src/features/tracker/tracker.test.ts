@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto'
+import { DAY_MS, DEFAULT_GROWTH_TABLE, MAX_PETS, MINUTE_MS } from '@pet-trade/core'
+import { eq } from 'drizzle-orm'
+import { describe, expect, test, vi } from 'vitest'
+import { users } from '#server/db/schema/accounts'
+import { petEditReceipts, pets as petRows } from '#server/db/schema/pets'
+import { moderationLog } from '#server/db/schema/safety'
+import { serverForTests } from '#server/testing/serverForTests'
+
+const server = serverForTests()
+
+const aPro = () => server.addPlayer({ pro: true })
+const inMinutes = (minutes) => new Date(server.clock.now().getTime() + minutes * MINUTE_MS).toISOString()
+const aPet = (fields) => ({
+  id: randomUUID(),
+  itemId: 'owl',
+  form: 'NP',
+  nickname: null,
+  stage: 'newborn',
+  tasks: 0,
+  remindAt: null,
+  ...fields,
+})
+const several = (length, fields) => Array.from({ length }, () => aPet(fields))
+const queued = (...edits) => edits.map((edit) => ({ id: randomUUID(), edit }))
+const send = (as, edits, revision) => server.call('POST /pets/edits', { as, body: { edits, revision } })
+const sync = async (as, ...edits) => (await send(as, queued(...edits))).body
+const put = (as, body) => server.call('PUT /pets', { as, body })
+const petsOf = async (as) => (await server.call('GET /pets', { as })).body.pets
+const add = (...pets) => ({ type: 'add', pets })
+const log = (pet, tasks) => ({ type: 'log', petId: pet.id, tasks })
+const remove = (pet) => ({ type: 'remove', petId: pet.id })
+const reasons = ({ refused }) => refused.map(({ reason }) => reason)
+
+describe('PUT /pets', () => {
+  test('adds and replaces a pet from its plain fields, and tells the other devices', async () => {
+    const [player, refresh] = [await aPro(), vi.spyOn(server.context.live, 'refresh')]
+    const pet = { id: randomUUID(), itemId: 'owl', nickname: '<b>Hoot</b>', stage: 'teen', remindAt: inMinutes(1) }
+    expect(await put(player, pet)).toMatchObject({ status: 200, body: pet })
+    await sync(player, log(pet, 3))
+    await put(player, { id: pet.id.toUpperCase(), itemId: 'owl', stage: 'teen' })
+    expect(await petsOf(player)).toEqual([aPet({ id: pet.id, stage: 'teen', tasks: 3 })])
+    expect(refresh).toHaveBeenCalledWith([player.id], 'pets')
+  })
+
+  test.each([
+    ['remindAt', '2027-03-10T11:59:00Z'],
+    ['remindAt', '9999-12-31T23:59:59-23:00'],
+    ['remindAt', 'soon'],
+    ['itemId', 'no-such-pet'],
+    ['itemId', 'cat-plush'],
+    ['stage', 'adult'],
+    ['nickname', 'a\0b'],
+    ['tasks', 1e12],
+    ['id', '7'],
+  ])('refuses %s %j by name', async (field, value) => {
+    const { status, body } = await put(await aPro(), aPet({ [field]: value }))
+    expect([status, body.message.split(':')[0]]).toEqual([400, field])
+  })
+
+  test('a pet whose reminder has passed can still be renamed', async () => {
+    const [player, pet] = [await aPro(), aPet({ remindAt: inMinutes(1) })]
+    await put(player, pet)
+    server.clock.advance(2 * MINUTE_MS)
+    expect((await put(player, { ...pet, nickname: 'Late' })).status).toBe(200)
+  })
+
+  test('holds the limit against parallel calls', async () => {
+    const player = await aPro()
+    await sync(player, ...Array.from({ length: 24 }, () => add(...several(20))), add(...several(17)))
+    const replies = await Promise.all(several(10).map((pet) => put(player, pet)))
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, ...Array(7).fill(409)])
+    expect(reasons(await sync(player, add(aPet())))).toEqual(['full'])
+    expect(await petsOf(player)).toHaveLength(MAX_PETS)
+  })
+})
+
+describe('the edit queue', () => {
+  test('edits sent again, even at once, count once', async () => {
+    const [player, pet] = [await aPro(), aPet()]
+    const edits = queued(add(pet), log(pet, 5), log(aPet(), 1), log(pet, 30))
+    const replies = await Promise.all([1, 2, 3].map(() => send(player, [...edits, edits[1]])))
+    for (const { body } of replies) expect(body.refused).toEqual([{ id: edits[2].id, reason: 'gone' }])
+    expect(await petsOf(player)).toMatchObject([{ stage: 'junior', tasks: 20 }])
+  })
+
+  test('tasks from two devices both count, and an undo takes back only its own', async () => {
+    const [player, pet] = [await aPro(), aPet({ stage: 'post_teen', tasks: 114 })]
+    await sync(player, add(pet))
+    await Promise.all([sync(player, log(pet, 5)), sync(player, log(pet, 30))])
+    expect((await sync(player, log(pet, -30))).pets).toMatchObject([{ stage: 'full_grown', tasks: 0 }])
+  })
+
+  test('a deleted pet comes back only by an undo, with all that was logged on it', async () => {
+    const [player, pet] = [await aPro(), aPet()]
+    await sync(player, add(pet), log(pet, 4), remove(pet))
+    const stale = await sync(
+      player,
+      log(pet, 1),
+      { type: 'change', petId: pet.id, fields: { nickname: 'Back' } },
+      add(pet),
+      remove(pet)
+    )
+    expect([reasons(stale), stale.pets, (await put(player, pet)).status]).toEqual([['gone', 'gone', 'gone'], [], 410])
+    await sync(player, { type: 'restore', pets: [pet] })
+    expect(await petsOf(player)).toEqual([{ ...pet, tasks: 4 }])
+  })
+
+  test('two devices combining the same four make one Neon, which can be undone', async () => {
+    const [player, parts] = [await aPro(), several(4, { stage: 'full_grown' })]
+    await sync(player, add(...parts))
+    const combine = () => sync(player, { type: 'combine', petIds: parts.map(({ id }) => id), resultId: randomUUID() })
+    expect((await Promise.all([combine(), combine()])).flatMap(reasons)).toEqual(['not_ready'])
+    const made = await petsOf(player)
+    expect(made).toMatchObject([{ form: 'N', stage: 'newborn' }])
+    await sync(player, { type: 'restore', pets: parts, insteadOf: made[0].id })
+    expect(await petsOf(player)).toEqual(parts)
+  })
+
+  test('a reminder that passed while its edit waited is kept, as due', async () => {
+    const [player, pet] = [await aPro(), aPet({ remindAt: inMinutes(-60) })]
+    expect(await sync(player, add(pet), log(pet, 1))).toMatchObject({ refused: [], pets: [{ ...pet, tasks: 1 }] })
+  })
+
+  test('a caller that is up to date gets only what changed', async () => {
+    const [player, [kept, logged, removed]] = [await aPro(), several(3)]
+    const { revision } = await sync(player, add(kept, logged, removed))
+    const { body } = await send(player, queued(log(logged, 1), remove(removed)), revision)
+    expect(body).toMatchObject({ isWhole: false, pets: [{ id: logged.id }], removedIds: [removed.id] })
+    const since = async (held) => (await server.call(`GET /pets?revision=${held}`, { as: player })).body
+    expect(await since(body.revision)).toMatchObject({ isWhole: false, pets: [] })
+    expect(await since(revision)).toMatchObject({ isWhole: true, pets: [kept, { tasks: 1 }] })
+  })
+})
+
+test("another player's pet cannot be read, changed or taken", async () => {
+  const [owner, other, pet] = [await aPro(), await aPro(), aPet()]
+  await put(owner, pet)
+  expect((await put(other, { ...pet, nickname: 'Mine' })).status).toBe(404)
+  const reply = await sync(other, add(pet), { type: 'restore', pets: [pet] }, log(pet, 1), remove(pet))
+  expect([reasons(reply), reply.pets, await petsOf(owner)]).toEqual([['taken', 'taken', 'gone'], [], [pet]])
+})
+
+test('pets are read-only while Pro has lapsed, and waiting edits go through on renewal', async () => {
+  const [player, pet] = [await aPro(), aPet()]
+  await put(player, pet)
+  server.clock.advance(31 * DAY_MS)
+  const waiting = queued(log(pet, 2))
+  expect([(await send(player, waiting)).status, (await put(player, aPet())).status, await petsOf(player)]).toEqual([
+    403,
+    403,
+    [pet],
+  ])
+  await server.db
+    .update(users)
+    .set({ proExpiresAt: new Date(inMinutes(60)) })
+    .where(eq(users.id, player.id))
+  expect((await send(player, waiting)).body.pets).toEqual([{ ...pet, tasks: 2 }])
+})
+
+test('a moderator changes the growth table, which is logged and used', async () => {
+  const [moderator, player, pet] = [await server.addPlayer({ moderator: true }), await aPro(), aPet({ itemId: 'cat' })]
+  const change = (as, body) => server.call('PUT /growth-table', { as, body })
+  const common = [2, 2, 2, 2, 2]
+  expect((await change(player, { common })).status).toBe(403)
+  expect((await change(moderator, { common: [0, 2, 2, 2, 2] })).body.message).toMatch(/^common\.0: /)
+  await change(moderator, { common, rare: DEFAULT_GROWTH_TABLE.rare })
+  expect((await server.call('GET /growth-table')).body).toEqual({ ...DEFAULT_GROWTH_TABLE, common })
+  expect(await server.db.select().from(moderationLog)).toMatchObject([{ moderatorId: moderator.id, at: server.clock.now() }])
+  expect((await sync(player, add(pet), log(pet, 5))).pets).toMatchObject([{ stage: 'pre_teen', tasks: 1 }])
+})
+
+test('after a year, deleted pets and receipts are forgotten and living pets are not', async () => {
+  const [player, [kept, deleted]] = [await aPro(), several(2)]
+  await sync(player, add(kept, deleted), remove(deleted))
+  server.clock.advance(366 * DAY_MS)
+  await server.runJobs()
+  expect(await server.db.select().from(petRows).where(eq(petRows.userId, player.id))).toMatchObject([{ id: kept.id }])
+  expect(await server.db.select().from(petEditReceipts)).toEqual([])
+})

@@ -1,0 +1,213 @@
+import fc from 'fast-check'
+import { afterEach, describe, expect, test, vi } from 'vitest'
+import * as core from '../index'
+import { aCatalogue, anItem } from '../testing/items'
+
+const {
+  applyEdit,
+  DEFAULT_GROWTH_TABLE: table,
+  grownBy,
+  MAX_PETS,
+  RARITIES,
+  STAGES,
+  tasksDone,
+  tasksUntil,
+  UNITS_PER_POINT,
+} = core
+
+const rules = {
+  table,
+  catalogue: aCatalogue(
+    anItem('Owl', { NP: 100, F: 90, R: 95, N: 470, NFR: 410, M: 2000 }),
+    anItem('Cat', { NP: 1, N: 60 }, { rarity: 'common' }),
+    anItem('Mystery', 5, { rarity: null }),
+    anItem('Ball', 1, { category: 'toy' })
+  ),
+}
+const BORN = { stage: 'newborn', tasks: 0 }
+let count = 0
+const aPet = (fields = {}) => ({
+  id: `p${count++}`,
+  itemId: 'owl',
+  form: 'NP',
+  nickname: null,
+  remindAt: null,
+  ...BORN,
+  ...fields,
+})
+const grown = (total, fields) => Array.from({ length: total }, () => aPet({ stage: 'full_grown', ...fields }))
+const after = (pets, ...edits) => edits.reduce((state, edit) => applyEdit(state, edit, rules), { pets, taskDays: {} })
+
+describe('growth', () => {
+  const anySizes = fc.oneof(
+    fc.constantFrom(...Object.values(table)),
+    fc.array(fc.integer({ min: 1, max: 999 }), { minLength: 5, maxLength: 5 })
+  )
+
+  test('each rarity takes its tasks, and a Legendary is 10 potions', () => {
+    expect(RARITIES.map((rarity) => tasksUntil('full_grown', BORN, table[rarity]))).toEqual([56, 80, 120, 160, 275])
+    expect([core.potionsFor(275), core.potionsFor(30), core.potionsFor(31)]).toEqual([10, 1, 2])
+    expect(grownBy(BORN, core.POTION_TASKS, table.common)).toEqual({ stage: 'teen', tasks: 10 })
+  })
+
+  test('tasks add up however they are split, and an undo takes back exactly its own', () =>
+    fc.assert(
+      fc.property(anySizes, fc.array(fc.constantFrom(1, 5, 30), { maxLength: 25 }), (sizes, logs) => {
+        const total = core.sumOf(logs)
+        const end = logs.reduce((growth, tasks) => grownBy(growth, tasks, sizes), BORN)
+        expect(end).toEqual(grownBy(BORN, total, sizes))
+        expect(tasksDone(end, sizes)).toBe(total)
+        expect(tasksUntil('full_grown', end, sizes)).toBe(Math.max(0, core.sumOf(sizes) - total))
+        expect(logs.reduce((growth, tasks) => grownBy(growth, -tasks, sizes), end)).toEqual(BORN)
+      })
+    ))
+
+  test('a pet keeps its stage under any table', () =>
+    fc.assert(
+      fc.property(anySizes, fc.constantFrom(...STAGES), fc.nat(999), (sizes, stage, tasks) => {
+        expect(grownBy({ stage, tasks }, 0, sizes).stage).toBe(stage)
+      })
+    ))
+})
+
+describe('edits', () => {
+  test('finishing one stage twice finishes it once', () => {
+    const pet = aPet()
+    const reach = { type: 'reach', petId: pet.id, stage: 'junior' }
+    expect(after([pet], reach, { type: 'log', petId: pet.id, tasks: 2 }, reach).pets).toMatchObject([
+      { stage: 'junior', tasks: 2 },
+    ])
+  })
+
+  test('a pet of unknown rarity goes by stage alone', () => {
+    const pet = aPet({ itemId: 'mystery' })
+    expect(after([pet], { type: 'log', petId: pet.id, tasks: 1 })).toBe('no_rarity')
+    expect(after([pet], { type: 'reach', petId: pet.id, stage: 'junior' }).pets[0].stage).toBe('junior')
+  })
+
+  test('an add is whole or refused', () => {
+    expect(after(grown(MAX_PETS - 1), { type: 'add', pets: grown(2) })).toBe('full')
+    expect(after([], { type: 'add', pets: [aPet(), aPet({ itemId: 'ball' })] })).toBe('not_a_pet')
+  })
+
+  test('four grown pets make one Neon with their potions, and four Luminous make a Mega', () => {
+    const combine = (pets) => after(pets, { type: 'combine', petIds: pets.map(({ id }) => id), resultId: 'new' })
+    const mixed = [...grown(2), ...grown(1, { form: 'F' }), ...grown(1, { form: 'R' })]
+    expect(combine(mixed).pets).toMatchObject([{ id: 'new', form: 'NFR', stage: 'newborn' }])
+    expect(combine(grown(4, { form: 'N' })).pets).toMatchObject([{ form: 'M', stage: 'full_grown' }])
+    for (const odd of [{ stage: 'post_teen' }, { itemId: 'cat' }, { form: 'N' }])
+      expect(combine([...grown(3), ...grown(1, odd)])).toBe('not_ready')
+    expect(combine(grown(4, { form: 'M' }))).toBe('not_ready')
+  })
+
+  test('only played tasks count towards the pace, and an undo takes them off', () => {
+    const pet = aPet()
+    const log = (tasks, day) => ({ type: 'log', petId: pet.id, tasks, day })
+    expect(after([pet], log(5, '2027-01-05'), log(30), log(1, '2027-01-06'), log(-1, '2027-01-06')).taskDays).toEqual({
+      '2027-01-05': 5,
+    })
+  })
+})
+
+describe('projects', () => {
+  test('a Mega from nothing is 20 growths: 5,500 tasks for a Legendary', () => {
+    expect(core.planProject('owl', 'mega', [], rules)).toMatchObject({ tasksToGo: 5500, missing: 16 })
+    for (const rarity of RARITIES) {
+      const catalogue = aCatalogue(anItem('Any', 1, { rarity }))
+      expect(core.planProject('any', 'mega', [], { table, catalogue }).tasksToGo).toBe(20 * core.sumOf(table[rarity]))
+    }
+  })
+
+  test('three of four Full Grown, 118 tasks to go, with the parts beside the result', () => {
+    const [project] = core.projectsOf([...grown(3), aPet({ stage: 'post_teen', tasks: 1 })], rules)
+    expect(project).toMatchObject({
+      tasksToGo: 118,
+      missing: 0,
+      partsValue: 400 * UNITS_PER_POINT,
+      resultValue: 470 * UNITS_PER_POINT,
+    })
+    expect(project.ready).toHaveLength(3)
+  })
+
+  test('ready projects lead, then the best gain per task, and an unlisted value gives no gain', () => {
+    const pets = [aPet(), aPet({ itemId: 'cat' }), aPet({ itemId: 'cat', form: 'N' }), ...grown(4, { itemId: 'mystery' })]
+    const projects = core.projectsOf(pets, rules)
+    expect(projects.map(({ itemId, goal }) => `${goal} ${itemId}`)).toEqual(['neon mystery', 'neon cat', 'neon owl', 'mega cat'])
+    expect([core.bestProject(projects), core.gainOf(projects[3])]).toEqual([projects[1], undefined])
+  })
+
+  test('the collection counts unlisted pets apart', () =>
+    expect(core.collectionValue([aPet(), aPet({ form: 'MFR' })], rules.catalogue)).toEqual({
+      total: 100 * UNITS_PER_POINT,
+      unlisted: 1,
+    }))
+})
+
+describe('the list', () => {
+  const now = Date.parse('2027-01-06T12:00:00Z')
+  const due = aPet({ itemId: 'cat', nickname: 'Zoë', remindAt: '2027-01-06T11:00:00.000Z' })
+  const soon = aPet({ itemId: 'mystery', stage: 'junior', nickname: '🦄', remindAt: '2027-01-06T13:00:00.000Z' })
+  const [done, teen] = [aPet({ form: 'NFR', stage: 'full_grown' }), aPet({ stage: 'teen' })]
+  const pets = [done, due, soon, teen]
+
+  test('due pets lead under every sort', () =>
+    expect(core.PET_SORTS.map((sort) => core.sortPets(pets, sort, rules, now))).toEqual([
+      [due, soon, teen, done],
+      [due, teen, soon, done],
+      [due, done, teen, soon],
+    ]))
+
+  test('search reads nicknames, species and forms', () =>
+    expect(['zoe', 'owl', 'neon owl', '🦄', 'zzz'].map(core.createPetFilter(pets, rules))).toEqual([
+      [due],
+      [done, teen],
+      [done],
+      [soon],
+      [],
+    ]))
+})
+
+test('a pace needs ten tasks over two days, and counts days off', () => {
+  const pace = (days) => core.paceOf(days, '2027-01-20')
+  expect([
+    pace({ '2027-01-20': 99 }),
+    pace({ '2027-01-19': 4, '2027-01-20': 5 }),
+    pace({ '2027-01-01': 50, '2027-01-20': 50 }),
+  ]).toEqual([null, null, null])
+  expect([pace({ '2027-01-17': 30, '2027-01-20': 10 }), pace({ '2027-01-18': 30, '2027-01-19': 10 })]).toEqual([10, 20])
+})
+
+describe('reminder presets', () => {
+  afterEach(() => vi.unstubAllEnvs())
+  const ZONES = [
+    'America/New_York',
+    'Europe/London',
+    'Australia/Lord_Howe',
+    'America/Santiago',
+    'Asia/Kathmandu',
+    'Pacific/Kiritimati',
+  ]
+
+  test('tomorrow is 9:00 on the wall when the clocks change overnight', () => {
+    vi.stubEnv('TZ', 'America/New_York')
+    const tomorrow = (now) => core.presetTime('tomorrow', new Date(now)).toISOString()
+    expect(['2027-03-13T14:00Z', '2027-11-06T13:00Z'].map(tomorrow)).toEqual([
+      '2027-03-14T13:00:00.000Z',
+      '2027-11-07T14:00:00.000Z',
+    ])
+  })
+
+  test('in any zone on any day, each offered preset is ahead and at its hour', () =>
+    fc.assert(
+      fc.property(fc.constantFrom(...ZONES), fc.nat(365 * 24 * 60), (timeZone, minutes) => {
+        vi.stubEnv('TZ', timeZone)
+        const now = new Date(Date.UTC(2027, 0, 1, 0, minutes))
+        const wall = (time) => time.toLocaleString('sv', { timeZone })
+        const nextDay = core.utcDayOf(new Date(Date.parse(wall(now).slice(0, 10)) + core.DAY_MS))
+        expect(wall(core.presetTime('tomorrow', now))).toBe(`${nextDay} 09:00:00`)
+        expect(core.presetTime('hour', now) - now).toBe(core.HOUR_MS)
+        expect(core.presetsAt(now).includes('evening')).toBe(wall(now).slice(11) < '19')
+      }),
+      { numRuns: 500 }
+    ))
+})

@@ -1,0 +1,7 @@
+export * from './edits'
+export * from './listing'
+export * from './pace'
+export * from './pet'
+export * from './projects'
+export * from './reminders'
+export * from './stages'
