@@ -13,11 +13,12 @@ import { serveWeb } from './web'
 const MAX_JSON_BYTES = 100_000
 
 const registerApi = async (api: Api, context: Context, features: Feature[]): Promise<void> => {
-  enforceAccess(api, context)
+  // First, so that a refusal carries the time too: the app takes a reply without it for no answer.
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, context.clock.now().getTime()).header('cache-control', 'no-store')
     done()
   })
+  enforceAccess(api, context)
   for (const feature of features) await api.register(async (scope: Api) => feature.routes(scope, context))
 }
 
