@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react'
+import { useBoostNotifications } from './useBoostNotifications'
+import { useViewBatches } from './useViewBatches'
 
-// PENDING: boosts
 /** Runs for as long as the app does. */
-export default function BoostService(): ReactElement | null {
+export default function BoostService(): null {
+  useViewBatches()
+  useBoostNotifications()
   return null
 }

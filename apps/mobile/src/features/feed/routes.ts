@@ -1,3 +1,13 @@
 import type { ScreenRoutes } from '@/lib/navigation'
 
-export const feedRoutes: ScreenRoutes = {}
+declare module '@/lib/navigation' {
+  interface StackParams {
+    BoostedTrades: { wants?: string } | undefined
+    MyTrades: undefined
+  }
+}
+
+export const feedRoutes: ScreenRoutes = {
+  BoostedTrades: { path: 'boosted', load: () => require('./BoostedTradesScreen').default },
+  MyTrades: { path: 'my-trades', load: () => require('./MyTradesScreen').default },
+}

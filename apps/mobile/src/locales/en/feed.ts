@@ -1,1 +1,25 @@
-export const feed = {} as const
+export const feed = {
+  views: { label: 'Whose trades', all: 'All', mine: 'Mine' },
+  mine: { label: 'My trades or offers', trades: 'My trades', offers: 'My offers' },
+  post: 'Post a trade',
+  offline: 'You are offline. Posting and offers are off until you are back.',
+  filter: {
+    label: 'Filter by wanted item',
+    pickerTitle: 'Who wants…',
+    chosen: 'Wants {{item}}',
+    clear: 'Clear the filter',
+  },
+  showAllBoosted: 'Show all boosted',
+  boostedTitle: 'Boosted trades',
+  none: 'No open trades yet',
+  noneHint: 'Post the first one, and it will show here.',
+  noneWanting: 'Nobody wants {{item}} right now',
+  noneWantingHint: 'Try another item, or post a trade that gives it.',
+  noneBoosted: 'No trades are boosted right now',
+  noneBoostedHint: 'Go back to see all open trades.',
+  noneOwn: 'You have not posted a trade',
+  noneOwnHint: 'Tap “Post a trade” to start.',
+  signInHint: 'Your trades and offers will show here.',
+  waitingOffers_one: '{{count}} offer waiting',
+  waitingOffers_other: '{{count}} offers waiting',
+} as const

@@ -1,0 +1,49 @@
+import { appraise } from '@pet-trade/core'
+import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import Card from '@/components/commons/Card'
+import Text from '@/components/commons/Text'
+import UserLine from '@/components/user/UserLine'
+import { cn } from '@/lib/cn'
+import { timeAgo } from '@/lib/dates'
+import { useCatalogue } from '@/store/catalogue'
+import BoostedBadge from './BoostedBadge'
+import SidesSummary from './SidesSummary'
+import StatusBadge from './StatusBadge'
+import VerdictBadge from './VerdictBadge'
+import { sidesFor } from './viewerSides'
+
+interface TradeFaceProps {
+  trade: TradeSummary
+  /** Undefined for any visitor. */
+  viewerId: string | undefined
+  isBoosted: boolean
+  testID: string
+  onPress?: () => void
+}
+
+/** A trade's card as a given viewer sees it: the feed's cards, and the preview of a boost. */
+export default function TradeFace({ trade, viewerId, isBoosted, ...card }: TradeFaceProps): ReactElement {
+  const sides = sidesFor(trade, viewerId)
+  const { verdict } = appraise(sides, useCatalogue())
+  const isOver = trade.status !== 'open' && trade.status !== 'pending'
+
+  return (
+    <Card {...card} className={cn('gap-2', isBoosted && 'border-cream-line bg-cream', isOver && 'bg-neutral-soft')}>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <UserLine user={trade.owner} detail={timeAgo(trade.createdAt)} />
+        <View className="shrink flex-row flex-wrap gap-1">
+          {isBoosted && <BoostedBadge />}
+          {trade.status === 'open' ? <VerdictBadge verdict={verdict} /> : <StatusBadge status={trade.status} />}
+        </View>
+      </View>
+      <SidesSummary sides={sides} />
+      {trade.note ? (
+        <Text variant="meta" numberOfLines={2}>
+          {trade.note}
+        </Text>
+      ) : null}
+    </Card>
+  )
+}

@@ -1,0 +1,55 @@
+import { SECOND_MS } from '@pet-trade/core'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import Text from '@/components/commons/Text'
+import { lengthText } from '@/components/trade/boost/lengthText'
+import { useBoostAllowance } from '@/hooks/useBoostAllowance'
+import { useNow } from '@/hooks/useNow'
+import { dayAndClockText } from '@/lib/dates'
+import { goTo } from '@/lib/navigation'
+import { useIsPro } from '@/store/session'
+
+function Panel({ title, hint, children }: { title: string; hint: string; children?: ReactNode }): ReactElement {
+  return (
+    <View className="bg-tint my-2 gap-3 rounded-xl p-3">
+      <View className="gap-0.5">
+        <Text variant="heading" className="text-brand">
+          {title}
+        </Text>
+        <Text variant="meta">{hint}</Text>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+/** When the player can boost next. */
+export default function NextBoost(): ReactElement | null {
+  const { t } = useTranslation()
+  const isPro = useIsPro()
+  const allowance = useBoostAllowance()
+  const now = useNow(10 * SECOND_MS)
+
+  if (!isPro)
+    return (
+      <Panel title={t('boosts.mine.proOnly')} hint={t('boosts.mine.proHint')}>
+        <Button size="sm" label={t('common.seePro')} onPress={() => goTo('Paywall')} />
+      </Panel>
+    )
+  if (!allowance) return null
+  if (allowance.isBarred) return <Panel title={t('boosts.mine.barred')} hint={t('boosts.sheet.barred')} />
+  if (allowance.left === 0)
+    return (
+      <Panel
+        title={t('boosts.mine.next', { length: lengthText(Date.parse(allowance.resetsAt) - now) })}
+        hint={t('boosts.nextReady', { time: dayAndClockText(allowance.resetsAt) })}
+      />
+    )
+  return (
+    <Panel title={t('boosts.mine.ready')} hint={t('boosts.mine.readyHint')}>
+      <Button size="sm" icon="rocket-outline" label={t('boosts.mine.choose')} onPress={() => goTo('MyTrades')} />
+    </Panel>
+  )
+}

@@ -1,0 +1,44 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { memo, useMemo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import QueryList from '@/components/commons/QueryList'
+import TradeCard from '@/components/trade/TradeCard'
+import { useSeenTrades } from '@/features/feed/useSeenTrades'
+import { feedQuery, type FeedFilter } from '@/lib/api/feed'
+import { goTo } from '@/lib/navigation'
+
+const Row = memo(TradeCard)
+
+/** Other players' open trades. Those that come into view are counted for their owners. */
+export default function FeedList({ filter, empty }: { filter: FeedFilter; empty: ReactElement }): ReactElement {
+  const { t } = useTranslation()
+  const query = useInfiniteQuery(feedQuery(filter))
+  const trades = useMemo(() => query.data?.pages.flatMap((page) => page.trades), [query.data])
+  const first = query.data?.pages[0]
+
+  return (
+    <QueryList
+      {...useSeenTrades(trades)}
+      query={query}
+      rows={trades}
+      empty={empty}
+      keyExtractor={(trade) => trade.id}
+      renderItem={({ item, index }) => (
+        <>
+          <Row trade={item} />
+          {first?.hasMoreBoosted && index === first.pinnedCount - 1 && (
+            <Button
+              variant="soft"
+              size="sm"
+              icon="rocket-outline"
+              label={t('feed.showAllBoosted')}
+              onPress={() => goTo('BoostedTrades', { wants: filter.wants })}
+              className="mt-2"
+            />
+          )}
+        </>
+      )}
+    />
+  )
+}

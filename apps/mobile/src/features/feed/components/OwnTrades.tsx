@@ -1,0 +1,62 @@
+import type { FeedTrade } from '@pet-trade/core/api/feed'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Badge from '@/components/commons/Badge'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import QueryList from '@/components/commons/QueryList'
+import BoostSheet from '@/components/trade/boost/BoostSheet'
+import Countdown from '@/components/trade/boost/Countdown'
+import TradeCard from '@/components/trade/TradeCard'
+import { boostEndTimeOf, useIsBoosted } from '@/hooks/useIsBoosted'
+import { feedQuery } from '@/lib/api/feed'
+import { goTo } from '@/lib/navigation'
+
+function OwnTrade({ trade, onBoost }: { trade: FeedTrade; onBoost: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const isBoosted = useIsBoosted(trade)
+  return (
+    <View testID="own-trade">
+      <TradeCard trade={trade} />
+      {trade.status === 'open' && (
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-1">
+          <View className="grow flex-row flex-wrap items-center gap-x-2">
+            {trade.waitingOffers ? <Badge tone="warn" label={t('feed.waitingOffers', { count: trade.waitingOffers })} /> : null}
+            {isBoosted && <Countdown endsAt={boostEndTimeOf(trade)!} className="text-sm" />}
+          </View>
+          {isBoosted ? (
+            <Button
+              variant="ghost"
+              size="sm"
+              icon="stats-chart-outline"
+              label={t('boosts.results.see')}
+              onPress={() => goTo('MyBoosts')}
+            />
+          ) : (
+            <Button variant="ghost" size="sm" icon="rocket-outline" label={t('boosts.boost')} onPress={onBoost} />
+          )}
+        </View>
+      )}
+    </View>
+  )
+}
+
+export default function OwnTrades(): ReactElement {
+  const { t } = useTranslation()
+  const query = useInfiniteQuery(feedQuery({ mine: true }))
+  const [boosting, setBoosting] = useState<FeedTrade>()
+  return (
+    <>
+      <QueryList
+        query={query}
+        rows={query.data?.pages.flatMap((page) => page.trades)}
+        keyExtractor={(trade) => trade.id}
+        renderItem={({ item }) => <OwnTrade trade={item} onBoost={() => setBoosting(item)} />}
+        empty={<EmptyState icon="swap-horizontal-outline" title={t('feed.noneOwn')} hint={t('feed.noneOwnHint')} />}
+      />
+      {boosting && <BoostSheet trade={boosting} onClose={() => setBoosting(undefined)} />}
+    </>
+  )
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import { whenSignedIn } from '@/lib/gates'
+import { goTo } from '@/lib/navigation'
+import { useIsOffline } from '@/store/connection'
+
+export default function PostButton(): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Button
+      size="sm"
+      icon="add"
+      label={t('feed.post')}
+      disabled={useIsOffline()}
+      onPress={() => whenSignedIn(() => goTo('CreateTrade'))}
+      className="shrink"
+    />
+  )
+}

@@ -1,0 +1,18 @@
+import { MINUTE_MS } from '@pet-trade/core'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useRef } from 'react'
+import { refreshTrades } from '@/lib/api/trades'
+import { navigationRef } from '@/lib/navigation'
+
+/** Fetches the lists again when the tab comes back into view. After a quick look at one trade they are left as they were. */
+export const useRefreshOnReturn = (): void => {
+  const freshUntil = useRef(Infinity)
+  useFocusEffect(
+    useCallback(() => {
+      if (Date.now() >= freshUntil.current) void refreshTrades()
+      return () => {
+        freshUntil.current = navigationRef.getCurrentRoute()?.name === 'TradeDetail' ? Date.now() + MINUTE_MS : 0
+      }
+    }, [])
+  )
+}
