@@ -1,0 +1,28 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { TRADE_STATUSES } from '@pet-trade/core'
+import { expect, onTestFinished, test } from 'vitest'
+import { users } from '../../apps/server/src/db/schema/accounts'
+import { trades } from '../../apps/server/src/db/schema/trades'
+import { startTestServer } from '../../apps/server/src/testing/testServer'
+import { fillWithSamples, sampleSettings } from './fill'
+import { PRO_EMAIL } from './stage'
+
+test('the demo holds sample traders, trades in every state, boosts and history', { timeout: 240_000 }, async () => {
+  const dataDir = mkdtempSync(join(tmpdir(), 'pet-trade-test-'))
+  onTestFinished(() => rmSync(dataDir, { recursive: true }))
+  await fillWithSamples(dataDir, Date.parse('2027-03-10T12:00:00Z'))
+  const { db, call, stop } = await startTestServer(sampleSettings(dataDir))
+  onTestFinished(stop)
+
+  expect((await db.select().from(users)).filter(({ displayName }) => !displayName.startsWith('Sample '))).toEqual([])
+  expect(new Set((await db.select().from(trades)).map(({ status }) => status))).toEqual(new Set(TRADE_STATUSES))
+  expect((await call('GET /trades')).body.trades[0].boostedUntil).toEqual(expect.any(String))
+  expect((await call('GET /items/frost-dragon/history?range=1y')).body.series.FR.length).toBeGreaterThan(5)
+
+  const { localCode } = (await call('POST /auth/email', { body: { email: PRO_EMAIL } })).body
+  const as = (await call('POST /auth/email', { body: { email: PRO_EMAIL, code: localCode } })).body
+  expect((await call('GET /me', { as })).body).toMatchObject({ isPro: true, ratingCount: 2 })
+  expect((await call('GET /boosts/allowance', { as })).body.left).toBe(1)
+})
