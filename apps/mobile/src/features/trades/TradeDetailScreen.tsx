@@ -8,6 +8,7 @@ import PlayerWarning from '@/components/safety/PlayerWarning'
 import ReportSheet from '@/components/safety/ReportSheet'
 import BoostPanel from '@/components/trade/BoostPanel'
 import StatusBadge from '@/components/trade/StatusBadge'
+import { useTradeOpened } from '@/hooks/useTradeOpened'
 import type { ScreenProps } from '@/lib/navigation'
 import { useMe } from '@/store/session'
 import EndButton from './components/EndButton'
@@ -52,6 +53,7 @@ export default function TradeDetailScreen({ route: { params } }: ScreenProps<'Tr
   const viewerId = useMe()?.id
   const [isReporting, setIsReporting] = useState(false)
   const view = trade && viewpointOf(trade, viewerId)
+  useTradeOpened(trade)
 
   return (
     <Screen
