@@ -8,6 +8,7 @@ import PlayerWarning from '@/components/safety/PlayerWarning'
 import ReportSheet from '@/components/safety/ReportSheet'
 import BoostPanel from '@/components/trade/BoostPanel'
 import StatusBadge from '@/components/trade/StatusBadge'
+import { useIsBoosted } from '@/hooks/useIsBoosted'
 import { useTradeOpened } from '@/hooks/useTradeOpened'
 import type { ScreenProps } from '@/lib/navigation'
 import { useMe } from '@/store/session'
@@ -25,6 +26,7 @@ import { viewpointOf, type Viewpoint } from './viewpoint'
 function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolean }): ReactElement {
   const { t } = useTranslation()
   const { trade, isOwner } = view
+  const isBoosted = useIsBoosted(trade)
   const boostPanel = isOwner && <BoostPanel trade={trade} isJustPosted={isJustPosted} />
   return (
     <>
@@ -32,7 +34,7 @@ function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolea
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <PlayerLink user={trade.owner} since={trade.createdAt} />
         <View testID="trade-status" className="flex-row flex-wrap gap-1">
-          {trade.boostedUntil && <Badge tone="cream" icon="rocket" label={t('trade.boosted')} />}
+          {isBoosted && <Badge tone="cream" icon="rocket" label={t('trade.boosted')} />}
           <StatusBadge status={trade.status} />
         </View>
       </View>
