@@ -31,7 +31,7 @@ function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolea
   return (
     <>
       <OfflineNotice message={t('trades.detail.offline')} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <PlayerLink user={trade.owner} since={trade.createdAt} />
         <View testID="trade-status" className="flex-row flex-wrap gap-1">
           {isBoosted && <Badge tone="cream" icon="rocket" label={t('trade.boosted')} />}
