@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
 import { cn } from '@/lib/cn'
 
@@ -23,7 +23,7 @@ const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] }
 
 interface TextProps extends NativeTextProps, VariantProps<typeof textClasses> {}
 
-export default function Text({ variant, className, style, ...rest }: TextProps): ReactElement {
+function Text({ variant, className, style, ...rest }: TextProps): ReactElement {
   return (
     <NativeText
       className={cn(textClasses({ variant }), className)}
@@ -32,3 +32,5 @@ export default function Text({ variant, className, style, ...rest }: TextProps):
     />
   )
 }
+
+export default memo(Text)

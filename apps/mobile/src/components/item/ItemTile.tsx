@@ -1,11 +1,11 @@
 import { partsOf, type Form, type Item, type Rarity } from '@pet-trade/core'
-import { Image } from 'expo-image'
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/lib/cn'
 import { urlOf } from '@/lib/serverUrl'
 import { artOf } from './art/artOf'
 import FormMarks from './FormMarks'
+import Image from './TileImage'
 
 const GROUNDS: Record<Rarity, string> = {
   common: 'bg-common',
