@@ -1,7 +1,18 @@
 import { catalogueOf, type Catalogue } from '@pet-trade/core'
 import { create } from 'zustand'
 
-export const useCatalogueStore = create<{ catalogue: Catalogue }>(() => ({ catalogue: catalogueOf([]) }))
+export interface HeldCatalogue {
+  catalogue: Catalogue
+  /** The server's tag for these values. The starter set that ships with the app has none. */
+  etag: string | null
+  hasExternalValues: boolean
+}
+
+export const useCatalogueStore = create<HeldCatalogue>(() => ({
+  catalogue: catalogueOf([]),
+  etag: null,
+  hasExternalValues: false,
+}))
 
 /** Every item and its values. Always there, offline too. A values update brings a new object. */
 export const useCatalogue = (): Catalogue => useCatalogueStore(({ catalogue }) => catalogue)

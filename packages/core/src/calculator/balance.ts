@@ -27,6 +27,12 @@ export const shortfallOf = (totals: Totals): Shortfall | null => {
   return { side, units: fairRangeOf(totals, side).min - totals[side] }
 }
 
+/** A shortfall to three digits, for reading. It is rounded up, so that adding that much is enough. */
+export const roundedUp = (units: number): number => {
+  const step = 10 ** Math.max(String(units).length - 3, 0)
+  return Math.ceil(units / step) * step
+}
+
 const MAX_DECIMALS = 3
 
 /**

@@ -5,7 +5,7 @@ import { lineOf } from '../trades/lines'
 import { displayValue, parseValue } from '../values/units'
 import { verdictOf } from '../values/verdict'
 import { fairRangeOf, gaugePositionOf } from './balance'
-import { compareVerdicts, explainTrade, GAUGE_BAND, inTradeUnit, shownPercentOf, tradeUnitsOf } from './index'
+import { compareVerdicts, explainTrade, GAUGE_BAND, inTradeUnit, roundedUp, shownPercentOf, tradeUnitsOf } from './index'
 
 const points = (value) => parseValue(String(value))
 
@@ -124,4 +124,9 @@ test('counts in Sharks and Frosts where they are listed', () => {
     '0.00526',
     '5.26',
   ])
+})
+
+test('a shortfall is read in three digits, and never as less than it is', () => {
+  const shown = [56.64762, 0.00123, 12, 1234.5].map((value) => displayValue(roundedUp(points(value))))
+  expect(shown).toEqual(['56.7', '0.00123', '12', '1,240'])
 })

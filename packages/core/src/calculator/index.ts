@@ -1,4 +1,4 @@
-export { FAIR_PERCENT, GAUGE_BAND, shownPercentOf, type Shortfall } from './balance'
+export { FAIR_PERCENT, GAUGE_BAND, roundedUp, shownPercentOf, type Shortfall } from './balance'
 export { hasBothSides, isEmptyTrade, moveLine, replaceLine, withoutLine } from './edits'
 export { compareVerdicts, explainTrade, type FallingLine, type TradeExplanation, type VerdictComparison } from './explanation'
 export { applyFix, type Fix } from './fixes/fix'

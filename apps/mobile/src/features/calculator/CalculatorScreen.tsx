@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import Screen from '@/components/commons/Screen'
+import HeaderActions from './components/HeaderActions'
+import Workbench from './components/Workbench'
 
-// PENDING: calculator
 export default function CalculatorScreen(): ReactElement {
+  const { t } = useTranslation()
   return (
-    <Screen title="Calculator" isTab>
-      {null}
+    <Screen title={t('common.tabs.Calculator')} isTab scrolls={false} actions={<HeaderActions />}>
+      <Workbench />
     </Screen>
   )
 }

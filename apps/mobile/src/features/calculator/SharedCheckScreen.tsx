@@ -1,7 +1,65 @@
-import type { ReactElement } from 'react'
+import { decodeTrade, swapSides } from '@pet-trade/core'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import Notice from '@/components/commons/Notice'
+import OfflineNotice from '@/components/commons/OfflineNotice'
+import PillGroup from '@/components/commons/PillGroup'
 import Screen from '@/components/commons/Screen'
+import { goToTab, type ScreenProps } from '@/lib/navigation'
+import { useCatalogue } from '@/store/catalogue'
+import Breakdown from './components/details/Breakdown'
+import VerdictCard from './components/verdict/VerdictCard'
+import { priceTrade } from './pricedTrade'
+import { plainReading } from './reading'
+import { replaceDraft } from './replaceDraft'
 
-// PENDING: calculator
-export default function SharedCheckScreen(): ReactElement {
-  return <Screen title="SharedCheck">{null}</Screen>
+const VIEWPOINTS = ['sender', 'other'] as const
+
+/** A trade from a link, priced from current values. It touches the draft only when asked to. */
+export default function SharedCheckScreen({ route }: ScreenProps<'SharedCheck'>): ReactElement {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const [viewpoint, setViewpoint] = useState<(typeof VIEWPOINTS)[number]>('sender')
+  const decoded = decodeTrade(route.params.code, catalogue)
+
+  if (!decoded || decoded.missing.length > 0) {
+    const problem = decoded ? 'missing' : 'damaged'
+    return (
+      <Screen title={t('calculator.link.title')}>
+        <OfflineNotice message={t('common.savedValues')} />
+        <EmptyState icon="unlink-outline" title={t(`calculator.link.${problem}`)} hint={t(`calculator.link.${problem}Hint`)}>
+          <Button variant="soft" label={t('calculator.link.toCalculator')} onPress={() => goToTab('Calculator')} />
+        </EmptyState>
+      </Screen>
+    )
+  }
+
+  const trade = priceTrade(viewpoint === 'sender' ? decoded.sides : swapSides(decoded.sides), plainReading(catalogue))
+  const open = (): void => {
+    replaceDraft(trade.sides)
+    goToTab('Calculator')
+  }
+
+  return (
+    <Screen
+      title={t('calculator.link.title')}
+      footer={<Button icon="calculator-outline" label={t('calculator.link.open')} onPress={open} />}
+    >
+      <OfflineNotice message={t('common.savedValues')} />
+      <PillGroup
+        fills
+        label={t('calculator.link.side')}
+        options={VIEWPOINTS}
+        value={viewpoint}
+        labelOf={(option) => t(`calculator.link.sides.${option}`)}
+        onChange={setViewpoint}
+        className="-my-2"
+      />
+      <VerdictCard trade={trade} />
+      <Breakdown trade={trade} />
+      <Notice icon="shield-checkmark-outline" message={t('calculator.link.priced')} />
+    </Screen>
+  )
 }

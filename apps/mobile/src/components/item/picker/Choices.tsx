@@ -2,7 +2,7 @@ import { formFor, searchOf, type Form, type Item, type ValueSet } from '@pet-tra
 import type { FlashListRef } from '@shopify/flash-list'
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import EmptyState from '@/components/commons/EmptyState'
 import List from '@/components/commons/List'
 import SearchField from '@/components/commons/SearchField'
@@ -59,8 +59,21 @@ function Choices({ onPick, valueSet, firstForm, petsOnly, isOwn }: ChoicesProps)
           enterKeyHint="done"
           selectTextOnFocus
         />
-        {valueSet && <FormControls form={form} onChange={(chosen) => setTapped({ form: chosen, overrules: typed })} />}
       </View>
+      {valueSet && (
+        // One line at any text size, to leave the list its room.
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="shrink-0 grow-0"
+          contentContainerClassName="grow px-4"
+        >
+          <View className="grow">
+            <FormControls form={form} onChange={(chosen) => setTapped({ form: chosen, overrules: typed })} />
+          </View>
+        </ScrollView>
+      )}
       <List
         ref={list}
         data={items}

@@ -1,5 +1,5 @@
 import { FORMS, partsOf, VARIANTS, type Form, type FormValues } from '@pet-trade/core'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import Text from '@/components/commons/Text'
@@ -14,7 +14,7 @@ interface FormTableProps {
 }
 
 /** A pet's twelve forms with their values, a row for each variant. */
-export default function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
+function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
   const { t } = useTranslation()
 
   const cell = (form: Form): ReactElement => {
@@ -51,3 +51,5 @@ export default function FormTable({ values, chosen, onChoose }: FormTableProps):
     </View>
   )
 }
+
+export default memo(FormTable)

@@ -1,7 +1,9 @@
 import { addLine, lineOf, type Form, type Item, type TradeLine, type ValueSet } from '@pet-trade/core'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import Sheet from '@/components/commons/Sheet'
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp'
 import { useStableCallback } from '@/hooks/useStableCallback'
 import { toast } from '@/store/toasts'
 import { AddedLines } from './AddedCount'
@@ -37,8 +39,11 @@ export default function ItemPicker({
   ...scope
 }: ItemPickerProps): ReactElement {
   const { t } = useTranslation()
+  // On a small phone, the keyboard and the footer together would leave no room for results.
+  const isKeyboardUp = useIsKeyboardUp()
 
   const pick = useStableCallback((item: Item, form: Form): void => {
+    if (isKeyboardUp) Keyboard.dismiss()
     const added = lines && addLine(lines, lineOf(item.id, form))
     if (typeof added === 'string') return toast.error(t(`trade.refusals.${added}`))
     if (withForm) rememberChoice({ itemId: item.id, form })
@@ -46,7 +51,7 @@ export default function ItemPicker({
   })
 
   return (
-    <Sheet title={title} onClose={onClose} scrolls={false} footer={footer}>
+    <Sheet title={title} onClose={onClose} scrolls={false} footer={isKeyboardUp ? null : footer}>
       <AddedLines value={lines}>
         <Choices onPick={pick} valueSet={withForm ? valueSet : null} firstForm={firstForm} {...scope} />
       </AddedLines>

@@ -41,14 +41,14 @@ export default function Shelf({ title, choices, valueSet, onPick }: ShelfProps):
                 <ItemTile item={item} form={form} size={52} />
                 <AddedCount itemId={item.id} form={form} />
               </View>
-              <Text variant="caption" numberOfLines={2} className="text-ink text-center">
-                {item.name}
-              </Text>
               {value && (
                 <Text variant="figure" className="text-xs">
                   {value}
                 </Text>
               )}
+              <Text variant="caption" numberOfLines={2} className="text-ink text-center">
+                {item.name}
+              </Text>
             </Pressable>
           )
         })}

@@ -1,19 +1,21 @@
 import { lineValueOf, type TradeLine, type ValueSet } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, Text, View } from 'react-native'
 import Icon from '@/components/commons/Icon'
-import { lineText, valueText } from '@/components/item/itemText'
+import { lineText, shownItem, valueText } from '@/components/item/itemText'
 import LineTile from '@/components/trade/LineTile'
 import { useCatalogue } from '@/store/catalogue'
 
 const MARGIN = 2.5
+/** Many pets share a picture, so each slot names its own. */
+const NAME_HEIGHT = 16
 
 interface SlotProps {
   line: TradeLine | undefined
   /** Names the first free slot. The other free ones do the same, so screen readers skip them. */
   addLabel: string | undefined
   valueSet: ValueSet
-  /** The side of the square that takes the tap. */
+  /** The width that takes the tap. */
   size: number
   onPress: (line: TradeLine | undefined) => void
 }
@@ -28,10 +30,19 @@ function Slot({ line, addLabel, valueSet, size, onPress }: SlotProps): ReactElem
       {...(label ? { role: 'button', 'aria-label': label } : { 'aria-hidden': true, tabIndex: -1 })}
       onPress={() => onPress(line)}
       className="active:opacity-60"
-      style={{ width: size, height: size, padding: MARGIN }}
+      style={{ width: size, height: size + NAME_HEIGHT, padding: MARGIN }}
     >
       {line ? (
-        <LineTile line={line} size={size - 2 * MARGIN} />
+        <View className="bg-surface flex-1 justify-between rounded-t-xl rounded-b-lg">
+          <LineTile line={line} size={size - 2 * MARGIN} />
+          <Text
+            numberOfLines={1}
+            allowFontScaling={false}
+            className="text-ink font-strong px-px text-center text-[10px] leading-[13px]"
+          >
+            {shownItem(line.itemId, catalogue).name}
+          </Text>
+        </View>
       ) : addLabel ? (
         <View className="bg-fill flex-1 items-center justify-center rounded-xl">
           <Icon name="add" size={26} color="on-fill" />

@@ -6,10 +6,11 @@ import {
   partsOf,
   replaceLine,
   withoutLine,
+  type Form,
   type TradeLine,
   type ValueSet,
 } from '@pet-trade/core'
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Badge from '@/components/commons/Badge'
@@ -20,6 +21,7 @@ import Text from '@/components/commons/Text'
 import { shownItem, valueText } from '@/components/item/itemText'
 import FormTable from '@/components/item/picker/FormTable'
 import LineTile from '@/components/trade/LineTile'
+import { useStableCallback } from '@/hooks/useStableCallback'
 import { useCatalogue } from '@/store/catalogue'
 import { toast } from '@/store/toasts'
 
@@ -31,6 +33,8 @@ interface SlotEditorProps {
   onChange: (lines: TradeLine[]) => void
   onClose: () => void
   move?: { label: string; run: (line: TradeLine) => void }
+  /** Shown above the buttons: the running verdict. */
+  summary?: ReactNode
 }
 
 /** Changes a line's form and quantity, or takes it away. Each tap counts at once. */
@@ -41,6 +45,7 @@ export default function SlotEditor({
   onChange,
   onClose,
   move,
+  summary,
 }: SlotEditorProps): ReactElement {
   const { t } = useTranslation()
   const catalogue = useCatalogue()
@@ -55,6 +60,8 @@ export default function SlotEditor({
     onChange(changed)
   }
 
+  const chooseForm = useStableCallback((form: Form) => change(partsOf(form)))
+
   const remove = (): void => {
     onChange(withoutLine(lines, line))
     onClose()
@@ -65,10 +72,13 @@ export default function SlotEditor({
       title={shownItem(line.itemId, catalogue).name}
       onClose={onClose}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          <Button variant="danger" icon="trash-outline" label={t('calculator.side.remove')} onPress={remove} className="grow" />
-          <Button label={t('common.done')} onPress={onClose} className="grow-2" />
-        </View>
+        <>
+          {summary}
+          <View className="flex-row flex-wrap gap-2">
+            <Button variant="danger" icon="trash-outline" label={t('calculator.side.remove')} onPress={remove} className="grow" />
+            <Button label={t('common.done')} onPress={onClose} className="grow-2" />
+          </View>
+        </>
       }
     >
       <View className="flex-row flex-wrap items-center gap-3 pt-1">
@@ -97,9 +107,7 @@ export default function SlotEditor({
           />
         </View>
       </View>
-      {item?.category === 'pet' && (
-        <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={(form) => change(partsOf(form))} />
-      )}
+      {item?.category === 'pet' && <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={chooseForm} />}
       {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(line)} />}
     </Sheet>
   )

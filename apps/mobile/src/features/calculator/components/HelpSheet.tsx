@@ -1,0 +1,50 @@
+import { FAIR_PERCENT, VERDICTS } from '@pet-trade/core'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Section from '@/components/commons/Section'
+import Sheet from '@/components/commons/Sheet'
+import Text from '@/components/commons/Text'
+import ItemTile from '@/components/item/ItemTile'
+import VerdictBadge from '@/components/trade/VerdictBadge'
+
+const SAMPLE_PET = { name: 'Dog', category: 'pet', rarity: 'common', imageUrl: null } as const
+const FORMS = ['NP', 'FR', 'N', 'M'] as const
+const TIPS = ['units', 'estimates', 'external', 'safety'] as const
+
+export default function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Sheet title={t('calculator.help.title')} onClose={onClose}>
+      <View className="gap-2">
+        {VERDICTS.map((verdict) => (
+          <View key={verdict} className="flex-row flex-wrap items-start gap-x-3">
+            <View className="w-[4rem] items-start">
+              <VerdictBadge verdict={verdict} />
+            </View>
+            <Text variant="meta" className="text-ink w-[8rem] grow">
+              {t(`calculator.help.verdicts.${verdict}`, { percent: FAIR_PERCENT })}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Section title={t('calculator.help.formsTitle')}>
+        {FORMS.map((form) => (
+          <View key={form} className="flex-row items-center gap-3">
+            <ItemTile item={SAMPLE_PET} form={form} size={44} />
+            <Text variant="meta" className="text-ink flex-1">
+              {t(`calculator.help.forms.${form}`)}
+            </Text>
+          </View>
+        ))}
+      </Section>
+      <Section title={t('calculator.help.goodToKnow')}>
+        {TIPS.map((tip) => (
+          <Text key={tip} variant="meta">
+            {t(`calculator.help.tips.${tip}`)}
+          </Text>
+        ))}
+      </Section>
+    </Sheet>
+  )
+}

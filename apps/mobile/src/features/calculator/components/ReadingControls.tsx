@@ -1,0 +1,37 @@
+import { tradeUnitsOf } from '@pet-trade/core'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Pill from '@/components/commons/Pill'
+import PillGroup from '@/components/commons/PillGroup'
+import { useReadingChoice, type Reading } from '@/features/calculator/reading'
+import { whenPro } from '@/lib/gates'
+import { useIsPro } from '@/store/session'
+
+/** The unit of the totals, and the Pro switch to the external values. */
+function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: Reading }): ReactElement {
+  const { t } = useTranslation()
+  const isPro = useIsPro()
+  const isExternal = valueSet === 'externalValues'
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-1.5">
+      <PillGroup
+        label={t('calculator.units.label')}
+        options={tradeUnitsOf(catalogue, valueSet)}
+        value={unit}
+        labelOf={(option) => t(`calculator.units.names.${option}`)}
+        onChange={(chosen) => useReadingChoice.setState({ unit: chosen })}
+        className="shrink"
+      />
+      <Pill
+        role="checkbox"
+        icon={!isPro ? 'lock-closed-outline' : isExternal ? 'checkmark-circle' : 'ellipse-outline'}
+        label={t('calculator.external.name')}
+        isOn={isExternal}
+        onPress={() => whenPro(() => useReadingChoice.setState({ isExternal: !isExternal }))}
+      />
+    </View>
+  )
+}
+
+export default memo(ReadingControls)

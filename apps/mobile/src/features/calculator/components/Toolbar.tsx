@@ -1,0 +1,43 @@
+import { isEmptyTrade, swapSides } from '@pet-trade/core'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import IconButton from '@/components/commons/IconButton'
+import { replaceDraft } from '@/features/calculator/replaceDraft'
+import { currentDraft, editDraft, NO_SIDES, undoDraft, useDraft } from '@/store/draft'
+
+function Toolbar({ onType }: { onType: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const isEmpty = useDraft(({ sides }) => isEmptyTrade(sides))
+  const canUndo = useDraft(({ past }) => past.length > 0)
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-1">
+      <Button
+        variant="secondary"
+        size="sm"
+        icon="flash-outline"
+        label={t('calculator.typed.open')}
+        onPress={onType}
+        className="grow"
+      />
+      <View className="flex-row">
+        <IconButton
+          icon="swap-horizontal"
+          label={t('calculator.swap')}
+          disabled={isEmpty}
+          onPress={() => editDraft(swapSides(currentDraft()))}
+        />
+        <IconButton icon="arrow-undo-outline" label={t('calculator.undo')} disabled={!canUndo} onPress={undoDraft} />
+        <IconButton
+          icon="trash-outline"
+          label={t('calculator.clear')}
+          disabled={isEmpty}
+          onPress={() => replaceDraft(NO_SIDES)}
+        />
+      </View>
+    </View>
+  )
+}
+
+export default memo(Toolbar)

@@ -1,0 +1,56 @@
+import { compareVerdicts, isEmptyTrade } from '@pet-trade/core'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import Notice from '@/components/commons/Notice'
+import OfflineNotice from '@/components/commons/OfflineNotice'
+import Section from '@/components/commons/Section'
+import type { PricedTrade } from '@/features/calculator/pricedTrade'
+import { whenSignedIn } from '@/lib/gates'
+import { goTo } from '@/lib/navigation'
+import { useIsOffline } from '@/store/connection'
+import { useIsPro } from '@/store/session'
+import Breakdown from './Breakdown'
+import Fixes from './Fixes'
+
+/** Everything under the grids and their controls. */
+function Details({ trade, onFixed }: { trade: PricedTrade; onFixed: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const isOffline = useIsOffline()
+  const isPro = useIsPro()
+  const { ours, external, disagree } = compareVerdicts(trade.sides, trade.reading.catalogue)
+
+  return (
+    <View className="gap-4">
+      {isPro && disagree && (
+        <Notice
+          tone="cream"
+          icon="git-compare-outline"
+          message={t('calculator.external.disagree', {
+            ours: t(`trade.verdicts.${ours!}`),
+            external: t(`trade.verdicts.${external!}`),
+          })}
+        />
+      )}
+      <Fixes trade={trade} onApplied={onFixed} />
+      <View className="gap-2">
+        <Button
+          variant={trade.explanation.verdict ? 'primary' : 'soft'}
+          icon="storefront-outline"
+          label={t('calculator.post')}
+          disabled={isOffline}
+          onPress={() => whenSignedIn(() => goTo('CreateTrade', { from: 'calculator' }))}
+        />
+        <OfflineNotice message={t('calculator.postOffline')} />
+      </View>
+      {!isEmptyTrade(trade.sides) && (
+        <Section title={t('calculator.context.title')}>
+          <Breakdown trade={trade} />
+        </Section>
+      )}
+    </View>
+  )
+}
+
+export default memo(Details)

@@ -1,0 +1,43 @@
+import { lineKeyOf, type Fix } from '@pet-trade/core'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Badge from '@/components/commons/Badge'
+import Card from '@/components/commons/Card'
+import Icon from '@/components/commons/Icon'
+import Text from '@/components/commons/Text'
+import { lineText } from '@/components/item/itemText'
+import LineTile from '@/components/trade/LineTile'
+import type { Reading } from '@/features/calculator/reading'
+import { figureText } from '@/features/calculator/wording'
+
+export default function FixCard({ fix, reading, onPress }: { fix: Fix; reading: Reading; onPress: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const action = t(`calculator.fixes.${fix.action}.${fix.side}`)
+  const names = fix.lines.map((line) => lineText(line, reading.catalogue)).join(' + ')
+  const worth = figureText(fix.units, reading)
+  return (
+    <Card
+      aria-label={t('calculator.fixes.label', { action, names, worth })}
+      onPress={onPress}
+      className="flex-row flex-wrap items-center gap-x-3 gap-y-1 p-2"
+    >
+      <View className="flex-row gap-1.5">
+        {fix.lines.map((line) => (
+          <LineTile key={lineKeyOf(line)} line={line} size={44} />
+        ))}
+      </View>
+      <View className="w-[7rem] grow items-start">
+        <Text variant="caption">{action}</Text>
+        <Text variant="label">{names}</Text>
+        {fix.owned && <Badge tone="win" icon="paw" label={t('calculator.fixes.owned')} />}
+      </View>
+      <View className="flex-row items-center gap-1.5">
+        <Text variant="figure" className="text-base">
+          {worth}
+        </Text>
+        <Icon name={fix.action === 'add' ? 'add-circle' : 'remove-circle'} size={28} color="brand" />
+      </View>
+    </Card>
+  )
+}

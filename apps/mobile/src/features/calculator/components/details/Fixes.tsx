@@ -1,0 +1,43 @@
+import { applyFix, lineKeyOf, roundedUp, suggestFixes, type Fix } from '@pet-trade/core'
+import { useMemo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Section from '@/components/commons/Section'
+import Text from '@/components/commons/Text'
+import type { PricedTrade } from '@/features/calculator/pricedTrade'
+import { amountText } from '@/features/calculator/wording'
+import { useOwnedPets } from '@/hooks/useOwnedPets'
+import { currentDraft, editDraft } from '@/store/draft'
+import FixCard from './FixCard'
+
+/** "Even it out": what is missing, and the ways to Fair that take one tap. */
+export default function Fixes({ trade, onApplied }: { trade: PricedTrade; onApplied: () => void }): ReactElement | null {
+  const { t } = useTranslation()
+  const { sides, reading } = trade
+  const { shortfall } = trade.explanation
+  const owned = useOwnedPets()
+  const fixes = useMemo(() => suggestFixes(sides, reading.catalogue, { owned, set: reading.valueSet }), [sides, reading, owned])
+  if (!shortfall) return null
+
+  const apply = (fix: Fix): void => {
+    // The list is drawn a moment after the grids, so a second tap can land on a fix that is out of date.
+    if (currentDraft() !== sides) return
+    editDraft(applyFix(sides, fix))
+    onApplied()
+  }
+
+  return (
+    <Section
+      title={t('calculator.fixes.title')}
+      aside={
+        <Text variant="meta">
+          {t(`calculator.fixes.missing.${shortfall.side}`, { amount: amountText(roundedUp(shortfall.units), reading) })}
+        </Text>
+      }
+    >
+      {fixes.map((fix) => (
+        <FixCard key={fix.action + fix.lines.map(lineKeyOf).join()} fix={fix} reading={reading} onPress={() => apply(fix)} />
+      ))}
+      {fixes.length === 0 && <Text variant="meta">{t('calculator.fixes.none')}</Text>}
+    </Section>
+  )
+}

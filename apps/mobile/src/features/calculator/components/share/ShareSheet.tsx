@@ -1,0 +1,62 @@
+import { tradeLinkOf, tradeTextOf, type TradeSides } from '@pet-trade/core'
+import { useRef, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import Notice from '@/components/commons/Notice'
+import Sheet from '@/components/commons/Sheet'
+import { priceTrade } from '@/features/calculator/pricedTrade'
+import { plainReading } from '@/features/calculator/reading'
+import { spokenOf } from '@/features/calculator/wording'
+import { shareText } from '@/lib/platform/share'
+import { shareImage } from '@/lib/platform/shareImage'
+import { urlOf } from '@/lib/serverUrl'
+import { useCatalogue } from '@/store/catalogue'
+import { rememberCheck } from '@/store/checks'
+import { toast } from '@/store/toasts'
+import CheckPicture from './CheckPicture'
+
+const KINDS = ['image', 'text', 'link'] as const
+const ICONS = { image: 'image-outline', text: 'text-outline', link: 'link-outline' } as const
+
+export default function ShareSheet({ sides, onClose }: { sides: TradeSides; onClose: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const picture = useRef<View>(null)
+  const trade = priceTrade(sides, plainReading(catalogue))
+
+  const share = (kind: (typeof KINDS)[number]): void => {
+    const link = tradeLinkOf(sides, urlOf(''))
+    const text = tradeTextOf(sides, catalogue, { verdict: spokenOf(trade.explanation, trade.reading), link })
+    const sharing = kind === 'image' ? shareImage(picture.current!, 'pet-trade-check') : shareText(kind === 'link' ? link : text)
+    sharing.catch(() => toast.error(t('calculator.share.failed')))
+    rememberCheck(sides)
+  }
+
+  return (
+    <Sheet
+      title={t('calculator.share.title')}
+      onClose={onClose}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          {KINDS.map((kind) => (
+            <Button
+              key={kind}
+              size="sm"
+              variant={kind === 'link' ? 'primary' : 'soft'}
+              icon={ICONS[kind]}
+              label={t(`calculator.share.${kind}`)}
+              onPress={() => share(kind)}
+              className="grow"
+            />
+          ))}
+        </View>
+      }
+    >
+      <View className="overflow-hidden rounded-2xl">
+        <CheckPicture ref={picture} trade={trade} />
+      </View>
+      <Notice icon="shield-checkmark-outline" message={t('calculator.share.why')} />
+    </Sheet>
+  )
+}

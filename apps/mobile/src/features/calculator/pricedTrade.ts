@@ -1,0 +1,18 @@
+import { explainTrade, type TradeExplanation, type TradeSides } from '@pet-trade/core'
+import { useMemo } from 'react'
+import type { Reading } from './reading'
+
+export interface PricedTrade {
+  sides: TradeSides
+  reading: Reading
+  explanation: TradeExplanation
+}
+
+export const priceTrade = (sides: TradeSides, reading: Reading): PricedTrade => ({
+  sides,
+  reading,
+  explanation: explainTrade(sides, reading.catalogue, reading.valueSet),
+})
+
+export const usePricedTrade = (sides: TradeSides, reading: Reading): PricedTrade =>
+  useMemo(() => priceTrade(sides, reading), [sides, reading])

@@ -1,0 +1,31 @@
+import { tradeUnitsOf, type Catalogue, type TradeUnit, type ValueSet } from '@pet-trade/core'
+import { useMemo } from 'react'
+import { createSavedStore } from '@/lib/storage/savedStore'
+import { useCatalogue } from '@/store/catalogue'
+import { useIsPro } from '@/store/session'
+
+/** How a trade is read: from which values, and counted in what. */
+export interface Reading {
+  catalogue: Catalogue
+  valueSet: ValueSet
+  unit: TradeUnit
+}
+
+export const useReadingChoice = createSavedStore<{ unit: TradeUnit; isExternal: boolean }>('calculator-reading', {
+  unit: 'points',
+  isExternal: false,
+})
+
+/** The player's choice, as far as their plan and the listed values allow it. */
+export const useReading = (): Reading => {
+  const catalogue = useCatalogue()
+  const isPro = useIsPro()
+  const { unit, isExternal } = useReadingChoice()
+  return useMemo(() => {
+    const valueSet = isPro && isExternal ? 'externalValues' : 'values'
+    return { catalogue, valueSet, unit: tradeUnitsOf(catalogue, valueSet).includes(unit) ? unit : 'points' }
+  }, [catalogue, isPro, isExternal, unit])
+}
+
+/** What is shared is read as everyone can read it: in points of our own values. */
+export const plainReading = (catalogue: Catalogue): Reading => ({ catalogue, valueSet: 'values', unit: 'points' })
