@@ -1,0 +1,160 @@
+import { lineOf } from '@pet-trade/core'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { DeviceEventEmitter } from 'react-native'
+import { useChecks } from '@/store/checks'
+import { currentDraft, setDraft } from '@/store/draft'
+import { fr, inside, ITEMS, openCalculator, tap, type, verdict } from './testing/openCalculator'
+
+jest.mock('@/hooks/useOwnedPets', () => {
+  const owned = [require('@pet-trade/core').lineOf('turtle', 'N')]
+  return { useOwnedPets: () => owned }
+})
+jest.mock('expo-clipboard', () => ({ getStringAsync: async () => 'Me: fr frost / Them: 2 fr owls wfl?' }))
+
+describe('the picker', () => {
+  test('fills both sides in one visit, with the verdict so far', async () => {
+    await openCalculator()
+    await tap('Add to You give')
+    await tap('FR Owl, 100')
+    await tap('FR Owl, 100')
+    await tap('You get · 0', 'radio')
+    await tap('FR Frost Dragon, 200')
+    expect(inside('Verdict so far').getByText('Fair')).toBeOnTheScreen()
+    await tap('Done')
+    expect(currentDraft()).toEqual({ give: [fr('owl', 2)], get: [fr('frost-dragon')] })
+    expect(verdict()).toBe('Fair')
+  })
+
+  test('a typed form is selected, a tap overrules it, and Enter adds the best match', async () => {
+    await openCalculator()
+    await tap('Add to You get')
+    await type('Search items', 'nfr owl')
+    expect(screen.getByRole('radio', { name: 'Neon' })).toBeChecked()
+    expect(screen.getByRole('button', { name: 'NFR Owl, 380' })).toBeOnTheScreen()
+    await tap('Normal', 'radio')
+    await act(async () => fireEvent(screen.getByLabelText('Search items'), 'submitEditing'))
+    expect(currentDraft().get).toEqual([fr('owl')])
+    await type('Search items', 'zzz')
+    expect(screen.getByText('No items match')).toBeOnTheScreen()
+  })
+
+  test('shows the value of every form before the choice', async () => {
+    await openCalculator()
+    await tap('Add to You give')
+    await tap('All forms of Owl')
+    expect(screen.getByRole('button', { name: 'MFR, Not listed' })).toBeOnTheScreen()
+    await tap('NP, 90')
+    expect(currentDraft().give).toEqual([lineOf('owl')])
+  })
+
+  test('offers recent items and favourites after a restart, and own pets for the own side only', async () => {
+    await openCalculator()
+    await tap('Add to You get')
+    expect(screen.queryByLabelText('My pets')).toBeNull()
+    await tap('FR Crow, 106')
+    await tap('Favourite Parrot', 'checkbox')
+
+    await openCalculator()
+    await tap('Add to You give')
+    await tap('FR Crow, 106', 'button', inside('Recent'))
+    await tap('FR Parrot, 104', 'button', inside('Favourites'))
+    await tap('N Turtle, 20', 'button', inside('My pets'))
+    expect(currentDraft()).toEqual({ give: [fr('crow'), fr('parrot'), lineOf('turtle', 'N')], get: [fr('crow')] })
+  })
+
+  test('says why a full side or a full slot takes no more', async () => {
+    const get = [fr('owl', 9), ...['NP', 'F', 'R', 'N', 'NF', 'NR', 'M', 'MF'].map((form) => lineOf('dog', form))]
+    await openCalculator({ give: [], get })
+    expect(screen.getByText('Full: 9 slots a side')).toBeOnTheScreen()
+    await tap('Add to You give')
+    await tap(/^You get/, 'radio')
+    await tap('FR Crow, 106')
+    expect(screen.getByText(/This side is full/)).toBeOnTheScreen()
+    await tap('FR Owl, 100')
+    expect(screen.getByText(/at most 9 of the same item/)).toBeOnTheScreen()
+    expect(currentDraft().get).toEqual(get)
+  })
+
+  test('gives its footer’s room to the results while the keyboard is up', async () => {
+    await openCalculator()
+    await tap('Add to You give')
+    const keyboard = { endCoordinates: { screenX: 0, screenY: 500, width: 390, height: 344 } }
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboard))
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull()
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboard))
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen()
+  })
+})
+
+test('a slot changes form and quantity, moves across, and is removed', async () => {
+  await openCalculator({ give: [fr('owl'), fr('turtle')], get: [fr('crow')] })
+  await tap('FR Owl, 100')
+  await tap('NFR, 380', 'radio')
+  await tap('One more')
+  expect(currentDraft().give).toEqual([lineOf('owl', 'NFR', 2), fr('turtle')])
+  await tap('Move to “You get”')
+  await tap('FR Crow, 106')
+  await tap('Remove')
+  expect(currentDraft()).toEqual({ give: [fr('turtle')], get: [lineOf('owl', 'NFR', 2)] })
+})
+
+test('swap and clear are undone one by one, after a restart too', async () => {
+  await openCalculator({ give: [fr('owl')], get: [fr('crow')] })
+  await tap('Swap sides')
+  expect(verdict()).toBe('Lose')
+  await tap('Clear trade')
+  expect(verdict()).toBeNull()
+
+  await openCalculator()
+  await tap('Undo last change')
+  expect(verdict()).toBe('Lose')
+  await tap('Undo last change')
+  expect(verdict()).toBe('Win')
+})
+
+test('keeps the last 20 checks, each once, to reopen', async () => {
+  await openCalculator()
+  const trades = ITEMS.slice(0, 3).flatMap(({ id }) =>
+    [1, 2, 3, 4, 5, 6, 7].map((qty) => ({ give: [fr(id, qty)], get: [fr('dog')] }))
+  )
+  await act(async () => trades.forEach(setDraft))
+  expect(useChecks.getState().checks.map(({ sides }) => sides)).toEqual(trades.slice(1).reverse())
+  await tap('Recent checks')
+  await act(async () => fireEvent.press(screen.getAllByTestId('check')[1]))
+  expect(currentDraft()).toEqual(trades.at(-2))
+})
+
+describe('a typed trade', () => {
+  test('is shown as understood before it fills the grids', async () => {
+    await openCalculator()
+    await tap('Type or paste')
+    await tap('Paste')
+    expect(screen.getByText('2x FR Owl')).toBeOnTheScreen()
+    expect(currentDraft().give).toEqual([])
+    await tap('Check this trade')
+    expect(currentDraft()).toEqual({ give: [fr('frost-dragon')], get: [fr('owl', 2)] })
+  })
+
+  test('waits until every question is answered', async () => {
+    await openCalculator()
+    await tap('Type or paste')
+    await type('The trade', 'fr dragon for owl + 3 zzzqq')
+    expect(screen.getByRole('button', { name: 'Answer first' })).toBeDisabled()
+    await tap('FR Shadow Dragon')
+    await tap('Find an item')
+    await tap('Ride Potion, 4')
+    await tap('Check this trade')
+    expect(currentDraft()).toEqual({ give: [fr('shadow-dragon')], get: [lineOf('owl'), lineOf('ride-potion', 'NP', 3)] })
+  })
+
+  test('over the limit is refused whole, and its words outlast the sheet', async () => {
+    await openCalculator()
+    await tap('Type or paste')
+    const text = 'owl for crow '.padEnd(1001, 'x')
+    await type('The trade', text)
+    expect(screen.getByText(/over 1,000 characters/)).toBeOnTheScreen()
+    await tap('Close')
+    await tap('Type or paste')
+    expect(screen.getByLabelText('The trade')).toHaveDisplayValue(text)
+  })
+})
