@@ -1,3 +1,4 @@
+export * from './analytics/activity'
 export * from './boosts'
 export * from './calculator'
 export * from './catalogue/editing'

@@ -42,7 +42,8 @@ export const itemEditSchema = itemDetailsSchema.partial().extend({ ...valueField
 export type ItemEdit = z.infer<typeof itemEditSchema>
 
 const flag = z.stringbool().default(false)
-export const importQuerySchema = z.object({ external: flag, replace: flag, dryRun: flag, confirmBigChanges: flag })
+/** Strict, because a mistyped `dryRun` must not import. */
+export const importQuerySchema = z.strictObject({ external: flag, replace: flag, dryRun: flag, confirmBigChanges: flag })
 export type ImportOptions = Partial<z.infer<typeof importQuerySchema>>
 
 const valueChangeSchema = z.object({

@@ -1,6 +1,7 @@
 export const MAX_SHEET_MEGABYTES = 20
 export const MAX_SHEET_BYTES = MAX_SHEET_MEGABYTES * 1024 * 1024
 export const MAX_ITEM_NAME_LENGTH = 80
+export const ITEM_PICTURE_SIDE = 320
 export const BIG_CHANGE_PERCENT = 50
 
 /** Whether a change is so large that it may be a slip. Null is "Not listed", so taking a value away is one. */

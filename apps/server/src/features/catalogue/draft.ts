@@ -1,4 +1,4 @@
-import { FORMS, formsOf, wordsOf, type Category, type Form, type Rarity } from '@pet-trade/core'
+import { BIG_CHANGE_PERCENT, FORMS, formsOf, wordsOf, type Category, type Form, type Rarity } from '@pet-trade/core'
 import { Refusal } from '#server/http/errors'
 
 const MAX_ITEMS = 50_000
@@ -45,6 +45,9 @@ export const strayFormOf = (item: DraftItem): Form | undefined =>
     (form) =>
       !formsOf(item).includes(form) && (statedOf(item, form, 'own').value ?? statedOf(item, form, 'external').value) !== null
   )
+
+export const unconfirmedBigChange = (): Refusal =>
+  new Refusal(409, 'big_change', `That changes a value by more than ${BIG_CHANGE_PERCENT}%. Confirm the change to save it.`)
 
 const slugOf = (text: string): string =>
   wordsOf(text)

@@ -1,19 +1,18 @@
-import { BIG_CHANGE_PERCENT, MAX_SHEET_BYTES, MAX_SHEET_MEGABYTES } from '@pet-trade/core'
+import { MAX_SHEET_BYTES, MAX_SHEET_MEGABYTES } from '@pet-trade/core'
 import type { ImportOptions, ImportSummary } from '@pet-trade/core/api/catalogueAdmin'
 import { sql } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { Refusal } from '#server/http/errors'
 import { logModeration } from '#server/shared/moderationLog'
+import { unconfirmedBigChange } from './draft'
 import { openDraft, saveDraft } from './draftStore'
 import { seedCatalogue } from './seed'
 import { applySheet } from './sheet/applySheet'
 import { badSheet } from './sheet/problems'
 import { readSheet } from './sheet/readSheet'
 
-export const sheetTooLarge = (): Refusal => new Refusal(413, 'too_large', `The sheet is larger than ${MAX_SHEET_MEGABYTES} MB.`)
-
 export const sheetTextOf = (file: Uint8Array): string => {
-  if (file.length > MAX_SHEET_BYTES) throw sheetTooLarge()
+  if (file.length > MAX_SHEET_BYTES) throw new Refusal(413, 'too_large', `The sheet is larger than ${MAX_SHEET_MEGABYTES} MB.`)
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(file)
   } catch {
@@ -41,11 +40,7 @@ export const importSheet = async (
     const draft = await openDraft(tx, context)
     const effects = await applySheet(draft, sheet, options)
     if (moderatorId && effects.bigChanges > 0 && !options.dryRun && !options.confirmBigChanges) {
-      throw new Refusal(
-        409,
-        'big_change',
-        `The sheet changes some values by more than ${BIG_CHANGE_PERCENT}%. Confirm that first.`
-      )
+      throw unconfirmedBigChange()
     }
 
     // A dry run takes the very same steps, so it cannot promise what the import would not do.
@@ -56,7 +51,7 @@ export const importSheet = async (
     else if (moderatorId) {
       await logModeration(tx, {
         moderatorId,
-        action: 'import_sheet',
+        action: 'sheet.import',
         detail: logDetailOf(summary, options),
         at: new Date(draft.now),
       })

@@ -1,14 +1,17 @@
-import { itemIdSchema } from '@pet-trade/core/api/common'
+import { itemParamsSchema } from '@pet-trade/core/api/catalogueAdmin'
 import { historyQuerySchema, historySchema } from '@pet-trade/core/api/history'
-import * as z from 'zod'
 import type { Feature } from '#server/context'
 import { sendCatalogue } from './catalogueReply'
+import { announceImports } from './draftStore'
 import { historyOf } from './history'
+import { addModeratorRoutes } from './moderatorRoutes'
 import { seedCatalogue } from './seed'
 
 export const catalogueFeature: Feature = {
+  jobs: [announceImports],
   routes: async (api, context) => {
     await seedCatalogue(context)
+    addModeratorRoutes(api, context)
 
     api.get(
       '/items',
@@ -23,7 +26,7 @@ export const catalogueFeature: Feature = {
       '/items/:id/history',
       {
         config: { access: 'anonymous' },
-        schema: { params: z.object({ id: itemIdSchema }), querystring: historyQuerySchema, response: { 200: historySchema } },
+        schema: { params: itemParamsSchema, querystring: historyQuerySchema, response: { 200: historySchema } },
       },
       ({ params, query }) => historyOf(context, params.id, query.range)
     )

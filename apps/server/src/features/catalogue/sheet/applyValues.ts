@@ -73,8 +73,7 @@ const applyForm = ({ draft, options, tally }: Application, item: DraftItem, form
   if (wasEstimate && newest.value === before.value && newest.row.estimates?.includes(form)) return undefined
 
   const isOlder = newest.at < lastStatedAt
-  const isKept = isOlder && !options.replace && before.value !== null
-  const value = isKept ? before.value! : newest.value
+  const value = isOlder && !options.replace ? before.value : newest.value
   const isChange = wasEstimate || value !== before.value
   const at = isOlder && isChange ? draft.now : Math.max(newest.at, lastStatedAt)
   draft.state(item, form, set, { value, at })
@@ -83,7 +82,7 @@ const applyForm = ({ draft, options, tally }: Application, item: DraftItem, form
   // The last point of a chart is always the current value.
   const needsLastPoint = history.at(-1)?.at !== at && (isChange || (history.at(-1)?.value ?? value) !== value)
   if (set === 'own') {
-    const points = needsLastPoint ? [...history, { at, value }] : history
+    const points = needsLastPoint && value !== null ? [...history, { at, value }] : history
     for (const point of points) draft.points.push({ itemId: item.id, form, at: point.at, value: point.value })
   }
   if (value !== newest.value) tally.newerValuesKept++
