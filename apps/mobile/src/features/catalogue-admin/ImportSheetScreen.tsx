@@ -1,7 +1,69 @@
-import type { ReactElement } from 'react'
+import { useMutation } from '@tanstack/react-query'
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import Card from '@/components/commons/Card'
+import EmptyState from '@/components/commons/EmptyState'
+import Notice from '@/components/commons/Notice'
+import OfflineNotice from '@/components/commons/OfflineNotice'
+import QueryState from '@/components/commons/QueryState'
 import Screen from '@/components/commons/Screen'
+import SwitchRow from '@/components/commons/SwitchRow'
+import Text from '@/components/commons/Text'
+import ModeratorOnly from '@/components/user/ModeratorOnly'
+import { ApiError } from '@/lib/api/errors'
+import ImportPreview from './components/ImportPreview'
+import { useSheetImport } from './useSheetImport'
 
-// PENDING: catalogue-admin
 export default function ImportSheetScreen(): ReactElement {
-  return <Screen title="ImportSheet">{null}</Screen>
+  const { t } = useTranslation()
+  const [file, setFile] = useState<DocumentPickerAsset>()
+  const [external, setExternal] = useState(false)
+  const [replace, setReplace] = useState(false)
+  const { preview, apply } = useSheetImport(file, { external, replace })
+  // Phones disagree on the type of a CSV file, so any file can be chosen and the server judges it.
+  const choose = useMutation({
+    mutationFn: () => getDocumentAsync({ base64: false }),
+    onSuccess: ({ assets }) => setFile((before) => assets?.[0] ?? before),
+  })
+
+  const summary = preview.error ? undefined : preview.data
+  const refusal = preview.error instanceof ApiError && !preview.error.isPassing ? preview.error.message : null
+  const footer = summary?.changesAnything && (
+    <Button label={t('catalogueAdmin.apply')} isBusy={apply.isPending} onPress={() => apply.mutate(summary)} />
+  )
+
+  return (
+    <Screen title={t('catalogueAdmin.importTitle')} footer={footer}>
+      <ModeratorOnly>
+        <OfflineNotice message={t('catalogueAdmin.offline')} />
+        {file ? (
+          <Card className="gap-2">
+            <Text variant="heading">{file.name}</Text>
+            <Button variant="soft" size="sm" label={t('catalogueAdmin.otherFile')} onPress={() => choose.mutate()} />
+          </Card>
+        ) : (
+          <EmptyState icon="document-text-outline" title={t('catalogueAdmin.emptyTitle')} hint={t('catalogueAdmin.emptyHint')}>
+            <Button label={t('catalogueAdmin.chooseFile')} onPress={() => choose.mutate()} />
+          </EmptyState>
+        )}
+        <SwitchRow
+          label={t('catalogueAdmin.external')}
+          hint={t('catalogueAdmin.externalHint')}
+          isOn={external}
+          onChange={setExternal}
+        />
+        <SwitchRow
+          label={t('catalogueAdmin.replace')}
+          hint={t('catalogueAdmin.replaceHint')}
+          isOn={replace}
+          onChange={setReplace}
+        />
+        {summary && <ImportPreview summary={summary} />}
+        {refusal && <Notice tone="lose" icon="alert-circle-outline" message={refusal} />}
+        {file && !summary && !refusal && <QueryState query={preview} rows={2} />}
+      </ModeratorOnly>
+    </Screen>
+  )
 }

@@ -1,0 +1,35 @@
+import type { Form } from '@pet-trade/core'
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import Text from '@/components/commons/Text'
+import { formedName, shownItem } from '@/components/item/itemText'
+import ItemTile from '@/components/item/ItemTile'
+import { goTo } from '@/lib/navigation'
+import { useCatalogue } from '@/store/catalogue'
+
+interface ItemLinkProps {
+  itemId: string
+  form?: Form
+  hint?: string
+  children: ReactNode
+}
+
+export default function ItemLink({ itemId, form, hint, children }: ItemLinkProps): ReactElement {
+  const item = shownItem(itemId, useCatalogue())
+  return (
+    <Pressable
+      role="button"
+      onPress={() => goTo('ItemDetail', { itemId, form })}
+      className="min-h-11 flex-row items-center gap-3 active:opacity-60"
+    >
+      <ItemTile item={item} form={form} size={44} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="shrink">
+          <Text>{formedName(item, form ?? 'NP')}</Text>
+          {hint ? <Text variant="meta">{hint}</Text> : null}
+        </View>
+        {children}
+      </View>
+    </Pressable>
+  )
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import Card from '@/components/commons/Card'
+import Notice from '@/components/commons/Notice'
+import Section from '@/components/commons/Section'
+import Text from '@/components/commons/Text'
+
+interface PanelProps {
+  title: string
+  period: string
+  /** What is lacking, when there is too little to show. */
+  lack: string | false
+  children: ReactNode
+}
+
+export default function Panel({ title, period, lack, children }: PanelProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Section title={title} aside={<Text variant="meta">{period}</Text>}>
+      {lack ? (
+        <Notice tone="neutral" icon="hourglass-outline" message={`${t('analytics.tooLittle')} ${lack}`} />
+      ) : (
+        <Card className="gap-2">{children}</Card>
+      )}
+    </Section>
+  )
+}

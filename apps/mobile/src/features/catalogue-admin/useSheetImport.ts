@@ -1,0 +1,45 @@
+import { BIG_CHANGE_PERCENT, MAX_SHEET_BYTES, MAX_SHEET_MEGABYTES } from '@pet-trade/core'
+import type { ImportOptions, ImportSummary } from '@pet-trade/core/api/catalogueAdmin'
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query'
+import type { DocumentPickerAsset } from 'expo-document-picker'
+import { importSheet, refreshAfterEdit } from '@/lib/api/catalogueAdmin'
+import { ApiError } from '@/lib/api/errors'
+import { i18n } from '@/lib/i18n'
+import { goBack } from '@/lib/navigation'
+import { toast } from '@/store/toasts'
+import { confirmBigChange } from './confirmBigChange'
+
+interface SheetImport {
+  preview: UseQueryResult<ImportSummary>
+  apply: UseMutationResult<void, Error, ImportSummary>
+}
+
+export const useSheetImport = (file: DocumentPickerAsset | undefined, options: ImportOptions): SheetImport => {
+  const send = async (more: ImportOptions): Promise<ImportSummary> => {
+    if ((file!.size ?? 0) <= MAX_SHEET_BYTES) return importSheet(file!.uri, { ...options, ...more })
+    throw new ApiError(413, 'too_large', i18n.t('catalogueAdmin.tooLarge', { megabytes: MAX_SHEET_MEGABYTES }))
+  }
+
+  const preview = useQuery({
+    queryKey: ['sheet-preview', file?.uri, options],
+    queryFn: () => send({ dryRun: true }),
+    enabled: file !== undefined,
+    // Each preview uploads the file, so it is made once for each choice of file and switches.
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
+    gcTime: 0,
+  })
+
+  const apply = useMutation({
+    mutationFn: async ({ bigChanges: count }: ImportSummary) => {
+      if (count > 0 && !(await confirmBigChange(i18n.t('catalogueAdmin.bigChanges', { count, percent: BIG_CHANGE_PERCENT }))))
+        return
+      await send({ confirmBigChanges: count > 0 })
+      refreshAfterEdit()
+      toast.success(i18n.t('catalogueAdmin.imported'))
+      goBack()
+    },
+    onError: () => void preview.refetch(),
+  })
+  return { preview, apply }
+}
