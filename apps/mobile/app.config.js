@@ -1,4 +1,5 @@
 const BAND = '#a7c5eb'
+const APP_ID = process.env.APP_ID ?? 'app.pettrade'
 
 module.exports = {
   name: 'Pet Trade',
@@ -8,10 +9,12 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: process.env.APP_ID ?? 'app.pettrade', supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
-    package: process.env.APP_ID ?? 'app.pettrade',
+    package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BAND },
+    // Google sign-in comes back to the app by its id.
+    intentFilters: [{ action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: APP_ID }] }],
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BAND, lang: 'en' },
