@@ -1,0 +1,189 @@
+import { randomUUID } from 'node:crypto'
+import { aPet, OFFER, pictureForm, SIDES } from './ownedThings'
+import { reportForm } from './scamReports'
+
+/**
+ * The first four own what the call is about: a player with no names yet, a free one, a Pro one, and one whose Pro has ended.
+ * `other` is a Pro player who owns none of it, and neither does the moderator, who has no Pro.
+ */
+export const CALLERS = ['unnamed', 'free', 'pro', 'expired', 'guest', 'other', 'moderator']
+
+// Each caller's status, in the order above.
+const ANYONE = [200, 200, 200, 200, 200, 200, 200]
+const SIGNED_IN = [200, 200, 200, 200, 401, 200, 200]
+const TRADERS = [403, 200, 200, 200, 401, 200, 200]
+const PRO = [403, 403, 200, 403, 401, 200, 403]
+const MODERATORS = [403, 403, 403, 403, 401, 403, 200]
+const OWNER = [403, 200, 200, 200, 401, 403, 403]
+const MEMBERS = [403, 200, 200, 200, 401, 404, 404]
+const PRO_OWNER = (othersGet) => [403, 403, 200, 403, 401, othersGet, 403]
+const OWNER_AND_MODERATORS = [200, 200, 200, 200, 404, 404, 200]
+
+const withBody = (body) => () => ({ body })
+const NAMES = { displayName: 'Owl Fan', gameUsername: 'owl_fan' }
+
+const aTrade = async (my) => ({ id: await my.trade() })
+const aConversation = async (my) => ({ id: (await my.messageReceived()).conversationId })
+const anOfferReceived = async (my) => ({ id: (await my.offerReceived()).offerId })
+const thePeer = (my) => ({ id: my.peer.id })
+
+/** Does something as the player, and takes the id that it is about as the secret. */
+const afterDoing = (idOf, routeFor) => async (my) => {
+  const id = await idOf(my)
+  await my.call(my.player, routeFor(id))
+  return { secret: id }
+}
+
+/**
+ * Every route, with each caller's status and what the call needs: path parameters, `query`, `body` or `path`.
+ * A `secret` is text that the reply holds for its owner and for nobody else.
+ */
+export const ACCESS_TABLE = [
+  ['GET /health', ANYONE],
+  ['GET /openapi.json', ANYONE],
+  ['GET /images/{id}', ANYONE, async (my) => ({ path: await my.avatar() })],
+  ['GET /legal/terms', ANYONE],
+  ['GET /legal/privacy', ANYONE],
+
+  ['GET /auth/methods', ANYONE],
+  ['POST /auth/email', ANYONE, (my) => ({ body: { email: my.player.email } })],
+  ['POST /auth/google', ANYONE.map(() => 403), withBody({ idToken: 'not set up on this server' })],
+  ['POST /auth/sign-out', SIGNED_IN],
+  ['GET /me', SIGNED_IN, (my) => ({ secret: my.player.email })],
+  ['PUT /me', SIGNED_IN, withBody(NAMES)],
+  ['PUT /me (with a bio)', PRO, withBody({ ...NAMES, bio: 'Owls wanted' })],
+  ['DELETE /me', SIGNED_IN],
+  ['PUT /me/avatar', TRADERS, async () => ({ body: await pictureForm() })],
+  ['DELETE /me/avatar', SIGNED_IN],
+  ['GET /users/{id}', ANYONE, thePeer],
+  ['POST /users/{id}/clear', MODERATORS, thePeer],
+  ['GET /billing/stores', ANYONE],
+  ['POST /billing/verify', SIGNED_IN, withBody({ store: 'local', productId: 'pro_monthly' })],
+  ['POST /billing/restore', SIGNED_IN],
+
+  ['GET /items', ANYONE],
+  ['GET /items/{id}/history', ANYONE, () => ({ id: 'owl' })],
+
+  ['GET /trades', ANYONE],
+  ['GET /trades (mine)', SIGNED_IN, async (my) => ({ query: 'mine=true', secret: await my.trade() })],
+  ['POST /trades', TRADERS, withBody(SIDES)],
+  ['GET /trades/{id}', ANYONE, aTrade],
+  [
+    'GET /trades/{id} (hidden)',
+    OWNER_AND_MODERATORS,
+    async (my, moderator) => {
+      const id = await my.trade()
+      await my.call(moderator, `POST /moderation/cases/${await my.flag('trade', id, my.peer)}/hide`)
+      return { id }
+    },
+  ],
+  ['POST /trades/{id}/close', OWNER, aTrade],
+  ['POST /trades/{id}/offers', TRADERS, async (my) => ({ id: await my.peerTrade(), body: OFFER })],
+  ['POST /offers/{id}/accept', OWNER, anOfferReceived],
+  [
+    'POST /offers/{id}/accept (one’s own)',
+    OWNER.map((status) => (status === 200 ? 403 : status)),
+    async (my) => ({ id: (await my.offerMade()).offerId }),
+  ],
+  ['POST /offers/{id}/decline', OWNER, anOfferReceived],
+  ['POST /offers/{id}/withdraw', OWNER, async (my) => ({ id: (await my.offerMade()).offerId })],
+  ['POST /trades/{id}/complete', OWNER, async (my) => ({ id: (await my.offerReceived('accept')).tradeId })],
+  [
+    'POST /trades/{id}/rating',
+    OWNER,
+    async (my) => ({ id: (await my.offerMade('accept', 'complete')).tradeId, body: { stars: 5 } }),
+  ],
+  ['GET /me/posts-left', TRADERS],
+  ['GET /me/offers', TRADERS, async (my) => ({ secret: (await my.offerMade()).offerId })],
+  [
+    'GET /me/saved-trades',
+    PRO,
+    afterDoing(
+      (my) => my.peerTrade(),
+      (id) => `PUT /trades/${id}/saved`
+    ),
+  ],
+  ['PUT /trades/{id}/saved', PRO, aTrade],
+  ['DELETE /trades/{id}/saved', PRO, aTrade],
+
+  ['POST /trades/{id}/boost', PRO_OWNER(403), aTrade],
+  [
+    'GET /boosts',
+    SIGNED_IN,
+    afterDoing(
+      (my) => my.trade(),
+      (id) => `POST /trades/${id}/boost`
+    ),
+  ],
+  [
+    'GET /boosts/allowance',
+    SIGNED_IN,
+    afterDoing(
+      (my) => my.trade(),
+      (id) => `POST /trades/${id}/boost`
+    ),
+  ],
+  ['GET /boosts/busy-hours', SIGNED_IN],
+  [
+    'POST /boosts/views',
+    ANYONE,
+    async (my) => ({ body: { deviceId: randomUUID(), views: [{ tradeId: await my.trade(), isOpened: true }] } }),
+  ],
+
+  ['GET /pets', SIGNED_IN, async (my) => ({ secret: (await my.pet()).id })],
+  ['PUT /pets', PRO_OWNER(404), async (my) => ({ body: aPet({ id: (await my.pet()).id }) })],
+  [
+    'POST /pets/edits',
+    PRO,
+    async (my) => {
+      const edit = { type: 'change', petId: (await my.pet({ nickname: 'Hootie' })).id, fields: { stage: 'teen' } }
+      return { body: { edits: [{ id: randomUUID(), edit }] }, secret: 'Hootie' }
+    },
+  ],
+  ['GET /growth-table', ANYONE],
+  ['PUT /growth-table', MODERATORS, withBody({ common: [3, 6, 11, 16, 21] })],
+
+  ['GET /conversations', TRADERS, async (my) => ({ secret: (await my.messageReceived()).conversationId })],
+  ['POST /conversations', TRADERS, async (my) => ({ body: { userId: my.peer.id }, secret: (await aConversation(my)).id })],
+  ['GET /conversations/unread', TRADERS, async (my) => ({ ...(await aConversation(my)), secret: '"total":1' })],
+  ['GET /conversations/{id}', MEMBERS, aConversation],
+  ['GET /conversations/{id}/messages', MEMBERS, aConversation],
+  ['GET /conversations/{id}/trades', MEMBERS, aConversation],
+  [
+    'GET /blocks',
+    TRADERS,
+    afterDoing(
+      (my) => my.peer.id,
+      (id) => `PUT /blocks/${id}`
+    ),
+  ],
+  ['PUT /blocks/{id}', TRADERS, thePeer],
+  ['DELETE /blocks/{id}', TRADERS, thePeer],
+
+  ['GET /scammers', ANYONE, () => ({ query: 'username=suspect' })],
+  ['GET /players/{id}/warnings', PRO, thePeer],
+  ['POST /reports', TRADERS, () => ({ body: reportForm('suspect') })],
+  ['GET /reports', SIGNED_IN, async (my) => ({ secret: (await my.report()).id })],
+  ['GET /evidence/{id}', OWNER_AND_MODERATORS, async (my) => ({ path: (await my.report()).imagePath })],
+  ['POST /flags', TRADERS, async (my) => ({ body: { kind: 'trade', targetId: await my.peerTrade(), reason: 'spam' } })],
+  [
+    'POST /flags (a message)',
+    MEMBERS,
+    async (my) => ({ body: { kind: 'message', targetId: (await my.messageReceived()).messageId, reason: 'mean' } }),
+  ],
+
+  ['GET /moderation/waiting', MODERATORS],
+  ['GET /moderation/log', MODERATORS],
+  ['GET /moderation/reports', MODERATORS],
+  [
+    'POST /moderation/reports/{id}/decision',
+    MODERATORS,
+    async (my) => ({ id: (await my.report()).id, body: { to: 'rejected' } }),
+  ],
+  ['GET /moderation/cases', MODERATORS],
+  [
+    'POST /moderation/cases/{id}/{action}',
+    MODERATORS,
+    async (my) => ({ id: await my.flag('trade', await my.peerTrade()), action: 'hide' }),
+  ],
+]
