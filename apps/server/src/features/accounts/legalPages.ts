@@ -30,7 +30,8 @@ const PRIVACY: Sections = {
   'What we keep': [
     'As a guest you need no account. Your calculator stays on your device.',
     'With an account: your e-mail address, your names and earlier game usernames, and your picture, bio and banner colour.',
-    'What you do here: trades, offers, ratings, boosts, saved trades, messages, blocks, reports and tracked pets, and which boosted trades you saw or opened.',
+    'What you do here: trades, offers, ratings, boosts, saved trades, messages, blocks, reports and tracked pets.',
+    'To count how many people a trade reached, we keep a scrambled mark of your account or device for a day. Its owner sees only the total.',
     'If you buy Pro: the store’s reference for the purchase and when it ends. We never see card details.',
     'To slow down abuse, we count requests under a scrambled form of your e-mail or network address, for about a day.',
   ],
@@ -49,7 +50,8 @@ const PRIVACY: Sections = {
   'Deleting your data': [
     'Signing out removes your data from that device.',
     'Delete account, in Settings, removes your profile, picture, trades, offers, saved trades and pets at once.',
-    'Messages you sent stay with the other player, from “Deleted user”. Scam reports and ratings you gave may stay, without your name.',
+    'Messages you sent stay with the other player, from “Deleted user”. Ratings you gave, and scam reports that a moderator confirmed, still count, without your name, words or pictures.',
+    'Scam reports that others made about a game username stay.',
     'A backup keeps its copy until that backup is deleted.',
   ],
 }

@@ -77,11 +77,12 @@ export const profileRoutes = (api: Api, context: Context): void => {
   )
 
   api.post('/users/:id/clear', { config: { access: 'moderator' }, schema: ofPlayer }, async (request) => {
-    const { id, displayName } = await findPlayer(request.params.id)
-    const detail = `Removed the picture and bio of ${displayName}`
+    const { id } = await findPlayer(request.params.id)
+    // The log outlives accounts, so it does not name the player.
+    const detail = 'Removed a player’s picture and bio'
     const cleared = await db.transaction(async (tx) => {
       await replaceAvatar(tx, id, null)
-      await logModeration(tx, { moderatorId: viewerOf(request).id, action: 'clear_profile', detail, at: clock.now() })
+      await logModeration(tx, { moderatorId: viewerOf(request).id, action: 'profile.clear', detail, at: clock.now() })
       return updateAccount(tx, id, { bio: null })
     })
     live.refresh([id], 'me')

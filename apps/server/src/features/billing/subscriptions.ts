@@ -13,8 +13,8 @@ const LOCAL_DAYS: Record<ProductId, number> = { pro_monthly: 30, pro_yearly: 365
 
 export const RETRY_MS = 5 * MINUTE_MS
 const REFUND_CHECK_MS = 6 * HOUR_MS
-/** Both stores go on trying a failed payment for up to this long. */
-const RECOVERY_MS = 60 * DAY_MS
+/** Longer than a store goes on trying a failed payment, or lets a subscription be paused. */
+const RECOVERY_MS = 100 * DAY_MS
 
 export interface Subscription {
   store: StoreName
