@@ -118,7 +118,7 @@ export const account = {
     notifications: 'Notifications',
     kinds: { reminders: 'Pet reminders', boosts: 'Boost updates', chat: 'New messages' },
     allow: 'Allow notifications',
-    allowed: 'Notifications are allowed',
+    unsupported: 'This browser cannot show notifications.',
     notAllowed: 'This device does not allow notifications from Pet Trade. You can change that in its settings.',
     subscription: 'Subscription',
     account: 'Account',

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking, Platform, View } from 'react-native'
@@ -6,25 +5,24 @@ import Button from '@/components/commons/Button'
 import Notice from '@/components/commons/Notice'
 import Section from '@/components/commons/Section'
 import SwitchRow from '@/components/commons/SwitchRow'
-import { pushGateway, type NotificationKind } from '@/lib/platform/pushGateway'
+import { pushGateway, usePushPermission } from '@/lib/platform/pushGateway'
+import { NOTIFICATION_KINDS, type NotificationKind } from '@/lib/platform/pushTypes'
 import { useNotificationSettings } from '@/store/notificationSettings'
-
-const KINDS: NotificationKind[] = ['reminders', 'boosts', 'chat']
 
 export default function NotificationsSection({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation()
   const settings = useNotificationSettings()
-  const { mutate: askPermission, data: isAllowed } = useMutation({ mutationFn: () => pushGateway.register(userId) })
+  const { permission } = usePushPermission()
 
   const change = (kind: NotificationKind, isOn: boolean): void => {
     useNotificationSettings.setState({ [kind]: isOn })
-    if (isOn) askPermission()
+    if (isOn) void pushGateway.register(userId)
   }
 
   return (
     <Section title={t('account.settings.notifications')}>
       <View>
-        {KINDS.map((kind) => (
+        {NOTIFICATION_KINDS.map((kind) => (
           <SwitchRow
             key={kind}
             label={t(`account.settings.kinds.${kind}`)}
@@ -33,11 +31,11 @@ export default function NotificationsSection({ userId }: { userId: string }): Re
           />
         ))}
       </View>
-      {isAllowed === undefined && (
-        <Button variant="soft" size="sm" label={t('account.settings.allow')} onPress={() => askPermission()} />
+      {permission === 'askable' && (
+        <Button variant="soft" size="sm" label={t('account.settings.allow')} onPress={() => pushGateway.register(userId)} />
       )}
-      {isAllowed === true && <Notice tone="win" icon="checkmark-circle-outline" message={t('account.settings.allowed')} />}
-      {isAllowed === false && (
+      {permission === 'unsupported' && <Notice icon="notifications-off-outline" message={t('account.settings.unsupported')} />}
+      {permission === 'denied' && (
         <Notice tone="warn" icon="notifications-off-outline" message={t('account.settings.notAllowed')}>
           {Platform.OS !== 'web' && (
             <Button variant="secondary" size="sm" label={t('common.openSettings')} onPress={() => Linking.openSettings()} />

@@ -32,7 +32,7 @@ export default function ProfileCard({ profile, children }: { profile: Profile; c
             <Avatar user={profile} size={64} />
           </View>
           <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
-            <Text variant="title" role="heading" aria-level={2} className="shrink">
+            <Text variant="title" role="heading" aria-level={2} className="max-w-full">
               {profile.displayName}
             </Text>
             {profile.isPro && <ProBadge />}
