@@ -355,6 +355,7 @@ CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "boosts_trade_id_seq_index" ON "boosts" USING btree ("trade_id","seq");--> statement-breakpoint
 CREATE INDEX "boosts_owner_id_seq_index" ON "boosts" USING btree ("owner_id","seq");--> statement-breakpoint
+CREATE INDEX "boosts_ends_at_index" ON "boosts" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "boosts_unsettled_index" ON "boosts" USING btree ("ends_at") WHERE "boosts"."during" is null;--> statement-breakpoint
 CREATE INDEX "viewer_marks_expires_at_index" ON "viewer_marks" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint

@@ -33,7 +33,7 @@ export default function TradeFace({ trade, viewerId, isBoosted, ...card }: Trade
     <Card {...card} className={cn('gap-2', isBoosted && 'border-cream-line bg-cream', isOver && 'bg-neutral-soft')}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <UserLine user={trade.owner} detail={timeAgo(trade.createdAt)} />
-        <View className="shrink flex-row flex-wrap gap-1">
+        <View className="ml-auto shrink items-end gap-1">
           {isBoosted && <BoostedBadge />}
           {trade.status === 'open' ? <VerdictBadge verdict={verdict} /> : <StatusBadge status={trade.status} />}
         </View>

@@ -30,7 +30,7 @@ export default function TradesScreen(): ReactElement {
       scrolls={false}
       bandContent={<WantedFilter item={wanted} onChange={(item) => show({ view: 'all', wanted: item })} />}
     >
-      <View className="gap-1 px-4 pt-2">
+      <View className="gap-1 px-4 pt-2 pb-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <PillGroup
             label={t('feed.views.label')}

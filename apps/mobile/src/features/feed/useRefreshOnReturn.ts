@@ -11,7 +11,8 @@ export const useRefreshOnReturn = (): void => {
     useCallback(() => {
       if (Date.now() >= freshUntil.current) void refreshTrades()
       return () => {
-        freshUntil.current = navigationRef.getCurrentRoute()?.name === 'TradeDetail' ? Date.now() + MINUTE_MS : 0
+        const isOnATrade = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'TradeDetail'
+        freshUntil.current = isOnATrade ? Date.now() + MINUTE_MS : 0
       }
     }, [])
   )

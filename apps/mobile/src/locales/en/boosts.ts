@@ -2,7 +2,7 @@ export const boosts = {
   boost: 'Boost',
   boostTrade: 'Boost this trade',
   boostAgain: 'Boost it again',
-  pitch: 'Put it among the pinned trades at the top for 24 hours.',
+  pitch: 'A boost pins it near the top for 24 hours.',
   justPosted: 'Want more traders to see it?',
   nextReady: 'Your next boost is ready {{time}}.',
   length: { underMinute: 'under 1 min', minutes: '{{minutes}} min', hours: '{{hours}} h', both: '{{hours}} h {{minutes}} min' },

@@ -25,6 +25,7 @@ export const boosts = pgTable(
     index().on(table.tradeId, table.seq),
     index().on(table.ownerId, table.seq),
     unique().on(table.ownerId, table.idempotencyKey),
+    index().on(table.endsAt),
     index('boosts_unsettled_index')
       .on(table.endsAt)
       .where(sql`${table.during} is null`),

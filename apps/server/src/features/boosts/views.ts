@@ -1,9 +1,9 @@
 import { BOOST_MS, HOUR_MS, MINUTE_MS } from '@pet-trade/core'
 import type { ViewBatch } from '@pet-trade/core/api/boosts'
-import { lte, sql } from 'drizzle-orm'
+import { between, inArray, lte, sql } from 'drizzle-orm'
 import type { Context, Job } from '#server/context'
 import { prepared } from '#server/db/prepared'
-import { viewerMarks } from '#server/db/schema/boosts'
+import { boosts, viewerMarks } from '#server/db/schema/boosts'
 import { invalid } from '#server/http/errors'
 import { settleBoosts } from '#server/shared/boostTallies'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
@@ -72,5 +72,11 @@ export const settleEndedBoosts: Job = {
     const time = clock.now()
     await settleBoosts(db, time)
     await db.delete(viewerMarks).where(lte(viewerMarks.expiresAt, time))
+    // A batch that was being written as a boost ended early leaves rows behind.
+    const justEnded = db
+      .select({ id: boosts.id })
+      .from(boosts)
+      .where(between(boosts.endsAt, new Date(time.getTime() - HOUR_MS), time))
+    await db.delete(viewerMarks).where(inArray(viewerMarks.subjectId, justEnded))
   },
 }

@@ -40,20 +40,25 @@ const ASKED = sql`asked as materialized (
     ) as blocked
 )`
 
-const NEWEST = sql`seq desc`
-const NEWEST_BOOST = sql`boosted_until desc, seq desc`
+interface Order {
+  key: SQL
+  by: SQL
+}
+
+const NEWEST: Order = { key: sql`seq`, by: sql`seq desc` }
+const NEWEST_BOOST: Order = { key: sql`boosted_until, seq`, by: sql`boosted_until desc, seq desc` }
 const IS_BOOSTED = sql`boosted_until > asked.now`
 
 /** The first open trades in an index's order that the viewer may see. A filter merges the indexes of the nine slots. */
-const firstOpen = (isFiltered: boolean, condition: SQL, order: SQL, limit: SQL): SQL => {
+const firstOpen = (isFiltered: boolean, condition: SQL, order: Order, limit: SQL): SQL => {
   const scan = (wanted: SQL): SQL => sql`(
     select id, seq, boosted_until from trades
     where status = 'open' and closes_at > asked.now and owner_id <> all(asked.blocked) and ${wanted} and ${condition}
-    order by ${order} limit ${limit})`
+    order by ${order.by} limit ${limit})`
   const scans = SLOTS.map((slot) => scan(sql`${wantedIn(slot)} = asked.wants`))
   const merged = sql`(
-    select distinct on (${order === NEWEST ? sql`seq` : sql`boosted_until, seq`}) *
-    from (${sql.join(scans, sql` union all `)}) slots order by ${order} limit ${limit})`
+    select distinct on (${order.key}) *
+    from (${sql.join(scans, sql` union all `)}) slots order by ${order.by} limit ${limit})`
   return sql`select listed.* from asked, lateral ${isFiltered ? merged : scan(sql`true`)} listed`
 }
 
@@ -65,7 +70,7 @@ const firstPage = (isFiltered: boolean): SQL => sql`
       ${firstOpen(isFiltered, sql`${IS_BOOSTED} and (boosted_until, seq) <= (asked.until, asked.seq)`, NEWEST_BOOST, PINS)}
     ) running
     order by row_number() over (order by boosted_until desc, running.seq desc) > 1,
-      (boosted_until, running.seq) > (asked.until, asked.seq), ${NEWEST_BOOST}
+      (boosted_until, running.seq) > (asked.until, asked.seq), ${NEWEST_BOOST.by}
     limit ${PINS}
   )
   select id, seq, boosted_until as rank, found from pins union all

@@ -18,9 +18,11 @@ const MIN_SLOTS = 12
 
 function Key({ color, label }: { color: string; label: string }): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <View className="size-2.5 rounded-sm" style={{ backgroundColor: color }} />
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" className="shrink">
+        {label}
+      </Text>
     </View>
   )
 }

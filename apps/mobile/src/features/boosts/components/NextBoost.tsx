@@ -25,12 +25,17 @@ function Panel({ title, hint, children }: { title: string; hint: string; childre
   )
 }
 
+function Wait({ until }: { until: string }): ReactElement {
+  const { t } = useTranslation()
+  const length = lengthText(Date.parse(until) - useNow(10 * SECOND_MS))
+  return <Panel title={t('boosts.mine.next', { length })} hint={t('boosts.nextReady', { time: dayAndClockText(until) })} />
+}
+
 /** When the player can boost next. */
 export default function NextBoost(): ReactElement | null {
   const { t } = useTranslation()
   const isPro = useIsPro()
   const allowance = useBoostAllowance()
-  const now = useNow(10 * SECOND_MS)
 
   if (!isPro)
     return (
@@ -40,13 +45,7 @@ export default function NextBoost(): ReactElement | null {
     )
   if (!allowance) return null
   if (allowance.isBarred) return <Panel title={t('boosts.mine.barred')} hint={t('boosts.sheet.barred')} />
-  if (allowance.left === 0)
-    return (
-      <Panel
-        title={t('boosts.mine.next', { length: lengthText(Date.parse(allowance.resetsAt) - now) })}
-        hint={t('boosts.nextReady', { time: dayAndClockText(allowance.resetsAt) })}
-      />
-    )
+  if (allowance.left === 0) return <Wait until={allowance.resetsAt} />
   return (
     <Panel title={t('boosts.mine.ready')} hint={t('boosts.mine.readyHint')}>
       <Button size="sm" icon="rocket-outline" label={t('boosts.mine.choose')} onPress={() => goTo('MyTrades')} />

@@ -18,11 +18,11 @@ function OwnTrade({ trade, onBoost }: { trade: FeedTrade; onBoost: () => void })
   const { t } = useTranslation()
   const isBoosted = useIsBoosted(trade)
   return (
-    <View testID="own-trade">
+    <View className="bg-tint rounded-xl">
       <TradeCard trade={trade} />
       {trade.status === 'open' && (
-        <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-1">
-          <View className="grow flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-3">
+          <View className="shrink grow flex-row flex-wrap items-center gap-x-2">
             {trade.waitingOffers ? <Badge tone="warn" label={t('feed.waitingOffers', { count: trade.waitingOffers })} /> : null}
             {isBoosted && <Countdown endsAt={boostEndTimeOf(trade)!} className="text-sm" />}
           </View>
