@@ -9,10 +9,6 @@ import { phone } from '@/testing/fakeNotifications'
 import { press } from '@/testing/press'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 
-jest.mock('expo-image', () => ({
-  Image: Object.assign(() => null, { clearMemoryCache: async () => true, clearDiskCache: async () => true }),
-}))
-
 const AD = { name: /^Ad: / }
 const aPro = (fields) => aPlayer({ isPro: true, proExpiresAt: new Date(Date.now() + 3_600_000).toISOString(), ...fields })
 /** From here on no request is answered. Returns those that are tried. */

@@ -1,12 +1,11 @@
 import { Image } from 'expo-image'
-import { Platform } from 'react-native'
 import { revokeSession } from '@/lib/api/account'
 import { endSession, useToken } from '@/store/session'
 
 /** Removes all that the device holds of the player, the pictures they saw included. */
 export const forgetPlayer = async (): Promise<void> => {
   await endSession()
-  if (Platform.OS !== 'web') await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
 }
 
 /** The device forgets the token whether or not the server can be told, so this works offline. */

@@ -1,11 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { openAuthSessionAsync } from 'expo-web-browser'
 import { exchangeCodeAsync } from 'expo-auth-session'
 import { getItemAsync } from 'expo-secure-store'
 import { Platform } from 'react-native'
 import { openSignIn } from '@/lib/gates'
+import { goToTab } from '@/lib/navigation'
 import { currentMe } from '@/store/session'
-import { refusal } from '@/testing/fakeApi'
+import { fakeApi, refusal } from '@/testing/fakeApi'
 import { press } from '@/testing/press'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 
@@ -25,7 +27,10 @@ jest.mock('expo-crypto', () => {
 const NEWCOMER = aPlayer({ hasProfile: false, displayName: '', gameUsername: '' })
 const BY_MAIL = { 'GET /auth/methods': { email: 'mail', google: {} } }
 
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+const type = async (label, text) => {
+  const field = await screen.findByLabelText(label)
+  await act(async () => fireEvent.changeText(field, text))
+}
 
 test('a first sign-in asks for the code and the names, then resumes what the guest was doing', async () => {
   const resumed = jest.fn()
@@ -73,6 +78,18 @@ test('a refusal is shown and the address stays', async () => {
   await press('Send me a code')
   expect(await screen.findByText('Wait 15 minutes.')).toBeOnTheScreen()
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('kit@example.com')
+})
+
+test('an ended session opens Sign In, says so, and lets the device be cleared', async () => {
+  await renderApp({ me: aPlayer() })
+  fakeApi({ ...BY_MAIL, 'GET /me': refusal(401, 'signed_out', 'Sign in to continue.') })
+  await act(async () => goToTab('Profile'))
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen()
+  expect(await AsyncStorage.getItem('account')).toContain('Player One')
+  await press('Not you? Clear this device')
+  await press('Clear')
+  expect(await screen.findByText('Welcome, trader!')).toBeOnTheScreen()
+  expect(await AsyncStorage.getItem('account')).toBeNull()
 })
 
 test('a server with no way to sign in on this platform says so', async () => {

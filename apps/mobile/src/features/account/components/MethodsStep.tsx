@@ -13,6 +13,7 @@ import Text from '@/components/commons/Text'
 import { forgetPlayer } from '@/features/account/leaving'
 import { requestCode, signInWithGoogle } from '@/lib/api/account'
 import { getGoogleIdToken } from '@/lib/platform/googleIdToken'
+import { confirm } from '@/store/confirm'
 import { useIsSessionExpired } from '@/store/session'
 import type { SentCode } from './CodeStep'
 import FailureNotice from './FailureNotice'
@@ -72,6 +73,19 @@ function GoogleButton({ clientId }: { clientId: string }): ReactElement {
   )
 }
 
+function ExpiredNotice(): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'account' })
+  const askToForget = async (): Promise<void> => {
+    const question = { title: t('signIn.forgetTitle'), message: t('settings.signOutWhy'), action: t('signIn.forgetAction') }
+    if (await confirm({ ...question, isDestructive: true })) await forgetPlayer()
+  }
+  return (
+    <Notice tone="warn" message={t('signIn.expired')}>
+      <Button variant="secondary" size="sm" label={t('signIn.forget')} onPress={askToForget} />
+    </Notice>
+  )
+}
+
 export default function MethodsStep({ methods, ...form }: EmailFormProps & { methods: SignInMethods }): ReactElement {
   const { t } = useTranslation()
   const isExpired = useIsSessionExpired()
@@ -81,13 +95,7 @@ export default function MethodsStep({ methods, ...form }: EmailFormProps & { met
   }
   return (
     <>
-      {isExpired ? (
-        <Notice tone="warn" message={t('account.signIn.expired')}>
-          <Button variant="secondary" size="sm" label={t('account.signIn.forget')} onPress={forgetPlayer} />
-        </Notice>
-      ) : (
-        <Intro icon="paw" title={t('account.signIn.welcome')} text={t('account.signIn.why')} />
-      )}
+      {isExpired ? <ExpiredNotice /> : <Intro icon="paw" title={t('account.signIn.welcome')} text={t('account.signIn.why')} />}
       {methods.email !== 'off' && <EmailForm {...form} />}
       {googleClientId ? <GoogleButton clientId={googleClientId} /> : null}
       <View>
