@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { aPet, OFFER, pictureForm, SIDES } from './ownedThings'
+import { aPet, fileForm, OFFER, pictureForm, SIDES } from './ownedThings'
 import { reportForm } from './scamReports'
 
 /**
@@ -26,13 +26,16 @@ const aTrade = async (my) => ({ id: await my.trade() })
 const aConversation = async (my) => ({ id: (await my.messageReceived()).conversationId })
 const anOfferReceived = async (my) => ({ id: (await my.offerReceived()).offerId })
 const thePeer = (my) => ({ id: my.peer.id })
+const theOwl = () => ({ id: 'owl' })
 
-/** Does something as the player, and takes the id that it is about as the secret. */
-const afterDoing = (idOf, routeFor) => async (my) => {
-  const id = await idOf(my)
-  await my.call(my.player, routeFor(id))
+/** Makes a call as the player, and takes the id in it as the secret. */
+const secretAfter = async (my, route, id) => {
+  await my.call(my.player, route.replace('{id}', id))
   return { secret: id }
 }
+const aBoost = async (my) => secretAfter(my, 'POST /trades/{id}/boost', await my.trade())
+const aSavedTrade = async (my) => secretAfter(my, 'PUT /trades/{id}/saved', await my.peerTrade())
+const aBlock = (my) => secretAfter(my, 'PUT /blocks/{id}', my.peer.id)
 
 /**
  * Every route, with each caller's status and what the call needs: path parameters, `query`, `body` or `path`.
@@ -62,7 +65,15 @@ export const ACCESS_TABLE = [
   ['POST /billing/restore', SIGNED_IN],
 
   ['GET /items', ANYONE],
-  ['GET /items/{id}/history', ANYONE, () => ({ id: 'owl' })],
+  ['GET /items/{id}/history', ANYONE, theOwl],
+  ['GET /analytics', PRO],
+  ['GET /analytics/items/{id}', PRO, theOwl],
+  ['GET /moderation/items/{id}', MODERATORS, theOwl],
+  ['POST /moderation/items', MODERATORS, withBody({ name: 'Test Yak', category: 'pet', rarity: 'rare' })],
+  ['PUT /moderation/items/{id}', MODERATORS, () => ({ id: 'crow', body: { rarity: 'rare' } })],
+  ['PUT /moderation/items/{id}/picture', MODERATORS, async () => ({ id: 'owl', body: await pictureForm() })],
+  ['DELETE /moderation/items/{id}/picture', MODERATORS, theOwl],
+  ['POST /moderation/sheets', MODERATORS, () => ({ body: fileForm('sheet', 'name,NP\nTest Gnu,2') })],
 
   ['GET /trades', ANYONE],
   ['GET /trades (mine)', SIGNED_IN, async (my) => ({ query: 'mine=true', secret: await my.trade() })],
@@ -95,34 +106,13 @@ export const ACCESS_TABLE = [
   ],
   ['GET /me/posts-left', TRADERS],
   ['GET /me/offers', TRADERS, async (my) => ({ secret: (await my.offerMade()).offerId })],
-  [
-    'GET /me/saved-trades',
-    PRO,
-    afterDoing(
-      (my) => my.peerTrade(),
-      (id) => `PUT /trades/${id}/saved`
-    ),
-  ],
+  ['GET /me/saved-trades', PRO, aSavedTrade],
   ['PUT /trades/{id}/saved', PRO, aTrade],
   ['DELETE /trades/{id}/saved', PRO, aTrade],
 
   ['POST /trades/{id}/boost', PRO_OWNER(403), aTrade],
-  [
-    'GET /boosts',
-    SIGNED_IN,
-    afterDoing(
-      (my) => my.trade(),
-      (id) => `POST /trades/${id}/boost`
-    ),
-  ],
-  [
-    'GET /boosts/allowance',
-    SIGNED_IN,
-    afterDoing(
-      (my) => my.trade(),
-      (id) => `POST /trades/${id}/boost`
-    ),
-  ],
+  ['GET /boosts', SIGNED_IN, aBoost],
+  ['GET /boosts/allowance', SIGNED_IN, aBoost],
   ['GET /boosts/busy-hours', SIGNED_IN],
   [
     'POST /boosts/views',
@@ -149,14 +139,7 @@ export const ACCESS_TABLE = [
   ['GET /conversations/{id}', MEMBERS, aConversation],
   ['GET /conversations/{id}/messages', MEMBERS, aConversation],
   ['GET /conversations/{id}/trades', MEMBERS, aConversation],
-  [
-    'GET /blocks',
-    TRADERS,
-    afterDoing(
-      (my) => my.peer.id,
-      (id) => `PUT /blocks/${id}`
-    ),
-  ],
+  ['GET /blocks', TRADERS, aBlock],
   ['PUT /blocks/{id}', TRADERS, thePeer],
   ['DELETE /blocks/{id}', TRADERS, thePeer],
 

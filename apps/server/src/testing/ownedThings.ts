@@ -9,11 +9,13 @@ export const OFFER = { items: [lineOf('crow', 'FR')] }
 
 export const aPet = (fields) => ({ id: randomUUID(), itemId: 'owl', stage: 'junior', ...fields })
 
-export const pictureForm = async () => {
+export const fileForm = (field, data) => {
   const form = new FormData()
-  form.append('image', new Blob([await aPicture().png().toBuffer()]), 'picture.png')
+  form.append(field, new Blob([data]), field)
   return form
 }
+
+export const pictureForm = async () => fileForm('image', await aPicture().png().toBuffer())
 
 /** Makes things that belong to a Pro `player`, through the real routes and socket. `peer` is whoever they deal with. */
 export const thingsOf = (server, player, peer) => {

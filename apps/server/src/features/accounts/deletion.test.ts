@@ -4,7 +4,7 @@ import { DAY_MS } from '@pet-trade/core'
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { connectChat } from '#server/testing/chatClient'
-import { thingsOf } from '#server/testing/ownedThings'
+import { pictureForm, thingsOf } from '#server/testing/ownedThings'
 import { serverForTests } from '#server/testing/serverForTests'
 
 const server = serverForTests()
@@ -16,7 +16,8 @@ const FATES = {
   anonymised: 'conversations messages moderation_log scam_reports',
   // These hold hashes alone, and are dropped when their time is up.
   expiring: 'rate_windows sign_in_codes viewer_marks',
-  impersonal: 'catalogue_state growth_rows hourly_activity item_values items job_runs socket_io_attachments value_points',
+  impersonal:
+    'activity_snapshot catalogue_state growth_rows hourly_activity item_values items job_runs socket_io_attachments value_points',
 }
 const tablesThatAre = (...fates) => fates.flatMap((fate) => FATES[fate].split(/\s+/)).sort()
 
@@ -61,11 +62,12 @@ const liveALife = async (my) => {
 
   const [confirmed, pending] = [await my.report('cheat', WORDS.story), await my.report('suspect', WORDS.story)]
   await call(player, `POST /moderation/reports/${confirmed.id}/decision`, { to: 'confirmed' })
+  const { imageUrl } = await call(player, 'PUT /moderation/items/owl/picture', await pictureForm())
   await call(player, `POST /users/${player.id}/clear`)
   await call(player, 'PUT /me', { displayName: 'Leaver name', gameUsername: 'leaver_new', bio: WORDS.bio })
   return {
     pictures: [await my.avatar(), confirmed.imagePath, pending.imagePath],
-    peerPictures: [await my.avatar(peer), (await my.peerReport()).imagePath],
+    keptPictures: [await my.avatar(peer), (await my.peerReport()).imagePath, imageUrl.replace('/api', '')],
     tradeId,
     agreedTradeId: agreed.tradeId,
     conversationId,
@@ -98,8 +100,8 @@ test('deleting an account leaves no trace of it in any table or picture, and har
   }
 
   for (const path of life.pictures) expect((await asPeer(path)).status).toBe(404)
-  for (const path of life.peerPictures) expect((await asPeer(path)).status).toBe(200)
-  expect(after.images).toHaveLength(life.peerPictures.length)
+  for (const path of life.keptPictures) expect((await asPeer(path)).status).toBe(200)
+  expect(after.images).toHaveLength(life.keptPictures.length)
 
   expect((await server.call('GET /me', { as: player })).status).toBe(401)
   for (const path of [`/users/${player.id}`, `/trades/${life.tradeId}`]) expect((await asPeer(path)).status).toBe(404)
@@ -117,4 +119,12 @@ test('deleting an account leaves no trace of it in any table or picture, and har
   expect((await asPeer(`/trades/${life.agreedTradeId}`)).body.status).toBe('open')
   const later = await dump()
   for (const table of tablesThatAre('expiring')) expect([after[table].length > 0, later[table]], table).toEqual([true, []])
+})
+
+test('every reference that a deletion follows has an index, so that it scans no table', async () => {
+  const unindexed = await rowsOf(`
+    select conname from pg_constraint c
+    where contype = 'f' and confrelid::regclass::text in ('${tablesThatAre('deleted', 'anonymised').join("','")}')
+      and not exists (select from pg_index i where i.indrelid = c.conrelid and i.indkey[0] = c.conkey[1])`)
+  expect(unindexed).toEqual([])
 })

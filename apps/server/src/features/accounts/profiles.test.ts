@@ -4,6 +4,7 @@ import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { usernameHistory } from '#server/db/schema/accounts'
 import { images } from '#server/db/schema/system'
+import { fileForm } from '#server/testing/ownedThings'
 import { serverForTests } from '#server/testing/serverForTests'
 
 const server = serverForTests({ CONTACT_EMAIL: 'help@example.com' })
@@ -18,11 +19,7 @@ const photo = () =>
     .jpeg()
     .toBuffer()
 
-const upload = (as, data) => {
-  const body = new FormData()
-  body.append('image', new Blob([data]), 'me.jpg')
-  return server.call('PUT /me/avatar', { as, body })
-}
+const upload = (as, data) => server.call('PUT /me/avatar', { as, body: fileForm('image', data) })
 
 test('choosing names finishes the first sign-in, and only then is there a page', async () => {
   const player = await server.addPlayer({ displayName: '', gameUsername: '' })
