@@ -9,7 +9,7 @@ import { settleBoosts } from '#server/shared/boostTallies'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
 
 const PLAYER_BATCHES: Rate = { name: 'view-batches', max: 30, windowMs: MINUTE_MS }
-/** A guest can make up device ids, so guests are limited by address: enough for a class that shares one. */
+/** A guest can make up device ids, so guests are limited by address. Past this, their views go uncounted. */
 const GUEST_BATCHES: Rate = { name: 'guest-view-batches', max: 600, windowMs: HOUR_MS }
 
 const now = sql`${sql.placeholder('now')}::timestamptz`
