@@ -11,6 +11,8 @@ import { useCatalogue } from '@/store/catalogue'
 import PickerRow from './PickerRow'
 import Shelves from './Shelves'
 
+const OWN_HEIGHT = { flexGrow: 0, flexShrink: 0 }
+
 interface ChoicesProps {
   onPick: (item: Item, form: Form) => void
   /** Null when only the item matters. */
@@ -66,7 +68,7 @@ function Choices({ onPick, valueSet, firstForm, petsOnly, isOwn }: ChoicesProps)
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          className="shrink-0 grow-0"
+          style={OWN_HEIGHT}
           contentContainerClassName="grow px-4"
         >
           <View className="grow">

@@ -3,12 +3,15 @@ import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Text from '@/components/commons/Text'
+import { cn } from '@/lib/cn'
 import Slot from './Slot'
 
 const SMALLEST_SLOT = 44
 const LARGEST_SLOT = 84
 /** From this width, a card that has its row to itself sets five slots in a line. */
 const WIDE = 270
+/** A longer total is set smaller, to stay on the title's line. */
+const LONG_TOTAL = 8
 
 interface SideCardProps {
   title: string
@@ -32,7 +35,7 @@ function SideCard({ title, total, lines, valueSet = 'values', isSquare, onPressS
     <View role="group" aria-label={title} className="bg-tint shrink grow rounded-2xl p-1">
       <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-1.5 px-1.5">
         <Text variant="label">{title}</Text>
-        <Text variant="figure" className="shrink">
+        <Text variant="figure" className={cn('shrink', total.length > LONG_TOTAL && 'text-sm')}>
           {total}
         </Text>
       </View>
