@@ -63,6 +63,7 @@ export const calculator = {
 
   fixes: {
     title: 'Even it out',
+    show: 'Fix it',
     missing: { give: 'Your side needs {{amount}} more', get: 'Their side needs {{amount}} more' },
     none: 'No simple change makes this Fair. Try different items.',
     add: { give: 'You add', get: 'Ask them to add' },
@@ -84,6 +85,7 @@ export const calculator = {
 
   typed: {
     open: 'Type or paste',
+    openShort: 'Type',
     title: 'Type or paste a trade',
     field: 'The trade',
     example: 'fr frost + 2 ride pots for nfr owl',

@@ -1,10 +1,11 @@
 import { SIDES, type Side, type TradeLine } from '@pet-trade/core'
-import { memo, useMemo, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import SideCard from '@/components/trade/side/SideCard'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/wording'
+import { useStableCallback } from '@/hooks/useStableCallback'
 
 export interface SlotPlace {
   side: Side
@@ -12,28 +13,41 @@ export interface SlotPlace {
   line: TradeLine | undefined
 }
 
-/** Both grids, side by side. */
-function Board({ trade, onPressSlot }: { trade: PricedTrade; onPressSlot: (place: SlotPlace) => void }): ReactElement {
-  const { t } = useTranslation()
-  const { sides, explanation, reading } = trade
-  const presses = useMemo(() => SIDES.map((side) => (line?: TradeLine) => onPressSlot({ side, line })), [onPressSlot])
+interface BoardProps {
+  trade: PricedTrade
+  onPressSlot: (place: SlotPlace) => void
+}
 
+function Column({ side, trade: { sides, explanation, reading }, onPressSlot }: BoardProps & { side: Side }): ReactElement {
+  const { t } = useTranslation()
+  const press = useStableCallback((line: TradeLine | undefined) => onPressSlot({ side, line }))
   return (
-    <View className="flex-row gap-2">
-      {SIDES.map((side, at) => (
-        <View key={side} className="flex-1">
-          <SideCard
-            isSquare
-            title={t(`trade.sides.${side}`)}
-            total={totalText(sides, side, explanation, reading)}
-            lines={sides[side]}
-            valueSet={reading.valueSet}
-            onPressSlot={presses[at]!}
-          />
-        </View>
-      ))}
+    <View className="flex-1">
+      <SideCard
+        isSquare
+        title={t(`trade.sides.${side}`)}
+        total={totalText(sides, side, explanation, reading)}
+        lines={sides[side]}
+        valueSet={reading.valueSet}
+        onPressSlot={press}
+      />
     </View>
   )
 }
 
-export default memo(Board)
+/** Both grids, side by side. */
+export default function Board(props: BoardProps): ReactElement {
+  const { sides } = props.trade
+  // The keys follow the lines through a swap, so the grids change places and no tile is drawn again.
+  const [drawn, setDrawn] = useState({ sides, isFlipped: false })
+  const isFlipped = drawn.isFlipped !== (sides !== drawn.sides && sides.give === drawn.sides.get)
+  if (sides !== drawn.sides) setDrawn({ sides, isFlipped })
+
+  return (
+    <View className="flex-row gap-2">
+      {SIDES.map((side, at) => (
+        <Column key={isFlipped ? 1 - at : at} side={side} {...props} />
+      ))}
+    </View>
+  )
+}

@@ -7,7 +7,13 @@ import IconButton from '@/components/commons/IconButton'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
 import { currentDraft, editDraft, NO_SIDES, undoDraft, useDraft } from '@/store/draft'
 
-function Toolbar({ onType }: { onType: () => void }): ReactElement {
+interface ToolbarProps {
+  onType: () => void
+  /** Given while the trade needs evening out. On a small phone the fixes are out of view. */
+  onShowFixes?: () => void
+}
+
+function Toolbar({ onType, onShowFixes }: ToolbarProps): ReactElement {
   const { t } = useTranslation()
   const isEmpty = useDraft(({ sides }) => isEmptyTrade(sides))
   const canUndo = useDraft(({ past }) => past.length > 0)
@@ -17,10 +23,14 @@ function Toolbar({ onType }: { onType: () => void }): ReactElement {
         variant="secondary"
         size="sm"
         icon="flash-outline"
-        label={t('calculator.typed.open')}
+        label={t(onShowFixes ? 'calculator.typed.openShort' : 'calculator.typed.open')}
+        aria-label={t('calculator.typed.open')}
         onPress={onType}
         className="grow"
       />
+      {onShowFixes && (
+        <Button size="sm" icon="arrow-down" label={t('calculator.fixes.show')} onPress={onShowFixes} className="grow" />
+      )}
       <View className="flex-row">
         <IconButton
           icon="swap-horizontal"

@@ -23,7 +23,9 @@ export const fr = (itemId, qty) => lineOf(itemId, 'FR', qty)
 /** Opens the Calculator tab, on `sides` if given. */
 export const openCalculator = async (sides, options) => {
   const requests = await renderApp({ items: ITEMS, tab: 'Calculator', ...options })
-  if (sides) await act(async () => setDraft(sides))
+  if (!sides) return requests
+  await act(async () => setDraft(sides))
+  await screen.findByText('A closer look')
   return requests
 }
 

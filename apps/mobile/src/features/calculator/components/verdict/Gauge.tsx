@@ -10,7 +10,7 @@ const SIZE = 132
 const MIDDLE = SIZE / 2
 const THICKNESS = 14
 const RADIUS = MIDDLE - THICKNESS / 2
-const NEEDLE = { length: RADIUS - 2, width: 5, hub: 14 }
+const NEEDLE = { length: RADIUS - 2, width: 7, hub: 14 }
 /** The turn from the middle to either end, in degrees. */
 const SWEEP = 90
 const SEAM = 0.012
@@ -43,6 +43,16 @@ const ARCS: [Verdict, string][] = [
 ]
 
 const LABEL = 'text-muted font-strong absolute text-[11px] leading-[14px]'
+
+const Needle = memo(function Needle({ isIdle }: { isIdle: boolean }): ReactElement {
+  const ground = isIdle ? 'bg-line-strong' : 'bg-ink'
+  return (
+    <>
+      <View className={`${ground} border-surface rounded-full border`} style={{ width: NEEDLE.width, height: NEEDLE.length }} />
+      <View className={`${ground} rounded-full`} style={{ width: NEEDLE.hub, height: NEEDLE.hub, marginTop: -NEEDLE.hub / 2 }} />
+    </>
+  )
+})
 
 const Dial = memo(function Dial({ verdict }: { verdict: Verdict | null }): ReactElement {
   const { t } = useTranslation()
@@ -77,7 +87,6 @@ const Dial = memo(function Dial({ verdict }: { verdict: Verdict | null }): React
 /** Decorative: the words beside it say the same. `position` runs from -1 to 1. */
 export default function Gauge({ position, verdict }: { position: number; verdict: Verdict | null }): ReactElement {
   const isStill = useReducedMotion()
-  const ground = verdict ? 'bg-ink' : 'bg-line-strong'
   return (
     <View aria-hidden className="items-center pb-4.25" style={{ width: SIZE, paddingTop: TOP }}>
       <Dial verdict={verdict} />
@@ -85,14 +94,7 @@ export default function Gauge({ position, verdict }: { position: number; verdict
         testID="needle"
         style={{ ...NEEDLE_BOX, ...(!isStill && SWING), transform: [{ rotate: `${position * SWEEP}deg` }] }}
       >
-        <View
-          className={`${ground} border-surface rounded-full border`}
-          style={{ width: NEEDLE.width + 2, height: NEEDLE.length }}
-        />
-        <View
-          className={`${ground} rounded-full`}
-          style={{ width: NEEDLE.hub, height: NEEDLE.hub, marginTop: -NEEDLE.hub / 2 }}
-        />
+        <Needle isIdle={!verdict} />
       </Animated.View>
     </View>
   )
