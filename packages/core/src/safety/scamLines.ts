@@ -10,6 +10,7 @@ const SPELLINGS: Record<string, string> = {
   trade: 'trades trading traid trad trde tarde',
   after: 'aftr afta afer afterwards later l8r',
   give: 'giv gib gve',
+  'give me': 'gimme gimmie',
   will: 'wil',
   ill: 'il ima imma',
   then: 'than thn',
@@ -42,7 +43,7 @@ const clausesOf = (text: string): string[] =>
     .split(/[!?;,\n]|\.(?!\d)|\bbut\b/)
     .map((clause) => (clause.match(/[a-z0-9]+/g) ?? []).map(plainWord).join(' '))
 
-const FEW_WORDS = '(\\w+ ){0,4}'
+const FEW_WORDS = '(\\w+ ){0,6}'
 const I_WILL = '(ill|i will|i can|i promise to|im gonna)'
 const OUTSIDE =
   '(robux|usd|dollars|real money|irl money|v ?bucks|gift ?cards?|nitro|mm2|murder mystery|royale? high|blox ?fruits?|pet sim|ps99|grow a garden|da hood)'
@@ -52,9 +53,9 @@ const LINES: Record<ScamKind, string[]> = {
   goFirst: [
     'you ((have to|need to|gotta|must|should|can|just|will) )?go(ing)? first',
     '^(ok |okay |no |but |pls )?you first( pls| please| ok)?$',
-    `(give|send|gift) (me|it|them|yours|your) ${FEW_WORDS}first(?! (dibs|pick|choice|offer))`,
+    `(give|send|gift) (me )?(it|them|yours|your|the)(?! (offer|request|name|username|list)) ${FEW_WORDS}first`,
     'you (give|send|gift) first',
-    'trust ?(trade|test|game)',
+    'trust ?(trades?|test|game)',
     `${I_WILL} give (it|them) (right )?back`,
   ],
   addAfter: [
@@ -72,7 +73,8 @@ const LINES: Record<ScamKind, string[]> = {
   outsideTrade: [
     'cross ?trade',
     '(paypal|cash ?app|venmo|zelle)',
-    `(for|sell|selling|pay|paying|give you|offering|lf|free) (my |your |some |you |with |in |\\d+k? ){0,3}${OUTSIDE}`,
+    `(sell|selling|pay|paying|give you|offering|lf|free) (my |your |some |you |with |in |for |\\d+k? ){0,3}${OUTSIDE}`,
+    `for (my |your |some |\\d+k? ){0,2}${OUTSIDE}`,
     `${OUTSIDE} (\\w+ )?for (your|my|adopt me|pets)`,
   ],
   borrow: [
@@ -92,12 +94,15 @@ const PATTERNS = SCAM_KINDS.map((kind) => ({ kind, pattern: new RegExp(`\\b(${LI
 const REFUSAL_BEFORE =
   /\b(not|never|dont|wont|cant|nobody|beware|avoid|hate|stop)\b(?! (worry|be scared|a scam|scam|lying|kidding))( \w+){0,5} $|\bno ((trust|cross|fail) trade |or |and )*$/
 const REFUSAL_AFTER = /^ (is|are) (an? |always |all )?(scams?|banned|not allowed|against)/
+/** "I bought it for 500 robux" tells of a price, and offers nothing. */
+const PURCHASE_BEFORE = /\b(bought|got|paid|was|costs?|saving|shop)( \w+){0,5} $/
 const ASKS_THE_OTHER = /^(you|give|send) /
 
-const isTurnedDown = (clause: string, { 0: line, index }: RegExpExecArray): boolean => {
+const isHarmless = (clause: string, { 0: line, index }: RegExpExecArray): boolean => {
   const before = clause.slice(0, index)
   // "no you go first" and "im not going you go first" still ask for it.
   if (ASKS_THE_OTHER.test(line)) return /\b(never|dont|wont|not)( ask| let| make| have| to)* $/.test(before)
+  if (line.startsWith('for ') && PURCHASE_BEFORE.test(before)) return true
   return REFUSAL_BEFORE.test(before) || REFUSAL_AFTER.test(clause.slice(index + line.length))
 }
 
@@ -107,7 +112,7 @@ export const findScamLine = (text: string): ScamKind | null => {
   const found = PATTERNS.find(({ pattern }) =>
     clauses.some((clause) => {
       const match = pattern.exec(clause)
-      return match !== null && !isTurnedDown(clause, match)
+      return match !== null && !isHarmless(clause, match)
     })
   )
   return found?.kind ?? null

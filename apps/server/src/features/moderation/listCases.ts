@@ -14,19 +14,19 @@ const reasons = sql<Case['reasons']>`(
   select coalesce(json_agg(tally order by count desc, reason), '[]')
   from (select reason, count(*) as count from ${flags} where ${flags.caseId} = ${cases.id} group by reason) tally)`
 
-const text = sql<string | null>`coalesce(${trades.note}, ${messages.text})`
+const text = sql<string | null>`coalesce(${messages.text}, ${trades.note})`
 
 /** Moderators see a reported message alone, never the rest of its conversation. */
 export const listCases = async ({ db, clock }: Context, status: CaseStatus, cursor?: number): Promise<CasePage> => {
   const { after, order, limit } = pagingBy(cases.seq, status === 'open' ? 'oldest' : 'newest', cursor)
-  const { id, seq, tradeId, openedAt } = cases
+  const { id, seq, messageId, openedAt } = cases
   const { rows, nextCursor } = pageOf(
     await db
-      .select({ id, seq, tradeId, openedAt, text, reasons, author: userSummaryColumns })
+      .select({ id, seq, messageId, tradeId: trades.id, openedAt, text, reasons, author: userSummaryColumns })
       .from(cases)
-      .leftJoin(trades, eq(trades.id, cases.tradeId))
-      .leftJoin(messages, eq(messages.id, cases.messageId))
-      .leftJoin(users, eq(users.id, sql`coalesce(${trades.ownerId}, ${messages.senderId})`))
+      .leftJoin(messages, eq(messages.id, messageId))
+      .leftJoin(trades, eq(trades.id, sql`coalesce(${cases.tradeId}, ${messages.tradeId})`))
+      .leftJoin(users, eq(users.id, sql`case when ${messageId} is null then ${trades.ownerId} else ${messages.senderId} end`))
       .where(and(eq(cases.status, status), after))
       .orderBy(order)
       .limit(limit)
@@ -37,7 +37,7 @@ export const listCases = async ({ db, clock }: Context, status: CaseStatus, curs
   const caseOf = (row: (typeof rows)[number]): Case => ({
     ...row,
     status,
-    kind: row.tradeId ? 'trade' : 'message',
+    kind: row.messageId ? 'message' : 'trade',
     author: row.author && userSummaryOf(row.author, now),
     trade: (row.tradeId && summaries.get(row.tradeId)) || null,
     openedAt: row.openedAt.toISOString(),

@@ -1,0 +1,85 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { findScamLine, SCAM_KINDS } from './scamLines'
+
+const SCAMS = {
+  goFirst: [
+    'You go first',
+    'u go 1st',
+    'ok but u gotta go frist',
+    'YOU GO FIRSTTT!!!',
+    'y0u g0 f1rst',
+    'ｕ ｇｏ ｆｉｒｓｔ',
+    'no u first',
+    'no you go first',
+    'im not a scammer u go first',
+    'can u go first pls',
+    'gimme ur owl first',
+    'giv me the frost first then i give',
+    'wanna do a trust trade?',
+    'trusttrade anyone',
+    'dont worry its just a trust test',
+    'i’ll give it back i swear',
+  ],
+  addAfter: [
+    "I'll add after",
+    'ill add the rest aftr',
+    'i will give u the crow in the next trade',
+    'rest in 2nd trade',
+    'just accept and ill add',
+  ],
+  failTrade: ['lets do a fail trade', 'failtrade for a vid?', 'the trade will fail dw'],
+  fakeStaff: ['im an admin', 'I am a real adopt me mod', 'my dad works at roblox', 'give it or u will get banned'],
+  outsideTrade: [
+    'cross trading?',
+    'selling for robux',
+    'ill give u 5k bobux',
+    'my mm2 godly for ur owl',
+    'ill pay $20',
+    'do u have cashapp',
+    'free robux',
+    'no scam cross trade',
+  ],
+  borrow: ['can i borrow ur frost', 'lemme dupe it', 'i can duplicate ur pets'],
+  account: ['whats ur password', 'let me log into ur acc', 'send me your verification code'],
+}
+
+test.each(Object.entries(SCAMS).flatMap(([kind, lines]) => lines.map((line) => [line, kind])))('"%s" is %s', (line, kind) =>
+  expect(findScamLine(line)).toBe(kind)
+)
+
+test.each([
+  'this is my first trade',
+  'thank you! first time getting a neon',
+  'i saw you first',
+  'give me a sec first',
+  'send me an offer first',
+  'give me first dibs',
+  'I go first in line',
+  'no trust trades',
+  'NO cross trading or trust trades',
+  'i dont do trust trades',
+  'trust trades are scams',
+  'not for robux',
+  'not selling for real money',
+  'never give me your password',
+  'ill add a ride pot',
+  'i can add after school',
+  'can you add? its a small lose',
+  'i trust you, good trade',
+  'the trade failed, rejoin',
+  'im a mod in my discord server',
+  'im a model student',
+  'i bought it for 500 robux',
+  'the fly potion is 295 robux',
+  'do you play mm2',
+  'i forgot my password',
+  'i have a dupe owl',
+  'FR frost for 2 owls, 1st offer gets it',
+  '',
+])('"%s" raises no alarm', (line) => expect(findScamLine(line)).toBeNull())
+
+test('any text gets an answer', () =>
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 1000 }), (text) => [null, ...SCAM_KINDS].includes(findScamLine(text)))
+  ))
