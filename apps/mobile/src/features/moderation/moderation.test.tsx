@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { refusal } from '@/testing/fakeApi'
+import { aPlayer, renderApp } from '@/testing/renderApp'
+
+const me = aPlayer({ role: 'moderator' })
+const AT = '2027-01-01T00:00:00Z'
+const REPORT = { id: 'r1', gameUsername: 'sly_fox', description: null, status: 'pending', imageUrls: [], createdAt: AT }
+const CASE = {
+  id: 'c1',
+  kind: 'message',
+  status: 'open',
+  author: null,
+  text: 'mean words',
+  trade: null,
+  reasons: [{ reason: 'mean', count: 1 }],
+  openedAt: AT,
+}
+
+const press = async (name) => {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => void fireEvent.press(button))
+}
+
+test('a player who opens the hub gets nothing', async () => {
+  const requests = await renderApp({ me: aPlayer(), open: ['Moderation'] })
+  expect(await screen.findByText('Only moderators can open this')).toBeOnTheScreen()
+  expect(requests.filter(({ route }) => route.includes('moderation'))).toEqual([])
+})
+
+test('the hub counts what is waiting, and a hidden message leaves its queue', async () => {
+  const cases = [CASE]
+  const api = {
+    'GET /moderation/waiting': { scamReports: 0, cases: 1 },
+    'GET /moderation/cases': () => ({ cases: [...cases], nextCursor: null }),
+    'POST /moderation/cases/c1/hide': () => (cases.pop(), { ok: true }),
+  }
+  await renderApp({ me, api, open: ['Moderation'] })
+  await press(/Trades and messages.*1 waiting/)
+  expect(await screen.findByText('mean words')).toBeOnTheScreen()
+  expect(screen.getByText('Deleted user')).toBeOnTheScreen()
+  await press('Hide')
+  expect(await screen.findByText('Nothing here')).toBeOnTheScreen()
+})
+
+test('confirming asks first, and says so when another moderator was quicker', async () => {
+  const reports = [REPORT]
+  const api = {
+    'GET /moderation/reports': () => ({ reports: [...reports], nextCursor: null }),
+    'POST /moderation/reports/r1/decision': () => (
+      reports.pop(),
+      refusal(409, 'already_decided', 'That report is now rejected.')
+    ),
+  }
+  const requests = await renderApp({ me, api, open: ['ScamQueue'] })
+  await press('Confirm')
+  await press('Cancel')
+  await press('Confirm')
+  await press('Confirm report')
+  expect(await screen.findByText('That report is now rejected.')).toBeOnTheScreen()
+  expect(await screen.findByText('Nothing here')).toBeOnTheScreen()
+  expect(requests.filter(({ route }) => route.endsWith('decision'))).toMatchObject([
+    { body: { from: 'pending', to: 'confirmed' } },
+  ])
+})
