@@ -158,3 +158,21 @@ test('offline, a report waits with its text, and a second one about the same nam
   await expect(page.getByText('You have already reported SLY_FOX.')).toBeVisible()
   await expect(page.getByLabel('What happened?')).toHaveValue(`${STORY} Again!`)
 })
+
+test('Pro is warned in a chat, and a message that they report is hidden live', async ({ server, device }) => {
+  const [sender, reader] = [await server.addPlayer(), await server.addPlayer({ pro: true })]
+  const { id } = (await server.call('POST /conversations', { as: sender, body: { userId: reader.id } })).body
+  const [sending, reading] = await Promise.all([sender, reader].map((as) => device(as, `/chat/thread?conversationId=${id}`)))
+  await sending.getByRole('textbox', { name: 'Message' }).fill('im an admin')
+  await button(sending, 'Send').click()
+  await expect(reading.getByText('This account is less than 3 days old.')).toBeVisible()
+  await expect(reading.getByText('This sounds like a known scam. Fake staff')).toBeVisible()
+  await button(reading, 'Report message').click()
+  await reading.getByRole('radio', { name: 'Scam' }).click()
+  await button(reading, 'Send report').click()
+
+  const moderator = await device(await server.addPlayer({ moderator: true }), '/moderation/reported')
+  await expect(moderator.getByText('im an admin')).toBeVisible()
+  await button(moderator, 'Hide').click()
+  for (const page of [sending, reading]) await expect(page.getByText('A moderator hid this message.')).toBeVisible()
+})

@@ -35,7 +35,8 @@ test('the hub counts what is waiting, and a hidden message leaves its queue', as
     'POST /moderation/cases/c1/hide': () => (cases.pop(), { ok: true }),
   }
   await renderApp({ me, api, open: ['Moderation'] })
-  await press(/Trades and messages.*1 waiting/)
+  expect(await screen.findByText('1 waiting')).toBeOnTheScreen()
+  await press(/Trades and messages/)
   expect(await screen.findByText('mean words')).toBeOnTheScreen()
   expect(screen.getByText('Deleted user')).toBeOnTheScreen()
   await press('Hide')

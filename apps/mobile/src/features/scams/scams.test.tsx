@@ -1,3 +1,4 @@
+import '@/testing/phoneFormData'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker'
@@ -11,8 +12,6 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }))
-// A phone's own FormData, which takes a file as its URI.
-global.FormData = require('react-native/Libraries/Network/FormData').default
 
 const STORY = 'They took my Frost Dragon and left.'
 const REPORT = {
@@ -31,7 +30,7 @@ const SCAMMER = {
   imageUrls: ['/api/evidence/1'],
 }
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })))
 const sentForm = (requests) => requests.find(({ route }) => route === 'POST /reports')?.body
 
 const openForm = async (answer = { id: 'r1', status: 'pending' }) => {
