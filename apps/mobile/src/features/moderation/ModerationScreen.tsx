@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
 import MenuRow from '@/components/commons/MenuRow'
 import Screen from '@/components/commons/Screen'
 import Section from '@/components/commons/Section'
@@ -11,10 +10,6 @@ import { goTo } from '@/lib/navigation'
 function Hub(): ReactElement {
   const { t } = useTranslation()
   const { data } = useWaitingCounts()
-  const waiting = (total?: number): ReactElement | null =>
-    total === undefined ? null : (
-      <Badge tone={total > 0 ? 'warn' : 'neutral'} label={t('moderation.waiting', { total })} className="max-w-1/4" />
-    )
 
   return (
     <>
@@ -22,13 +17,13 @@ function Hub(): ReactElement {
         <MenuRow
           icon="shield-outline"
           label={t('moderation.scamReports')}
-          aside={waiting(data?.scamReports)}
+          hint={data && t('moderation.waiting', { total: data.scamReports })}
           onPress={() => goTo('ScamQueue')}
         />
         <MenuRow
           icon="flag-outline"
           label={t('moderation.cases')}
-          aside={waiting(data?.cases)}
+          hint={data && t('moderation.waiting', { total: data.cases })}
           onPress={() => goTo('CaseQueue')}
         />
       </Section>

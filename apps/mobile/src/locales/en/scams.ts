@@ -22,7 +22,7 @@ export const scams = {
     fakeStaff: { name: 'Fake staff', advice: 'Real staff never ask for your pets or your password.' },
     outsideTrade: {
       name: 'Money or other games',
-      advice: 'Nothing makes them pay with Robux, money or another game’s items, and you can be banned for it.',
+      advice: 'They offer Robux, money or another game’s items, and never pay. You can be banned too.',
     },
     borrow: { name: 'Borrowing or copying', advice: 'Nobody can copy a pet, and a borrowed one does not come back.' },
     account: { name: 'Account stealing', advice: 'Never share a password or a code, and never let anyone log in as you.' },
@@ -48,7 +48,7 @@ export const scams = {
 
   form: {
     signIn: 'Sign in to report a scammer. Nobody is told who sent a report.',
-    intro: 'A moderator reads every report. Nobody is told who sent it.',
+    intro: 'A moderator checks your report. Nobody is told that it came from you.',
     offline: 'You are offline. You can send this report when you are back online.',
     username: 'Their in-game username',
     usernameHint: 'The name after the @, not their display name.',

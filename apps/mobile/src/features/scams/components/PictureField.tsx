@@ -30,13 +30,13 @@ export default function PictureField({ uris, picker, onRemove }: PictureFieldPro
       {uris.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {uris.map((uri, index) => (
-            <View key={uri} className="border-line bg-sunken size-20 items-end overflow-hidden rounded-lg border">
+            <View key={uri} className="border-line bg-sunken size-26 items-end overflow-hidden rounded-lg border">
               <Image source={uri} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+              <View className="bg-surface absolute top-2 right-2 size-7 rounded-full" />
               <IconButton
-                icon="trash-outline"
+                icon="close"
                 color="lose"
                 label={t('scams.form.removePicture', { number: index + 1 })}
-                className="bg-surface rounded-none rounded-bl-lg"
                 onPress={() => onRemove(uri)}
               />
             </View>
