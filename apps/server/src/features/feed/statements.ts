@@ -52,7 +52,7 @@ const IS_BOOSTED = sql`boosted_until > asked.now`
 /** The first open trades in an index's order that the viewer may see. A filter merges the indexes of the nine slots. */
 const firstOpen = (isFiltered: boolean, condition: SQL, order: Order, limit: SQL): SQL => {
   const scan = (wanted: SQL): SQL => sql`(
-    select id, seq, boosted_until from trades
+    select ctid as address, seq, boosted_until from trades
     where status = 'open' and closes_at > asked.now and owner_id <> all(asked.blocked) and ${wanted} and ${condition}
     order by ${order.by} limit ${limit})`
   const scans = SLOTS.map((slot) => scan(sql`${wantedIn(slot)} = asked.wants`))
@@ -65,7 +65,7 @@ const firstOpen = (isFiltered: boolean, condition: SQL, order: Order, limit: SQL
 /** The newest boost, then those from the turn's place onwards, wrapping round to the newest; then the rest by age. */
 const firstPage = (isFiltered: boolean): SQL => sql`
   with ${ASKED}, pins as (
-    select id, running.seq, boosted_until, count(*) over ()::int as found from asked, (
+    select address, running.seq, boosted_until, count(*) over ()::int as found from asked, (
       ${firstOpen(isFiltered, IS_BOOSTED, NEWEST_BOOST, sql`${PINS} + 1`)} union
       ${firstOpen(isFiltered, sql`${IS_BOOSTED} and (boosted_until, seq) <= (asked.until, asked.seq)`, NEWEST_BOOST, PINS)}
     ) running
@@ -73,16 +73,16 @@ const firstPage = (isFiltered: boolean): SQL => sql`
       (boosted_until, running.seq) > (asked.until, asked.seq), ${NEWEST_BOOST.by}
     limit ${PINS}
   )
-  select id, seq, boosted_until as rank, found from pins union all
-  select id, seq, null, 0 from (${firstOpen(isFiltered, sql`true`, NEWEST, ROWS)}) rest where seq not in (select seq from pins)
+  select address, seq, boosted_until as rank, found from pins union all
+  select address, seq, null, 0 from (${firstOpen(isFiltered, sql`true`, NEWEST, ROWS)}) rest where seq not in (select seq from pins)
   order by rank desc nulls last, seq desc limit ${ROWS}`
 
 const laterPage = (isFiltered: boolean): SQL => sql`
-  with ${ASKED} select id, seq, null as rank, 0 as found
+  with ${ASKED} select address, seq, null as rank, 0 as found
   from (${firstOpen(isFiltered, sql`seq < asked.seq and seq <> all(asked.skipped)`, NEWEST, ROWS)}) rest`
 
 const boostedPage = (isFiltered: boolean): SQL => sql`
-  with ${ASKED} select id, seq, boosted_until as rank, 0 as found
+  with ${ASKED} select address, seq, boosted_until as rank, 0 as found
   from (${firstOpen(isFiltered, sql`${IS_BOOSTED} and (boosted_until, seq) < (asked.until, asked.seq)`, NEWEST_BOOST, ROWS)}) rest`
 
 type ReadRows = (db: Db, asked: FeedArguments) => Promise<FeedRow[]>
@@ -93,7 +93,8 @@ const readerOf = (name: string, pageOf: (isFiltered: boolean) => SQL): ReadRows 
       db
         .select({ ...tradeSummaryColumns, found: sql<number>`page.found` })
         .from(sql`(${pageOf(isFiltered)}) page`)
-        .innerJoin(trades, eq(trades.id, sql`page.id`))
+        // Within one statement a row's address is as sure as its id, and needs no index.
+        .innerJoin(trades, sql`${trades}.ctid = page.address`)
         .innerJoin(users, eq(users.id, trades.ownerId))
         .orderBy(sql`page.rank desc nulls last, page.seq desc`)
         .prepare(isFiltered ? `${name}_filtered` : name)
