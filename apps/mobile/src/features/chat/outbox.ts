@@ -39,11 +39,11 @@ export const retryMessage = (clientId: string): void => amend(clientId, { isRefu
 
 export const dropMessage = (clientId: string): void => change((unsent) => unsent.filter((entry) => entry.clientId !== clientId))
 
-/** The next message to send, once it is on disk. A full disk, which the store reports, does not hold it back. */
-const nextOnDisk = async (): Promise<Unsent | undefined> => {
+/** Resolves once the whole queue is on disk. A full disk, which the store reports, does not hold it back. */
+const onDisk = async (): Promise<void> => {
   const written = useOutbox.written()
   await written.catch(() => {})
-  return written === useOutbox.written() ? useOutbox.getState().unsent.find(({ isRefused }) => !isRefused) : nextOnDisk()
+  if (written !== useOutbox.written()) await onDisk()
 }
 
 /** Null when no answer came. The message may be stored even so, which its client id makes safe to repeat. */
@@ -78,25 +78,22 @@ export const runOutbox = ({ onSent, onRefused }: Outcomes): (() => void) => {
     return isRefused
   }
 
-  const sendAll = async (): Promise<void> => {
-    for (let message = await nextOnDisk(); message && socket.connected && !isStopped; message = await nextOnDisk()) {
-      const answer = await deliver(message)
-      if (isStopped || settle(message, answer)) continue
-      retry = setTimeout(flush, RETRY_MS)
-      return
-    }
-  }
-
-  const flush = (): void => {
+  const flush = async (): Promise<void> => {
     if (isSending) return
     clearTimeout(retry)
     isSending = true
-    void sendAll().finally(() => (isSending = false))
+    await onDisk()
+    const message = socket.connected && !isStopped && useOutbox.getState().unsent.find(({ isRefused }) => !isRefused)
+    if (message) {
+      const answer = await deliver(message)
+      if (!isStopped) retry = setTimeout(flush, settle(message, answer) ? 0 : RETRY_MS)
+    }
+    isSending = false
   }
 
   const stopWatching = useOutbox.subscribe(flush)
   socket.on('connect', flush)
-  flush()
+  void flush()
   return () => {
     isStopped = true
     clearTimeout(retry)

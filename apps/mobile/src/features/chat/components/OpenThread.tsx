@@ -17,6 +17,9 @@ import MessageList from './MessageList'
 import PeerActions from './PeerActions'
 import PinnedTrade from './PinnedTrade'
 
+/** Large text must leave room for the messages. */
+const PINNED_AREA = { flexGrow: 0, flexShrink: 0, maxHeight: '40%' } as const
+
 /** A player who has just written wants to hear of the reply, so that is the moment to ask. */
 const askToNotify = (): void => {
   const me = currentMe()
@@ -49,7 +52,7 @@ export default function OpenThread({ conversationId }: { conversationId: string 
       actions={conversation?.peer && <PeerActions peer={conversation.peer} canBlock={conversation.blockedBy !== 'me'} />}
       footer={<Composer conversationId={conversationId} conversation={conversation} onSend={send} />}
     >
-      <ScrollView tabIndex={0} className="max-h-[40%] shrink-0 grow-0" contentContainerClassName="gap-2 px-4 pt-2">
+      <ScrollView tabIndex={0} style={PINNED_AREA} contentContainerClassName="gap-2 px-4 pt-2">
         {conversation?.peer && <PlayerWarning userId={conversation.peer.id} />}
         <OfflineNotice message={t('chat.offline')} />
         {conversation?.trade && <PinnedTrade trade={conversation.trade} />}
