@@ -32,6 +32,13 @@ describe.skipIf(!POSTGRES_URL)('two servers on one PostgreSQL', () => {
     await expect.poll(() => ben.received('data:changed'), PATIENTLY).toContain('chat')
   })
 
+  test('signing out on one server ends that session’s socket on the other', async () => {
+    const { ann, ben } = await chattingPair(one, two)
+    expect((await one.call('POST /auth/sign-out', { as: ben })).status).toBe(200)
+    await expect.poll(() => ben.socket.connected, PATIENTLY).toBe(false)
+    expect(ann.socket.connected).toBe(true)
+  })
+
   test('when the relay has been down, apps are made to reconnect, and it carries messages again', async () => {
     const { id, ann, ben } = await chattingPair(one, two)
     const reconnects = [ann, ben].map(({ socket }) => new Promise((resolve) => socket.once('connect', resolve)))
