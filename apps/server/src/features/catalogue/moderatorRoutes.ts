@@ -8,7 +8,7 @@ import {
   newItemSchema,
   type EditableItem,
 } from '@pet-trade/core/api/catalogueAdmin'
-import type { FastifyError, FastifyRequest } from 'fastify'
+import type { FastifyRequest } from 'fastify'
 import type { Api, Context } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { invalid, notFound, Refusal } from '#server/http/errors'
@@ -24,12 +24,10 @@ const config = { access: 'moderator' } as const
 const ofItem = { params: itemParamsSchema, response: { 200: editableItemSchema } }
 
 const uploadOf = async (request: FastifyRequest, field: string, fileSize: number): Promise<Buffer> => {
-  const upload = await request
-    .file({ limits: { fileSize, files: 1 } })
-    .then((file) => file?.toBuffer())
-    .catch((error: FastifyError) => {
-      if (error.statusCode === 413) throw new Refusal(413, 'too_large', `Send one ${field} of at most ${fileSize / 2 ** 20} MB.`)
-    })
+  const part = await request.file({ limits: { fileSize, files: 1 } }).catch(() => undefined)
+  const upload = await part?.toBuffer().catch(() => undefined)
+  // `toBuffer` does not always throw for a file that was cut off at the limit.
+  if (part?.file.truncated) throw new Refusal(413, 'too_large', `The ${field} is larger than ${fileSize / 2 ** 20} MB.`)
   if (!upload) throw invalid(field, 'Attach one file, as multipart form data.')
   return upload
 }

@@ -80,7 +80,7 @@ const remembering = <Result>(read: (text: string) => Result): ((text: string) =>
 }
 
 const optional = <Result>(read: (text: string) => Result): ((text: string) => Result | undefined) =>
-  remembering((text) => (text === '' || MEANS_BLANK.test(text) ? undefined : read(text)))
+  remembering((text) => (text === '' || MEANS_BLANK.test(text) ? undefined : read(text.normalize('NFKC'))))
 
 /** Reads every cell of a value sheet, or refuses it with the rows and causes. */
 export const readSheet = async (text: string): Promise<Sheet> => {

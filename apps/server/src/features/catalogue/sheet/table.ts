@@ -29,7 +29,7 @@ const COLUMNS = new Map<string, Column>([
   ...(['name', 'category', 'rarity', 'date', 'estimates', ...FORMS] as const).map((name) => [name.toLowerCase(), name] as const),
   ...['item', 'itemname', 'petname'].map((alias) => [alias, 'name'] as const),
 ])
-const columnOf = (title: string): Column | undefined => COLUMNS.get(nameKeyOf(title))
+const columnOf = (title: string): Column | undefined => COLUMNS.get(nameKeyOf(title.normalize('NFKC')))
 
 /** The header is the first line that names the columns. What stands above it is a title. */
 const findHeader = (text: string): { delimiter: string; offset: number; linesAbove: number } => {

@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { refusal } from '@/testing/fakeApi'
+import { anItem, aPlayer, renderApp } from '@/testing/renderApp'
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({ assets: [{ uri: 'file:///big.csv', name: 'big.csv', size: 30e6 }] }),
+}))
+
+const me = aPlayer({ role: 'moderator' })
+const owl = anItem('Owl', { NP: 100, FR: 120 }, { estimatedForms: ['NP', 'FR'] })
+const EDIT = 'PUT /moderation/items/owl'
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+const openOwl = (answer = owl) =>
+  renderApp({ me, api: { 'GET /moderation/items/owl': owl, [EDIT]: answer }, open: ['EditItem', { itemId: 'owl' }] })
+const sentBy = (requests) => requests.filter(({ route }) => route === EDIT).map(({ body }) => body)
+
+test('sends only what changed and the confirmed estimates, after asking about a big change', async () => {
+  const requests = await openOwl()
+  await type('FR value', '')
+  await type('N external value', '0,25')
+  fireEvent.press(screen.getByRole('switch', { name: 'Confirm the estimates' }))
+  await press('Save')
+  await screen.findByText('FR value: 120 to Not listed')
+  expect(sentBy(requests)).toEqual([])
+  await press('Yes, change')
+  await screen.findByText('Owl is saved.')
+  expect(sentBy(requests)).toEqual([
+    { values: { NP: 10_000_000, FR: null }, externalValues: { N: 25_000 }, confirmBigChanges: true },
+  ])
+})
+
+test('a bad value is explained, and a refused save keeps what was typed', async () => {
+  await openOwl(refusal(409, 'item_exists', 'There is already one.'))
+  await type('NP value', 'lots')
+  await press('Save')
+  await screen.findByText(/"lots" is not a value/)
+  await type('NP value', '101')
+  await press('Save')
+  await screen.findByText('There is already one.')
+  expect(screen.getByLabelText('NP value').props.value).toBe('101')
+})
+
+test('a sheet above the limit is refused before it is sent', async () => {
+  await renderApp({ me, open: ['ImportSheet'] })
+  await press('Choose a file')
+  expect(await screen.findByText('The sheet is larger than 20 MB.')).toBeTruthy()
+})
+
+test.each(['EditItem', 'ImportSheet'])('%s is for moderators', async (name) => {
+  await renderApp({ me: aPlayer(), open: [name] })
+  expect(await screen.findByText('Only moderators can open this')).toBeTruthy()
+})
