@@ -1,7 +1,70 @@
-import type { ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import IconButton from '@/components/commons/IconButton'
+import PillGroup from '@/components/commons/PillGroup'
+import QueryState from '@/components/commons/QueryState'
 import Screen from '@/components/commons/Screen'
+import SearchField from '@/components/commons/SearchField'
+import { goTo } from '@/lib/navigation'
+import { usePetSnapshot, useTracked } from '@/store/pets'
+import { useIsPro, useMe } from '@/store/session'
+import PetList from './components/PetList'
+import ProjectList from './components/ProjectList'
+import TrackerPreview from './components/TrackerPreview'
+import { useGrowthTableSync, usePetSync } from './usePetSync'
 
-// PENDING: tracker
+const TABS = ['pets', 'projects'] as const
+
+const addPet = (): void => goTo('AddPet')
+
+function NoPets(): ReactElement {
+  const { t } = useTranslation()
+  const me = useMe()
+  const sync = usePetSync()
+  const isKnown = usePetSnapshot(({ revision }) => revision !== undefined)
+  // A player whose Pro has ended may have pets that have not arrived yet.
+  if (!me?.isPro && (isKnown || !me?.proExpiresAt)) return <TrackerPreview />
+  return (
+    <Screen title={t('tracker.title')} footer={me.isPro && <Button icon="add" label={t('tracker.add')} onPress={addPet} />}>
+      {isKnown ? (
+        <EmptyState icon="paw-outline" title={t('tracker.empty')} hint={t('tracker.emptyHint')} />
+      ) : (
+        <QueryState query={sync} />
+      )}
+    </Screen>
+  )
+}
+
+function Collection(): ReactElement {
+  const { t } = useTranslation()
+  const canEdit = useIsPro()
+  const [tab, setTab] = useState<(typeof TABS)[number]>('pets')
+  const [typed, setTyped] = useState('')
+  const query = useDeferredValue(typed)
+  return (
+    <Screen
+      title={t('tracker.title')}
+      scrolls={false}
+      actions={canEdit && <IconButton icon="add-circle-outline" color="on-band" label={t('tracker.add')} onPress={addPet} />}
+      bandContent={<SearchField label={t('tracker.search')} value={typed} onChangeText={setTyped} />}
+    >
+      <PillGroup
+        fills
+        label={t('tracker.show')}
+        options={TABS}
+        value={tab}
+        labelOf={(name) => t(`tracker.tabs.${name}`)}
+        onChange={setTab}
+        className="px-4 pt-1"
+      />
+      {tab === 'pets' ? <PetList query={query} /> : <ProjectList query={query} />}
+    </Screen>
+  )
+}
+
 export default function TrackerScreen(): ReactElement {
-  return <Screen title="Tracker">{null}</Screen>
+  useGrowthTableSync()
+  return useTracked(({ pets }) => pets.length > 0) ? <Collection /> : <NoPets />
 }

@@ -1,9 +1,12 @@
 import { usePushResponses } from '@/hooks/usePushResponses'
-
-const ignore = (): void => {}
+import { snoozePet } from './editPets'
+import { useReminderSchedule } from './reminderSchedule'
+import { usePetSync } from './usePetSync'
 
 /** Runs for as long as the app does. */
 export default function TrackerService(): null {
-  usePushResponses(ignore)
+  usePetSync()
+  useReminderSchedule()
+  usePushResponses(snoozePet)
   return null
 }

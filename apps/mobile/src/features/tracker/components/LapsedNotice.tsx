@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import Notice from '@/components/commons/Notice'
+import { goTo } from '@/lib/navigation'
+import { useIsPro } from '@/store/session'
+
+export default function LapsedNotice(): ReactElement | null {
+  const { t } = useTranslation()
+  if (useIsPro()) return null
+  return (
+    <Notice tone="cream" icon="lock-closed-outline" message={t('tracker.lapsed')}>
+      <Button size="sm" label={t('tracker.renew')} onPress={() => goTo('Paywall')} />
+    </Notice>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import QueryState from '@/components/commons/QueryState'
+import Screen from '@/components/commons/Screen'
+import SignInFirst from '@/components/user/SignInFirst'
+import { showAllPets } from '@/features/tracker/showAllPets'
+import { usePetSync } from '@/features/tracker/usePetSync'
+
+/** The screen for a link to a pet that the device does not have, or not yet. */
+export default function MissingPet(): ReactElement {
+  const { t } = useTranslation()
+  const sync = usePetSync()
+  return (
+    <Screen title={t('tracker.pet.title')}>
+      <SignInFirst hint={t('tracker.emptyHint')}>
+        {sync.isSuccess ? (
+          <EmptyState icon="paw-outline" title={t('tracker.pet.gone')} hint={t('tracker.pet.goneHint')}>
+            <Button variant="soft" label={t('tracker.pet.all')} onPress={showAllPets} />
+          </EmptyState>
+        ) : (
+          <QueryState query={sync} rows={1} />
+        )}
+      </SignInFirst>
+    </Screen>
+  )
+}

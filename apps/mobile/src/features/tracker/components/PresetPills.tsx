@@ -1,0 +1,28 @@
+import { presetsAt, type ReminderPreset } from '@pet-trade/core'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import PillGroup from '@/components/commons/PillGroup'
+
+export type ReminderOption = ReminderPreset | 'none' | 'pick'
+
+interface PresetPillsProps {
+  value: ReminderOption | null
+  offersNone: boolean
+  onChange: (option: ReminderOption) => void
+}
+
+export default function PresetPills({ value, offersNone, onChange }: PresetPillsProps): ReactElement {
+  const { t } = useTranslation()
+  const [presets] = useState(() => presetsAt(new Date()))
+  return (
+    <PillGroup<ReminderOption>
+      label={t('tracker.reminder.title')}
+      options={[...(offersNone ? (['none'] as const) : []), ...presets, 'pick']}
+      value={value}
+      labelOf={(option) =>
+        option === 'none' || option === 'pick' ? t(`tracker.reminder.${option}`) : t(`tracker.reminder.presets.${option}`)
+      }
+      onChange={onChange}
+    />
+  )
+}

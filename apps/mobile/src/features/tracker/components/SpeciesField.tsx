@@ -1,0 +1,69 @@
+import { petValue, type Form } from '@pet-trade/core'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import Card from '@/components/commons/Card'
+import Icon from '@/components/commons/Icon'
+import Text from '@/components/commons/Text'
+import FormControls from '@/components/item/FormControls'
+import ItemTile from '@/components/item/ItemTile'
+import { kindText, shownItem, valueText } from '@/components/item/itemText'
+import ItemPicker from '@/components/item/picker/ItemPicker'
+import { useCatalogue } from '@/store/catalogue'
+
+interface SpeciesFieldProps {
+  /** Empty until one is chosen, and the picker then starts open. */
+  itemId: string
+  form: Form
+  error: string | undefined
+  onChange: (itemId: string, form: Form) => void
+}
+
+export default function SpeciesField({ itemId, form, error, onChange }: SpeciesFieldProps): ReactElement {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const [isPicking, setIsPicking] = useState(!itemId)
+  const item = shownItem(itemId, catalogue)
+  return (
+    <View className="gap-1">
+      {itemId ? (
+        <>
+          <Card
+            aria-label={t('tracker.form.change', { name: item.name })}
+            onPress={() => setIsPicking(true)}
+            className="flex-row items-center gap-3"
+          >
+            <ItemTile item={item} form={form} />
+            <View className="flex-1">
+              <Text variant="heading">{item.name}</Text>
+              <Text variant="figure">{valueText(petValue({ itemId, form }, catalogue))}</Text>
+              <Text variant="caption">{kindText(item)}</Text>
+            </View>
+            <Icon name="swap-horizontal-outline" color="brand" />
+          </Card>
+          <FormControls form={form} onChange={(changed) => onChange(itemId, changed)} />
+        </>
+      ) : (
+        <Button variant="soft" icon="paw-outline" label={t('tracker.form.choose')} onPress={() => setIsPicking(true)} />
+      )}
+      {error ? (
+        <Text role="alert" variant="meta" className="text-lose">
+          {error}
+        </Text>
+      ) : null}
+      {isPicking && (
+        <ItemPicker
+          petsOnly
+          title={t('tracker.form.choose')}
+          firstForm={form}
+          onClose={() => setIsPicking(false)}
+          onPick={({ id }, picked) => {
+            onChange(id, picked)
+            setIsPicking(false)
+          }}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,31 @@
+import { SECOND_MS } from '@pet-trade/core'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { fetchGrowthTable, GROWTH_TABLE_KEY, PETS_KEY } from '@/lib/api/pets'
+import { useGrowthTable, usePetQueue } from '@/store/pets'
+import { useMe } from '@/store/session'
+import { syncPets } from './syncPets'
+
+const RETRY_MS = 10 * SECOND_MS
+
+/** Syncs at launch, sign-in, renewal, reconnection and return to the app, and when the server reports a change. */
+export const usePetSync = (): UseQueryResult<null> => {
+  const me = useMe()
+  return useQuery({
+    queryKey: [...PETS_KEY, me?.id, me?.isPro],
+    queryFn: () => syncPets().then(() => null),
+    enabled: me !== null,
+    refetchInterval: () => usePetQueue.getState().edits.length > 0 && RETRY_MS,
+  })
+}
+
+/** Keeps the device's copy of the growth table fresh while a screen needs it. */
+export const useGrowthTableSync = (refetchOnMount: true | 'always' = true): UseQueryResult<null> =>
+  useQuery({
+    queryKey: GROWTH_TABLE_KEY,
+    refetchOnMount,
+    queryFn: async () => {
+      const table = await fetchGrowthTable()
+      if (JSON.stringify(table) !== JSON.stringify(useGrowthTable.getState().table)) useGrowthTable.setState({ table })
+      return null
+    },
+  })
