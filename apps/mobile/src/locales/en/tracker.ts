@@ -38,7 +38,7 @@ export const tracker = {
     },
   },
   tasks_one: '{{count}} task',
-  tasks_other: '{{count}} tasks',
+  tasks_other: '{{count, number}} tasks',
   potions_one: '{{count}} potion',
   potions_other: '{{count}} potions',
   card: {
