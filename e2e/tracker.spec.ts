@@ -22,7 +22,11 @@ test('check 9: a reminder one minute ahead rings in the browser, and opens its p
   })
   await page.goto('/pets/new')
   await page.getByRole('dialog').getByRole('searchbox').fill('frost dragon')
-  await page.getByRole('dialog').getByRole('button', { name: /Frost Dragon/ }).first().click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Frost Dragon/ })
+    .first()
+    .click()
   await page.getByLabel('Nickname (optional)').fill('Frosty')
   await page.getByRole('radio', { name: 'Pick a time' }).click()
   await page.getByLabel('Date and time').fill('2031-05-01T11:59')

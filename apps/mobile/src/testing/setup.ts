@@ -39,6 +39,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   }
 })
 
+jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn(async () => ({})) }))
 jest.mock('expo-notifications', () => require('./fakeNotifications'))
 jest.mock('@/lib/api/socket', () => require('./fakeSocket'))
 beforeEach(() => require('./fakeNotifications').resetPhone())

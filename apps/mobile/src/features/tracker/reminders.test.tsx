@@ -11,7 +11,11 @@ import { aPlayer, renderApp } from '@/testing/renderApp'
 import { editPets } from './editPets'
 import { reconcileReminders } from './reminderSchedule'
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: { open: jest.fn() } }))
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 
 const START = Date.parse('2031-03-09T06:30:00Z')
 let now
@@ -22,13 +26,25 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks())
 
 const inMinutes = (minutes) => new Date(now + minutes * MINUTE_MS).toISOString()
-const aPet = (fields) => ({ id: randomUUID(), itemId: 'owl', form: 'NP', nickname: null, stage: 'newborn', tasks: 0, remindAt: null, ...fields })
+const aPet = (fields) => ({
+  id: randomUUID(),
+  itemId: 'owl',
+  form: 'NP',
+  nickname: null,
+  stage: 'newborn',
+  tasks: 0,
+  remindAt: null,
+  ...fields,
+})
 const offline = () => Promise.reject(new Error('offline'))
 const launch = (pets, open, isPro = true) =>
   renderApp({
     me: aPlayer({ isPro }),
     open,
-    api: { 'GET /pets': { revision: 'r', isWhole: true, pets, removedIds: [], taskDays: {}, refused: [] }, 'POST /pets/edits': offline },
+    api: {
+      'GET /pets': { revision: 'r', isWhole: true, pets, removedIds: [], taskDays: {}, refused: [] },
+      'POST /pets/edits': offline,
+    },
   })
 const press = async (role, name) => {
   const control = await screen.findByRole(role, { name })
@@ -62,7 +78,10 @@ test('check 9: a reminder one minute ahead makes exactly one native schedule cal
   await waitFor(() => expect(phone.scheduled.size).toBe(1))
   await act(reconcileReminders.bind(null, false))
   expect(phone.scheduleCalls).toMatchObject([
-    { content: { title: 'Time to check on Hoot', body: 'Next stage: Twinkle.' }, trigger: { type: 'date', date: START + MINUTE_MS, channelId: 'reminders' } },
+    {
+      content: { title: 'Time to check on Hoot', body: 'Next stage: Twinkle.' },
+      trigger: { type: 'date', date: START + MINUTE_MS, channelId: 'reminders' },
+    },
   ])
   expect(phone.channels.has('reminders')).toBe(Platform.OS === 'android')
 
@@ -94,7 +113,10 @@ test('a fresh install schedules the soonest of 70 reminders, and tops up', async
 test('after Pro ends the pets show, with no way to change them', async () => {
   await launch([aPet({ nickname: 'Hoot' })], ['Tracker'], false)
   await screen.findByText('Hoot')
-  expect([screen.queryByRole('button', { name: '+1 task' }), screen.queryAllByRole('button', { name: 'Renew Pro' }).length]).toEqual([null, 1])
+  expect([
+    screen.queryByRole('button', { name: '+1 task' }),
+    screen.queryAllByRole('button', { name: 'Renew Pro' }).length,
+  ]).toEqual([null, 1])
 })
 
 test('any edits, restarts and failures leave the schedule equal to the soonest future reminders', async () => {
@@ -102,7 +124,8 @@ test('any edits, restarts and failures leave the schedule equal to the soonest f
   screen.unmount()
   const petAt = (index) => useTracked.getState().pets.at(index % useTracked.getState().pets.length)?.id
   const steps = {
-    add: (n) => editPets({ type: 'add', pets: Array.from({ length: 20 }, (_, index) => aPet({ remindAt: inMinutes(n + index) })) }),
+    add: (n) =>
+      editPets({ type: 'add', pets: Array.from({ length: 20 }, (_, index) => aPet({ remindAt: inMinutes(n + index) })) }),
     move: (n) => editPets({ type: 'change', petId: petAt(n), fields: { remindAt: n % 4 ? inMinutes(n) : null } }),
     grow: (n) => editPets({ type: 'log', petId: petAt(n), tasks: 30 }),
     remove: (n) => editPets({ type: 'remove', petId: petAt(n) }),
