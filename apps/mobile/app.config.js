@@ -15,7 +15,8 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BAND },
     // Google sign-in comes back to the app by its id.
     intentFilters: [{ action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: APP_ID }] }],
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BAND, lang: 'en' },
   plugins: [

@@ -16,7 +16,7 @@ const projectFor = (platform) => ({
   rootDir: __dirname,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-  moduleNameMapper: { '\\.(css|otf|ttf)$': '<rootDir>/src/testing/emptyFile.ts', '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: { '\\.(css|otf|ttf|webp)$': '<rootDir>/src/testing/emptyFile.ts', '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
 })
 

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
-import { MINUTE_MS } from '@pet-trade/core'
+import { MINUTE_MS, utcDayOf } from '@pet-trade/core'
 import { i18n } from './i18n'
 import { serverNow } from './serverClock'
 
@@ -17,3 +17,6 @@ export const timeAgo = (time: Time): string => {
 export const dayText = (time: Time): string => format(time, 'MMM d, yyyy')
 export const clockText = (time: Time): string => format(time, 'h:mm a')
 export const dayAndClockText = (time: Time): string => format(time, 'EEE, MMM d, h:mm a')
+
+/** The UTC day. Value sheets date their rows by it, so a device west of Greenwich must not show the day before. */
+export const utcDayText = (time: Time): string => dayText(`${utcDayOf(new Date(time))}T12:00:00`)

@@ -62,7 +62,8 @@ export const renderApp = async ({ me, items = ITEMS, api = {}, tab, open } = {})
 
   render(<App />)
   await screen.findByRole('tab', { name: 'Values' }, { timeout: 30_000 })
-  await act(() => new Promise(setImmediate))
+  // The tab navigator sets its state once more, on a short timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)))
   if (tab) await act(async () => goToTab(tab))
   if (open) await act(async () => goTo(...open))
   return requests

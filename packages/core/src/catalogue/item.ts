@@ -43,3 +43,9 @@ export const formsOf = ({ category }: Pick<Item, 'category'>): readonly Form[] =
 
 /** The wanted form for a pet, and the only form for anything else. */
 export const formFor = (item: Pick<Item, 'category'>, wanted: Form): Form => (item.category === 'pet' ? wanted : 'NP')
+
+/** The change over seven days as a share of the earlier value, or undefined where history does not reach. */
+export const weekChangeOf = ({ values, weekAgoValues }: Item, form: Form): number | undefined => {
+  const [now, before] = [values[form], weekAgoValues[form]]
+  return now === undefined || !before ? undefined : (now - before) / before
+}

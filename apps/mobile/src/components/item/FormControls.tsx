@@ -18,7 +18,7 @@ export default function FormControls({ form, onChange }: { form: Form; onChange:
         value={parts.variant}
         labelOf={(variant) => t(`item.variants.${variant}`)}
         onChange={(variant) => change({ variant })}
-        className="shrink"
+        className="max-w-full"
       />
       <View className="flex-row gap-1.5">
         <Pill role="checkbox" label={t('item.fly')} isOn={parts.fly} onPress={() => change({ fly: !parts.fly })} />

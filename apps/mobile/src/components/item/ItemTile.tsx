@@ -44,13 +44,13 @@ function ItemTile({ item, form = 'NP', size = 56 }: ItemTileProps): ReactElement
       style={[square(1), RINGS[partsOf(form).variant]]}
     >
       {!item.imageUrl && (
-        <View className="absolute rounded-full opacity-55" style={[square(0.78), { backgroundColor: accent }]} />
+        <View className="absolute rounded-full opacity-30" style={[square(0.82), { backgroundColor: accent }]} />
       )}
       <Image
         source={item.imageUrl ? urlOf(item.imageUrl) : glyph}
         alt=""
         contentFit="contain"
-        style={square(item.imageUrl ? 0.88 : 0.7)}
+        style={square(item.imageUrl ? 0.88 : 0.74)}
       />
       {form !== 'NP' && <FormMarks form={form} />}
     </View>

@@ -1,17 +1,28 @@
-import { decodeCatalogue } from '@pet-trade/core'
+import { MINUTE_MS } from '@pet-trade/core'
 import { useQuery } from '@tanstack/react-query'
-import { client, dataOf } from '@/lib/api/client'
+import { useEffect } from 'react'
+import { fetchCatalogue, itemKeys } from '@/lib/api/items'
 import { useCatalogueStore } from '@/store/catalogue'
 import { useIsPro } from '@/store/session'
+import { dropExternalValues, keepCatalogue } from './savedCatalogue'
 
-// PENDING: lead
+/** Keeps the values current. Signed-in players also hear of a change over the socket; guests rely on the timer. */
 export default function CatalogueService(): null {
+  const isPro = useIsPro()
+
+  useEffect(() => {
+    if (!isPro) dropExternalValues()
+  }, [isPro])
+
   useQuery({
-    queryKey: ['catalogue', useIsPro()],
-    queryFn: async () => {
-      useCatalogueStore.setState({ catalogue: decodeCatalogue(await dataOf(client.get('/items'))) })
+    queryKey: itemKeys.catalogue(isPro),
+    queryFn: async ({ signal }) => {
+      const fetched = await fetchCatalogue(useCatalogueStore.getState().etag, signal)
+      if (fetched) keepCatalogue({ ...fetched, hasExternalValues: isPro })
       return null
     },
+    staleTime: 0,
+    refetchInterval: MINUTE_MS,
   })
   return null
 }

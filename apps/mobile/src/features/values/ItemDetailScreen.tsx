@@ -1,7 +1,96 @@
-import type { ReactElement } from 'react'
+import { formFor, FORMS, lineOf, SIDES, type Form, type Item, type Side } from '@pet-trade/core'
+import { useIsFetching } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/commons/Button'
+import EmptyState from '@/components/commons/EmptyState'
+import IconButton from '@/components/commons/IconButton'
+import Notice from '@/components/commons/Notice'
+import OfflineNotice from '@/components/commons/OfflineNotice'
 import Screen from '@/components/commons/Screen'
+import Skeleton from '@/components/commons/Skeleton'
+import Text from '@/components/commons/Text'
+import { formedName } from '@/components/item/itemText'
+import MarketMovement from '@/components/item/MarketMovement'
+import { itemKeys } from '@/lib/api/items'
+import { goTo, goToTab, type ScreenProps } from '@/lib/navigation'
+import { useCatalogue } from '@/store/catalogue'
+import { addToDraft } from '@/store/draft'
+import { useMe } from '@/store/session'
+import { toast } from '@/store/toasts'
+import FormTable from './components/FormTable'
+import HistoryPanel from './components/HistoryPanel'
+import ItemHeadline from './components/ItemHeadline'
 
-// PENDING: values
-export default function ItemDetailScreen(): ReactElement {
-  return <Screen title="ItemDetail">{null}</Screen>
+function ItemDetail({ item, firstForm }: { item: Item; firstForm: Form }): ReactElement {
+  const { t } = useTranslation()
+  const isModerator = useMe()?.role === 'moderator'
+  const [form, setForm] = useState(formFor(item, firstForm))
+
+  const add = (side: Side): void => {
+    const refusal = addToDraft(side, lineOf(item.id, form))
+    const open = { label: t('values.openCalculator'), run: () => goToTab('Calculator') }
+    if (refusal) toast.error(t(`trade.refusals.${refusal}`), open)
+    else toast.success(t('values.added', { name: formedName(item, form) }), open)
+  }
+
+  return (
+    <Screen
+      title={item.name}
+      actions={
+        isModerator && (
+          <IconButton
+            icon="create-outline"
+            color="on-band"
+            label={t('values.edit')}
+            onPress={() => goTo('EditItem', { itemId: item.id })}
+          />
+        )
+      }
+      footer={
+        <>
+          <Text variant="caption">{t('values.addTo')}</Text>
+          <View className="flex-row gap-2">
+            {SIDES.map((side) => (
+              <Button
+                key={side}
+                icon="add"
+                label={t(`trade.sides.${side}`)}
+                aria-label={t(`values.addSpoken.${side}`)}
+                onPress={() => add(side)}
+                className="flex-1"
+              />
+            ))}
+          </View>
+        </>
+      }
+    >
+      <OfflineNotice message={t('common.savedValues')} />
+      <ItemHeadline item={item} form={form} />
+      {item.estimatedForms.includes(form) && <Notice message={t('values.estimateNote')} />}
+      {item.category === 'pet' && <FormTable item={item} form={form} onChoose={setForm} />}
+      <HistoryPanel itemId={item.id} form={form} />
+      <MarketMovement itemId={item.id} form={form} />
+    </Screen>
+  )
+}
+
+export default function ItemDetailScreen({ route: { params } }: ScreenProps<'ItemDetail'>): ReactElement {
+  const { t } = useTranslation()
+  const item = useCatalogue().byId.get(params.itemId)
+  const isRefreshing = useIsFetching({ queryKey: itemKeys.all }) > 0
+  if (item) return <ItemDetail key={item.id} item={item} firstForm={FORMS.find((form) => form === params.form) ?? 'FR'} />
+
+  return (
+    <Screen title={t('values.item')}>
+      {isRefreshing ? (
+        <Skeleton rows={2} />
+      ) : (
+        <EmptyState icon="help-circle-outline" title={t('values.unknownItem')}>
+          <Button variant="soft" label={t('values.searchValues')} onPress={() => goToTab('Values')} />
+        </EmptyState>
+      )}
+    </Screen>
+  )
 }

@@ -1,8 +1,7 @@
 import type { GlyphName } from './glyphNameOf'
 
 /** Fluent Emoji, by Microsoft (MIT). */
-export const GLYPHS: Record<GlyphName, number> = {
-  dragon: require('@lobehub/fluent-emoji-3d/assets/1f409.webp'),
+export const GLYPHS: Record<Exclude<GlyphName, 'dragon'>, number> = {
   dragonFace: require('@lobehub/fluent-emoji-3d/assets/1f432.webp'),
   tRex: require('@lobehub/fluent-emoji-3d/assets/1f996.webp'),
   sauropod: require('@lobehub/fluent-emoji-3d/assets/1f995.webp'),

@@ -1,0 +1,40 @@
+import { HISTORY_RANGES, type Form, type HistoryRange } from '@pet-trade/core'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import EmptyState from '@/components/commons/EmptyState'
+import PillGroup from '@/components/commons/PillGroup'
+import QueryState from '@/components/commons/QueryState'
+import Section from '@/components/commons/Section'
+import { useHistory } from '@/features/values/useHistory'
+import HistoryChart from './HistoryChart'
+
+export default function HistoryPanel({ itemId, form }: { itemId: string; form: Form }): ReactElement {
+  const { t } = useTranslation()
+  const [range, setRange] = useState<HistoryRange>('30d')
+  const query = useHistory(itemId, range)
+  const points = query.data?.series[form] ?? []
+
+  return (
+    <Section
+      title={t('values.history')}
+      aside={
+        <PillGroup
+          label={t('values.range')}
+          options={HISTORY_RANGES}
+          value={range}
+          labelOf={(option) => t(`values.ranges.${option}`)}
+          onChange={setRange}
+          className="shrink"
+        />
+      }
+    >
+      {!query.data ? (
+        <QueryState query={query} rows={2} />
+      ) : points.length === 0 ? (
+        <EmptyState icon="trending-up-outline" title={t('values.noHistory')} hint={t('values.noHistoryHint')} />
+      ) : (
+        <HistoryChart key={`${form}:${range}`} points={points} range={range} />
+      )}
+    </Section>
+  )
+}

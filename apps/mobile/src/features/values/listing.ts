@@ -1,0 +1,37 @@
+import { formFor, weekChangeOf, type Category, type Form, type Item, type Rarity } from '@pet-trade/core'
+
+export const SORTS = ['best', 'cheapest', 'name', 'rising', 'falling'] as const
+export type Sort = (typeof SORTS)[number]
+
+export interface Filters {
+  category: Category | 'all'
+  rarity: Rarity | 'all'
+  sort: Sort
+}
+
+export const NO_FILTERS: Filters = { category: 'all', rarity: 'all', sort: 'best' }
+
+type Rank = (item: Item, form: Form) => number | string | undefined
+
+const negated = (amount: number | undefined): number | undefined => amount && -amount
+
+/** Lowest first. An item with no rank goes last in every order. */
+const RANKS: Record<Sort, Rank> = {
+  best: (item, form) => negated(item.values[form]),
+  cheapest: (item, form) => item.values[form],
+  name: (item) => item.name.toLowerCase(),
+  rising: (item, form) => negated(weekChangeOf(item, form)),
+  falling: weekChangeOf,
+}
+
+/** Filters and sorts search results. While searching, `best` keeps the search's own order. */
+export const listingOf = (found: Item[], { category, rarity, sort }: Filters, form: Form, isSearching: boolean): Item[] => {
+  const kept = found.filter(
+    (item) => (category === 'all' || item.category === category) && (rarity === 'all' || item.rarity === rarity)
+  )
+  if (isSearching && sort === 'best') return kept
+  return kept
+    .map((item) => ({ item, rank: RANKS[sort](item, formFor(item, form)) ?? Infinity }))
+    .sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)))
+    .map(({ item }) => item)
+}
