@@ -15,7 +15,11 @@ const settingsSchema = z.object({
   LOCAL_MODE: z.stringbool().default(false),
   SAMPLE_DATA: z.stringbool().default(false),
   WEB_DIR: z.string().default(WEB_BUILD_DIR),
-  TRUST_PROXY: list,
+  TRUST_PROXY: list.pipe(
+    z.array(
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], 'expected addresses, ranges or loopback')
+    )
+  ),
   CORS_ORIGINS: list.pipe(z.array(z.url())),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 })

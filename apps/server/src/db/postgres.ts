@@ -4,9 +4,20 @@ import pg from 'pg'
 import type { Logger } from 'pino'
 import { OperatorError } from '#server/config'
 import { MIGRATIONS_DIR } from '#server/paths'
-import type { Database } from './database'
+import type { Database, Db } from './database'
 
 const MIGRATION_LOCK = 1
+
+/** Drizzle never gives a connection back when its BEGIN fails, so a database restart would drain the pool. This lends them itself. */
+const drizzleOver = (pool: pg.Pool): Db => {
+  const db: Db = drizzle({ client: pool, casing: 'snake_case' })
+  db.transaction = async (work, settings) => {
+    const client = await pool.connect()
+    const lent: Db = drizzle({ client, casing: 'snake_case' })
+    return lent.transaction(work, settings).finally(() => client.release())
+  }
+  return db
+}
 
 export const openPostgres = async (connectionString: string, log: Logger): Promise<Database> => {
   const pool = new pg.Pool({ connectionString, max: 12, connectionTimeoutMillis: 10_000 })
@@ -23,5 +34,5 @@ export const openPostgres = async (connectionString: string, log: Logger): Promi
   } finally {
     client.release(true)
   }
-  return { db: drizzle({ client: pool, casing: 'snake_case' }), pool, close: () => pool.end() }
+  return { db: drizzleOver(pool), pool, close: () => pool.end() }
 }

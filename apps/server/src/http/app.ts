@@ -1,16 +1,28 @@
-import cors from '@fastify/cors'
 import multipart from '@fastify/multipart'
 import swagger from '@fastify/swagger'
-import { MAX_IMAGE_BYTES } from '@pet-trade/core'
+import { MAX_IMAGE_BYTES, MINUTE_MS } from '@pet-trade/core'
 import { SERVER_TIME_HEADER } from '@pet-trade/core/api/live'
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify'
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
 import type { Api, Context, Feature } from '#server/context'
 import { enforceAccess } from './access'
 import { replyFor } from './errors'
+import { registerTransport } from './transport'
 import { serveWeb } from './web'
 
 const MAX_JSON_BYTES = 100_000
+
+const sendError = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
+  const { status, body } = replyFor(error)
+  if (status >= 500) request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, 'request failed')
+  void reply.status(status).send(body)
+}
 
 const registerApi = async (api: Api, context: Context, features: Feature[]): Promise<void> => {
   // First, so that a refusal carries the time too: the app takes a reply without it for no answer.
@@ -29,20 +41,15 @@ export const buildApp = async (context: Context, features: Feature[]): Promise<F
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
+    requestTimeout: 2 * MINUTE_MS,
     exposeHeadRoutes: false,
+    frameworkErrors: sendError,
   })
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)
-  app.setErrorHandler((error, request, reply) => {
-    const { status, body } = replyFor(error)
-    if (status >= 500) log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, 'request failed')
-    return reply.status(status).send(body)
-  })
+  app.setErrorHandler(sendError)
 
-  if (config.CORS_ORIGINS.length > 0) {
-    const methods = ['GET', 'POST', 'PUT', 'DELETE']
-    await app.register(cors, { origin: config.CORS_ORIGINS, methods, exposedHeaders: ['etag', SERVER_TIME_HEADER] })
-  }
+  await registerTransport(app, config)
   await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 4, fields: 10, fieldSize: MAX_JSON_BYTES } })
   await app.register(swagger, {
     openapi: {

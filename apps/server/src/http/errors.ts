@@ -17,9 +17,16 @@ export const notFound = (what: string): Refusal => new Refusal(404, 'not_found',
 
 export const invalid = (field: string, message: string): Refusal => new Refusal(400, 'invalid', `${field}: ${message}`)
 
+/** A refused or dropped connection, or PostgreSQL's classes for connection faults (08) and shutdowns (57P). */
+const isDatabaseAway = ({ code = '', message, cause }: NodeJS.ErrnoException): boolean =>
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|08|57P)/.test(code) ||
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/.test(message) ||
+  (cause instanceof Error && isDatabaseAway(cause))
+
 const asRefusal = (error: unknown): Refusal | undefined => {
   if (error instanceof Refusal) return error
   if (error instanceof ZodError) return invalid(error.issues[0]!.path.join('.') || 'body', error.issues[0]!.message)
+  if (isDatabaseAway(error as Error)) return new Refusal(503, 'unavailable', 'The server is busy. Try again in a moment.')
   const { validation: [issue] = [], validationContext = 'body', statusCode = 500, message } = error as FastifyError
   if (issue) return invalid(issue.instancePath.slice(1).replaceAll('/', '.') || validationContext, issue.message ?? '')
   if (statusCode === 413) return new Refusal(413, 'too_large', 'That is too large to send.')

@@ -1,0 +1,66 @@
+import { spawnSync } from 'node:child_process'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { sql } from 'drizzle-orm'
+import { expect, onTestFinished, test } from 'vitest'
+import { CLI, spawnServer } from '../../../scripts/serverProcess'
+import { readConfig } from './config'
+import { createLog } from './log'
+import { serverForTests } from './testing/serverForTests'
+
+const server = serverForTests()
+
+test.each([
+  ['PORT', 'eighty'],
+  ['DATABASE_URL', 'mysql://localhost/pets'],
+  ['MODERATOR_EMAILS', 'one@example.com, two'],
+  ['LOCAL_MODE', 'maybe'],
+  ['TRUST_PROXY', 'true'],
+])('a bad %s is named', (name, value) => expect(() => readConfig({ [name]: value })).toThrow(`Setting ${name}: `))
+
+test('by default the server is on loopback, with local mode off and no proxy trusted', () => {
+  expect(readConfig({})).toMatchObject({ HOST: '127.0.0.1', LOCAL_MODE: false, TRUST_PROXY: [] })
+})
+
+test('a second process on a data folder is refused, and a killed one leaves no lock in the way', async () => {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'pet-trade-lock-'))
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }))
+  const first = await spawnServer({ DATA_DIR })
+  const second = spawnSync(process.execPath, [...CLI, 'serve'], {
+    env: { DATA_DIR, PORT: '0' },
+    encoding: 'utf8',
+    timeout: 30_000,
+  })
+  await first.stop('SIGKILL')
+  expect(second).toMatchObject({ status: 1, stderr: expect.stringMatching(/^The data folder .* is in use by another process/) })
+
+  const third = await spawnServer({ DATA_DIR })
+  expect((await fetch(`${third.url}/api/health`)).status).toBe(200)
+  await third.stop()
+})
+
+test('replies carry security headers', async () => {
+  const { headers } = await server.call('GET /health')
+  expect(headers.get('content-security-policy')).toContain("default-src 'self'")
+  expect(headers.get('x-content-type-options')).toBe('nosniff')
+})
+
+test('an oversized body or a broken address gets a plain refusal', async () => {
+  const as = await server.addPlayer()
+  expect(await server.call('POST /trades', { as, body: { note: 'x'.repeat(200_000) } })).toMatchObject({
+    status: 413,
+    body: { code: 'too_large' },
+  })
+  expect(await server.call('GET /trades/%E0%A4%A')).toMatchObject({ status: 400, body: { code: 'bad_request' } })
+})
+
+test("a logged error holds neither a query's values nor an address", async () => {
+  let written = ''
+  const log = createLog(readConfig({}), { write: (line) => (written += line) })
+  log.error({ err: await server.db.execute(sql`select ${'secret-token'} from nowhere`).catch((error) => error) }, 'failed')
+  log.error({ err: new Error('550 <kid@example.com>: no such mailbox') }, 'failed')
+  expect(written).toContain('does not exist')
+  expect(written).toContain('no such mailbox')
+  expect(written).not.toMatch(/secret-token|kid@/)
+})
