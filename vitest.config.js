@@ -1,10 +1,31 @@
 import { defineConfig } from 'vitest/config'
 
+const SLOW = '**/*.slow.test.ts'
+const setupFiles = ['packages/core/src/testing/seedProperties.ts']
+
 export default defineConfig({
   test: {
-    include: ['packages/**/*.test.ts', 'apps/server/**/*.test.ts', 'scripts/**/*.test.ts'],
-    setupFiles: ['packages/core/src/testing/seedProperties.ts'],
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    projects: [
+      {
+        test: {
+          name: 'quick',
+          include: ['packages/core/src/**/*.test.ts', 'apps/server/src/**/*.test.ts'],
+          exclude: [SLOW],
+          setupFiles,
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
+      // These build, install or crash whole programs, and need PostgreSQL and the npm registry.
+      {
+        test: {
+          name: 'slow',
+          include: [`scripts/${SLOW}`, `apps/server/src/${SLOW}`],
+          setupFiles,
+          testTimeout: 1_200_000,
+          hookTimeout: 300_000,
+        },
+      },
+    ],
   },
 })

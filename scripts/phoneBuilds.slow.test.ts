@@ -1,0 +1,40 @@
+import { cpSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs'
+import { join } from 'node:path'
+import { expect, test } from 'vitest'
+import { MOBILE_DIR, runExpo } from './expo'
+import { filesUnder } from './webBuild'
+
+const MAX_BYTECODE_BYTES = 5_500_000
+/** The Hermes compiler ships for x86-64 Linux but not for Arm Linux. */
+const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64')
+
+test('the Android and iOS bundles build, within their size', async () => {
+  const folder = join(MOBILE_DIR, 'dist/phones')
+  await runExpo(['export', '-p', 'android', '-p', 'ios', '--output-dir', folder, ...(hasCompiler ? [] : ['--no-bytecode'])])
+
+  const bundles = filesUnder(join(folder, '_expo/static/js'))
+  expect(bundles).toHaveLength(2)
+  for (const bundle of bundles) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
+})
+
+test("prebuild's Android manifest asks for reminders and nothing that records", async () => {
+  // Prebuild edits package.json, so it runs on a copy.
+  const project = join(MOBILE_DIR, '.expo/prebuild')
+  rmSync(project, { recursive: true, force: true })
+  mkdirSync(project, { recursive: true })
+  for (const name of ['package.json', 'app.config.js', 'assets'])
+    cpSync(join(MOBILE_DIR, name), join(project, name), { recursive: true })
+  const template = join(MOBILE_DIR, '../../node_modules/expo/template.tgz')
+  await runExpo(['prebuild', project, '--platform', 'android', '--no-install', '--template', template], {
+    EXPO_NO_GIT_STATUS: '1',
+  })
+
+  const manifest = readFileSync(join(project, 'android/app/src/main/AndroidManifest.xml'), 'utf8')
+  rmSync(project, { recursive: true })
+  const asked = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g)].map(
+    ([, name]) => name
+  )
+  expect(asked).toEqual(expect.arrayContaining(['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED']))
+  expect(asked.filter((name) => /RECORD_AUDIO|CAMERA|LOCATION|SYSTEM_ALERT_WINDOW/.test(name))).toEqual([])
+  expect(manifest).toContain('android:scheme="pettrade"')
+})
