@@ -64,3 +64,10 @@ test("a logged error holds neither a query's values nor an address", async () =>
   expect(written).toContain('no such mailbox')
   expect(written).not.toMatch(/secret-token|kid@/)
 })
+
+test('a call that takes no body may still name JSON as its type', async () => {
+  const as = await server.addPlayer({ pro: true })
+  const trade = await server.addTrade(as)
+  const { status } = await server.call(`POST /trades/${trade.id}/boost`, { as, headers: { 'content-type': 'application/json' } })
+  expect(status).toBeLessThan(300)
+})

@@ -48,6 +48,11 @@ export const buildApp = async (context: Context, features: Feature[]): Promise<F
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)
   app.setErrorHandler(sendError)
+  // Many clients name JSON as the type of every request, also of one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done)
+  )
 
   await registerTransport(app, config)
   await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 4, fields: 10, fieldSize: MAX_JSON_BYTES } })
