@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { refusal } from '@/testing/fakeApi'
 import { anItem, aPlayer, renderApp } from '@/testing/renderApp'
 
@@ -10,7 +10,10 @@ const me = aPlayer({ role: 'moderator' })
 const owl = anItem('Owl', { NP: 100, FR: 120 }, { estimatedForms: ['NP', 'FR'] })
 const EDIT = 'PUT /moderation/items/owl'
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+const press = async (name) => {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => void fireEvent.press(button))
+}
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
 const openOwl = (answer = owl) =>
   renderApp({ me, api: { 'GET /moderation/items/owl': owl, [EDIT]: answer }, open: ['EditItem', { itemId: 'owl' }] })
