@@ -3,7 +3,8 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { useColorScheme, View } from 'react-native'
-import { MD3DarkTheme, MD3LightTheme, Portal, ThemeProvider } from 'react-native-paper'
+// Paper's Babel plugin cannot trim an import of MD3LightTheme or MD3DarkTheme, which would bundle the whole library.
+import { DefaultTheme as PaperTheme, Portal, ThemeProvider } from 'react-native-paper'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import ConfirmHost from '@/components/commons/ConfirmHost'
 import ToastHost from '@/components/commons/ToastHost'
@@ -30,13 +31,10 @@ export default function Providers({ children }: { children: ReactNode }): ReactE
   const palette = useThemeColors()
   const isDark = useColorScheme() === 'dark'
   const themes = useMemo(() => {
-    const [paper, navigation] = isDark ? [MD3DarkTheme, DarkTheme] : [MD3LightTheme, DefaultTheme]
+    const navigation = isDark ? DarkTheme : DefaultTheme
     const shared = { primary: palette.brand, background: palette.page }
     return {
-      paper: {
-        ...paper,
-        colors: { ...paper.colors, ...shared, surface: palette.surface, surfaceVariant: palette['tint-strong'] },
-      },
+      paper: { ...PaperTheme, dark: isDark, colors: { ...PaperTheme.colors, ...shared, surface: palette.surface, onSurface: palette.ink } },
       navigation: { ...navigation, colors: { ...navigation.colors, ...shared, card: palette.surface, border: palette.line } },
     }
   }, [isDark, palette])

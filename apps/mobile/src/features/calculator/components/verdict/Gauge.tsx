@@ -2,8 +2,8 @@ import { FAIR_PERCENT, GAUGE_BAND, type Verdict } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text, View } from 'react-native'
-import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated'
 import Svg, { Path } from 'react-native-svg'
+import { cubicBezier, MovingView, useReducedMotion } from '@/lib/platform/motion'
 import { usePalette } from '@/styles/palette'
 
 const SIZE = 132
@@ -22,10 +22,10 @@ const NEEDLE_BOX = {
   width: NEEDLE.hub,
   alignItems: 'center',
 } as const
-/** Swings a little past its mark. As a transition it runs off the JavaScript thread, in a browser too. */
+/** Swings a little past its mark. */
 const SWING = {
   transitionProperty: 'transform',
-  transitionDuration: 450,
+  transitionDuration: '450ms',
   transitionTimingFunction: cubicBezier(0.3, 1.35, 0.5, 1),
 } as const
 
@@ -90,12 +90,12 @@ export default function Gauge({ position, verdict }: { position: number; verdict
   return (
     <View aria-hidden className="items-center pb-4.25" style={{ width: SIZE, paddingTop: TOP }}>
       <Dial verdict={verdict} />
-      <Animated.View
+      <MovingView
         testID="needle"
         style={{ ...NEEDLE_BOX, ...(!isStill && SWING), transform: [{ rotate: `${position * SWEEP}deg` }] }}
       >
         <Needle isIdle={!verdict} />
-      </Animated.View>
+      </MovingView>
     </View>
   )
 }
