@@ -18,6 +18,30 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for the bare elements of src/lib/web. In a layer, so that any utility class wins. */
+      @layer plain {
+        .plain-view {
+          position: relative;
+          z-index: 0;
+          display: flex;
+          flex-direction: column;
+          flex-shrink: 0;
+          align-content: flex-start;
+          min-width: 0;
+          min-height: 0;
+        }
+        .plain-text {
+          position: relative;
+          white-space: pre-wrap;
+          overflow-wrap: break-word;
+          unicode-bidi: plaintext;
+        }
+        /* Each positioned element is a layer to paint. In search results, a view that needs it says `relative`. */
+        .item-list :is(.plain-view, .plain-text) {
+          position: static;
+          z-index: auto;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons'
 import { memo, type ReactElement } from 'react'
 import { usePalette, type ColorToken } from '@/styles/palette'
+import Glyph from './Glyph'
 
-export type IconName = keyof typeof Ionicons.glyphMap
+export type IconName = keyof typeof Glyph.glyphMap
 
 interface IconProps {
   name: IconName
@@ -12,7 +12,7 @@ interface IconProps {
 
 /** Decorative: the control around it carries the name. */
 function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />
+  return <Glyph name={name} size={size} color={usePalette()[color]} aria-hidden />
 }
 
 export default memo(Icon)

@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from 'class-variance-authority'
 import { memo, type ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { cn } from '@/lib/cn'
 
 const textClasses = cva('text-ink', {
@@ -13,24 +13,16 @@ const textClasses = cva('text-ink', {
       label: 'font-strong text-sm',
       meta: 'text-muted font-body text-sm',
       caption: 'text-muted font-body text-xs',
-      figure: 'text-brand font-strong text-lg',
+      figure: 'text-brand font-strong text-lg tabular-nums',
     },
   },
   defaultVariants: { variant: 'body' },
 })
 
-const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] }
-
 interface TextProps extends NativeTextProps, VariantProps<typeof textClasses> {}
 
-function Text({ variant, className, style, ...rest }: TextProps): ReactElement {
-  return (
-    <NativeText
-      className={cn(textClasses({ variant }), className)}
-      style={variant === 'figure' ? [TABULAR, style] : style}
-      {...rest}
-    />
-  )
+function Text({ variant, className, ...rest }: TextProps): ReactElement {
+  return <NativeText className={cn(textClasses({ variant }), className)} {...rest} />
 }
 
 export default memo(Text)

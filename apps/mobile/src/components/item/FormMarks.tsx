@@ -1,11 +1,11 @@
 import type { Form } from '@pet-trade/core'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { Text, View } from 'react-native'
 
 const GROUNDS: Record<string, string> = { N: 'bg-neon-fill', M: 'bg-mega-fill', F: 'bg-fly-fill', R: 'bg-ride-fill' }
 
 /** The letters of a form, on the lower edge of a tile. */
-export default function FormMarks({ form }: { form: Exclude<Form, 'NP'> }): ReactElement {
+function FormMarks({ form }: { form: Exclude<Form, 'NP'> }): ReactElement {
   return (
     <View className="absolute -bottom-1 flex-row overflow-hidden rounded-full">
       {[...form].map((letter) => (
@@ -20,3 +20,5 @@ export default function FormMarks({ form }: { form: Exclude<Form, 'NP'> }): Reac
     </View>
   )
 }
+
+export default memo(FormMarks)

@@ -27,6 +27,8 @@ const RINGS = {
   },
 }
 
+const DISC_ALPHA = '4d'
+
 interface ItemTileProps {
   item: Pick<Item, 'name' | 'category' | 'rarity' | 'imageUrl'>
   form?: Form
@@ -40,11 +42,11 @@ function ItemTile({ item, form = 'NP', size = 56 }: ItemTileProps): ReactElement
   return (
     <View
       aria-hidden
-      className={cn('items-center justify-center rounded-xl', item.rarity ? GROUNDS[item.rarity] : 'bg-neutral-soft')}
+      className={cn('relative items-center justify-center rounded-xl', item.rarity ? GROUNDS[item.rarity] : 'bg-neutral-soft')}
       style={[square(1), RINGS[partsOf(form).variant]]}
     >
       {!item.imageUrl && (
-        <View className="absolute rounded-full opacity-30" style={[square(0.82), { backgroundColor: accent }]} />
+        <View className="absolute rounded-full" style={[square(0.82), { backgroundColor: accent + DISC_ALPHA }]} />
       )}
       <Image
         source={item.imageUrl ? urlOf(item.imageUrl) : glyph}

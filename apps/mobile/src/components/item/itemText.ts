@@ -7,9 +7,13 @@ export const valueText = (units: number | undefined): string =>
 /** "FR Frost Dragon", as traders write it. */
 export const formedName = (item: Pick<Item, 'name'>, form: Form): string => (form === 'NP' ? item.name : `${form} ${item.name}`)
 
-/** "Legendary · Pet". */
+const kinds: Record<string, string> = {}
+
+/** "Legendary · Pet". Looked up once, since every row shows it on every keystroke. */
 export const kindText = ({ rarity, category }: Pick<Item, 'rarity' | 'category'>): string =>
-  [rarity && i18n.t(`item.rarities.${rarity}`), i18n.t(`item.categories.${category}`)].filter(Boolean).join(' · ')
+  (kinds[`${rarity}:${category}`] ??= [rarity && i18n.t(`item.rarities.${rarity}`), i18n.t(`item.categories.${category}`)]
+    .filter(Boolean)
+    .join(' · '))
 
 type Shown = Pick<Item, 'name' | 'category' | 'rarity' | 'imageUrl'>
 

@@ -1,14 +1,12 @@
-import { byValue, formFor, searchOf, type Form, type Item } from '@pet-trade/core'
-import type { FlashListRef } from '@shopify/flash-list'
+import { byValue, formFor, searchOf, type Form } from '@pet-trade/core'
 import { useIsFetching } from '@tanstack/react-query'
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import IconButton from '@/components/commons/IconButton'
-import List from '@/components/commons/List'
 import Screen from '@/components/commons/Screen'
 import SearchField from '@/components/commons/SearchField'
 import Spinner from '@/components/commons/Spinner'
+import ItemList from '@/components/item/ItemList'
 import { itemKeys } from '@/lib/api/items'
 import { goTo } from '@/lib/navigation'
 import { createSavedStore } from '@/lib/storage/savedStore'
@@ -38,11 +36,11 @@ function HeaderActions(): ReactElement {
 }
 
 const HEADER_ACTIONS = <HeaderActions />
+const FOOTER = <ListFooter />
 
 export default function ValuesScreen(): ReactElement {
   const { t } = useTranslation()
   const catalogue = useCatalogue()
-  const list = useRef<FlashListRef<Item>>(null)
   const [query, setQuery] = useState('')
   const [filters, setFilters] = useState(NO_FILTERS)
   const [isTypedFormOverruled, setIsTypedFormOverruled] = useState(false)
@@ -56,10 +54,6 @@ export default function ValuesScreen(): ReactElement {
   const form = (!isTypedFormOverruled && found.form) || chosenForm
   const items = useMemo(() => listingOf(found.items, filters, form, isSearching), [found, filters, form, isSearching])
 
-  useLayoutEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false })
-  }, [query, filters])
-
   const search = (text: string): void => {
     setQuery(text)
     setIsTypedFormOverruled(false)
@@ -68,7 +62,6 @@ export default function ValuesScreen(): ReactElement {
     useChosenForm.setState({ form: chosen })
     setIsTypedFormOverruled(true)
   }, [])
-  const renderRow = useCallback(({ item }: { item: Item }) => <ValueRow item={item} form={formFor(item, form)} />, [form])
 
   return (
     <Screen
@@ -87,17 +80,14 @@ export default function ValuesScreen(): ReactElement {
       }
     >
       <FilterBar filters={filters} onFilter={setFilters} form={form} onForm={chooseForm} />
-      <View className="flex-1">
-        <List
-          ref={list}
-          data={items}
-          renderItem={renderRow}
-          drawDistance={120}
-          keyboardDismissMode="on-drag"
-          ListEmptyComponent={<NoMatch hiddenCount={found.items.length} onShowHidden={() => setFilters(NO_FILTERS)} />}
-          ListFooterComponent={ListFooter}
-        />
-      </View>
+      <ItemList
+        items={items}
+        rowHeight={78}
+        listing={JSON.stringify([query, filters])}
+        renderRow={(item) => <ValueRow item={item} form={formFor(item, form)} />}
+        empty={<NoMatch hiddenCount={found.items.length} onShowHidden={() => setFilters(NO_FILTERS)} />}
+        footer={FOOTER}
+      />
     </Screen>
   )
 }

@@ -1,13 +1,12 @@
 import { formFor, searchOf, type Form, type Item, type ValueSet } from '@pet-trade/core'
-import type { FlashListRef } from '@shopify/flash-list'
-import { memo, useMemo, useRef, useState, type ReactElement } from 'react'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import EmptyState from '@/components/commons/EmptyState'
-import List from '@/components/commons/List'
 import SearchField from '@/components/commons/SearchField'
 import FormControls from '@/components/item/FormControls'
 import { useCatalogue } from '@/store/catalogue'
+import ItemList from '@/components/item/ItemList'
 import PickerRow from './PickerRow'
 import Shelves from './Shelves'
 
@@ -26,7 +25,6 @@ interface ChoicesProps {
 function Choices({ onPick, valueSet, firstForm, petsOnly, isOwn }: ChoicesProps): ReactElement {
   const { t } = useTranslation()
   const search = searchOf(useCatalogue())
-  const list = useRef<FlashListRef<Item>>(null)
   const [query, setQuery] = useState('')
   const [openId, setOpenId] = useState<string | null>(null)
   const [tapped, setTapped] = useState<{ form: Form; overrules: Form | null }>({ form: firstForm, overrules: null })
@@ -40,7 +38,6 @@ function Choices({ onPick, valueSet, firstForm, petsOnly, isOwn }: ChoicesProps)
   const type = (text: string): void => {
     setQuery(text)
     if (!text) setTapped({ ...tapped, overrules: null })
-    list.current?.scrollToOffset({ offset: 0, animated: false })
   }
 
   const pickBest = (): void => {
@@ -76,12 +73,13 @@ function Choices({ onPick, valueSet, firstForm, petsOnly, isOwn }: ChoicesProps)
           </View>
         </ScrollView>
       )}
-      <List
-        ref={list}
-        data={items}
-        ListHeaderComponent={query ? null : <Shelves {...{ form, valueSet, petsOnly, isOwn, onPick }} />}
-        ListEmptyComponent={<EmptyState icon="search-outline" title={t('item.noMatch')} hint={t('item.noMatchHint')} />}
-        renderItem={({ item }) => (
+      <ItemList
+        items={items}
+        rowHeight={62}
+        listing={query}
+        header={query ? null : <Shelves {...{ form, valueSet, petsOnly, isOwn, onPick }} />}
+        empty={<EmptyState icon="search-outline" title={t('item.noMatch')} hint={t('item.noMatchHint')} />}
+        renderRow={(item) => (
           <PickerRow
             item={item}
             form={formFor(item, form)}

@@ -34,7 +34,7 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
           onPress={() => onPick(item, form)}
           className="flex-1 flex-row items-center gap-3 py-2 pl-2 active:opacity-60"
         >
-          <View>
+          <View className="relative">
             <ItemTile item={item} form={valueSet ? form : 'NP'} size={44} />
             <AddedCount itemId={item.id} form={form} />
           </View>

@@ -37,7 +37,7 @@ export default function Shelf({ title, choices, valueSet, onPick }: ShelfProps):
               onPress={() => onPick(item, form)}
               className="w-[4.25rem] items-center px-0.5 pt-1.5 active:opacity-60"
             >
-              <View className="mb-1.5">
+              <View className="relative mb-1.5">
                 <ItemTile item={item} form={form} size={52} />
                 <AddedCount itemId={item.id} form={form} />
               </View>
