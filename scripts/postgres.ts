@@ -6,8 +6,10 @@ import { freePort } from './freePort'
 
 export interface ScratchPostgres {
   url: string
-  /** Stops the server without a checkpoint, as a crash would, and starts it again. */
-  restart: () => void
+  /** Stops the server without a checkpoint, as a crash would. */
+  crash: () => void
+  /** Starts it again after `crash`. */
+  recover: () => void
   stop: () => void
 }
 
@@ -38,7 +40,8 @@ export const startScratchPostgres = async (): Promise<ScratchPostgres> => {
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    restart: () => run('pg_ctl', 'restart', '-m', 'immediate', ...startArgs),
+    crash: () => run('pg_ctl', 'stop', '-m', 'immediate'),
+    recover: () => run('pg_ctl', 'start', ...startArgs),
     stop: () => {
       run('pg_ctl', 'stop', '-m', 'immediate')
       rmSync(dataDir, { recursive: true })

@@ -13,7 +13,8 @@ export const CLI = [
 export interface ServerProcess {
   url: string
   pid: number
-  stop: (signal?: NodeJS.Signals) => Promise<void>
+  /** Resolves to the exit code, or to null when the signal itself ended the process. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>
 }
 
 /** Runs the real server in local mode, in a process of its own, on a free loopback port unless PORT is given. */
@@ -21,9 +22,10 @@ export const spawnServer = async (settings: Record<string, string> = {}): Promis
   const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: 'memory', LOG_LEVEL: 'error', ...settings }
   const child = spawn(process.execPath, [...CLI, 'serve', '--local'], { env, stdio: ['ignore', 'pipe', 'inherit'] })
   const exited = once(child, 'exit')
-  const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<void> => {
+  const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> => {
     child.kill(signal)
     await exited
+    return child.exitCode
   }
   for await (const line of createInterface(child.stdout)) {
     const url = /running at (\S+)/.exec(line)?.[1]
