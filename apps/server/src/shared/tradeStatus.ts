@@ -1,6 +1,7 @@
 import type { TradeStatus } from '@pet-trade/core'
-import { and, eq, gt } from 'drizzle-orm'
+import { and, eq, gt, inArray } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
+import { usernameHistory } from '#server/db/schema/accounts'
 import { boosts } from '#server/db/schema/boosts'
 import { offers, trades, type TradeRow } from '#server/db/schema/trades'
 import { notFound } from '#server/http/errors'
@@ -25,6 +26,22 @@ const endBoost = async (tx: Db, tradeId: string, now: Date): Promise<void> => {
     .where(and(eq(boosts.tradeId, tradeId), gt(boosts.endsAt, now)))
   await settleBoosts(tx, now, tradeId)
   await forgetViewers(tx, tradeId)
+}
+
+/** Ends the running boosts of every account that has had this game username. Returns those accounts. */
+export const endBoostsOfUsername = async (tx: Db, usernameKey: string, now: Date): Promise<string[]> => {
+  const holders = tx
+    .select({ id: usernameHistory.userId })
+    .from(usernameHistory)
+    .where(eq(usernameHistory.usernameKey, usernameKey))
+  const boosted = await tx
+    .select({ id: trades.id, ownerId: trades.ownerId })
+    .from(trades)
+    .where(and(inArray(trades.ownerId, holders), gt(trades.boostedUntil, now)))
+    .orderBy(trades.id)
+    .for('no key update')
+  for (const { id } of boosted) await endBoost(tx, id, now)
+  return boosted.map(({ ownerId }) => ownerId)
 }
 
 /**

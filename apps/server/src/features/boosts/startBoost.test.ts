@@ -5,6 +5,7 @@ import { scamReports } from '#server/db/schema/safety'
 import { trades } from '#server/db/schema/trades'
 import { lockTrade, setTradeStatus } from '#server/shared/tradeStatus'
 import { feedPage } from '#server/testing/feedWalk'
+import { decide, sendReport } from '#server/testing/scamReports'
 import { serverForTests } from '#server/testing/serverForTests'
 
 const server = serverForTests()
@@ -55,6 +56,23 @@ test('each refusal has its own reason and spends nothing', async () => {
     expect(await boost(trade, player)).toMatchObject({ status, body: { code } })
     expect(await allowance(player)).toMatchObject({ left: 1, isBarred: player === scammer, recent: [] })
   }
+})
+
+test('confirming a scam report ends that player’s boost, and nobody else’s', async () => {
+  const honest = await server.addPlayer({ pro: true })
+  const [kept, ended] = [await server.addTrade(honest), await server.addTrade(pro)]
+  await Promise.all([boost(kept, honest), boost(ended)])
+  await decide(server, (await sendReport(server, honest.gameUsername)).body.id, 'rejected')
+  const report = (await sendReport(server, pro.gameUsername)).body
+  server.clock.advance(HOUR_MS)
+  expect((await feedPage(server)).pinnedCount).toBe(2)
+
+  await decide(server, report.id, 'confirmed')
+  expect(await feedPage(server)).toMatchObject({
+    pinnedCount: 1,
+    trades: [{ id: kept.id }, { id: ended.id, boostedUntil: null }],
+  })
+  expect((await allowance()).recent).toMatchObject([{ endsAt: inMs(0).toISOString() }])
 })
 
 test('of 20 simultaneous boosts over several trades, exactly one starts', async () => {

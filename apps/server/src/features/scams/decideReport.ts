@@ -5,6 +5,7 @@ import { scamReports } from '#server/db/schema/safety'
 import { notFound, Refusal } from '#server/http/errors'
 import { logModeration } from '#server/shared/moderationLog'
 import { refreshModerators } from '#server/shared/moderators'
+import { endBoostsOfUsername } from '#server/shared/tradeStatus'
 
 const VERBS = { confirmed: 'Confirmed', rejected: 'Rejected' }
 
@@ -21,19 +22,21 @@ export const decideReport = async (
   decision: Decision
 ): Promise<void> => {
   const { from, to } = decision
-  const { reporterId } = await context.db.transaction(async (tx) => {
+  const now = context.clock.now()
+  const { reporterId, unboostedIds } = await context.db.transaction(async (tx) => {
     const [report] = await tx.select().from(scamReports).where(eq(scamReports.id, reportId)).for('no key update')
     if (!report) throw notFound('report')
-    if (report.status === to) return report
+    if (report.status === to) return { ...report, unboostedIds: [] }
     if (report.status !== from)
       throw new Refusal(409, 'already_decided', `That report is now ${report.status}. Look at it again.`)
     await tx
       .update(scamReports)
       .set({ status: to, goesWithId: to === 'confirmed' ? null : report.reporterId })
       .where(eq(scamReports.id, reportId))
-    await logModeration(tx, { moderatorId, at: context.clock.now(), ...logEntryFor(decision, report.gameUsername) })
-    return report
+    await logModeration(tx, { moderatorId, at: now, ...logEntryFor(decision, report.gameUsername) })
+    return { ...report, unboostedIds: to === 'confirmed' ? await endBoostsOfUsername(tx, report.usernameKey, now) : [] }
   })
+  context.live.refresh(unboostedIds, 'trades')
   if (reporterId) context.live.refresh([reporterId], 'scams')
   await refreshModerators(context)
 }
