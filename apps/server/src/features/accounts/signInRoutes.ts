@@ -30,6 +30,8 @@ const UNUSED_CODES: Rate[] = [
   { name: 'codes-a-day', max: 20, windowMs: DAY_MS },
 ]
 const CODES_PER_NETWORK: Rate = { name: 'codes-per-network', max: 300, windowMs: HOUR_MS }
+/** One ID token can be sent again and again, and each time stores a session. */
+const GOOGLE_SIGN_INS: Rate = { name: 'google-sign-ins', max: 60, windowMs: HOUR_MS }
 
 const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip|cf-connecting-ip)$/
 
@@ -90,7 +92,9 @@ export const signInRoutes = async (api: Api, context: Context, settings: Account
     { config: anonymous, schema: { body: googleSignInSchema, response: { 200: tokenReplySchema } } },
     async ({ body }) => {
       if (!google.isOn) throw new Refusal(403, 'sign_in_off', 'Google sign-in is not set up on this server.')
-      return signIn(context, await google.addressIn(body.idToken))
+      const email = await google.addressIn(body.idToken)
+      await limitRate(context, GOOGLE_SIGN_INS, email)
+      return signIn(context, email)
     }
   )
 
