@@ -113,10 +113,10 @@ test('deleting an account leaves no trace of it in any table or picture, and har
     { senderId: null, trade: null },
   ])
   expect((await asPeer('/scammers?username=cheat')).body.results).toMatchObject([{ status: 'confirmed', imageUrls: [] }])
+  expect((await asPeer(`/trades/${life.agreedTradeId}`)).body.status).toBe('open')
 
   server.clock.advance(DAY_MS)
   await server.runJobs()
-  expect((await asPeer(`/trades/${life.agreedTradeId}`)).body.status).toBe('open')
   const later = await dump()
   for (const table of tablesThatAre('expiring')) expect([after[table].length > 0, later[table]], table).toEqual([true, []])
 })

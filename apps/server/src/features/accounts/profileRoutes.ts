@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@pet-trade/core'
+import { HOUR_MS, MAX_IMAGE_BYTES } from '@pet-trade/core'
 import { AVATAR_SIDE, profileEditSchema, profileSchema } from '@pet-trade/core/api/accounts'
 import { doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
 import { meSchema, type Me } from '@pet-trade/core/api/users'
@@ -6,11 +6,13 @@ import { and, eq, ne } from 'drizzle-orm'
 import type { Api, Context } from '#server/context'
 import { users, type UserRow } from '#server/db/schema/accounts'
 import { requireAccess, viewerOf } from '#server/http/access'
-import { invalid, notFound } from '#server/http/errors'
+import { notFound } from '#server/http/errors'
 import { reencodeImage } from '#server/shared/images'
 import { meOf, updateAccount } from '#server/shared/me'
 import { logModeration } from '#server/shared/moderationLog'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
+import { reopenStrandedTrades } from '#server/shared/strandedTrades'
+import { uploadOf } from '#server/shared/uploads'
 import { profileOf } from '#server/shared/users'
 import { replaceAvatar, saveProfile } from './profiles'
 
@@ -50,6 +52,7 @@ export const profileRoutes = (api: Api, context: Context): void => {
     const { id } = viewerOf(request)
     await db.delete(users).where(eq(users.id, id))
     live.disconnect(id)
+    await reopenStrandedTrades(context)
     return { ok: true } as const
   })
 
@@ -59,9 +62,7 @@ export const profileRoutes = (api: Api, context: Context): void => {
     async (request) => {
       const { id } = viewerOf(request)
       await limitRate(context, EDITS, id)
-      const file = request.isMultipart() && (await request.file({ limits: { files: 1 } }))
-      if (!file) throw invalid('image', 'Choose a picture.')
-      const picture = await reencodeImage(await file.toBuffer(), AVATAR_SIDE)
+      const picture = await reencodeImage(await uploadOf(request, 'image', MAX_IMAGE_BYTES), AVATAR_SIDE)
       return announce(await db.transaction((tx) => replaceAvatar(tx, id, picture)))
     }
   )

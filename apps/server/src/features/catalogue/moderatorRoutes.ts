@@ -8,12 +8,12 @@ import {
   newItemSchema,
   type EditableItem,
 } from '@pet-trade/core/api/catalogueAdmin'
-import type { FastifyRequest } from 'fastify'
 import type { Api, Context } from '#server/context'
 import { viewerOf } from '#server/http/access'
-import { invalid, notFound, Refusal } from '#server/http/errors'
+import { notFound } from '#server/http/errors'
 import { reencodeImage } from '#server/shared/images'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
+import { uploadOf } from '#server/shared/uploads'
 import { announceChanges } from './draftStore'
 import { addItem, editItem, setPicture } from './editItem'
 import { importSheet, sheetTextOf } from './importSheet'
@@ -22,15 +22,6 @@ const IMPORTS: Rate = { name: 'import-sheet', max: 120, windowMs: HOUR_MS }
 
 const config = { access: 'moderator' } as const
 const ofItem = { params: itemParamsSchema, response: { 200: editableItemSchema } }
-
-const uploadOf = async (request: FastifyRequest, field: string, fileSize: number): Promise<Buffer> => {
-  const part = await request.file({ limits: { fileSize, files: 1 } }).catch(() => undefined)
-  const upload = await part?.toBuffer().catch(() => undefined)
-  // `toBuffer` does not always throw for a file that was cut off at the limit.
-  if (part?.file.truncated) throw new Refusal(413, 'too_large', `The ${field} is larger than ${fileSize / 2 ** 20} MB.`)
-  if (!upload) throw invalid(field, 'Attach one file, as multipart form data.')
-  return upload
-}
 
 export const addModeratorRoutes = (api: Api, context: Context): void => {
   const editable = async (itemId: string): Promise<EditableItem> => {
