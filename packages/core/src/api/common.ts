@@ -16,6 +16,8 @@ export const idempotencyHeadersSchema = z.looseObject({ 'idempotency-key': z.str
 export const textSchema = (min: number, max: number): z.ZodString =>
   z
     .string()
+    // A keyboard that stops at a length can cut an emoji in two, and half of one is not text.
+    .overwrite((text) => text.replace(/[\ud800-\udfff]/gu, ''))
     .trim()
     .min(min, min === 1 ? 'Write something first.' : `Use at least ${min} characters.`)
     .max(max, { error: `Use at most ${max} characters.`, abort: true })
