@@ -1,4 +1,6 @@
 import type { AddressInfo } from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { SECOND_MS } from '@pet-trade/core'
 import type { FastifyInstance } from 'fastify'
 import { isLoopback, OperatorError, type Config } from './config'
 import type { Context } from './context'
@@ -25,6 +27,17 @@ const listen = async (app: FastifyInstance, { HOST, PORT }: Config): Promise<str
   return `http://${isLoopback(HOST) ? 'localhost' : HOST}:${(app.server.address() as AddressInfo).port}`
 }
 
+/** Under the 10 seconds after which Docker kills a container. */
+export const SHUTDOWN_GRACE_MS = 8 * SECOND_MS
+
+/** Stops listening and lets requests finish, for the grace at most. Node would keep their connections open for the next request. */
+const drain = async (app: FastifyInstance): Promise<void> => {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50)
+  await Promise.race([app.close(), sleep(SHUTDOWN_GRACE_MS, undefined, { ref: false })])
+  clearInterval(sweep)
+  app.server.closeAllConnections()
+}
+
 export const startServer = async (config: Config, overrides?: Overrides): Promise<RunningServer> => {
   const { context, database } = await openContext(config, overrides)
   const { io } = context.live
@@ -38,7 +51,7 @@ export const startServer = async (config: Config, overrides?: Overrides): Promis
 
     const stop = async (): Promise<void> => {
       io.engine.close()
-      await Promise.all([app.close(), stopJobs()])
+      await Promise.all([drain(app), stopJobs()])
       await io.sockets.adapter.close()
       await database.close()
     }
