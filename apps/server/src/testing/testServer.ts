@@ -5,6 +5,7 @@ import { trades } from '#server/db/schema/trades'
 import { jobs, startServer } from '#server/server'
 import { runDueJobs } from '#server/shared/jobs'
 import { createSession } from '#server/shared/sessions'
+import { callerAt } from './caller'
 import { freshDatabaseSettings } from './testDatabase'
 
 const testClock = () => {
@@ -21,23 +22,7 @@ export const startTestServer = async (settings = {}, { clock = testClock(), log 
   const { url, app, context, stop } = await startServer(config, { clock, log })
   const { db } = context
 
-  /** `call('POST /trades', { as: player, body })`. A FormData body goes as multipart. */
-  const call = async (route, { as, body, headers } = {}) => {
-    const [method, path] = route.split(' ')
-    const isJson = body !== undefined && !(body instanceof FormData)
-    const response = await fetch(`${url}/api${path}`, {
-      method,
-      body: isJson ? JSON.stringify(body) : body,
-      headers: {
-        ...(as && { authorization: `Bearer ${as.token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-    })
-    const isJsonReply = response.headers.get('content-type')?.includes('json')
-    const reply = isJsonReply ? await response.json() : Buffer.from(await response.arrayBuffer())
-    return { status: response.status, headers: response.headers, body: reply }
-  }
+  const call = callerAt(url)
 
   /** A signed-in player. `pro` lasts 30 days; any other field is a column of `users`. */
   const addPlayer = async ({ pro = false, moderator = false, ...columns } = {}) => {
