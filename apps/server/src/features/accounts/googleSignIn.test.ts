@@ -63,3 +63,9 @@ test.each([
 ])('a token %s is refused', async (_, make) => {
   expect((await signIn(make())).status).toBe(401)
 })
+
+test('one token starts 60 sessions an hour at most', async () => {
+  const token = await tokenWith({ email: 'eager@example.com' })
+  const replies = await Promise.all(Array.from({ length: 61 }, () => signIn(token)))
+  expect(replies.filter(({ status }) => status !== 200)).toMatchObject([{ status: 429, body: { code: 'too_fast' } }])
+})
