@@ -55,7 +55,14 @@ test('ten offline edits, a restart and a reconnect lose nothing and double nothi
   const page = await device(player, '/pets')
   await expect(card(page, 'Hoot')).toBeVisible()
 
-  await page.route('**/api/**', (route) => route.abort())
+  let network = 'down'
+  await page.route('**/api/**', async (route) => {
+    if (network === 'down') return route.abort()
+    if (network === 'up' || !route.request().url().endsWith('/pets/edits')) return route.continue()
+    network = 'up'
+    await route.fetch()
+    await route.abort()
+  })
   const taps = ['Finish stage', '+1 task', '+1 task', '+5 tasks', 'Age-Up Potion', '+5 tasks', 'Undo', '+1 task', '+1 task']
   for (const name of taps) await press(card(page, 'Hoot'), name)
   await card(page, 'Spare').getByRole('button').first().click()
@@ -67,8 +74,7 @@ test('ten offline edits, a restart and a reconnect lose nothing and double nothi
   const elsewhere = { id: randomUUID(), edit: { type: 'log', petId: hoot.id, tasks: 17 } }
   await server.call('POST /pets/edits', { as: player, body: { edits: [elsewhere] } })
   // The server takes the first try, but its reply is lost.
-  await page.route('**/api/pets/edits', (route) => route.fetch().then(() => route.abort()), { times: 1 })
-  await page.unroute('**/api/**')
+  network = 'losing one reply'
   await expect(page.getByText('Saved', { exact: true })).toBeVisible({ timeout: 30_000 })
   await expect(card(page, 'Hoot')).toContainText('Pre-Teen · 15/43')
   expect(await petsOf(server, player)).toMatchObject([{ nickname: 'Hoot', stage: 'pre_teen', tasks: 15 }])

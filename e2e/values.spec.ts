@@ -44,7 +44,7 @@ test('check 11: in airplane mode the values stay, under the offline banner', asy
 
 test('an unchanged catalogue is not sent again', async ({ device }) => {
   const page = await device()
-  await page.waitForLoadState('networkidle')
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('public/catalogue'))).not.toBeNull()
   const [reply] = await Promise.all([page.waitForResponse('**/api/items'), page.reload()])
   expect(reply.status()).toBe(304)
 })

@@ -10,9 +10,20 @@ const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64')
 
 test('the Android and iOS bundles build, within their size', async () => {
   const folder = join(MOBILE_DIR, 'dist/phones')
-  await runExpo(['export', '-p', 'android', '-p', 'ios', '--output-dir', folder, ...(hasCompiler ? [] : ['--no-bytecode'])])
+  // As in a release build, debug information goes into a source map and not into the bytecode.
+  await runExpo([
+    'export',
+    '-p',
+    'android',
+    '-p',
+    'ios',
+    '--source-maps',
+    '--output-dir',
+    folder,
+    ...(hasCompiler ? [] : ['--no-bytecode']),
+  ])
 
-  const bundles = filesUnder(join(folder, '_expo/static/js'))
+  const bundles = filesUnder(join(folder, '_expo/static/js')).filter((file) => !file.endsWith('.map'))
   expect(bundles).toHaveLength(2)
   for (const bundle of bundles) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
 })

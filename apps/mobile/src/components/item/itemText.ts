@@ -4,6 +4,12 @@ import { i18n } from '@/lib/i18n'
 export const valueText = (units: number | undefined): string =>
   units === undefined ? i18n.t('item.notListed') : displayValue(units)
 
+/** The size of a change in percent, with enough digits that a small one never reads as 0. */
+export const percentOf = (change: number): number => {
+  const size = Math.abs(change) * 100
+  return size < 10 ? Number(size.toPrecision(2)) : Math.round(size)
+}
+
 /** "FR Frost Dragon", as traders write it. */
 export const formedName = (item: Pick<Item, 'name'>, form: Form): string => (form === 'NP' ? item.name : `${form} ${item.name}`)
 

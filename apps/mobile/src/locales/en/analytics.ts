@@ -22,8 +22,6 @@ export const analytics = {
   movers: 'Biggest movers',
   noMovers: 'No value has moved since a week ago.',
   move: '{{from}} to {{to}}',
-  up: 'Up {{percent}}%',
-  down: 'Down {{percent}}%',
   market: {
     title: 'Market movement',
     offered: 'Offered',

@@ -4,7 +4,7 @@ export const item = {
   noMatchHint: 'Check the spelling, or try fewer words.',
   notListed: 'Not listed',
   estimate: 'Estimate',
-  change: { up: '▲ {{percent}}%', down: '▼ {{percent}}%', upSpoken: 'Up {{percent}}%', downSpoken: 'Down {{percent}}%' },
+  change: { upArrow: '▲ {{percent}}%', downArrow: '▼ {{percent}}%', up: 'Up {{percent}}%', down: 'Down {{percent}}%' },
   variant: 'Variant',
   variants: { normal: 'Normal', neon: 'Neon', mega: 'Mega' },
   fly: 'Fly',

@@ -54,7 +54,9 @@ const pickVaried = (rated: RatedFix[], count: number): Fix[] => {
  * Up to five different ways to make the trade Fair: adds to the lighter side, best first, then removals from the heavier.
  * Empty when the trade is Fair, has no verdict, or cannot be evened in one such step.
  */
-export const suggestFixes = (sides: TradeSides, catalogue: Catalogue, { owned = [], set = 'values' }: FixOptions = {}): Fix[] => {
+export const suggestFixes = (sides: TradeSides, catalogue: Catalogue, options: FixOptions = {}): Fix[] => {
+  // Not destructured: Hermes cannot parse a default for a property named `set`.
+  const [owned, set] = [options.owned ?? [], options.set ?? 'values']
   const totals = appraise(sides, catalogue, set)
   const shortfall = totals.verdict && shortfallOf(totals)
   if (!shortfall) return []
