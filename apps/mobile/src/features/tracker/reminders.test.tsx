@@ -56,7 +56,7 @@ const soonest = (pets) =>
     .filter(({ remindAt }) => Date.parse(remindAt) > now)
     .map(({ id, remindAt }) => `${Date.parse(remindAt)} ${id}`)
     .sort()
-    .slice(0, 62)
+    .slice(0, 61)
 
 const pickTime = async (time) => {
   await press('radio', 'Pick a time')
@@ -111,7 +111,7 @@ test('a fresh install schedules the soonest of 70 reminders, and tops up', async
   deliverDue((now += 5 * MINUTE_MS))
   await launch(pets)
   await waitFor(() => expect(schedule()).toEqual(soonest(pets)))
-  expect([phone.scheduled.size, phone.shown.size]).toEqual([62, 5])
+  expect([phone.scheduled.size, phone.shown.size]).toEqual([61, 5])
 })
 
 test('after Pro ends the pets show, with no way to change them', async () => {
@@ -146,7 +146,7 @@ test('any edits, restarts and failures leave the schedule equal to the soonest f
       for (const [name, n] of series) {
         await steps[name](n)
         await reconcileReminders()
-        expect(phone.scheduled.size).toBeLessThanOrEqual(62)
+        expect(phone.scheduled.size).toBeLessThanOrEqual(61)
       }
       while (!(await reconcileReminders()));
       expect(schedule()).toEqual(soonest(useTracked.getState().pets))

@@ -6,8 +6,8 @@ import type { NotificationKind, Push, PushPermission } from './pushTypes'
 
 export type { NotificationKind }
 
-/** iOS keeps 64 pending notifications. Two are left for boosts. */
-export const MAX_SCHEDULED_REMINDERS = 62
+/** iOS keeps 64 pending notifications. Three are left for boosts: two that overlap, and the next one due. */
+const MAX_SCHEDULED_REMINDERS = 61
 
 export interface PushOptions {
   kind: NotificationKind

@@ -5,7 +5,7 @@ import { fairRangeOf, shortfallOf, type Totals } from '../balance'
 import { addsFor } from './adds'
 import { offCentre, type Fix, type RatedFix } from './fix'
 
-export const MAX_FIXES = 5
+const MAX_FIXES = 5
 const MAX_REMOVALS = 2
 
 /** What it costs to name an item that an earlier fix has named. */

@@ -23,7 +23,7 @@ const GLUED_COUNT = /^(\d+x?)((?!x$)[a-z]{2,})$|^([a-z]{2,})(x\d+)$/i
 const CHATTER = /\b(?:w|win)[ /,|-]{0,3}(?:or )?(?:(?:f|fair)[ /,|-]{0,3}(?:or )?)?(?:l|lose|loss)\b|\bno adds?\b/gi
 
 /** Overwrites with spaces, so that every other word keeps its place. */
-export const blankOut = (text: string, pattern: RegExp): string => text.replace(pattern, (found) => ' '.repeat(found.length))
+const blankOut = (text: string, pattern: RegExp): string => text.replace(pattern, (found) => ' '.repeat(found.length))
 
 export const splitWords = (typed: string, isNameWord: (key: string) => boolean): Word[] => {
   const text = blankOut(typed, CHATTER).replaceAll('×', 'x')
