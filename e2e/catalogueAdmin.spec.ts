@@ -16,7 +16,11 @@ test('a moderator changes a value, confirms the size of the change, and an open 
   const page = await device(await server.addPlayer({ moderator: true }), '/moderation/item')
   await press(page, 'Edit an existing item')
   await page.getByRole('dialog').getByPlaceholder('Search items').fill('frost dragon')
-  await page.getByRole('dialog').getByRole('button', { name: /^Frost Dragon/ }).first().click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Frost Dragon/ })
+    .first()
+    .click()
   await expect(field(page, 'Name')).toHaveValue('Frost Dragon')
 
   await field(page, 'FR value').fill('9,999')
@@ -34,7 +38,9 @@ test('a moderator changes a value, confirms the size of the change, and an open 
 
 test('a moderator adds an item with a picture', async ({ server, device }) => {
   const page = await device(await server.addPlayer({ moderator: true }), '/moderation/item')
-  const buffer = await sharp({ create: { width: 900, height: 600, channels: 3, background: 'teal' } }).png().toBuffer()
+  const buffer = await sharp({ create: { width: 900, height: 600, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer()
   await field(page, 'Name').fill('Moon Scooter')
   await page.getByRole('radio', { name: 'Vehicle' }).click()
   await field(page, 'Value').fill('0.25')

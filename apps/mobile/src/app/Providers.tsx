@@ -34,7 +34,11 @@ export default function Providers({ children }: { children: ReactNode }): ReactE
     const navigation = isDark ? DarkTheme : DefaultTheme
     const shared = { primary: palette.brand, background: palette.page }
     return {
-      paper: { ...PaperTheme, dark: isDark, colors: { ...PaperTheme.colors, ...shared, surface: palette.surface, onSurface: palette.ink } },
+      paper: {
+        ...PaperTheme,
+        dark: isDark,
+        colors: { ...PaperTheme.colors, ...shared, surface: palette.surface, onSurface: palette.ink },
+      },
       navigation: { ...navigation, colors: { ...navigation.colors, ...shared, card: palette.surface, border: palette.line } },
     }
   }, [isDark, palette])

@@ -14,7 +14,14 @@ const SIDES = { give: [lineOf('frost-dragon', 'FR')], get: [lineOf('owl', 'FR')]
 const now = new Date().toISOString()
 const tomorrow = new Date(Date.now() + 86_400_000).toISOString()
 
-const anOffer = (from, fields) => ({ id: 'o1', from, items: [lineOf('owl', 'FR', 3)], status: 'pending', createdAt: now, ...fields })
+const anOffer = (from, fields) => ({
+  id: 'o1',
+  from,
+  items: [lineOf('owl', 'FR', 3)],
+  status: 'pending',
+  createdAt: now,
+  ...fields,
+})
 const aTrade = (owner, { offers = [], ...fields } = {}) => ({
   ...{ id: 't1', owner, ...SIDES, note: null, status: 'open', boostedUntil: null, createdAt: now, closesAt: tomorrow },
   ...{ offers, offerCount: offers.length, completedTotals: null, completedAt: null, isSaved: false, myRating: null },
