@@ -23,7 +23,7 @@ const add = async (page, side, ...names) => {
   await button(page, `Add to ${side}`).tap()
   for (const name of names) {
     await sheet(page).getByRole('searchbox').fill(name)
-    await button(sheet(page), new RegExp(`^FR ${name},`)).tap()
+    await button(sheet(page), new RegExp(`^FR ${name} \\d`)).tap()
   }
   await button(page, 'Done').tap()
 }

@@ -56,7 +56,7 @@ test('a chat about a trade pins it, raises the badge, carries a card and can be 
   await annPage.getByRole('button', { name: 'Send a trade' }).click()
   await annPage.getByRole('button', { name: /Ben’s trade/ }).click()
   await expect(benPage.getByRole('tab', { name: 'Chat, 2 unread' })).toBeVisible()
-  await benPage.getByRole('button', { name: /^Ann, 2 unread/ }).click()
+  await benPage.getByRole('button', { name: /^Ann .* 2 unread/ }).click()
   await expect(benPage.getByTestId('pinned-trade')).toContainText('You give FR Frost Dragon')
   await expect(benPage.getByTestId('trade-card')).toBeVisible()
 

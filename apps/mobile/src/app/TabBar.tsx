@@ -21,7 +21,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
   return (
     <View className="bg-surface" style={{ paddingBottom: insets.bottom }}>
       {isSample && (
-        <Text variant="caption" className="bg-warn-soft text-warn px-2 py-0.5 text-center">
+        <Text variant="caption" numberOfLines={1} className="bg-warn-soft text-warn px-2 py-0.5 text-center">
           {t('common.sampleData')}
         </Text>
       )}
@@ -47,15 +47,6 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
               >
                 <View className={cn('h-7 w-12 items-center justify-center rounded-full', isOpen && 'bg-tint-strong')}>
                   <Icon name={isOpen ? ICONS[tab] : `${ICONS[tab]}-outline`} size={21} color={isOpen ? 'brand' : 'muted'} />
-                  {unread > 0 && (
-                    <Text
-                      allowFontScaling={false}
-                      className="bg-ride-fill text-on-fill font-strong absolute -top-1 left-7 min-w-4.5 overflow-hidden rounded-full px-1 text-center text-[11px] leading-[18px]"
-                      numberOfLines={1}
-                    >
-                      {unread > 99 ? '99+' : unread}
-                    </Text>
-                  )}
                 </View>
                 {/* Five labels cannot grow on a narrow phone. The system tab bars do not grow theirs either. */}
                 <Text
@@ -65,6 +56,15 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                 >
                   {label}
                 </Text>
+                {unread > 0 && (
+                  <Text
+                    allowFontScaling={false}
+                    className="bg-ride-fill text-on-fill font-strong absolute top-0.5 left-1/2 ml-1 min-w-4.5 overflow-hidden rounded-full px-1 text-center text-[11px] leading-[18px]"
+                    numberOfLines={1}
+                  >
+                    {unread > 99 ? '99+' : unread}
+                  </Text>
+                )}
               </Pressable>
             )
           })}

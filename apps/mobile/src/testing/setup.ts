@@ -43,3 +43,9 @@ jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsyn
 jest.mock('expo-notifications', () => require('./fakeNotifications'))
 jest.mock('@/lib/api/socket', () => require('./fakeSocket'))
 beforeEach(() => require('./fakeNotifications').resetPhone())
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))

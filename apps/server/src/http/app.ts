@@ -43,7 +43,9 @@ export const buildApp = async (context: Context, features: Feature[]): Promise<F
     trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
     requestTimeout: 2 * MINUTE_MS,
     exposeHeadRoutes: false,
-    frameworkErrors: sendError,
+    // A damaged link to a page opens the app.
+    frameworkErrors: (error, request, reply: FastifyReply) =>
+      request.url.startsWith('/api/') ? sendError(error, request, reply) : void reply.redirect('/'),
   })
   app.setValidatorCompiler(validatorCompiler)
   app.setSerializerCompiler(serializerCompiler)

@@ -17,6 +17,7 @@ export interface HeaderBandProps {
   bandContent?: ReactNode
 }
 
+/** The title shares its line with buttons, so it grows by a quarter at most: by a prop on phones, and by CSS on the web. */
 export default function HeaderBand({ title, isTab, actions, bandContent }: HeaderBandProps): ReactElement {
   const { t } = useTranslation()
   return (
@@ -28,8 +29,8 @@ export default function HeaderBand({ title, isTab, actions, bandContent }: Heade
             role="heading"
             variant={isTab ? 'display' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            className={cn('text-on-band flex-1', !isTab && 'text-lg')}
+            maxFontSizeMultiplier={1.25}
+            className={cn('text-on-band flex-1', isTab ? 'web:text-[min(1.5rem,30px)]' : 'web:text-[min(1.125rem,22px)] text-lg')}
           >
             {title}
           </Text>

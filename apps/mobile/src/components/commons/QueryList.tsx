@@ -40,7 +40,7 @@ export default function QueryList<Row>({ query, rows, empty, ...rest }: QueryLis
             {query.isFetchNextPageError ? (
               <QueryState query={{ ...query, refetch: () => query.fetchNextPage?.() }} />
             ) : (
-              <Spinner />
+              query.isFetching && <Spinner />
             )}
           </View>
         ) : null

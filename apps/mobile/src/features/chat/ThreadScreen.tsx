@@ -4,13 +4,13 @@ import { useQuery } from '@tanstack/react-query'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import QueryState from '@/components/commons/QueryState'
 import Screen from '@/components/commons/Screen'
 import SignInFirst from '@/components/user/SignInFirst'
 import { chatKeys, openingQuery } from '@/lib/api/chat'
 import { queryClient } from '@/lib/api/queryClient'
 import type { ScreenProps, StackParamList } from '@/lib/navigation'
 import { useMe } from '@/store/session'
+import NoThread from './components/NoThread'
 import OpenThread from './components/OpenThread'
 
 /** Finds the conversation with a player, and makes it this screen's link. */
@@ -27,7 +27,7 @@ function Opening(target: OpenConversation): ReactElement {
 
   return (
     <View className="p-4">
-      <QueryState query={query} rows={3} />
+      <NoThread query={query} />
     </View>
   )
 }

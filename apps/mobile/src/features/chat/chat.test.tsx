@@ -56,8 +56,8 @@ test('lists conversations with unread counts, and a new message raises the badge
     'GET /conversations/unread': () => ({ total }),
   }
   await renderApp({ me, tab: 'Chat', api })
-  expect(await screen.findByRole('button', { name: /^Sample Trader 2, 2 unread, owl\?/ })).toBeOnTheScreen()
-  expect(screen.getByRole('button', { name: /^Deleted user, You: bye/ })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: '2 unread' })).toHaveTextContent(/Sample Trader 2.*owl\?/)
+  expect(screen.getByRole('button', { name: 'Deleted user' })).toHaveTextContent(/You: bye/)
   expect(notify).not.toHaveBeenCalled()
 
   total = 3
@@ -178,4 +178,10 @@ test('blocking asks first and closes the field, and unblocking opens it', async 
   expect(screen.queryByLabelText('Message')).toBeNull()
   fireEvent.press(screen.getByRole('button', { name: 'Unblock Sample Trader 2' }))
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen()
+})
+
+test('a link to a chat that does not exist says so, and offers the list of chats', async () => {
+  await openThread({}, { conversationId: 'gone' })
+  expect(await screen.findByText('This chat is not here')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'See your chats' })).toBeOnTheScreen()
 })

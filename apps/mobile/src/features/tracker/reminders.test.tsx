@@ -11,12 +11,6 @@ import { aPlayer, renderApp } from '@/testing/renderApp'
 import { editPets } from './editPets'
 import { reconcileReminders } from './reminderSchedule'
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}))
-
 const START = Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS
 let now
 beforeEach(() => {

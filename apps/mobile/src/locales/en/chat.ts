@@ -12,6 +12,9 @@ export const chat = {
   hidden: 'A moderator hid this message.',
   tradeGone: 'This trade is no longer available.',
 
+  gone: 'This chat is not here',
+  goneHint: 'The player has left, or the link is not complete.',
+  seeChats: 'See your chats',
   threadEmptyTitle: 'Say hello',
   threadEmptyHint: 'Never share your password, and never go first in a trade.',
   viewProfile: 'View profile',

@@ -102,7 +102,7 @@ export const trades = {
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
     send: 'Send rating',
-    given: 'You rated {{name}} {{stars}} out of {{max}}.',
+    given: 'You rated {{name}}: {{stars}} out of {{max}}.',
     done: 'Thanks for rating.',
   },
   saved: {

@@ -30,7 +30,6 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
       <View className="flex-row items-center">
         <Pressable
           role="button"
-          aria-label={value ? `${formedName(item, form)}, ${value}` : item.name}
           onPress={() => onPick(item, form)}
           className="flex-1 flex-row items-center gap-3 py-2 pl-2 active:opacity-60"
         >
@@ -39,7 +38,7 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
             <AddedCount itemId={item.id} form={form} />
           </View>
           <View className="flex-1">
-            <Text variant="label">{item.name}</Text>
+            <Text variant="label">{value ? formedName(item, form) : item.name}</Text>
             <Text variant="caption">
               {value && <Text variant="figure" className="text-base">{`${value}  `}</Text>}
               {kindText(item)}

@@ -15,14 +15,9 @@ export default function ConversationCard({ entry }: { entry: InboxEntry }): Reac
   const { conversationId, peer, preview, sentAt, unreadCount, mark } = entry
   const markText = mark && t(`chat.${mark}`)
   const time = sentAt && timeAgo(sentAt)
-  const unreadText = unreadCount > 0 && t('chat.unread', { count: unreadCount })
 
   return (
-    <Card
-      aria-label={[peer.displayName, unreadText, preview, markText ?? time].filter(Boolean).join(', ')}
-      onPress={() => goTo('Thread', { conversationId })}
-      className="flex-row items-center gap-3"
-    >
+    <Card onPress={() => goTo('Thread', { conversationId })} className="flex-row items-center gap-3">
       <Avatar user={peer} size={44} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -41,6 +36,8 @@ export default function ConversationCard({ entry }: { entry: InboxEntry }): Reac
           </Text>
           {unreadCount > 0 && (
             <Text
+              role="img"
+              aria-label={t('chat.unread', { count: unreadCount })}
               variant="label"
               className="bg-ride-fill text-on-fill min-w-5 overflow-hidden rounded-full px-1.5 py-0.5 text-center text-xs"
             >

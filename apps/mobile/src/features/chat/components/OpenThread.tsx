@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import OfflineNotice from '@/components/commons/OfflineNotice'
-import QueryState from '@/components/commons/QueryState'
 import Screen from '@/components/commons/Screen'
 import PlayerWarning from '@/components/safety/PlayerWarning'
 import { queueMessage, useOutbox, type Content } from '@/features/chat/outbox'
@@ -14,6 +13,7 @@ import { useNotificationSettings } from '@/store/notificationSettings'
 import { currentMe } from '@/store/session'
 import Composer from './Composer'
 import MessageList from './MessageList'
+import NoThread from './NoThread'
 import PeerActions from './PeerActions'
 import PinnedTrade from './PinnedTrade'
 
@@ -41,7 +41,7 @@ export default function OpenThread({ conversationId }: { conversationId: string 
   if (!conversation && !queuedName && query.error instanceof ApiError && !query.error.isPassing)
     return (
       <Screen title={peerName}>
-        <QueryState query={query} />
+        <NoThread query={query} />
       </Screen>
     )
 

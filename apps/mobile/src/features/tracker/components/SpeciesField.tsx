@@ -30,7 +30,7 @@ export default function SpeciesField({ itemId, form, error, onChange }: SpeciesF
       {itemId ? (
         <>
           <Card
-            aria-label={t('tracker.form.change', { name: item.name })}
+            accessibilityHint={t('tracker.form.change', { name: item.name })}
             onPress={() => setIsPicking(true)}
             className="flex-row items-center gap-3"
           >

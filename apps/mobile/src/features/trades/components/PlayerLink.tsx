@@ -11,7 +11,7 @@ export default function PlayerLink({ user, since }: { user: UserSummary; since: 
   return (
     <Pressable
       role="button"
-      aria-label={t('trades.detail.profileOf', { name: user.displayName })}
+      accessibilityHint={t('trades.detail.profileOf', { name: user.displayName })}
       onPress={() => goTo('Player', { userId: user.id })}
       className="min-h-11 shrink justify-center active:opacity-60"
     >

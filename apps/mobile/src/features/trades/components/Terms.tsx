@@ -76,7 +76,7 @@ export default function Terms({ view }: { view: Viewpoint }): ReactElement {
           icon="calculator-outline"
           label={t('trades.detail.check')}
           onPress={check}
-          className="grow"
+          className="max-w-full grow"
         />
       </View>
       {(trade.status === 'open' || trade.status === 'pending') && (
