@@ -26,7 +26,7 @@ test('check 4: a boosted trade is first for everyone, and a second boost that da
   ]) {
     await button(owner, `Add to ${side}`).click()
     await owner.getByLabel('Search items').filter({ visible: true }).fill(name)
-    await owner.getByRole('button', { name: new RegExp(`^FR ${name},`) }).click()
+    await owner.getByRole('button', { name: new RegExp(`^FR ${name} \\d`) }).click()
     await button(owner.getByRole('dialog'), 'Done').click()
   }
   await owner.getByLabel('Note (optional)').fill('Note first')

@@ -13,7 +13,7 @@ const addItem = async (page, side, name) => {
   await button(page, `Add to ${side}`).click()
   const picker = page.getByRole('dialog')
   await picker.getByLabel('Search items').fill(name)
-  await picker.getByRole('button', { name: new RegExp(`^FR ${name},`) }).click()
+  await picker.getByRole('button', { name: new RegExp(`^FR ${name} \\d`) }).click()
   await button(picker, 'Done').click()
 }
 

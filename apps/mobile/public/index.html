@@ -32,6 +32,7 @@
         }
         .plain-text {
           position: relative;
+          text-align: start;
           white-space: pre-wrap;
           overflow-wrap: break-word;
           unicode-bidi: plaintext;
