@@ -18,6 +18,8 @@ const readParts = async (request: FastifyRequest): Promise<[name: string, value:
   const parts: [string, unknown][] = []
   for await (const part of request.parts({ limits: { files: MAX_REPORT_IMAGES } })) {
     const value = part.type === 'file' ? await part.toBuffer() : part.value
+    // `toBuffer` does not always throw for a file that was cut off at the limit.
+    if (part.type === 'file' && part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError()
     // A browser form sends a nameless, empty file for a field where none was chosen.
     const isBlank = part.type === 'file' ? !part.filename && part.file.bytesRead === 0 : value === ''
     if (!isBlank) parts.push([part.fieldname, value])
