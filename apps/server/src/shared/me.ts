@@ -4,13 +4,13 @@ import type { Config } from '#server/config'
 import type { Db } from '#server/db/database'
 import { users, type UserRow } from '#server/db/schema/accounts'
 import { signInFirst } from '#server/http/access'
-import { profileOf } from './users'
+import { profileOf, hasProfile, isModerator } from './users'
 
 export const meOf = (user: UserRow, config: Config, now: Date): Me => ({
   ...profileOf(user, now),
   email: user.email,
-  role: config.MODERATOR_EMAILS.includes(user.email) ? 'moderator' : 'user',
-  hasProfile: user.displayName !== '',
+  role: isModerator(user, config) ? 'moderator' : 'user',
+  hasProfile: hasProfile(user),
   proExpiresAt: user.proExpiresAt?.toISOString() ?? null,
 })
 

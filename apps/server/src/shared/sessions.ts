@@ -5,7 +5,7 @@ import type { Context } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { sessions, users, type UserRow } from '#server/db/schema/accounts'
 import { hashOf } from './hash'
-import { isProAt } from './users'
+import { hasProfile, isModerator, isProAt } from './users'
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS
 
@@ -42,6 +42,5 @@ export const findViewer = async (
   const tokenHash = hashOf(token)
   const [{ user } = {}] = await userOfSession(db).execute({ tokenHash, now: now.toISOString() })
   if (!user) return null
-  const isModerator = config.MODERATOR_EMAILS.includes(user.email)
-  return { ...user, tokenHash, isPro: isProAt(user, now), isModerator, hasProfile: user.displayName !== '' }
+  return { ...user, tokenHash, isPro: isProAt(user, now), isModerator: isModerator(user, config), hasProfile: hasProfile(user) }
 }

@@ -1,10 +1,15 @@
 import type { Profile } from '@pet-trade/core/api/accounts'
 import type { UserSummary } from '@pet-trade/core/api/users'
+import type { Config } from '#server/config'
 import { users, type UserRow } from '#server/db/schema/accounts'
 import { imageUrlOf } from './images'
 
 export const isProAt = ({ proExpiresAt }: Pick<UserRow, 'proExpiresAt'>, now: Date): boolean =>
   proExpiresAt !== null && proExpiresAt > now
+
+export const isModerator = ({ email }: Pick<UserRow, 'email'>, config: Config): boolean => config.MODERATOR_EMAILS.includes(email)
+
+export const hasProfile = ({ displayName }: Pick<UserRow, 'displayName'>): boolean => displayName !== ''
 
 const { id, displayName, gameUsername, avatarId, proExpiresAt, ratingSum, ratingCount } = users
 
