@@ -19,19 +19,23 @@ export interface Stage {
   at: (agoMs: number, step: () => Promise<unknown>) => void
 }
 
+/** Throws on a refusal. */
+export const requestOf = async (url: string, as: Player | null, route: string, body?: object): Promise<Response> => {
+  const [method, path] = route.split(' ')
+  const isJson = body && !(body instanceof FormData)
+  const response = await fetch(`${url}/api${path}`, {
+    method,
+    body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+    headers: { ...(as && { authorization: `Bearer ${as.token}` }), ...(isJson && { 'content-type': 'application/json' }) },
+  })
+  if (!response.ok) throw new Error(`${route} failed: ${await response.text()}`)
+  return response
+}
+
 export const callerOf =
   (url: string): Stage['call'] =>
-  async (as, route, body) => {
-    const [method, path] = route.split(' ')
-    const isJson = body && !(body instanceof FormData)
-    const response = await fetch(`${url}/api${path}`, {
-      method,
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-      headers: { ...(as && { authorization: `Bearer ${as.token}` }), ...(isJson && { 'content-type': 'application/json' }) },
-    })
-    if (!response.ok) throw new Error(`${route} failed: ${await response.text()}`)
-    return response.json()
-  }
+  async (as, route, body) =>
+    (await requestOf(url, as, route, body)).json()
 
 /** Returns the session's token. */
 export const signInAs = async (call: Stage['call'], email: string): Promise<string> => {
