@@ -102,3 +102,30 @@ test('with replace the sheet is the whole set, and items stay', async () => {
   const { values, weekAgoValues, externalValues } = await itemOf('owl')
   expect([values, weekAgoValues, externalValues]).toEqual([{}, {}, { NP: 40_000 }])
 })
+
+test('another known name of an item places its values, in either set, and adds no twin', async () => {
+  const external = await load(
+    'name,category,NP\nRide-A-Pet Potion,food,0.0065\nFly-A-Pet Potion,food,0.0125\nRide-A-Cow Potion,food,1',
+    {
+      external: true,
+    }
+  )
+  expect(external.unplaced.names).toEqual(['Ride-A-Cow Potion'])
+  expect((await itemOf('fly-a-pet-potion-forever')).externalValues).toEqual({ NP: 1250 })
+
+  expect((await load('name,NP\nride potion,1.5')).added.count).toBe(0)
+  expect(await itemOf('ride-a-pet-potion-forever')).toMatchObject({
+    name: 'Ride A Pet Potion Forever',
+    values: { NP: 150_000 },
+    externalValues: { NP: 650 },
+  })
+  await expect(load('name,NP\nRide Potion,1\nRide A Pet Potion Forever,2')).rejects.toThrow(/^Row 3: .*row 2 says 1/)
+})
+
+test('an item with the exact name comes before one with another name for it', async () => {
+  const as = await server.addPlayer({ moderator: true })
+  await server.call('POST /moderation/items', { as, body: { name: 'Fly-A-Pet Potion', category: 'food', rarity: null } })
+  await load('name,NP\nFly-A-Pet Potion,7\nFly A Pet Potion Forever,8')
+  expect((await itemOf('fly-a-pet-potion')).values).toEqual({ NP: 700_000 })
+  expect((await itemOf('fly-a-pet-potion-forever')).values).toEqual({ NP: 800_000 })
+})

@@ -1,6 +1,7 @@
 import { nameKeyOf, type Category, type Rarity } from '@pet-trade/core'
 import type { DraftItem } from '#server/features/catalogue/draft'
 import { inTurns } from '#server/features/catalogue/inTurns'
+import { knownKeyOf } from './otherNames'
 import type { SheetRow } from './readSheet'
 
 /** The rows of a sheet that are about one item. */
@@ -70,7 +71,8 @@ export const placeRows = async (rows: SheetRow[], items: Iterable<DraftItem>): P
 
   const entriesByName = new Map<string, Entry[]>()
   await inTurns(rows, (row) => {
-    const { number, name, nameKey, category, rarity } = row
+    const { number, name, category, rarity } = row
+    const nameKey = knownKeyOf(row.nameKey, itemsByName)
     const entry = entriesByName.get(nameKey)?.find((other) => other.category === category && other.rarity === rarity)
     if (entry) entry.rows.push(row)
     else addTo(entriesByName, nameKey, { number, name, category, rarity, rows: [row] })
