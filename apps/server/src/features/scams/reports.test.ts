@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { HOUR_MS, MAX_IMAGE_BYTES } from '@pet-trade/core'
 import { eq } from 'drizzle-orm'
 import sharp from 'sharp'
@@ -68,6 +69,30 @@ test.each([
   const before = await stored()
   const reply = await server.call('POST /reports', { as: await server.addPlayer(), body: await body() })
   expect(reply).toMatchObject({ status, body: { message: expect.stringMatching(message) } })
+  expect(await stored()).toEqual(before)
+})
+
+test('a picture that is cut off at the size limit, just between two packets, is refused and not stored short', async () => {
+  const field = (name, more = '') => `--x\r\nContent-Disposition: form-data; name="${name}"${more}\r\n\r\n`
+  async function* packets() {
+    yield Buffer.from(
+      `${field('gameUsername')}somebody\r\n${field('description')}${STORY}\r\n${field('images', '; filename="a.jpg"')}`
+    )
+    // What fits is a picture that opens.
+    yield Buffer.concat([picture], MAX_IMAGE_BYTES)
+    await sleep(300)
+    yield Buffer.from('the rest\r\n--x--\r\n')
+  }
+  const before = await stored()
+  const headers = {
+    authorization: `Bearer ${(await server.addPlayer()).token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  }
+  const reply = await fetch(`${server.url}/api/reports`, { method: 'POST', headers, body: packets(), duplex: 'half' })
+  expect([reply.status, await reply.json()]).toEqual([
+    413,
+    { code: 'image_too_large', message: 'That picture is larger than 10 MB.' },
+  ])
   expect(await stored()).toEqual(before)
 })
 
