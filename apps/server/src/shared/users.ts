@@ -1,7 +1,10 @@
 import type { Profile } from '@pet-trade/core/api/accounts'
 import type { UserSummary } from '@pet-trade/core/api/users'
+import { eq } from 'drizzle-orm'
 import type { Config } from '#server/config'
+import type { Db } from '#server/db/database'
 import { users, type UserRow } from '#server/db/schema/accounts'
+import { notFound } from '#server/http/errors'
 import { imageUrlOf } from './images'
 
 export const isProAt = ({ proExpiresAt }: Pick<UserRow, 'proExpiresAt'>, now: Date): boolean =>
@@ -10,6 +13,16 @@ export const isProAt = ({ proExpiresAt }: Pick<UserRow, 'proExpiresAt'>, now: Da
 export const isModerator = ({ email }: Pick<UserRow, 'email'>, config: Config): boolean => config.MODERATOR_EMAILS.includes(email)
 
 export const hasProfile = ({ displayName }: Pick<UserRow, 'displayName'>): boolean => displayName !== ''
+
+/** Undefined also for an account that has not chosen its names, which nobody else can see yet. */
+export const findPlayer = async (db: Db, userId: string): Promise<UserRow | undefined> =>
+  (await db.select().from(users).where(eq(users.id, userId))).find(hasProfile)
+
+export const requirePlayer = async (db: Db, userId: string): Promise<UserRow> => {
+  const user = await findPlayer(db, userId)
+  if (!user) throw notFound('player')
+  return user
+}
 
 const { id, displayName, gameUsername, avatarId, proExpiresAt, ratingSum, ratingCount } = users
 

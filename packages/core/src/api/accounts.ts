@@ -16,7 +16,7 @@ export const emailSchema = z
   .max(254, { error: 'That address is too long.', abort: true })
   .regex(z.regexes.email, 'Enter an e-mail address, such as name@example.com.')
 
-export const codeSchema = z
+const codeSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits of your code.`)
@@ -41,7 +41,7 @@ export type SignInMethods = z.infer<typeof signInMethodsSchema>
 /** Spaces, and the characters that are drawn as nothing. */
 const BLANKS = /[\s\u00ad\u115f\u1160\u200b-\u200f\u2060-\u206f\u2800\u3164\uffa0]/g
 
-export const namesSchema = z.object({
+const namesSchema = z.object({
   displayName: publicTextSchema(3, MAX_NAME_LENGTH)
     .regex(/^[^\t\n\r\u2028\u2029]*$/, 'Keep your name on one line.')
     .refine((name) => name.replace(BLANKS, '') !== '', 'Use a name that others can see.'),

@@ -9,7 +9,7 @@ export type Ranking = z.infer<typeof rankingSchema>
 const moverSchema = z.object({ itemId: z.string(), form: z.enum(FORMS), from: z.number(), to: z.number() })
 export type Mover = z.infer<typeof moverSchema>
 
-export const activitySchema = z.object({
+const activitySchema = z.object({
   countedAt: timeSchema,
   /** In the last 24 hours. */
   mostOffered: rankingSchema,
@@ -25,7 +25,7 @@ export const analyticsSchema = activitySchema.extend({ risers: z.array(moverSche
 export type Analytics = z.infer<typeof analyticsSchema>
 
 /** Trades and offers that hold an item, in any form. `offeredBefore` is for the 24 hours before the last 24. */
-export const itemActivitySchema = z.object({ offered: z.number(), offeredBefore: z.number(), wanted: z.number() })
+const itemActivitySchema = z.object({ offered: z.number(), offeredBefore: z.number(), wanted: z.number() })
 export type ItemActivity = z.infer<typeof itemActivitySchema>
 
 export const itemMarketSchema = itemActivitySchema.extend({ dayAgoValues: z.partialRecord(z.enum(FORMS), z.number()) })

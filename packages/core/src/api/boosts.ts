@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { MAX_VIEWS_IN_BATCH } from '../boosts/rules'
-import { timeSchema } from './common'
+import { cursorQuerySchema, timeSchema } from './common'
 import { tradeSummarySchema } from './tradeSummary'
 
 const hourly = z.array(z.int())
@@ -15,7 +15,7 @@ export const boostTimesSchema = z.object({
 })
 export type BoostTimes = z.infer<typeof boostTimesSchema>
 
-export const boostSchema = boostTimesSchema.extend({
+const boostSchema = boostTimesSchema.extend({
   trade: tradeSummarySchema,
   /** False when the trade had been boosted before. `before` is then the time before its first boost. */
   isFirst: z.boolean(),
@@ -24,10 +24,7 @@ export const boostSchema = boostTimesSchema.extend({
 })
 export type Boost = z.infer<typeof boostSchema>
 
-export const boostListQuerySchema = z.object({
-  tradeId: z.uuid().optional(),
-  cursor: z.coerce.number().int().min(1).max(Number.MAX_SAFE_INTEGER).optional(),
-})
+export const boostListQuerySchema = cursorQuerySchema.extend({ tradeId: z.uuid().optional() })
 export const boostListSchema = z.object({ boosts: z.array(boostSchema), nextCursor: z.string().nullable() })
 export type BoostList = z.infer<typeof boostListSchema>
 

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { publicTextSchema, timeSchema, type ErrorReply } from './common'
+import { nextCursorSchema as nextCursor, publicTextSchema, timeSchema, type ErrorReply } from './common'
 import { tradeSummarySchema } from './tradeSummary'
 import { userSummarySchema } from './users'
 
@@ -23,7 +23,7 @@ export const outgoingMessageSchema = z
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>
 
 /** A message without text is a trade card, unless a moderator has hidden it. */
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.uuid(),
   /** Rises in the order in which a conversation's messages were stored. */
   seq: z.int(),
@@ -69,10 +69,7 @@ const conversationRowSchema = z.object({
 })
 export type ConversationRow = z.infer<typeof conversationRowSchema>
 
-/** Every chat list runs from the newest back. A page's `nextCursor` is the `cursor` of the one after it. */
-export const chatPageQuerySchema = z.object({ cursor: z.coerce.number().int().min(1).optional() })
-const nextCursor = z.int().nullable()
-
+/** Every chat list runs from the newest back. */
 export const conversationPageSchema = z.object({ conversations: z.array(conversationRowSchema), nextCursor })
 export type ConversationPage = z.infer<typeof conversationPageSchema>
 

@@ -1,13 +1,19 @@
 import * as z from 'zod'
 import { findContactDetails, type ContactKind } from '../safety/contactDetails'
 
-export const errorSchema = z.object({ code: z.string(), message: z.string() })
-export type ErrorReply = z.infer<typeof errorSchema>
+export interface ErrorReply {
+  code: string
+  message: string
+}
 
 export const timeSchema = z.iso.datetime()
 export const idParamsSchema = z.object({ id: z.uuid() })
 export const itemIdSchema = z.string().regex(/^[a-z0-9-]{1,120}$/, 'That is not an item id.')
 export const doneSchema = z.object({ ok: z.literal(true) })
+
+/** A page's `nextCursor` is the `cursor` of the one after it. */
+export const cursorQuerySchema = z.object({ cursor: z.coerce.number().int().min(1).optional() })
+export const nextCursorSchema = z.int().nullable()
 
 /** A retried request with the same key counts once. */
 export const idempotencyHeadersSchema = z.looseObject({ 'idempotency-key': z.string().min(1).max(200).optional() })

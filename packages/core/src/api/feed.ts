@@ -13,7 +13,7 @@ export const feedQuerySchema = z.object({
 })
 export type FeedQuery = z.infer<typeof feedQuerySchema>
 
-export const feedTradeSchema = tradeSummarySchema.extend({
+const feedTradeSchema = tradeSummarySchema.extend({
   /** On the caller's own list only. */
   waitingOffers: z.int().optional(),
 })

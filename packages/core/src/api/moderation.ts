@@ -1,7 +1,6 @@
 import * as z from 'zod'
 import { CASE_ACTIONS, CASE_STATUSES, FLAG_KINDS, FLAG_REASONS } from '../safety/reports'
-import { idParamsSchema, timeSchema } from './common'
-import { cursorQuerySchema, nextCursorSchema } from './scams'
+import { cursorQuerySchema, idParamsSchema, nextCursorSchema, timeSchema } from './common'
 import { tradeSummarySchema } from './tradeSummary'
 import { userSummarySchema } from './users'
 
@@ -12,7 +11,7 @@ export type Flag = z.infer<typeof flagSchema>
 export const flagReceiptSchema = z.object({ caseId: z.uuid() })
 export type FlagReceipt = z.infer<typeof flagReceiptSchema>
 
-export const caseSchema = z.object({
+const caseSchema = z.object({
   id: z.uuid(),
   kind: z.enum(FLAG_KINDS),
   status: z.enum(CASE_STATUSES),
@@ -35,7 +34,7 @@ export type CasePage = z.infer<typeof casePageSchema>
 export const waitingCountsSchema = z.object({ scamReports: z.int(), cases: z.int() })
 export type WaitingCounts = z.infer<typeof waitingCountsSchema>
 
-export const logEntrySchema = z.object({
+const logEntrySchema = z.object({
   seq: z.int(),
   /** The moderator's display name. Null for the command line or a deleted account. */
   moderator: z.string().nullable(),
@@ -43,7 +42,6 @@ export const logEntrySchema = z.object({
   detail: z.string(),
   at: timeSchema,
 })
-export type LogEntry = z.infer<typeof logEntrySchema>
 
 export const logPageSchema = z.object({ entries: z.array(logEntrySchema), nextCursor: nextCursorSchema })
 export type LogPage = z.infer<typeof logPageSchema>

@@ -2,7 +2,7 @@ import * as z from 'zod'
 import { REPORT_LENGTH } from '../safety/reports'
 import { REPORT_STATUSES, SCAM_STATUSES } from '../safety/scamStatus'
 import { cleanUsername, isReportableUsername } from '../safety/usernames'
-import { textSchema, timeSchema } from './common'
+import { cursorQuerySchema, nextCursorSchema, textSchema, timeSchema } from './common'
 
 /** The text of a scam report. Only moderators read the description, so it may quote a scammer's link. */
 export const scamReportFormSchema = z.object({
@@ -22,7 +22,7 @@ export const reportReceiptSchema = z.object({ id: z.uuid(), status: z.enum(REPOR
 export type ReportReceipt = z.infer<typeof reportReceiptSchema>
 
 /** A report as its reporter and the moderators see it. It never says who made it. */
-export const scamReportSchema = reportReceiptSchema.extend({
+const scamReportSchema = reportReceiptSchema.extend({
   gameUsername: z.string(),
   /** Null once the reporter has deleted their account. */
   description: z.string().nullable(),
@@ -30,9 +30,6 @@ export const scamReportSchema = reportReceiptSchema.extend({
   createdAt: timeSchema,
 })
 export type ScamReport = z.infer<typeof scamReportSchema>
-
-export const cursorQuerySchema = z.object({ cursor: z.coerce.number().int().min(1).optional() })
-export const nextCursorSchema = z.int().nullable()
 
 export const scamReportPageSchema = z.object({ reports: z.array(scamReportSchema), nextCursor: nextCursorSchema })
 export type ScamReportPage = z.infer<typeof scamReportPageSchema>
@@ -48,7 +45,7 @@ export type Decision = z.infer<typeof decisionSchema>
 
 export const scammerQuerySchema = z.object({ username: textSchema(0, 100) })
 
-export const scammerSchema = z.object({
+const scammerSchema = z.object({
   gameUsername: z.string(),
   status: z.enum(SCAM_STATUSES),
   /** Confirmed and pending reports. */

@@ -47,8 +47,6 @@ export const tradeDetailSchema = tradeSummarySchema.extend({
 })
 export type TradeDetail = z.infer<typeof tradeDetailSchema>
 
-export const pageQuerySchema = z.object({ cursor: z.coerce.number().int().min(1).optional() })
-
 const myOfferSchema = offerSchema.extend({ trade: tradeSummarySchema })
 export type MyOffer = z.infer<typeof myOfferSchema>
 

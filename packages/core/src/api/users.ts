@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { timeSchema } from './common'
 
-export const ROLES = ['user', 'moderator'] as const
+const ROLES = ['user', 'moderator'] as const
 
 /** What anyone may see of a player, wherever one is shown. Never the e-mail address. */
 export const userSummarySchema = z.object({

@@ -3,7 +3,7 @@ import { nameKeyOf } from '../catalogue/names'
 import { perCatalogue } from '../search/catalogueSearch'
 import { UNITS_PER_POINT } from '../values/units'
 
-export const TRADE_UNITS = ['points', 'sharks', 'frosts'] as const
+const TRADE_UNITS = ['points', 'sharks', 'frosts'] as const
 export type TradeUnit = (typeof TRADE_UNITS)[number]
 
 const referencesOf = perCatalogue(({ items }) => {

@@ -2,6 +2,7 @@ import fc from 'fast-check'
 import { afterEach, describe, expect, test, vi } from 'vitest'
 import * as core from '../index'
 import { aCatalogue, anItem } from '../testing/items'
+import { aPet } from '../testing/pets'
 
 const {
   applyEdit,
@@ -25,16 +26,6 @@ const rules = {
   ),
 }
 const BORN = { stage: 'newborn', tasks: 0 }
-let count = 0
-const aPet = (fields = {}) => ({
-  id: `p${count++}`,
-  itemId: 'owl',
-  form: 'NP',
-  nickname: null,
-  remindAt: null,
-  ...BORN,
-  ...fields,
-})
 const grown = (total, fields) => Array.from({ length: total }, () => aPet({ stage: 'full_grown', ...fields }))
 const after = (pets, ...edits) => edits.reduce((state, edit) => applyEdit(state, edit, rules), { pets, taskDays: {} })
 

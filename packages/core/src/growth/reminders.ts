@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../time'
 import type { Pet } from './pet'
 
-export const REMINDER_PRESETS = ['quarterHour', 'hour', 'evening', 'tomorrow'] as const
+const REMINDER_PRESETS = ['quarterHour', 'hour', 'evening', 'tomorrow'] as const
 export type ReminderPreset = (typeof REMINDER_PRESETS)[number]
 
 export const SNOOZE_MS = 15 * MINUTE_MS

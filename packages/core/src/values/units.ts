@@ -1,6 +1,6 @@
 /** Values are whole units, so that sums and the verdict are exact. */
 export const UNITS_PER_POINT = 100_000
-export const MAX_POINTS = 10_000_000
+const MAX_POINTS = 10_000_000
 export const MAX_UNITS = MAX_POINTS * UNITS_PER_POINT
 
 const DECIMALS = 5

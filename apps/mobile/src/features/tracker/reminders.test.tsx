@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto'
 import { HOUR_MS, MINUTE_MS } from '@pet-trade/core'
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
@@ -8,6 +7,7 @@ import { restoreDevice } from '@/app/restoreDevice'
 import { usePetQueue, useTracked } from '@/store/pets'
 import { deliverDue, phone, resetPhone, tapNotification } from '@/testing/fakeNotifications'
 import { aPlayer, renderApp } from '@/testing/renderApp'
+import { aPet } from '../../../../../packages/core/src/testing/pets'
 import { editPets } from './editPets'
 import { reconcileReminders } from './reminderSchedule'
 
@@ -20,16 +20,6 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks())
 
 const inMinutes = (minutes) => new Date(now + minutes * MINUTE_MS).toISOString()
-const aPet = (fields) => ({
-  id: randomUUID(),
-  itemId: 'owl',
-  form: 'NP',
-  nickname: null,
-  stage: 'newborn',
-  tasks: 0,
-  remindAt: null,
-  ...fields,
-})
 const offline = () => Promise.reject(new Error('offline'))
 const launch = (pets, open, isPro = true) =>
   renderApp({

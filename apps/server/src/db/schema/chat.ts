@@ -24,7 +24,7 @@ export const conversations = pgTable(
   (table) => [index().on(table.tradeId).where(isNotNull(table.tradeId))]
 )
 
-export const conversationRef = () =>
+const conversationRef = () =>
   uuid()
     .notNull()
     .references(() => conversations.id, { onDelete: 'cascade' })

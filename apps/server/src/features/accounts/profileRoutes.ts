@@ -2,18 +2,17 @@ import { HOUR_MS, MAX_IMAGE_BYTES } from '@pet-trade/core'
 import { AVATAR_SIDE, profileEditSchema, profileSchema } from '@pet-trade/core/api/accounts'
 import { doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
 import { meSchema, type Me } from '@pet-trade/core/api/users'
-import { and, eq, ne } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import type { Api, Context } from '#server/context'
 import { users, type UserRow } from '#server/db/schema/accounts'
 import { requireAccess, viewerOf } from '#server/http/access'
-import { notFound } from '#server/http/errors'
 import { reencodeImage } from '#server/shared/images'
 import { meOf, updateAccount } from '#server/shared/me'
 import { logModeration } from '#server/shared/moderationLog'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
 import { reopenStrandedTrades } from '#server/shared/strandedTrades'
 import { uploadOf } from '#server/shared/uploads'
-import { profileOf } from '#server/shared/users'
+import { profileOf, requirePlayer } from '#server/shared/users'
 import { replaceAvatar, saveProfile } from './profiles'
 
 const EDITS: Rate = { name: 'profile-edits', max: 60, windowMs: HOUR_MS }
@@ -28,15 +27,6 @@ export const profileRoutes = (api: Api, context: Context): void => {
   const announce = (user: UserRow): Me => {
     live.refresh([user.id], 'me')
     return meOf(user, config, clock.now())
-  }
-
-  const findPlayer = async (id: string): Promise<UserRow> => {
-    const [user] = await db
-      .select()
-      .from(users)
-      .where(and(eq(users.id, id), ne(users.displayName, '')))
-    if (!user) throw notFound('player')
-    return user
   }
 
   api.get('/me', { config: signedIn, schema: repliesMe }, (request) => meOf(viewerOf(request), config, clock.now()))
@@ -74,11 +64,11 @@ export const profileRoutes = (api: Api, context: Context): void => {
   const ofPlayer = { params: idParamsSchema, response: { 200: profileSchema } }
 
   api.get('/users/:id', { config: { access: 'anonymous' }, schema: ofPlayer }, async ({ params }) =>
-    profileOf(await findPlayer(params.id), clock.now())
+    profileOf(await requirePlayer(db, params.id), clock.now())
   )
 
   api.post('/users/:id/clear', { config: { access: 'moderator' }, schema: ofPlayer }, async (request) => {
-    const { id } = await findPlayer(request.params.id)
+    const { id } = await requirePlayer(db, request.params.id)
     // The log outlives accounts, so it does not name the player.
     const detail = 'Removed a player’s picture and bio'
     const cleared = await db.transaction(async (tx) => {

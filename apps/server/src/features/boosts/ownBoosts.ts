@@ -1,14 +1,13 @@
 import { BOOST_MS, DAILY_BOOSTS, nextUtcMidnight } from '@pet-trade/core'
 import type { BoostAllowance, BoostList, BoostTimes } from '@pet-trade/core/api/boosts'
-import { and, desc, eq, gt, lt } from 'drizzle-orm'
+import { and, desc, eq, gt } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { boosts, type BoostRow } from '#server/db/schema/boosts'
 import { duringOf } from '#server/shared/boostTallies'
 import { usedToday } from '#server/shared/dailyCounters'
+import { pageOf, pagingBy } from '#server/shared/paging'
 import { findTradeSummaries } from '#server/shared/tradeSummaries'
 import { isBarred } from './startBoost'
-
-const PAGE_SIZE = 20
 
 export const timesOf = ({ id, tradeId, startedAt, endsAt }: BoostRow): BoostTimes => ({
   id,
@@ -38,30 +37,20 @@ export const listBoosts = async (
   { tradeId, cursor }: { tradeId?: string; cursor?: number }
 ): Promise<BoostList> => {
   const now = clock.now()
-  const rows = await db
-    .select()
-    .from(boosts)
-    .where(
-      and(
-        eq(boosts.ownerId, userId),
-        tradeId ? eq(boosts.tradeId, tradeId) : undefined,
-        cursor ? lt(boosts.seq, cursor) : undefined
-      )
-    )
-    .orderBy(desc(boosts.seq))
-    .limit(PAGE_SIZE + 1)
-  const page = rows.slice(0, PAGE_SIZE)
+  const { after, order, limit } = pagingBy(boosts.seq, 'newest', cursor)
+  const isAsked = and(eq(boosts.ownerId, userId), tradeId ? eq(boosts.tradeId, tradeId) : undefined, after)
+  const { rows, nextCursor } = pageOf(await db.select().from(boosts).where(isAsked).orderBy(order).limit(limit))
   const trades = await findTradeSummaries(
     db,
-    page.map((boost) => boost.tradeId),
+    rows.map((boost) => boost.tradeId),
     now
   )
-  const withResults = page.map(async (boost) => ({
+  const withResults = rows.map(async (boost) => ({
     ...timesOf(boost),
     trade: trades.get(boost.tradeId)!,
     isFirst: boost.isFirst,
     before: boost.before,
     during: await duringOf(db, boost, now),
   }))
-  return { boosts: await Promise.all(withResults), nextCursor: rows.length > PAGE_SIZE ? String(page.at(-1)!.seq) : null }
+  return { boosts: await Promise.all(withResults), nextCursor: nextCursor?.toString() ?? null }
 }

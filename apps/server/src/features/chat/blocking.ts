@@ -4,11 +4,10 @@ import { and, desc, eq, lt } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { blocks } from '#server/db/schema/chat'
-import { invalid, notFound } from '#server/http/errors'
+import { invalid } from '#server/http/errors'
+import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/shared/paging'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
-import { userSummaryColumns, userSummaryOf } from '#server/shared/users'
-import { NEWEST, PAGE_SIZE, pageOf } from './paging'
-import { findPlayer } from './players'
+import { requirePlayer, userSummaryColumns, userSummaryOf } from '#server/shared/users'
 
 const BLOCKING_RATE: Rate = { name: 'block', max: 60, windowMs: MINUTE_MS }
 
@@ -16,8 +15,7 @@ const BLOCKING_RATE: Rate = { name: 'block', max: 60, windowMs: MINUTE_MS }
 export const setBlocked = async (context: Context, blockerId: string, playerId: string, isBlocked: boolean): Promise<void> => {
   const { db, clock, live } = context
   await limitRate(context, BLOCKING_RATE, blockerId)
-  const blockedId = (await findPlayer(context, playerId))?.id
-  if (!blockedId) throw notFound('player')
+  const { id: blockedId } = await requirePlayer(db, playerId)
   if (blockedId === blockerId) throw invalid('id', 'You cannot block yourself.')
 
   const changed = await (
@@ -37,7 +35,7 @@ export const listBlocked = async ({ db, clock }: Context, blockerId: string, cur
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(and(eq(blocks.blockerId, blockerId), lt(blocks.seq, cursor)))
     .orderBy(desc(blocks.seq))
-    .limit(PAGE_SIZE + 1)
-  const { rows, nextCursor } = pageOf(fetched, ({ seq }) => seq)
+    .limit(CHAT_PAGE_SIZE + 1)
+  const { rows, nextCursor } = pageOf(fetched, CHAT_PAGE_SIZE)
   return { players: rows.map(({ player }) => userSummaryOf(player, clock.now())), nextCursor }
 }

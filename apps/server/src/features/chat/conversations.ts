@@ -3,20 +3,23 @@ import type { Conversation, OpenConversation } from '@pet-trade/core/api/chat'
 import { eq } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { conversationMembers, conversations } from '#server/db/schema/chat'
-import { invalid, notFound } from '#server/http/errors'
+import { invalid } from '#server/http/errors'
 import { isBlockedBetween } from '#server/shared/blocks'
 import { hashOf } from '#server/shared/hash'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
+import { findPlayer, requirePlayer, userSummaryOf } from '#server/shared/users'
 import { requireMembership } from './membership'
-import { findPlayer } from './players'
 import { findShownTrade } from './tradeCards'
 
 const OPENING_RATE: Rate = { name: 'open-conversation', max: 30, windowMs: MINUTE_MS }
 
 export const findConversation = async (context: Context, id: string, viewerId: string): Promise<Conversation> => {
   const { peerId, pinnedTradeId, blockedBy } = await requireMembership(context.db, id, viewerId)
-  const [peer, trade] = await Promise.all([peerId ? findPlayer(context, peerId) : null, findShownTrade(context, pinnedTradeId)])
-  return { id, peer, trade, blockedBy }
+  const [peer, trade] = await Promise.all([
+    peerId ? findPlayer(context.db, peerId) : null,
+    findShownTrade(context, pinnedTradeId),
+  ])
+  return { id, peer: peer ? userSummaryOf(peer, context.clock.now()) : null, trade, blockedBy }
 }
 
 /** A second caller waits on the unique hash for the first to commit, and then gets its conversation. */
@@ -49,7 +52,7 @@ export const openConversation = async (
 ): Promise<Conversation> => {
   if (userId === viewerId) throw invalid('userId', 'You cannot chat with yourself.')
   await limitRate(context, OPENING_RATE, viewerId)
-  if (!(await findPlayer(context, userId))) throw notFound('player')
+  await requirePlayer(context.db, userId)
 
   const pair: [string, string] = [viewerId, userId]
   const { id, tradeId: pinnedId } = await conversationOfPair(context, pair)

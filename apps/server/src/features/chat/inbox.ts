@@ -6,27 +6,27 @@ import { prepared } from '#server/db/prepared'
 import { users } from '#server/db/schema/accounts'
 import { conversationMembers as members, messages } from '#server/db/schema/chat'
 import { notFound } from '#server/http/errors'
+import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/shared/paging'
 import { userSummaryColumns, userSummaryOf } from '#server/shared/users'
 import { isOtherMember, mine, theirs } from './membership'
-import { NEWEST, PAGE_SIZE, pageOf } from './paging'
 import { previewOf } from './thread'
 
 const conversationsBefore = prepared((db) =>
   db
-    .select({ unreadCount: mine.unreadCount, message: messages, peer: userSummaryColumns })
+    .select({ seq: messages.seq, unreadCount: mine.unreadCount, message: messages, peer: userSummaryColumns })
     .from(mine)
     .innerJoin(messages, and(eq(messages.conversationId, mine.conversationId), eq(messages.seq, mine.lastSeq)))
     .leftJoin(theirs, isOtherMember)
     .leftJoin(users, eq(users.id, theirs.userId))
     .where(and(eq(mine.userId, sql.placeholder('userId')), lt(mine.lastSeq, sql.placeholder('cursor'))))
     .orderBy(desc(mine.lastSeq))
-    .limit(PAGE_SIZE + 1)
+    .limit(CHAT_PAGE_SIZE + 1)
     .prepare('chat_conversations_before')
 )
 
 /** The player's conversations that hold a message, the latest first. */
 export const listConversations = async ({ db, clock }: Context, userId: string, cursor = NEWEST): Promise<ConversationPage> => {
-  const { rows, nextCursor } = pageOf(await conversationsBefore(db).execute({ userId, cursor }), ({ message }) => message.seq)
+  const { rows, nextCursor } = pageOf(await conversationsBefore(db).execute({ userId, cursor }), CHAT_PAGE_SIZE)
   const conversations = rows.map(({ unreadCount, message, peer }) => ({
     id: message.conversationId,
     peer: peer && userSummaryOf(peer, clock.now()),

@@ -1,6 +1,5 @@
 import {
   blockedPageSchema,
-  chatPageQuerySchema as querystring,
   conversationPageSchema,
   conversationSchema,
   messagePageSchema,
@@ -8,7 +7,7 @@ import {
   sendableTradesSchema,
   unreadSchema,
 } from '@pet-trade/core/api/chat'
-import { doneSchema, idParamsSchema as params } from '@pet-trade/core/api/common'
+import { cursorQuerySchema as querystring, doneSchema, idParamsSchema as params } from '@pet-trade/core/api/common'
 import type { Api, Context, Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { listBlocked, setBlocked } from './blocking'

@@ -3,7 +3,7 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { messages, type MessageRow } from '#server/db/schema/chat'
-import { NEWEST, PAGE_SIZE, pageOf } from './paging'
+import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/shared/paging'
 import { findShownTrades } from './tradeCards'
 
 /** A message as the conversation list shows it, without its trade. */
@@ -30,11 +30,11 @@ const messagesBefore = prepared((db) =>
     .from(messages)
     .where(and(eq(messages.conversationId, sql.placeholder('conversationId')), lt(messages.seq, sql.placeholder('cursor'))))
     .orderBy(desc(messages.seq))
-    .limit(PAGE_SIZE + 1)
+    .limit(CHAT_PAGE_SIZE + 1)
     .prepare('chat_messages_before')
 )
 
 export const listMessages = async (context: Context, conversationId: string, cursor = NEWEST): Promise<MessagePage> => {
-  const { rows, nextCursor } = pageOf(await messagesBefore(context.db).execute({ conversationId, cursor }), ({ seq }) => seq)
+  const { rows, nextCursor } = pageOf(await messagesBefore(context.db).execute({ conversationId, cursor }), CHAT_PAGE_SIZE)
   return { messages: await messagesOf(context, rows), nextCursor }
 }

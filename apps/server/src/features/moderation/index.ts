@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@pet-trade/core'
-import { doneSchema } from '@pet-trade/core/api/common'
+import { cursorQuerySchema, doneSchema } from '@pet-trade/core/api/common'
 import {
   caseActionParamsSchema,
   casePageSchema,
@@ -9,7 +9,6 @@ import {
   logPageSchema,
   waitingCountsSchema,
 } from '@pet-trade/core/api/moderation'
-import { cursorQuerySchema } from '@pet-trade/core/api/scams'
 import type { Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { refreshModerators } from '#server/shared/moderators'

@@ -6,7 +6,7 @@ import { users } from '#server/db/schema/accounts'
 import { messages } from '#server/db/schema/chat'
 import { cases, flags } from '#server/db/schema/safety'
 import { trades } from '#server/db/schema/trades'
-import { pageOf, pagingBy } from '#server/shared/queuePaging'
+import { pageOf, pagingBy } from '#server/shared/paging'
 import { findTradeSummaries } from '#server/shared/tradeSummaries'
 import { userSummaryColumns, userSummaryOf } from '#server/shared/users'
 

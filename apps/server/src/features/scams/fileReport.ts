@@ -4,13 +4,12 @@ import type { ReportReceipt } from '@pet-trade/core/api/scams'
 import { and, eq } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
-import { users } from '#server/db/schema/accounts'
 import { scamEvidence, scamReports, scamStatements } from '#server/db/schema/safety'
 import { images } from '#server/db/schema/system'
-import { signInFirst } from '#server/http/access'
 import { Refusal } from '#server/http/errors'
 import { hashOf } from '#server/shared/hash'
 import { reencodeImage } from '#server/shared/images'
+import { lockAccount } from '#server/shared/me'
 import type { SentReport } from './readReportForm'
 
 const receiptColumns = { id: scamReports.id, status: scamReports.status }
@@ -40,8 +39,7 @@ export const fileReport = async ({ db, clock }: Context, reporterId: string, sen
 
   return db.transaction(async (tx) => {
     // Holding the account makes one player's reports happen one at a time.
-    const [reporter] = await tx.select({ id: users.id }).from(users).where(eq(users.id, reporterId)).for('no key update')
-    if (!reporter) throw signInFirst()
+    await lockAccount(tx, reporterId)
     const earlier = await findSent(tx, reporterId, fingerprint)
     if (earlier) return earlier
 

@@ -1,7 +1,6 @@
 import { HOUR_MS } from '@pet-trade/core'
-import { doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
+import { cursorQuerySchema, doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
 import {
-  cursorQuerySchema,
   decisionSchema,
   playerWarningsSchema,
   reportQueueQuerySchema,

@@ -6,21 +6,12 @@ import { users } from '#server/db/schema/accounts'
 import { petEditReceipts, pets as petRows } from '#server/db/schema/pets'
 import { moderationLog } from '#server/db/schema/safety'
 import { serverForTests } from '#server/testing/serverForTests'
+import { aPet } from '../../../../../packages/core/src/testing/pets'
 
 const server = serverForTests()
 
 const aPro = () => server.addPlayer({ pro: true })
 const inMinutes = (minutes) => new Date(server.clock.now().getTime() + minutes * MINUTE_MS).toISOString()
-const aPet = (fields) => ({
-  id: randomUUID(),
-  itemId: 'owl',
-  form: 'NP',
-  nickname: null,
-  stage: 'newborn',
-  tasks: 0,
-  remindAt: null,
-  ...fields,
-})
 const several = (length, fields) => Array.from({ length }, () => aPet(fields))
 const queued = (...edits) => edits.map((edit) => ({ id: randomUUID(), edit }))
 const send = (as, edits, revision) => server.call('POST /pets/edits', { as, body: { edits, revision } })

@@ -1,12 +1,16 @@
 import { MINUTE_MS } from '@pet-trade/core'
-import { doneSchema, idempotencyHeadersSchema as headers, idParamsSchema as params } from '@pet-trade/core/api/common'
+import {
+  cursorQuerySchema as querystring,
+  doneSchema,
+  idempotencyHeadersSchema as headers,
+  idParamsSchema as params,
+} from '@pet-trade/core/api/common'
 import {
   createdSchema,
   myOffersPageSchema,
   newOfferSchema,
   newRatingSchema,
   newTradeSchema,
-  pageQuerySchema as querystring,
   postAllowanceSchema,
   savedTradesPageSchema,
   tradeDetailSchema,

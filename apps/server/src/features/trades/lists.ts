@@ -5,24 +5,16 @@ import { prepared } from '#server/db/prepared'
 import { users } from '#server/db/schema/accounts'
 import { savedTrades } from '#server/db/schema/tradeMarks'
 import { offers, trades } from '#server/db/schema/trades'
+import { NEWEST, PAGE_SIZE, pageOf } from '#server/shared/paging'
 import { tradeSummaryColumns, tradeSummaryOf } from '#server/shared/tradeSummaries'
 import { offerColumns, offerOf } from './detail'
-
-const PAGE_SIZE = 20
-const NEWEST = Number.MAX_SAFE_INTEGER
 
 const userId = sql.placeholder('userId')
 const cursor = sql.placeholder('cursor')
 
-/** The queries read one row more than a page, to tell whether another follows. */
-const pageOf = <Row extends { position: number }>(rows: Row[]): { rows: Row[]; nextCursor: string | null } => ({
-  rows: rows.slice(0, PAGE_SIZE),
-  nextCursor: rows.length > PAGE_SIZE ? String(rows[PAGE_SIZE - 1]!.position) : null,
-})
-
 const myOffersQuery = prepared((db) =>
   db
-    .select({ ...tradeSummaryColumns, offer: offerColumns, position: offers.seq })
+    .select({ ...tradeSummaryColumns, offer: offerColumns, seq: offers.seq })
     .from(offers)
     .innerJoin(trades, eq(trades.id, offers.tradeId))
     .innerJoin(users, eq(users.id, trades.ownerId))
@@ -38,12 +30,12 @@ export const myOffersOf = async ({ db, clock }: Context, viewerId: string, befor
     const trade = tradeSummaryOf(row, clock.now())
     return { ...offerOf(row.offer, trade.status), trade }
   })
-  return { offers: withTrades, nextCursor }
+  return { offers: withTrades, nextCursor: nextCursor?.toString() ?? null }
 }
 
 const savedQuery = prepared((db) =>
   db
-    .select({ ...tradeSummaryColumns, position: savedTrades.seq })
+    .select({ ...tradeSummaryColumns, seq: savedTrades.seq })
     .from(savedTrades)
     .innerJoin(trades, eq(trades.id, savedTrades.tradeId))
     .innerJoin(users, eq(users.id, trades.ownerId))
@@ -55,5 +47,5 @@ const savedQuery = prepared((db) =>
 
 export const savedTradesOf = async ({ db, clock }: Context, viewerId: string, before = NEWEST): Promise<SavedTradesPage> => {
   const { rows, nextCursor } = pageOf(await savedQuery(db).execute({ userId: viewerId, cursor: before }))
-  return { trades: rows.map((row) => tradeSummaryOf(row, clock.now())), nextCursor }
+  return { trades: rows.map((row) => tradeSummaryOf(row, clock.now())), nextCursor: nextCursor?.toString() ?? null }
 }

@@ -12,7 +12,7 @@ import { tokenize, type Token } from './tokens'
 import { splitWords } from './words'
 
 /** A trade's link does not count towards it, so that any shared text can be pasted whole. Give the field no `maxLength`. */
-export const MAX_TYPED_LENGTH = 1000
+const MAX_TYPED_LENGTH = 1000
 
 export type TypedRefusal = 'tooLong' | 'tooManyItems' | 'nothingFound' | 'damagedLink'
 

@@ -1,6 +1,10 @@
 import { asc, desc, gt, lt, type Column, type SQL } from 'drizzle-orm'
 
-const PAGE_SIZE = 20
+export const PAGE_SIZE = 20
+export const CHAT_PAGE_SIZE = 40
+
+/** The cursor of a first page: every `seq` is below it. */
+export const NEWEST = Number.MAX_SAFE_INTEGER
 
 interface Paging {
   after: SQL | undefined
@@ -14,7 +18,11 @@ export const pagingBy = (seq: Column, first: 'oldest' | 'newest', cursor: number
   return { after: cursor === undefined ? undefined : beyond(seq, cursor), order: direction(seq), limit: PAGE_SIZE + 1 }
 }
 
-export const pageOf = <Row extends { seq: number }>(fetched: Row[]): { rows: Row[]; nextCursor: number | null } => ({
-  rows: fetched.slice(0, PAGE_SIZE),
-  nextCursor: fetched.length > PAGE_SIZE ? fetched[PAGE_SIZE - 1]!.seq : null,
+/** Cuts a page from rows that were fetched one beyond its size. */
+export const pageOf = <Row extends { seq: number }>(
+  fetched: Row[],
+  size = PAGE_SIZE
+): { rows: Row[]; nextCursor: number | null } => ({
+  rows: fetched.slice(0, size),
+  nextCursor: fetched.length > size ? fetched[size - 1]!.seq : null,
 })
