@@ -45,7 +45,7 @@ export const endBoostsOfUsername = async (tx: Db, usernameKey: string, now: Date
 }
 
 /**
- * The one way a trade's status changes, inside the transaction that locked it. Leaving `open` ends its boost
+ * Changes a trade's status, inside the transaction that locked it. Leaving `open` ends its boost
  * and declines the offers still waiting. Returns the players whose offers were declined.
  */
 export const setTradeStatus = async (tx: Db, tradeId: string, status: TradeStatus, now: Date): Promise<string[]> => {

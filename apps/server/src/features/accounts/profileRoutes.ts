@@ -10,7 +10,7 @@ import { reencodeImage } from '#server/shared/images'
 import { meOf, updateAccount } from '#server/shared/me'
 import { logModeration } from '#server/shared/moderationLog'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
-import { reopenStrandedTrades } from '#server/shared/strandedTrades'
+import { reopenStrandedTrades, tradesAwaiting } from '#server/shared/strandedTrades'
 import { uploadOf } from '#server/shared/uploads'
 import { profileOf, requirePlayer } from '#server/shared/users'
 import { replaceAvatar, saveProfile } from './profiles'
@@ -40,9 +40,10 @@ export const profileRoutes = (api: Api, context: Context): void => {
 
   api.delete('/me', { config: signedIn, schema: { response: { 200: doneSchema } } }, async (request) => {
     const { id } = viewerOf(request)
+    const awaiting = await tradesAwaiting(db, id)
     await db.delete(users).where(eq(users.id, id))
     live.disconnect(id)
-    await reopenStrandedTrades(context)
+    await reopenStrandedTrades(context, awaiting)
     return { ok: true } as const
   })
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@pet-trade/core'
+import { HOUR_MS } from '@pet-trade/core'
 import {
   cursorQuerySchema as querystring,
   doneSchema,
@@ -76,7 +76,8 @@ const ACTIONS: [method: 'POST' | 'PUT' | 'DELETE', url: string, access: Access, 
 ]
 
 export const tradesFeature: Feature = {
-  jobs: [closeOldTrades, { name: 'reopen-stranded-trades', everyMs: MINUTE_MS, run: reopenStrandedTrades }],
+  // Deleting an account opens its trades at once. The job is for a server that stopped half-way through.
+  jobs: [closeOldTrades, { name: 'reopen-stranded-trades', everyMs: HOUR_MS, run: reopenStrandedTrades }],
   routes: (api, context) => {
     readingRoutes(api, context)
     creatingRoutes(api, context)

@@ -132,7 +132,20 @@ describe('answering an offer', () => {
     expect(await statusesOf(deal.trade, next)).toEqual(['pending', 'accepted'])
   })
 
-  test('a trade opens again when the maker of its accepted offer deletes their account', async () => {
+  test('deleting an account opens at once the trades that had accepted its offers, and no others', async () => {
+    const [left, kept, done] = [await accepted(), await accepted(), await offered()]
+    const outbid = await offered()
+    await offer(left.visitor, outbid.trade)
+    await answer(outbid.owner, outbid.offerId, 'accept')
+    await answer(done.owner, (await offer(left.visitor, done.trade)).body.id, 'accept')
+    await server.call(`POST /trades/${done.trade.id}/complete`, { as: done.owner })
+
+    await server.call('DELETE /me', { as: left.visitor })
+    const statuses = await Promise.all([left, kept, outbid, done].map(({ trade }) => statusesOf(trade)))
+    expect(statuses.flat()).toEqual(['open', 'pending', 'pending', 'completed'])
+  })
+
+  test('a job opens a trade that a deletion, stopped half-way, left without its accepted offer', async () => {
     const [left, kept] = [await accepted(), await accepted()]
     await server.db.delete(users).where(eq(users.id, left.visitor.id))
     expect((await server.call(`POST /trades/${left.trade.id}/complete`, { as: left.owner })).status).toBe(409)

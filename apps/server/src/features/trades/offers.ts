@@ -84,7 +84,13 @@ export const answerOffer = async (context: Context, viewer: Viewer, offerId: str
     if (offer.status === 'declined' || offer.status === 'withdrawn')
       throw new Refusal(409, `offer_${offer.status}`, `That offer was already ${offer.status}.`)
 
-    await change.tx.update(offers).set({ status: answer }).where(eq(offers.id, offerId))
+    const [answered] = await change.tx
+      .update(offers)
+      .set({ status: answer })
+      .where(eq(offers.id, offerId))
+      .returning({ id: offers.id })
+    // Its maker has just deleted their account.
+    if (!answered) throw notFound('offer')
     await (answer === 'accepted' ? accept : drop)(change, offer)
     change.tell(offer.fromUserId)
   })
