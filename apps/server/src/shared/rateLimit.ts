@@ -30,14 +30,17 @@ const countCall = prepared((db) => {
     .prepare('count_call')
 })
 
+export const tooFast = (waitMs: number): Refusal => {
+  const minutes = Math.ceil(waitMs / MINUTE_MS)
+  return new Refusal(429, 'too_fast', `That is too many tries. Wait ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`)
+}
+
 /** Counts a call by `who` in the database, so that every process sees it, and refuses past the rate. Call it outside a transaction. */
 export const limitRate = async ({ db, clock }: Pick<Context, 'db' | 'clock'>, rate: Rate, who: string): Promise<void> => {
   const now = clock.now()
   const endsAt = new Date(now.getTime() + rate.windowMs)
   const [window] = await countCall(db).execute({ keyHash: keyHashOf(rate, who), endsAt, now: now.toISOString() })
-  if (window!.count <= rate.max) return
-  const minutes = Math.ceil((window!.endsAt.getTime() - now.getTime()) / MINUTE_MS)
-  throw new Refusal(429, 'too_fast', `That is too many tries. Wait ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`)
+  if (window!.count > rate.max) throw tooFast(window!.endsAt.getTime() - now.getTime())
 }
 
 export const resetRate = async ({ db }: Pick<Context, 'db'>, rate: Rate, who: string): Promise<void> =>

@@ -1,6 +1,8 @@
 import { itemParamsSchema } from '@pet-trade/core/api/catalogueAdmin'
 import { historyQuerySchema, historySchema } from '@pet-trade/core/api/history'
 import type { Feature } from '#server/context'
+import { unparsedReply } from '#server/http/unparsed'
+import { limitReads } from '#server/shared/readLimit'
 import { sendCatalogue } from './catalogueReply'
 import { announceImports } from './draftStore'
 import { historyOf } from './history'
@@ -26,7 +28,9 @@ export const catalogueFeature: Feature = {
       '/items/:id/history',
       {
         config: { access: 'anonymous' },
+        onRequest: limitReads(context),
         schema: { params: itemParamsSchema, querystring: historyQuerySchema, response: { 200: historySchema } },
+        ...unparsedReply,
       },
       ({ params, query }) => historyOf(context, params.id, query.range)
     )

@@ -2,6 +2,7 @@ import { feedPageSchema, feedQuerySchema } from '@pet-trade/core/api/feed'
 import type { Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { invalid } from '#server/http/errors'
+import { unparsedReply } from '#server/http/unparsed'
 import { boostedPage, openPage, ownPage } from './pages'
 import { createRotation } from './rotation'
 
@@ -14,8 +15,7 @@ export const feedFeature: Feature = {
       {
         config: { access: 'guest' },
         schema: { querystring: feedQuerySchema, response: { 200: feedPageSchema } },
-        // The busiest route of all. Its reply is typed by the schema, and is not parsed against it again.
-        serializerCompiler: () => (page) => JSON.stringify(page),
+        ...unparsedReply,
       },
       (request) => {
         const { wants = null, cursor, mine, boosted } = request.query

@@ -16,6 +16,7 @@ import { viewerOf } from '#server/http/access'
 import { IMAGE_TYPE } from '#server/shared/images'
 import { refreshModerators } from '#server/shared/moderators'
 import { limitRate, type Rate } from '#server/shared/rateLimit'
+import { limitReads } from '#server/shared/readLimit'
 import { decideReport } from './decideReport'
 import { readEvidence } from './evidence'
 import { fileReport } from './fileReport'
@@ -29,7 +30,11 @@ const REPORT_RATE: Rate = { name: 'scam-report', max: 20, windowMs: HOUR_MS }
 const lookupRoutes = (api: Api, context: Context): void => {
   api.get(
     '/scammers',
-    { config: { access: 'anonymous' }, schema: { querystring: scammerQuerySchema, response: { 200: scammerResultsSchema } } },
+    {
+      config: { access: 'anonymous' },
+      onRequest: limitReads(context),
+      schema: { querystring: scammerQuerySchema, response: { 200: scammerResultsSchema } },
+    },
     ({ query }) => searchScammers(context.db, query.username)
   )
 
