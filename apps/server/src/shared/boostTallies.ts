@@ -1,4 +1,4 @@
-import { HOUR_MS, hoursIn, type Measure, type Tally } from '@pet-trade/core'
+import { HOUR_MS, hoursIn, SECOND_MS, type Measure, type Tally } from '@pet-trade/core'
 import { and, eq, isNull, lte, sql, type SQL } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
 import { boosts, viewerMarks, type BoostRow } from '#server/db/schema/boosts'
@@ -19,7 +19,7 @@ export const tallyOf = async (db: Db, { tradeId, subjectId, from, to }: Stretch)
   const [start, end] = [from, to].map((time) => sql`${time.toISOString()}::timestamptz`) as [SQL, SQL]
   const isViewer = eq(viewerMarks.subjectId, subjectId)
   const { rows } = await db.execute<{ measure: Measure; hour: number; count: number }>(sql`
-    select measure, least(floor(extract(epoch from at - ${start}) * 1000 / ${HOUR_MS})::int, ${hours - 1}) as hour, count(*)::int
+    select measure, least(floor(date_part('epoch', at - ${start}) / ${HOUR_MS / SECOND_MS}::int)::int, ${hours - 1}) as hour, count(*)::int
     from (
       select 'reached' as measure, ${viewerMarks.seenAt} as at from ${viewerMarks} where ${isViewer}
       union all select 'opens', ${viewerMarks.openedAt} from ${viewerMarks} where ${isViewer}

@@ -17,7 +17,8 @@ export const reencodeImage = (upload: Buffer, maxSide: number): Promise<Buffer> 
       sharp(upload, { limitInputPixels: MAX_IMAGE_PIXELS })
         .autoOrient()
         .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-        .webp()
+        // Half the default effort takes half the time, for files 4% larger.
+        .webp({ effort: 2 })
         .toBuffer()
     )
     .catch((error: Error) => {

@@ -37,6 +37,7 @@ export const sessions = pgTable(
 /** Every game username an account has had, so that a rename does not shake off a scam warning. */
 export const usernameHistory = pgTable('username_history', { userId: ownedBy(), usernameKey: text().notNull() }, (table) => [
   primaryKey({ columns: [table.userId, table.usernameKey] }),
+  index().on(table.usernameKey),
 ])
 
 /** The one code that an address may sign in with. */

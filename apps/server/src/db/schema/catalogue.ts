@@ -1,5 +1,5 @@
 import { CATEGORIES, FORMS, RARITIES } from '@pet-trade/core'
-import { boolean, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { time, units } from './columns'
 
 export const items = pgTable('items', {
@@ -34,7 +34,7 @@ export const itemValues = pgTable(
 export const valuePoints = pgTable(
   'value_points',
   { itemId: itemRef(), form: text({ enum: FORMS }).notNull(), recordedAt: time().notNull(), value: units().notNull() },
-  (table) => [primaryKey({ columns: [table.itemId, table.form, table.recordedAt] })]
+  (table) => [primaryKey({ columns: [table.itemId, table.form, table.recordedAt] }), index().on(table.recordedAt)]
 )
 
 /** One row. Every change to the catalogue raises the revision, which tells each process to reload. */

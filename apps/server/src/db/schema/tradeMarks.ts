@@ -6,7 +6,11 @@ import { tradeRef } from './trades'
 export const savedTrades = pgTable(
   'saved_trades',
   { userId: ownedBy(), tradeId: tradeRef(), seq: sequence(), savedAt: time().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.tradeId] }), index().on(table.tradeId)]
+  (table) => [
+    primaryKey({ columns: [table.userId, table.tradeId] }),
+    index().on(table.userId, table.seq),
+    index().on(table.tradeId),
+  ]
 )
 
 /** Who has rated on which trade. The totals are in `users`, so a rating outlives its trade and the player who gave it. */

@@ -2,7 +2,7 @@ import { DAY_MS, FORMS, type Catalogue, type FormValues, type Item } from '@pet-
 import type { Analytics, Mover } from '@pet-trade/core/api/analytics'
 import { and, desc, eq, lte } from 'drizzle-orm'
 import type { Context } from '#server/context'
-import { valuePoints } from '#server/db/schema/catalogue'
+import { itemValues, valuePoints } from '#server/db/schema/catalogue'
 
 const MOVERS_SHOWN = 5
 
@@ -35,10 +35,18 @@ export const moversOf = (catalogue: Catalogue): Movers => {
 }
 
 export const dayAgoValuesOf = async ({ db, clock }: Context, itemId: string): Promise<FormValues> => {
-  const points = await db
-    .selectDistinctOn([valuePoints.form], { form: valuePoints.form, value: valuePoints.value })
+  const dayAgo = new Date(clock.now().getTime() - DAY_MS)
+  const inForce = db
+    .select({ value: valuePoints.value })
     .from(valuePoints)
-    .where(and(eq(valuePoints.itemId, itemId), lte(valuePoints.recordedAt, new Date(clock.now().getTime() - DAY_MS))))
-    .orderBy(desc(valuePoints.form), desc(valuePoints.recordedAt))
+    .where(and(eq(valuePoints.itemId, itemId), eq(valuePoints.form, itemValues.form), lte(valuePoints.recordedAt, dayAgo)))
+    .orderBy(desc(valuePoints.recordedAt))
+    .limit(1)
+    .as('in_force')
+  const points = await db
+    .select({ form: itemValues.form, value: inForce.value })
+    .from(itemValues)
+    .crossJoinLateral(inForce)
+    .where(eq(itemValues.itemId, itemId))
   return Object.fromEntries(points.map(({ form, value }) => [form, value]))
 }

@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises'
 import { MINUTE_MS, type Form } from '@pet-trade/core'
-import { lt, sql, type SQL } from 'drizzle-orm'
+import { inArray, lt, sql, type SQL } from 'drizzle-orm'
 import type { Context, Job } from '#server/context'
 import type { Db } from '#server/db/database'
-import { catalogueState } from '#server/db/schema/catalogue'
+import { catalogueState, itemValues } from '#server/db/schema/catalogue'
 import { CatalogueDraft, type DraftItem } from './draft'
 
 /** The embedded database runs on the server's own thread, so each statement is kept short. */
@@ -14,8 +14,8 @@ const timeOf = (field: string): SQL => sql.raw(`to_timestamp(${field} / 1000.0)`
 
 type FormRow = [itemId: string, Form, number | null, number | null, number | null, number | null, isEstimate: boolean]
 
-/** Waits for any other change to the catalogue, in whichever process, and then reads all of it. */
-export const openDraft = async (tx: Db, { clock }: Pick<Context, 'clock'>): Promise<CatalogueDraft> => {
+/** Waits for any other change to the catalogue, in whichever process, and then reads it: every item, with the values of those in `valuesOf` or of all. */
+export const openDraft = async (tx: Db, { clock }: Pick<Context, 'clock'>, valuesOf?: string[]): Promise<CatalogueDraft> => {
   await tx.select().from(catalogueState).for('update')
   const { rows } = await tx.execute<{ items: DraftItem[] | null; forms: FormRow[] | null }>(sql`
     select (
@@ -25,7 +25,7 @@ export const openDraft = async (tx: Db, { clock }: Pick<Context, 'clock'>): Prom
     ) as items, (
       select json_agg(json_build_array(
         item_id, form, value, ${epochOf('value_at')}, external_value, ${epochOf('external_at')}, is_estimate
-      )) from item_values
+      )) from item_values where ${valuesOf ? inArray(itemValues.itemId, valuesOf) : sql`true`}
     ) as forms`)
   const items = new Map(rows[0]!.items?.map((item): [string, DraftItem] => [item.id, { ...item, forms: {} }]))
   for (const [itemId, form, value, at, externalValue, externalAt, isEstimate] of rows[0]!.forms ?? []) {

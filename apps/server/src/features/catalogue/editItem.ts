@@ -16,14 +16,15 @@ interface Action {
   changes: string[]
 }
 
-/** Saves and logs one change to an item, and tells open apps. Returns the item's id. */
+/** Saves and logs one change to an item, or with a null id a new one, and tells open apps. Returns the item's id. */
 const moderate = async (
   context: Context,
   moderatorId: string,
+  itemId: string | null,
   act: (draft: CatalogueDraft, tx: Db) => Action | Promise<Action>
 ): Promise<string> => {
-  const itemId = await context.db.transaction(async (tx) => {
-    const draft = await openDraft(tx, context)
+  const savedId = await context.db.transaction(async (tx) => {
+    const draft = await openDraft(tx, context, itemId ? [itemId] : [])
     const { name, item, changes } = await act(draft, tx)
     await saveDraft(tx, draft)
     const detail = `${item.name}: ${changes.join('; ')}.`
@@ -31,7 +32,7 @@ const moderate = async (
     return item.id
   })
   await announceChanges(context)
-  return itemId
+  return savedId
 }
 
 const itemIn = ({ items }: CatalogueDraft, itemId: string): DraftItem => {
@@ -78,14 +79,14 @@ const setValues = (draft: CatalogueDraft, item: DraftItem, edit: ItemEdit): stri
 }
 
 export const addItem = (context: Context, moderatorId: string, details: NewItem): Promise<string> =>
-  moderate(context, moderatorId, (draft) => {
+  moderate(context, moderatorId, null, (draft) => {
     const item = draft.add(details)
     refuseTwin(draft, item)
     return { name: 'item.add', item, changes: ['added', ...setValues(draft, item, details)] }
   })
 
 export const editItem = (context: Context, moderatorId: string, itemId: string, edit: ItemEdit): Promise<string> =>
-  moderate(context, moderatorId, (draft) => {
+  moderate(context, moderatorId, itemId, (draft) => {
     const item = itemIn(draft, itemId)
     const fields = (['name', 'category', 'rarity'] as const).filter((key) => edit[key] !== undefined && edit[key] !== item[key])
     const changes = fields.map((key) => `${key} from ${item[key] ?? 'none'} to ${edit[key] ?? 'none'}`)
@@ -98,7 +99,7 @@ export const editItem = (context: Context, moderatorId: string, itemId: string, 
 
 /** Replaces the item's picture with an encoded one or, with null, goes back to the drawn tile. */
 export const setPicture = (context: Context, moderatorId: string, itemId: string, data: Buffer | null): Promise<string> =>
-  moderate(context, moderatorId, async (draft, tx) => {
+  moderate(context, moderatorId, itemId, async (draft, tx) => {
     const item = itemIn(draft, itemId)
     if (!data && !item.imageId) return { name: 'item.picture', item, changes: [] }
     if (item.imageId) await tx.delete(images).where(eq(images.id, item.imageId))

@@ -12,7 +12,7 @@ export const historyOf = async ({ db, clock }: Context, itemId: string, range: H
     select (
       select json_object_agg(form, points) from item_values v, lateral (
         select json_agg(
-          json_build_object('at', (extract(epoch from recorded_at) * 1000)::bigint, 'value', p.value) order by recorded_at
+          json_build_object('at', (date_part('epoch', recorded_at) * 1000)::bigint, 'value', p.value) order by recorded_at
         ) as points
         from value_points p
         where p.item_id = v.item_id and p.form = v.form and recorded_at >= coalesce((

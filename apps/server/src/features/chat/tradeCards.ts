@@ -1,8 +1,9 @@
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
-import { and, desc, eq, gt, inArray } from 'drizzle-orm'
+import { and, desc, eq, gt } from 'drizzle-orm'
 import type { Context } from '#server/context'
+import { users } from '#server/db/schema/accounts'
 import { trades } from '#server/db/schema/trades'
-import { findTradeSummaries } from '#server/shared/tradeSummaries'
+import { findTradeSummaries, tradeSummaryColumns, tradeSummaryOf, type TradeSummaryRow } from '#server/shared/tradeSummaries'
 
 const MAX_SENDABLE_TRADES = 100
 
@@ -23,14 +24,16 @@ export const findShownTrade = async (context: Context, id: string | null): Promi
   (await findShownTrades(context, [id])).get(id) ?? null
 
 /** The open trades of these players, newest first. */
-export const listSendableTrades = async (context: Context, ownerIds: string[]): Promise<TradeSummary[]> => {
-  const rows = await context.db
-    .select({ id: trades.id })
-    .from(trades)
-    .where(and(inArray(trades.ownerId, ownerIds), eq(trades.status, 'open'), gt(trades.closesAt, context.clock.now())))
-    .orderBy(desc(trades.seq))
-    .limit(MAX_SENDABLE_TRADES)
-  const ids = rows.map(({ id }) => id)
-  const shown = await findShownTrades(context, ids)
-  return ids.flatMap((id) => shown.get(id) ?? [])
+export const listSendableTrades = async ({ db, clock }: Context, ownerIds: string[]): Promise<TradeSummary[]> => {
+  const now = clock.now()
+  const newestOf = (ownerId: string): Promise<TradeSummaryRow[]> =>
+    db
+      .select(tradeSummaryColumns)
+      .from(trades)
+      .innerJoin(users, eq(users.id, trades.ownerId))
+      .where(and(eq(trades.ownerId, ownerId), eq(trades.status, 'open'), gt(trades.closesAt, now)))
+      .orderBy(desc(trades.seq))
+      .limit(MAX_SENDABLE_TRADES)
+  const rows = (await Promise.all(ownerIds.map(newestOf))).flat().sort((a, b) => b.seq - a.seq)
+  return rows.slice(0, MAX_SENDABLE_TRADES).map((row) => tradeSummaryOf(row, now))
 }

@@ -1,5 +1,5 @@
-import { appraise, MINUTE_MS } from '@pet-trade/core'
-import { and, eq, inArray, lte, sql } from 'drizzle-orm'
+import { appraise, MINUTE_MS, type TradeStatus } from '@pet-trade/core'
+import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context, Job } from '#server/context'
 import type { Db } from '#server/db/database'
 import { users } from '#server/db/schema/accounts'
@@ -52,12 +52,12 @@ export const closeTrade = (context: Context, viewer: Viewer, tradeId: string): P
   })
 
 /** Returns the players to tell, or null when no trade is due. */
-const closeNextDue = async (tx: Db, now: Date): Promise<string[] | null> => {
+const closeNextDue = async (tx: Db, status: TradeStatus, now: Date): Promise<string[] | null> => {
   const [due] = await tx
     .select({ id: trades.id, ownerId: trades.ownerId, closesAt: trades.closesAt })
     .from(trades)
-    .where(and(inArray(trades.status, ['open', 'pending']), lte(trades.closesAt, now)))
-    .orderBy(trades.status, trades.closesAt)
+    .where(and(eq(trades.status, status), lte(trades.closesAt, now)))
+    .orderBy(trades.closesAt)
     .limit(1)
     .for('no key update', { skipLocked: true })
   return due ? [due.ownerId, ...(await close(tx, due.id, due.closesAt))] : null
@@ -68,10 +68,13 @@ export const closeOldTrades: Job = {
   name: 'close-old-trades',
   everyMs: MINUTE_MS,
   run: async ({ db, clock, live }) => {
-    for (let closed = 0; closed < CLOSED_PER_TURN; closed++) {
-      const players = await db.transaction((tx) => closeNextDue(tx, clock.now()))
-      if (!players) return
-      live.refresh(players, 'trades')
+    // One status at a time: asked for both, the database walks the whole index to find that none is due.
+    for (const status of ['open', 'pending'] as const) {
+      for (let closed = 0; closed < CLOSED_PER_TURN; closed++) {
+        const players = await db.transaction((tx) => closeNextDue(tx, status, clock.now()))
+        if (!players) break
+        live.refresh(players, 'trades')
+      }
     }
   },
 }
