@@ -89,5 +89,15 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   boundaries,
+  {
+    // The bundles leave the rest of Reanimated out: see build/leftOut.js.
+    files: [`${APP}/**`],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { paths: [{ name: 'react-native-reanimated', allowImportNames: ['default', 'cubicBezier', 'useReducedMotion'] }] },
+      ],
+    },
+  },
   prettier
 )

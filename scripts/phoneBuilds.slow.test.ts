@@ -2,30 +2,31 @@ import { cpSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
 import { MOBILE_DIR, runExpo } from './expo'
+import { loadPhoneBundle } from './testing/loadPhoneBundle'
 import { filesUnder } from './webBuild'
 
 const MAX_BYTECODE_BYTES = 5_500_000
 /** The Hermes compiler ships for x86-64 Linux but not for Arm Linux. */
 const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64')
 
-test('the Android and iOS bundles build, within their size', async () => {
+const exportBundles = async (...options) => {
   const folder = join(MOBILE_DIR, 'dist/phones')
-  // As in a release build, debug information goes into a source map and not into the bytecode.
-  await runExpo([
-    'export',
-    '-p',
-    'android',
-    '-p',
-    'ios',
-    '--source-maps',
-    '--output-dir',
-    folder,
-    ...(hasCompiler ? [] : ['--no-bytecode']),
-  ])
-
-  const bundles = filesUnder(join(folder, '_expo/static/js')).filter((file) => !file.endsWith('.map'))
+  await runExpo(['export', '-p', 'android', '-p', 'ios', '--output-dir', folder, ...options])
+  const bundles = filesUnder(join(folder, '_expo/static/js'))
   expect(bundles).toHaveLength(2)
-  for (const bundle of bundles) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
+  return bundles
+}
+
+test('every module of the Android and iOS bundles loads', async () => {
+  for (const bundle of await exportBundles('--no-bytecode')) {
+    const { modules, errors } = loadPhoneBundle(bundle)
+    expect(errors).toEqual([])
+    expect(modules).toBeGreaterThan(1000)
+  }
+})
+
+test.skipIf(!hasCompiler)('both compile to Hermes bytecode, within their size', async () => {
+  for (const bundle of await exportBundles()) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
 })
 
 test("prebuild's Android manifest asks for reminders and nothing that records", async () => {
