@@ -12,7 +12,7 @@ const SOURCE = join(__dirname, 'src')
 const PLAIN = join(SOURCE, 'lib/web')
 const lighterVersionOf = (name, origin) => {
   if (name === 'culori') return join(__dirname, 'build/culori')
-  const component = /^react-native-web\/dist\/exports\/(View|Text)$/.exec(name)?.[1]
+  const component = /^react-native-web\/dist\/exports\/(View|Text|Pressable)$/.exec(name)?.[1]
   return component && origin.startsWith(SOURCE) && !origin.startsWith(PLAIN) ? join(PLAIN, component) : name
 }
 

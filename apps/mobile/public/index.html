@@ -30,6 +30,13 @@
           min-width: 0;
           min-height: 0;
         }
+        button.plain-view {
+          align-items: stretch;
+          touch-action: manipulation;
+        }
+        button.plain-view:enabled {
+          cursor: pointer;
+        }
         .plain-text {
           position: relative;
           text-align: start;
@@ -37,8 +44,14 @@
           overflow-wrap: break-word;
           unicode-bidi: plaintext;
         }
-        /* Each positioned element is a layer to paint. In search results, a view that needs it says `relative`. */
-        .item-list :is(.plain-view, .plain-text) {
+        .plain-line {
+          max-width: 100%;
+          overflow: hidden;
+          text-overflow: ellipsis;
+          white-space: nowrap;
+        }
+        /* Each positioned element is a layer to paint. Inside what changes on every tap or key, a view says `relative` if it must be. */
+        .unlayered :is(.plain-view, .plain-text) {
           position: static;
           z-index: auto;
         }

@@ -39,7 +39,7 @@ export default function ItemList({ items, renderRow, rowHeight, listing, header,
     <div
       ref={scroller}
       onScroll={drawMore}
-      className="item-list flex flex-1 flex-col overflow-y-auto px-4 pt-2 pb-6 contain-strict"
+      className="unlayered flex flex-1 flex-col overflow-y-auto px-4 pt-2 pb-6 contain-strict"
       style={{ gap: GAP }}
     >
       {header}

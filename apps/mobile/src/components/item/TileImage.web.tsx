@@ -8,14 +8,17 @@ interface TileImageProps {
   style: { width: number; height: number }
 }
 
+const addresses = new Map<TileImageProps['source'], string>()
+
+/** Expo parses a URL each time that it is asked. */
+const addressOf = (source: TileImageProps['source']): string => {
+  if (!addresses.has(source)) addresses.set(source, Asset.fromModule(source).uri)
+  return addresses.get(source)!
+}
+
 /** In a browser, expo-image measures itself on every render, which forces a layout for each tile that changes. */
 export default function TileImage({ source, alt, contentFit, style }: TileImageProps): ReactElement {
   return (
-    <img
-      src={Asset.fromModule(source).uri}
-      alt={alt}
-      draggable={false}
-      style={{ ...style, objectFit: contentFit, position: 'relative' }}
-    />
+    <img src={addressOf(source)} alt={alt} draggable={false} style={{ ...style, objectFit: contentFit, position: 'relative' }} />
   )
 }

@@ -4,6 +4,9 @@ import { plainProps } from './plainProps'
 
 /** What the app's code gets for `Text` in a browser (see metro.config.js): a bare element where that is all it needs. */
 export default function Text(props: TextProps): ReactElement {
-  const plain = plainProps(props, 'plain-text')
+  const plain =
+    props.numberOfLines === 1
+      ? plainProps({ ...props, numberOfLines: undefined }, 'plain-text plain-line')
+      : plainProps(props, 'plain-text')
   return plain ? <span {...plain} /> : <FullText {...props} />
 }

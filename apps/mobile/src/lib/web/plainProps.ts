@@ -1,37 +1,26 @@
-import type { CSSProperties, ReactNode } from 'react'
+import type { CSSProperties, HTMLAttributes } from 'react'
 import { StyleSheet, type StyleProp } from 'react-native'
 
-/** The props, and the styles, that mean the same on a DOM element as on a React Native view. */
-const PLAIN_PROPS = new Set([
-  'children',
-  'className',
-  'style',
-  'testID',
-  'aria-hidden',
-  'allowFontScaling',
-  'maxFontSizeMultiplier',
-])
+/** What means the same on a DOM element as on a React Native view. A heading needs its level, which the library adds. */
+const isPlainProp = (name: string, value: unknown): boolean =>
+  name === 'children' || name === 'tabIndex' || name.startsWith('aria-') || (name === 'role' && value !== 'heading')
+const PHONE_ONLY_PROPS = new Set(['allowFontScaling', 'maxFontSizeMultiplier', 'accessibilityHint'])
 const PLAIN_STYLE =
-  /^(width|height|top|left|color|backgroundColor|flexBasis|fontFamily|fontSize|boxShadow|border(Top|Right|Bottom|Left)?(Width|Color))$/
-
-interface Props {
-  children?: ReactNode
-  className?: string
-  style?: StyleProp<object>
-  testID?: string
-  'aria-hidden'?: boolean
-}
-
-interface ElementProps extends Omit<Props, 'style' | 'testID'> {
-  style?: CSSProperties
-  'data-testid'?: string
-}
+  /^(width|height|position|top|left|alignItems|transform|transition\w+|color|backgroundColor|flexBasis|fontFamily|fontSize|boxShadow|(margin|padding)(Top|Right|Bottom|Left)?|border(Top|Right|Bottom|Left)?(Width|Color))$/
 
 /** The props for a bare DOM element, or null when only React Native for Web can draw this. `base` is a class in index.html. */
-export const plainProps = (props: Props, base: string): ElementProps | null => {
-  for (const name in props) if (!PLAIN_PROPS.has(name)) return null
-  const style = StyleSheet.flatten(props.style || undefined) as CSSProperties
-  for (const name in style) if (!PLAIN_STYLE.test(name)) return null
-  const { children, className = '', testID } = props
-  return { children, className: `${base} ${className}`, style, 'data-testid': testID, 'aria-hidden': props['aria-hidden'] }
+export const plainProps = (props: object, base: string): HTMLAttributes<HTMLElement> | null => {
+  const plain: Record<string, unknown> = { className: base }
+  for (const name in props) {
+    const value: unknown = props[name as keyof typeof props]
+    if (value === undefined || PHONE_ONLY_PROPS.has(name)) continue
+    if (name === 'className') plain.className = `${base} ${value}`
+    else if (name === 'style') plain.style = StyleSheet.flatten((value || undefined) as StyleProp<CSSProperties>)
+    else if (name === 'testID') plain['data-testid'] = value
+    else if (isPlainProp(name, value)) plain[name] = value
+    else return null
+  }
+  const style = plain.style as Record<string, unknown>
+  for (const name in style) if (!PLAIN_STYLE.test(name) || typeof style[name] === 'object') return null
+  return plain
 }
