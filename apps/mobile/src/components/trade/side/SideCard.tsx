@@ -1,5 +1,5 @@
 import { MAX_LINES, type TradeLine, type ValueSet } from '@pet-trade/core'
-import { memo, useState, type ReactElement } from 'react'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Text from '@/components/commons/Text'
@@ -24,10 +24,16 @@ interface SideCardProps {
   onPressSlot: (line: TradeLine | undefined) => void
 }
 
+/** Measures the card's width. It stands beside the slots, so that a change to them leaves it alone. */
+const Ruler = memo(function Ruler({ onWidth }: { onWidth: (width: number) => void }): ReactElement {
+  return <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onWidth(layout.width)} className="w-full" />
+})
+
 /** A side's title, total and nine slots. */
 function SideCard({ title, total, lines, valueSet = 'values', isSquare, onPressSlot }: SideCardProps): ReactElement {
   const { t } = useTranslation()
   const [width, setWidth] = useState(3 * SMALLEST_SLOT)
+  const addLabel = useMemo(() => t('calculator.side.add', { side: title }), [t, title])
   const columns = width >= WIDE && !isSquare ? 5 : 3
   const size = Math.min(Math.floor(width / columns), LARGEST_SLOT)
 
@@ -39,13 +45,14 @@ function SideCard({ title, total, lines, valueSet = 'values', isSquare, onPressS
           {total}
         </Text>
       </View>
-      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)} className="items-center">
+      <View className="items-center">
+        <Ruler onWidth={setWidth} />
         <View className="max-w-full flex-row flex-wrap" style={{ width: size * columns }}>
           {Array.from({ length: MAX_LINES }, (_, at) => (
             <Slot
               key={at}
               line={lines[at]}
-              addLabel={at === lines.length ? t('calculator.side.add', { side: title }) : undefined}
+              addLabel={at === lines.length ? addLabel : undefined}
               valueSet={valueSet}
               size={size}
               onPress={onPressSlot}

@@ -1,5 +1,5 @@
 import { SIDES, type Side, type TradeLine } from '@pet-trade/core'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import SideCard from '@/components/trade/side/SideCard'
@@ -37,16 +37,10 @@ function Column({ side, trade: { sides, explanation, reading }, onPressSlot }: B
 
 /** Both grids, side by side. */
 export default function Board(props: BoardProps): ReactElement {
-  const { sides } = props.trade
-  // The keys follow the lines through a swap, so the grids change places and no tile is drawn again.
-  const [drawn, setDrawn] = useState({ sides, isFlipped: false })
-  const isFlipped = drawn.isFlipped !== (sides !== drawn.sides && sides.give === drawn.sides.get)
-  if (sides !== drawn.sides) setDrawn({ sides, isFlipped })
-
   return (
     <View className="flex-row gap-2">
-      {SIDES.map((side, at) => (
-        <Column key={isFlipped ? 1 - at : at} side={side} {...props} />
+      {SIDES.map((side) => (
+        <Column key={side} side={side} {...props} />
       ))}
     </View>
   )

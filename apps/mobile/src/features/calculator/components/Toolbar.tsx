@@ -13,10 +13,26 @@ interface ToolbarProps {
   onShowFixes?: () => void
 }
 
-function Toolbar({ onType, onShowFixes }: ToolbarProps): ReactElement {
+const EditButtons = memo(function EditButtons(): ReactElement {
   const { t } = useTranslation()
   const isEmpty = useDraft(({ sides }) => isEmptyTrade(sides))
   const canUndo = useDraft(({ past }) => past.length > 0)
+  return (
+    <View className="flex-row">
+      <IconButton
+        icon="swap-horizontal"
+        label={t('calculator.swap')}
+        disabled={isEmpty}
+        onPress={() => editDraft(swapSides(currentDraft()))}
+      />
+      <IconButton icon="arrow-undo-outline" label={t('calculator.undo')} disabled={!canUndo} onPress={undoDraft} />
+      <IconButton icon="trash-outline" label={t('calculator.clear')} disabled={isEmpty} onPress={() => replaceDraft(NO_SIDES)} />
+    </View>
+  )
+})
+
+function Toolbar({ onType, onShowFixes }: ToolbarProps): ReactElement {
+  const { t } = useTranslation()
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-x-1">
       <Button
@@ -31,21 +47,7 @@ function Toolbar({ onType, onShowFixes }: ToolbarProps): ReactElement {
       {onShowFixes && (
         <Button size="sm" icon="arrow-down" label={t('calculator.fixes.show')} onPress={onShowFixes} className="grow" />
       )}
-      <View className="flex-row">
-        <IconButton
-          icon="swap-horizontal"
-          label={t('calculator.swap')}
-          disabled={isEmpty}
-          onPress={() => editDraft(swapSides(currentDraft()))}
-        />
-        <IconButton icon="arrow-undo-outline" label={t('calculator.undo')} disabled={!canUndo} onPress={undoDraft} />
-        <IconButton
-          icon="trash-outline"
-          label={t('calculator.clear')}
-          disabled={isEmpty}
-          onPress={() => replaceDraft(NO_SIDES)}
-        />
-      </View>
+      <EditButtons />
     </View>
   )
 }

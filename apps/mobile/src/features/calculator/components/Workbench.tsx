@@ -6,7 +6,7 @@ import { useDraft } from '@/store/draft'
 import type { SlotPlace } from './Board'
 import DraftPicker from './DraftPicker'
 import DraftSlotEditor from './DraftSlotEditor'
-import TradePage from './TradePage'
+import TradePage, { TradeOnPage } from './TradePage'
 import TypedTradeSheet from './typed/TypedTradeSheet'
 
 /** The draft on its page, and the sheets that change it. */
@@ -26,7 +26,9 @@ export default function Workbench(): ReactElement {
 
   return (
     <>
-      <TradePage trade={onPage} onPressSlot={setSlot} onType={startTyping} />
+      <TradeOnPage value={onPage}>
+        <TradePage onPressSlot={setSlot} onType={startTyping} />
+      </TradeOnPage>
       {slot?.line && <DraftSlotEditor trade={trade} side={slot.side} line={slot.line} onClose={closeSlot} />}
       {slot && !slot.line && <DraftPicker trade={trade} firstSide={slot.side} onClose={closeSlot} />}
       {isTyping && <TypedTradeSheet onClose={() => setIsTyping(false)} />}

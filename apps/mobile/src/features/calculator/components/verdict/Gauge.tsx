@@ -15,6 +15,8 @@ const NEEDLE = { length: RADIUS - 2, width: 7, hub: 14 }
 const SWEEP = 90
 const SEAM = 0.012
 const TOP = 15
+const BOTTOM = 17
+const ARC_BOX = { top: TOP, left: 0 }
 const NEEDLE_BOX = {
   position: 'absolute',
   top: TOP + MIDDLE - NEEDLE.length,
@@ -54,26 +56,23 @@ const Needle = memo(function Needle({ isIdle }: { isIdle: boolean }): ReactEleme
   )
 })
 
-const Dial = memo(function Dial({ verdict }: { verdict: Verdict | null }): ReactElement {
-  const { t } = useTranslation()
+/** Each arc is a picture of its own, so that a new verdict redraws none of them. */
+const Arc = memo(function Arc({ part, path }: { part: Verdict; path: string }): ReactElement {
   const palette = usePalette()
+  return (
+    <Svg width={SIZE} height={MIDDLE}>
+      <Path d={path} fill="none" stroke={palette[part]} strokeWidth={THICKNESS} />
+    </Svg>
+  )
+})
+
+const Labels = memo(function Labels(): ReactElement {
+  const { t } = useTranslation()
   return (
     <>
       <Text allowFontScaling={false} className={`${LABEL} top-0`}>
         {t('calculator.verdict.band', { percent: FAIR_PERCENT })}
       </Text>
-      <Svg width={SIZE} height={MIDDLE}>
-        {ARCS.map(([part, path]) => (
-          <Path
-            key={part}
-            d={path}
-            fill="none"
-            stroke={palette[part]}
-            strokeWidth={THICKNESS}
-            opacity={part === verdict ? 1 : 0.35}
-          />
-        ))}
-      </Svg>
       <Text allowFontScaling={false} className={`${LABEL} bottom-0 left-0`}>
         {t('trade.verdicts.lose')}
       </Text>
@@ -88,12 +87,14 @@ const Dial = memo(function Dial({ verdict }: { verdict: Verdict | null }): React
 export default function Gauge({ position, verdict }: { position: number; verdict: Verdict | null }): ReactElement {
   const isStill = useReducedMotion()
   return (
-    <View aria-hidden className="items-center pb-4.25" style={{ width: SIZE, paddingTop: TOP }}>
-      <Dial verdict={verdict} />
-      <MovingView
-        testID="needle"
-        style={{ ...NEEDLE_BOX, ...(!isStill && SWING), transform: [{ rotate: `${position * SWEEP}deg` }] }}
-      >
+    <View aria-hidden className="items-center" style={{ width: SIZE, height: TOP + MIDDLE + BOTTOM }}>
+      <Labels />
+      {ARCS.map(([part, path]) => (
+        <View key={part} className={part === verdict ? 'absolute' : 'absolute opacity-35'} style={ARC_BOX}>
+          <Arc part={part} path={path} />
+        </View>
+      ))}
+      <MovingView testID="needle" style={{ ...NEEDLE_BOX, ...(!isStill && SWING), transform: `rotate(${position * SWEEP}deg)` }}>
         <Needle isIdle={!verdict} />
       </MovingView>
     </View>
