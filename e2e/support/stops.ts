@@ -2,8 +2,15 @@ import { encodeTrade, lineOf } from '@pet-trade/core'
 
 const CHECK = encodeTrade({ give: [lineOf('frost-dragon', 'FR')], get: [lineOf('owl', 'NFR'), lineOf('turtle', 'FR')] })
 
+export interface World {
+  pro: { id: string }
+  free: { id: string }
+  tradeOf: (owner: World['pro'], status: string) => string
+  petId: string
+}
+
 /** A stop is a link, then the names of the buttons or pills to press there. */
-export const stopsOf = ({ pro, free, tradeOf, petId }) => {
+export const stopsOf = ({ pro, free, tradeOf, petId }: World): Record<'guest' | 'free' | 'pro', string[][]> => {
   const [own, theirs] = [`/trades/${tradeOf(pro, 'open')}`, `/trades/${tradeOf(free, 'open')}`]
   const thread = `/chat/thread?userId=${free.id}`
   return {
