@@ -4,6 +4,9 @@ import List, { type ListProps } from './List'
 import QueryState, { type QueryStatus } from './QueryState'
 import Spinner from './Spinner'
 
+/** FlashList accepts undefined, but then throws from the timer that reports which rows are in view. */
+const NO_ROWS: never[] = []
+
 interface ListQuery extends QueryStatus {
   hasNextPage?: boolean
   isFetchNextPageError?: boolean
@@ -28,7 +31,7 @@ export default function QueryList<Row>({ query, rows, empty, ...rest }: QueryLis
 
   return (
     <List
-      data={rows}
+      data={rows ?? NO_ROWS}
       refreshing={isPulled}
       onRefresh={refresh}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.isFetchNextPageError && query.fetchNextPage?.()}
