@@ -36,6 +36,8 @@ export const formatValue = (units: number): string => {
   return `${units < 0 ? '-' : ''}${digits.slice(0, -DECIMALS)}${fraction && `.${fraction}`}`
 }
 
+/** "1234567" as "1,234,567". */
+export const groupDigits = (whole: string): string => whole.replace(/\B(?=(\d{3})+$)/g, ',')
+
 /** Points with thousands grouped: the form for reading. */
-export const displayValue = (units: number): string =>
-  formatValue(units).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','))
+export const displayValue = (units: number): string => formatValue(units).replace(/\d+/, groupDigits)

@@ -5,6 +5,8 @@ import { View } from 'react-native'
 const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 }
 /** FlashList otherwise holds the first visible row in place, which scrolls new rows at the top out of view. */
 const FOLLOW_TOP = { disabled: true }
+/** What phones get by default. In a browser it is twice as far, and the rows out of view delay those in it. */
+const DRAW_DISTANCE = 250
 
 function Gap(): ReactElement {
   return <View className="h-2" />
@@ -19,6 +21,7 @@ export default function List<Row>(props: ListProps<Row>): ReactElement {
   return (
     <FlashList
       contentContainerStyle={PADDING}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_TOP}

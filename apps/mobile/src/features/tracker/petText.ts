@@ -1,4 +1,4 @@
-import { MAX_PETS, variantOf, type Catalogue, type EditRefusal, type Pet, type Stage } from '@pet-trade/core'
+import { groupDigits, MAX_PETS, variantOf, type Catalogue, type EditRefusal, type Pet, type Stage } from '@pet-trade/core'
 import { formedName, shownItem } from '@/components/item/itemText'
 import { i18n } from '@/lib/i18n'
 
@@ -12,7 +12,8 @@ export const stageName = (pet: Pick<Pet, 'form'>, stage: Stage): string => {
   return variant === 'mega' ? i18n.t('item.variants.mega') : i18n.t(`tracker.stages.${variant}.${stage}`)
 }
 
-export const tasksText = (count: number): string => i18n.t('tracker.tasks', { count })
+/** i18next's own number format builds a new `Intl` formatter for every count. */
+export const tasksText = (count: number): string => i18n.t('tracker.tasks', { count, digits: groupDigits(String(count)) })
 
 export const refusalText = (reason: EditRefusal | 'not_pro' | 'queue_full'): string =>
   i18n.t(`tracker.refusals.${reason}`, { max: MAX_PETS })

@@ -38,7 +38,7 @@ export const tracker = {
     },
   },
   tasks_one: '{{count}} task',
-  tasks_other: '{{count, number}} tasks',
+  tasks_other: '{{digits}} tasks',
   potions_one: '{{count}} potion',
   potions_other: '{{count}} potions',
   card: {

@@ -6,7 +6,7 @@ import Text from '@/components/commons/Text'
 import type { Viewpoint } from '@/features/trades/viewpoint'
 import OfferCard from './OfferCard'
 
-const OFFERS_AT_A_TIME = 10
+const OFFERS_AT_A_TIME = 5
 
 export default function Offers({ view }: { view: Viewpoint }): ReactElement {
   const { t } = useTranslation()
