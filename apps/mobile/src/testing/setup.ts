@@ -39,7 +39,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   }
 })
 
-jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn(async () => ({})) }))
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(async () => ({})),
+}))
 jest.mock('expo-notifications', () => require('./fakeNotifications'))
 jest.mock('@/lib/api/socket', () => require('./fakeSocket'))
 beforeEach(() => require('./fakeNotifications').resetPhone())

@@ -1,11 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@pet-trade/core'
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { startActivityAsync } from 'expo-intent-launcher'
 import fc from 'fast-check'
 import { Linking, Platform } from 'react-native'
 import { restoreDevice } from '@/app/restoreDevice'
 import { usePetQueue, useTracked } from '@/store/pets'
 import { deliverDue, phone, resetPhone, tapNotification } from '@/testing/fakeNotifications'
+import { aPet, petsReply } from '@/testing/petSamples'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 import { aPet } from '../../../../../packages/core/src/testing/pets'
 import { editPets } from './editPets'
@@ -26,7 +28,7 @@ const launch = (pets, open, isPro = true) =>
     me: aPlayer({ isPro }),
     open,
     api: {
-      'GET /pets': { revision: 'r', isWhole: true, pets, removedIds: [], taskDays: {}, refused: [] },
+      'GET /pets': petsReply(pets),
       'POST /pets/edits': offline,
     },
   })
@@ -85,6 +87,29 @@ test('a denied permission keeps the reminder and leads to the system settings', 
     [],
     1,
   ])
+})
+
+test('only Android 12 and later offers on-time reminders, once, and sets the alarms again afterwards', async () => {
+  const pet = aPet({ nickname: 'Hoot', remindAt: inMinutes(30) })
+  const version = jest.spyOn(Platform, 'Version', 'get')
+  const offerOn = async (apiLevel) => {
+    version.mockReturnValue(apiLevel)
+    await launch([pet], ['Tracker'])
+    await screen.findByText('Hoot')
+    await waitFor(() => expect(schedule()).toEqual(soonest([pet])))
+    return screen.queryByRole('button', { name: 'Allow on-time reminders' }) !== null
+  }
+  phone.permission = 'granted'
+  expect([await offerOn(30), await offerOn(31)]).toEqual([false, Platform.OS === 'android'])
+  if (Platform.OS === 'ios') return
+
+  const callsBefore = phone.scheduleCalls.length
+  await press('button', 'Allow on-time reminders')
+  expect(startActivityAsync.mock.calls).toEqual([
+    ['android.settings.REQUEST_SCHEDULE_EXACT_ALARM', { data: expect.stringMatching(/^package:/) }],
+  ])
+  await waitFor(() => expect(phone.scheduleCalls).toHaveLength(callsBefore + 1))
+  expect(await offerOn(31)).toBe(false)
 })
 
 test('a fresh install schedules the soonest of 70 reminders, and tops up', async () => {

@@ -1,0 +1,84 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { usePetQueue } from '@/store/pets'
+import { refusal } from '@/testing/fakeApi'
+import { aPet, petsReply } from '@/testing/petSamples'
+import { press } from '@/testing/press'
+import { aPlayer, renderApp } from '@/testing/renderApp'
+import { syncPets } from './syncPets'
+
+const HOOT = aPet({ nickname: 'Hoot', stage: 'junior', tasks: 4 })
+
+/** Opens Hoot's screen. Edits wait until the returned function sends them, and `answer` replies to each batch. */
+const openHoot = async (answer) => {
+  const batches = []
+  let isUp = false
+  const receive = ({ body }) => {
+    if (!isUp) throw new Error('offline')
+    batches.push(body.edits.map(({ edit }) => edit))
+    return answer(body.edits)
+  }
+  await renderApp({
+    me: aPlayer({ isPro: true }),
+    open: ['Pet', { id: HOOT.id }],
+    api: { 'GET /pets': petsReply([HOOT]), 'POST /pets/edits': receive },
+  })
+  return async () => {
+    isUp = true
+    await act(syncPets)
+    isUp = false
+    expect(usePetQueue.getState().edits).toEqual([])
+    return batches
+  }
+}
+
+test('the edit form saves only what was changed, and returns to the pet', async () => {
+  const send = await openHoot(() => petsReply([{ ...HOOT, nickname: 'Professor', stage: 'teen', tasks: 0 }]))
+  await press('Edit')
+  fireEvent.changeText(await screen.findByLabelText('Nickname (optional)'), ' Professor ')
+  fireEvent.press(screen.getByRole('radio', { name: 'Teen' }))
+  await press('Save')
+
+  await screen.findByText('Changes saved')
+  expect(screen.queryByLabelText('Nickname (optional)')).toBeNull()
+  expect(screen.getByRole('heading', { name: 'Professor' })).toBeOnTheScreen()
+  expect(screen.getByText(/^Teen · 0\//)).toBeOnTheScreen()
+  expect(await send()).toEqual([[{ type: 'change', petId: HOOT.id, fields: { nickname: 'Professor', stage: 'teen' } }]])
+})
+
+test('undoing a delete brings the pet back with its progress', async () => {
+  const send = await openHoot(() => petsReply([HOOT]))
+  await press('Delete')
+  await screen.findByText('No pets yet')
+  await press('Undo')
+
+  expect(await screen.findByText(/^Junior · 4\//)).toBeOnTheScreen()
+  expect(await send()).toEqual([
+    [
+      { type: 'remove', petId: HOOT.id },
+      { type: 'restore', pets: [HOOT] },
+    ],
+  ])
+})
+
+test('an edit that the server refuses is taken back, with the reason', async () => {
+  const send = await openHoot(([{ id }]) => petsReply([], { refused: [{ id, reason: 'gone' }] }))
+  await press('+1 task')
+  await screen.findByText(/^Junior · 5\//)
+  await send()
+
+  expect(screen.getByText('A change was not saved. That pet has been deleted or combined.')).toBeOnTheScreen()
+  expect(screen.getByText('This pet is not in your tracker')).toBeOnTheScreen()
+})
+
+test('an edit that the server cannot read is dropped alone', async () => {
+  const send = await openHoot((edits) =>
+    edits.some(({ edit }) => edit.tasks === 5) ? refusal(400, 'invalid', 'Not readable.') : petsReply([{ ...HOOT, tasks: 5 }])
+  )
+  await press('+5 tasks')
+  await press('+1 task')
+  await screen.findByText(/^Junior · 10\//)
+
+  expect((await send()).map((batch) => batch.map(({ tasks }) => tasks))).toEqual([[5, 1], [5], [1]])
+  expect(screen.getByText('A change was not saved. Not readable.')).toBeOnTheScreen()
+  await waitFor(() => expect(screen.getByText(/^Junior · 5\//)).toBeOnTheScreen())
+})
