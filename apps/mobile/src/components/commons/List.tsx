@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import type { ReactElement, Ref } from 'react'
 import { View } from 'react-native'
+import { ListCell } from '@/lib/platform/listCell'
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 }
 /** FlashList otherwise holds the first visible row in place, which scrolls new rows at the top out of view. */
@@ -20,6 +21,7 @@ export interface ListProps<Row> extends FlashListProps<Row> {
 export default function List<Row>(props: ListProps<Row>): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       contentContainerStyle={PADDING}
       drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={Gap}
