@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@pet-trade/core'
-import { MutationCache, QueryClient } from '@tanstack/react-query'
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query'
 import { toast } from '@/store/toasts'
 import { ApiError, messageOf } from './errors'
 
@@ -11,6 +11,9 @@ declare module '@tanstack/react-query' {
 }
 
 export const STALE = { soon: 15 * SECOND_MS, minute: 60 * SECOND_MS } as const
+
+// By default a button learns that it is busy on a timer, and taps that queued up on a slow phone would each send again.
+notifyManager.setScheduler(queueMicrotask)
 
 export const queryClient = new QueryClient({
   mutationCache: new MutationCache({
