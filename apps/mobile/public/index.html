@@ -57,9 +57,33 @@
         }
       }
     </style>
+    <style>
+      /* Shown until the script arrives, in the header band's colours. */
+      #splash {
+        flex: 1;
+        display: grid;
+        place-content: center;
+        gap: 8px;
+        text-align: center;
+        font-family: ui-rounded, system-ui, sans-serif;
+        background: #a7c5eb;
+        color: #1c3a78;
+      }
+      #splash b {
+        font-size: 2rem;
+      }
+      @media (prefers-color-scheme: dark) {
+        #splash {
+          background: #22375a;
+          color: #e6eefb;
+        }
+      }
+    </style>
   </head>
   <body>
     <noscript>Pet Trade needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="splash" role="status"><b>Pet Trade</b>Loading…</div>
+    </div>
   </body>
 </html>

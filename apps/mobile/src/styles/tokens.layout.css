@@ -16,3 +16,14 @@
   --font-strong: 'PretendardStrong';
   --font-display: 'Jua';
 }
+
+/* A browser would show its serif until the fonts arrive. A phone takes one family, and Uniwind skips this block for it. */
+@layer theme {
+  @supports selector(div > div) {
+    :root {
+      --font-body: 'Pretendard', system-ui, sans-serif;
+      --font-strong: 'PretendardStrong', system-ui, sans-serif;
+      --font-display: 'Jua', ui-rounded, system-ui, sans-serif;
+    }
+  }
+}
