@@ -6,7 +6,7 @@ export interface Toast {
   action?: { label: string; run: () => void }
 }
 
-export const useToast = create<{ current: Toast | null }>(() => ({ current: null }))
+export const useToast = create<{ current: Toast | null; footerHeight: number }>(() => ({ current: null, footerHeight: 0 }))
 
 const showAs =
   (tone: Toast['tone']) =>
@@ -16,3 +16,9 @@ const showAs =
 export const toast = { success: showAs('success'), error: showAs('error'), info: showAs('info') }
 
 export const hideToast = (): void => useToast.setState({ current: null })
+
+/** Lifts toasts over a footer, until the returned function is called. */
+export const keepToastsAbove = (footerHeight: number): (() => void) => {
+  useToast.setState({ footerHeight })
+  return () => useToast.setState({ footerHeight: 0 })
+}

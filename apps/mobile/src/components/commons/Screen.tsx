@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import HeaderBand, { type HeaderBandProps } from './HeaderBand'
 import KeyboardSpace from './KeyboardSpace'
+import Padded from './Padded'
+import ScreenFooter from './ScreenFooter'
 
 interface ScreenProps extends HeaderBandProps {
   /** False when the content scrolls by itself, as a List does. It then gets no padding either. */
@@ -22,14 +24,8 @@ export default function Screen({ scrolls = true, footer, children, ...header }: 
         className="max-w-page w-full flex-1 self-center"
         style={{ paddingBottom: header.isTab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
       >
-        {scrolls ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
-            {children}
-          </ScrollView>
-        ) : (
-          <View className="flex-1">{children}</View>
-        )}
-        {footer && <View className="border-line gap-2 border-t px-4 py-3">{footer}</View>}
+        {scrolls ? <Padded>{children}</Padded> : <View className="flex-1">{children}</View>}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </View>
     </KeyboardSpace>
   )

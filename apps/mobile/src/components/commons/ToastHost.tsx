@@ -5,15 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { hideToast, useToast, type Toast } from '@/store/toasts'
 import Button from './Button'
 import Icon, { type IconName } from './Icon'
+import KeyboardSpace from './KeyboardSpace'
 import Text from './Text'
 
 const ICONS: Record<Toast['tone'], IconName> = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' }
-/** Clears the tab bar and a screen's pinned button. */
-const LIFT = 84
+/** Clears the tab bar, or a sheet's button. */
+const LEAST_LIFT = 84
 
-/** Draws the latest toast. Taps pass through it, except on its button. */
+/** Draws the latest toast, above the keyboard. Taps pass through it, except on its button. */
 export default function ToastHost(): ReactElement {
   const current = useToast((state) => state.current)
+  const lift = useToast(({ footerHeight }) => Math.max(LEAST_LIFT, footerHeight + 8))
   const { bottom } = useSafeAreaInsets()
 
   useEffect(() => {
@@ -29,19 +31,21 @@ export default function ToastHost(): ReactElement {
   }
 
   return (
-    <View role="status" pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom: bottom + LIFT }}>
-      {current && (
-        <View
-          pointerEvents={current.action ? 'auto' : 'none'}
-          className="bg-inverse max-w-dialog min-h-12 w-full flex-row items-center gap-2 rounded-xl py-1.5 pr-1.5 pl-3"
-        >
-          <Icon name={ICONS[current.tone]} color="on-inverse" />
-          <Text variant="label" className="text-on-inverse flex-1">
-            {current.message}
-          </Text>
-          {current.action && <Button variant="soft" size="sm" label={current.action.label} onPress={act} />}
-        </View>
-      )}
-    </View>
+    <KeyboardSpace pointerEvents="box-none" className="absolute inset-0 justify-end">
+      <View role="status" pointerEvents="box-none" className="items-center px-4" style={{ marginBottom: bottom + lift }}>
+        {current && (
+          <View
+            pointerEvents={current.action ? 'auto' : 'none'}
+            className="bg-inverse max-w-dialog min-h-12 w-full flex-row items-center gap-2 rounded-xl py-1.5 pr-1.5 pl-3"
+          >
+            <Icon name={ICONS[current.tone]} color="on-inverse" />
+            <Text variant="label" className="text-on-inverse flex-1">
+              {current.message}
+            </Text>
+            {current.action && <Button variant="soft" size="sm" label={current.action.label} onPress={act} />}
+          </View>
+        )}
+      </View>
+    </KeyboardSpace>
   )
 }

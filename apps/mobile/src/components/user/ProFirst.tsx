@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import EmptyState from '@/components/commons/EmptyState'
+import Padded from '@/components/commons/Padded'
 import { goTo } from '@/lib/navigation'
 import { useIsPro } from '@/store/session'
 
@@ -11,10 +11,10 @@ export default function ProFirst({ hint, children }: { hint: string; children: R
   const { t } = useTranslation()
   if (useIsPro()) return <>{children}</>
   return (
-    <View className="p-4">
+    <Padded>
       <EmptyState icon="star-outline" title={t('common.proTitle')} hint={hint}>
         <Button label={t('common.seePro')} onPress={() => goTo('Paywall')} />
       </EmptyState>
-    </View>
+    </Padded>
   )
 }

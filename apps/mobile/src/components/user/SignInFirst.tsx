@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import EmptyState from '@/components/commons/EmptyState'
+import Padded from '@/components/commons/Padded'
 import { openSignIn } from '@/lib/gates'
 import { useMe } from '@/store/session'
 
@@ -11,10 +11,10 @@ export default function SignInFirst({ hint, children }: { hint: string; children
   const { t } = useTranslation()
   if (useMe()?.hasProfile) return <>{children}</>
   return (
-    <View className="p-4">
+    <Padded>
       <EmptyState icon="person-circle-outline" title={t('common.signInTitle')} hint={hint}>
         <Button label={t('common.signIn')} onPress={() => openSignIn()} />
       </EmptyState>
-    </View>
+    </Padded>
   )
 }

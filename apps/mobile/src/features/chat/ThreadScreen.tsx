@@ -3,7 +3,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import Padded from '@/components/commons/Padded'
 import Screen from '@/components/commons/Screen'
 import SignInFirst from '@/components/user/SignInFirst'
 import { chatKeys, openingQuery } from '@/lib/api/chat'
@@ -26,9 +26,9 @@ function Opening(target: OpenConversation): ReactElement {
   }, [conversation, navigation])
 
   return (
-    <View className="p-4">
+    <Padded>
       <NoThread query={query} />
-    </View>
+    </Padded>
   )
 }
 
