@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import AdSlot from '@/components/ads/AdSlot'
 import Icon from '@/components/commons/Icon'
 import Text from '@/components/commons/Text'
@@ -12,20 +12,23 @@ import { cn } from '@/lib/cn'
 import type { TabName } from '@/lib/navigation'
 
 const ICONS = { Values: 'paw', Calculator: 'calculator', Trades: 'storefront', Chat: 'chatbubbles', Profile: 'person' } as const
+/** A browser's keyboard shrinks the window, and the banners would then cover the search results. */
+const BANNERS_FROM_HEIGHT = 480
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation()
   const unreadCount = useUnreadCount()
   const isSample = useQuery(healthQuery).data?.sampleData
+  const hasRoom = useWindowDimensions().height >= BANNERS_FROM_HEIGHT
 
   return (
     <View className="bg-surface" style={{ paddingBottom: insets.bottom }}>
-      {isSample && (
-        <Text variant="caption" numberOfLines={1} className="bg-warn-soft text-warn px-2 py-0.5 text-center">
+      {isSample && hasRoom && (
+        <Text allowFontScaling={false} className="bg-warn-soft text-warn px-2 py-0.5 text-center text-[12px] leading-[16px]">
           {t('common.sampleData')}
         </Text>
       )}
-      <AdSlot />
+      {hasRoom && <AdSlot />}
       <View className="border-line border-t">
         <View role="tablist" className="max-w-page w-full flex-row self-center">
           {state.routes.map(({ key, name }, index) => {

@@ -17,7 +17,7 @@ export default function QueryState({ query, rows }: { query: QueryStatus; rows?:
   if (!query.error) return <Skeleton rows={rows} />
   return (
     <EmptyState icon="alert-circle-outline" title={t('common.notLoaded')} hint={messageOf(query.error)}>
-      <Button variant="soft" label={t('common.tryAgain')} isBusy={query.isFetching} onPress={() => query.refetch()} />
+      <Button variant="secondary" label={t('common.tryAgain')} isBusy={query.isFetching} onPress={() => query.refetch()} />
     </EmptyState>
   )
 }

@@ -26,7 +26,14 @@ export default function Sheet({ title, onClose, scrolls = true, footer, children
   return (
     <Overlay label={title} onClose={onClose} placement="bottom" className={cn('max-w-page rounded-t-2xl', !scrolls && 'flex-1')}>
       <View className="flex-row items-center py-1.5 pr-1.5 pl-4">
-        <Text variant="title" role="heading" aria-level={2} className="flex-1 text-lg">
+        {/* It grows as little as a screen's title does, to leave large text its room below. */}
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={1.25}
+          className="web:text-[min(1.125rem,22px)] flex-1 text-lg"
+        >
           {title}
         </Text>
         <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />

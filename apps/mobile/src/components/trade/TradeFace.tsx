@@ -7,6 +7,7 @@ import Text from '@/components/commons/Text'
 import UserLine from '@/components/user/UserLine'
 import { cn } from '@/lib/cn'
 import { timeAgo } from '@/lib/dates'
+import { roomForText } from '@/lib/roomForText'
 import { useCatalogue } from '@/store/catalogue'
 import BoostedBadge from './BoostedBadge'
 import SidesSummary from './SidesSummary'
@@ -33,7 +34,8 @@ export default function TradeFace({ trade, viewerId, isBoosted, ...card }: Trade
     <Card {...card} className={cn('gap-2', isBoosted && 'border-cream-line bg-cream', isOver && 'bg-neutral-soft')}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <UserLine user={trade.owner} detail={timeAgo(trade.createdAt)} />
-        <View className="ml-auto shrink items-end gap-1">
+        {/* Two badges stack beside the name, and share a line when they drop below it. */}
+        <View className="shrink grow flex-row flex-wrap justify-end gap-1" style={isBoosted && roomForText(88)}>
           {isBoosted && <BoostedBadge />}
           {trade.status === 'open' ? <VerdictBadge verdict={verdict} /> : <StatusBadge status={trade.status} />}
         </View>

@@ -30,7 +30,7 @@ export default function SharedCheckScreen({ route }: ScreenProps<'SharedCheck'>)
       <Screen title={t('calculator.link.title')}>
         <OfflineNotice message={t('common.savedValues')} />
         <EmptyState icon="unlink-outline" title={t(`calculator.link.${problem}`)} hint={t(`calculator.link.${problem}Hint`)}>
-          <Button variant="soft" label={t('calculator.link.toCalculator')} onPress={() => goToTab('Calculator')} />
+          <Button variant="secondary" label={t('calculator.link.toCalculator')} onPress={() => goToTab('Calculator')} />
         </EmptyState>
       </Screen>
     )

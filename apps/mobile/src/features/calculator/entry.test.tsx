@@ -129,7 +129,7 @@ describe('a typed trade', () => {
     await openCalculator()
     await tap('Type or paste')
     await tap('Paste')
-    expect(screen.getByText('2x FR Owl')).toBeOnTheScreen()
+    expect(screen.getByText('FR Owl ×2')).toBeOnTheScreen()
     expect(currentDraft().give).toEqual([])
     await tap('Check this trade')
     expect(currentDraft()).toEqual({ give: [fr('frost-dragon')], get: [fr('owl', 2)] })

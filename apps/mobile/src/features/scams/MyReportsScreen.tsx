@@ -25,7 +25,7 @@ function ReportList(): ReactElement {
       )}
       empty={
         <EmptyState icon="document-text-outline" title={t('scams.mine.empty')} hint={t('scams.mine.emptyHint')}>
-          <Button variant="soft" label={t('scams.report')} onPress={() => goTo('ReportScam')} />
+          <Button variant="secondary" label={t('scams.report')} onPress={() => goTo('ReportScam')} />
         </EmptyState>
       }
     />

@@ -21,7 +21,7 @@ function SavedList(): ReactElement {
       renderItem={({ item }) => <TradeCard trade={item} />}
       empty={
         <EmptyState icon="bookmark-outline" title={t('trades.saved.none')} hint={t('trades.saved.noneHint')}>
-          <Button variant="soft" label={t('trades.detail.browse')} onPress={() => goToTab('Trades')} />
+          <Button variant="secondary" label={t('trades.detail.browse')} onPress={() => goToTab('Trades')} />
         </EmptyState>
       }
     />

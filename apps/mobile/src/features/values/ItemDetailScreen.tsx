@@ -88,7 +88,7 @@ export default function ItemDetailScreen({ route: { params } }: ScreenProps<'Ite
         <Skeleton rows={2} />
       ) : (
         <EmptyState icon="help-circle-outline" title={t('values.unknownItem')}>
-          <Button variant="soft" label={t('values.searchValues')} onPress={() => goToTab('Values')} />
+          <Button variant="secondary" label={t('values.searchValues')} onPress={() => goToTab('Values')} />
         </EmptyState>
       )}
     </Screen>

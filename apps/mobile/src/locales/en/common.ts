@@ -3,7 +3,7 @@ export const common = {
   notAffiliated: 'Pet Trade is a fan-made app. It is not affiliated with or endorsed by Adopt Me, Uplift Games or Roblox.',
   tabs: { Values: 'Values', Calculator: 'Calculator', Trades: 'Trades', Chat: 'Chat', Profile: 'Profile' },
   unreadTab: '{{tab}}, {{unread}} unread',
-  sampleData: 'Sample data: these traders, trades and charts are made up.',
+  sampleData: 'Sample data: traders and charts are made up.',
 
   back: 'Back',
   cancel: 'Cancel',

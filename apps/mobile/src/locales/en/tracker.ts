@@ -42,10 +42,11 @@ export const tracker = {
   potions_one: '{{count}} potion',
   potions_other: '{{count}} potions',
   card: {
+    worth: 'Worth',
     growth: 'Growth of {{name}}',
     stageTasks: '{{stage}} · {{done}}/{{size}}',
     toStage: '{{tasks}} or {{potions}} to {{stage}}',
-    lastStage: 'This is the last stage',
+    lastStage: 'Then it is all grown up',
     nextStage: 'Next: {{stage}}',
     byStage: 'Rarity unknown, so tracked by stage',
     grown: 'No tasks left',

@@ -1,16 +1,14 @@
 import { formFor, searchOf, type Form, type Item, type ValueSet } from '@pet-trade/core'
 import { memo, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import EmptyState from '@/components/commons/EmptyState'
 import SearchField from '@/components/commons/SearchField'
-import FormControls from '@/components/item/FormControls'
+import FormStrip from '@/components/item/FormStrip'
 import { useCatalogue } from '@/store/catalogue'
 import ItemList from '@/components/item/ItemList'
 import PickerRow from './PickerRow'
 import Shelves from './Shelves'
-
-const OWN_HEIGHT = { flexGrow: 0, flexShrink: 0 }
 
 interface ChoicesProps {
   onPick: (item: Item, form: Form) => void
@@ -59,20 +57,7 @@ function Choices({ onPick, valueSet, firstForm, petsOnly, isOwn }: ChoicesProps)
           selectTextOnFocus
         />
       </View>
-      {valueSet && (
-        // One line at any text size, to leave the list its room.
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={OWN_HEIGHT}
-          contentContainerClassName="grow px-4"
-        >
-          <View className="grow">
-            <FormControls form={form} onChange={(chosen) => setTapped({ form: chosen, overrules: typed })} />
-          </View>
-        </ScrollView>
-      )}
+      {valueSet && <FormStrip form={form} onChange={(chosen) => setTapped({ form: chosen, overrules: typed })} />}
       <ItemList
         items={items}
         rowHeight={62}

@@ -5,6 +5,7 @@ import Text from '@/components/commons/Text'
 import { formedName, shownItem } from '@/components/item/itemText'
 import ItemTile from '@/components/item/ItemTile'
 import { goTo } from '@/lib/navigation'
+import { roomForText } from '@/lib/roomForText'
 import { useCatalogue } from '@/store/catalogue'
 
 interface ItemLinkProps {
@@ -24,7 +25,7 @@ export default function ItemLink({ itemId, form, hint, children }: ItemLinkProps
     >
       <ItemTile item={item} form={form} size={44} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="shrink">
+        <View className="shrink grow" style={roomForText(96)}>
           <Text>{formedName(item, form ?? 'NP')}</Text>
           {hint ? <Text variant="meta">{hint}</Text> : null}
         </View>

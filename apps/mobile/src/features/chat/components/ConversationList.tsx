@@ -28,7 +28,7 @@ export default function ConversationList(): ReactElement {
         renderItem={({ item }) => <ConversationCard entry={item} />}
         empty={
           <EmptyState icon="chatbubbles-outline" title={t('chat.emptyTitle')} hint={t('chat.emptyHint')}>
-            <Button variant="soft" label={t('chat.browseTrades')} onPress={() => goToTab('Trades')} />
+            <Button variant="secondary" label={t('chat.browseTrades')} onPress={() => goToTab('Trades')} />
           </EmptyState>
         }
       />

@@ -13,7 +13,7 @@ export default function NoThread({ query }: { query: QueryStatus }): ReactElemen
   if (!isGone) return <QueryState query={query} rows={3} />
   return (
     <EmptyState icon="chatbubbles-outline" title={t('chat.gone')} hint={t('chat.goneHint')}>
-      <Button variant="soft" label={t('chat.seeChats')} onPress={() => goToTab('Chat')} />
+      <Button variant="secondary" label={t('chat.seeChats')} onPress={() => goToTab('Chat')} />
     </EmptyState>
   )
 }

@@ -23,7 +23,9 @@ export default function PinnedTrade({ trade }: { trade: TradeSummary }): ReactEl
   const sideLine = (side: Side): ReactElement => (
     <Text variant="meta" numberOfLines={1}>
       {`${t(`trade.sides.${side}`)} `}
-      <Text variant="label">{linesText(sides[side], catalogue)}</Text>
+      <Text variant="label" className="web:whitespace-nowrap">
+        {linesText(sides[side], catalogue)}
+      </Text>
     </Text>
   )
 

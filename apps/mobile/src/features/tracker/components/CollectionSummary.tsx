@@ -9,7 +9,8 @@ import LapsedNotice from './LapsedNotice'
 import ReminderNotice from './ReminderNotice'
 import SyncStatus from './SyncStatus'
 
-export default function CollectionSummary(): ReactElement {
+/** A search hides the reminder notice, which with the keyboard would leave no room for the matches. */
+export default function CollectionSummary({ isSearching }: { isSearching: boolean }): ReactElement {
   const { t } = useTranslation()
   const pets = useRoster()
   const { total, unlisted } = collectionValue(pets, useCatalogue())
@@ -24,7 +25,7 @@ export default function CollectionSummary(): ReactElement {
         <SyncStatus />
       </View>
       <LapsedNotice />
-      <ReminderNotice hasReminders={pets.some(({ remindAt }) => remindAt)} />
+      {!isSearching && <ReminderNotice hasReminders={pets.some(({ remindAt }) => remindAt)} />}
     </View>
   )
 }

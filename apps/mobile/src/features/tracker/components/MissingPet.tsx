@@ -17,7 +17,7 @@ export default function MissingPet(): ReactElement {
       <SignInFirst hint={t('tracker.emptyHint')}>
         {sync.isSuccess ? (
           <EmptyState icon="paw-outline" title={t('tracker.pet.gone')} hint={t('tracker.pet.goneHint')}>
-            <Button variant="soft" label={t('tracker.pet.all')} onPress={showAllPets} />
+            <Button variant="secondary" label={t('tracker.pet.all')} onPress={showAllPets} />
           </EmptyState>
         ) : (
           <QueryState query={sync} rows={1} />

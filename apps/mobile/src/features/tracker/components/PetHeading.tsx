@@ -19,6 +19,7 @@ function PetHeading({ catalogue, onOpen, onRemind, ...pet }: PetHeadingProps): R
   const { t } = useTranslation()
   const species = speciesName(pet, catalogue)
   const name = pet.nickname ?? species
+  const value = petValue(pet, catalogue)
   const content = (
     <>
       <ItemTile item={shownItem(pet.itemId, catalogue)} form={pet.form} size={52} />
@@ -27,8 +28,9 @@ function PetHeading({ catalogue, onOpen, onRemind, ...pet }: PetHeadingProps): R
           {name}
         </Text>
         <Text variant="meta">
+          {value === undefined ? null : `${t('tracker.card.worth')} `}
           <Text variant="label" className="text-brand">
-            {valueText(petValue(pet, catalogue))}
+            {valueText(value)}
           </Text>
           {pet.nickname ? ` · ${species}` : null}
         </Text>

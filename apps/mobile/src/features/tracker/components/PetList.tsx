@@ -42,7 +42,7 @@ export default function PetList({ query }: { query: string }): ReactElement {
         renderItem={renderCard}
         ListHeaderComponent={
           <View className="gap-1 pb-1">
-            <CollectionSummary />
+            <CollectionSummary isSearching={query !== ''} />
             <PillGroup
               label={t('tracker.sortBy')}
               options={PET_SORTS}

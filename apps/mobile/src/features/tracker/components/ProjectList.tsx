@@ -26,7 +26,7 @@ export default function ProjectList({ query }: { query: string }): ReactElement 
         renderItem={({ item }) => <ProjectCard project={item} isBest={item === best} onCombine={setCombining} />}
         ListHeaderComponent={
           <View className="pb-2">
-            <CollectionSummary />
+            <CollectionSummary isSearching={query !== ''} />
           </View>
         }
         ListEmptyComponent={

@@ -12,7 +12,7 @@ export default function TimePicker({ label, value, onChange }: TimePickerProps):
       aria-label={label}
       defaultValue={localText(value)}
       onChange={({ target }) => onChange(new Date(target.value))}
-      className="border-line-strong bg-surface text-ink font-body min-h-12 w-full min-w-0 rounded-lg border px-3 text-[1rem] scheme-light-dark"
+      className="border-line-strong bg-surface text-ink font-body min-h-12 w-full min-w-0 rounded-lg border px-3 text-[min(1rem,6vw)] scheme-light-dark"
     />
   )
 }

@@ -11,7 +11,7 @@ export default function NoTrade({ isGone, query }: Omit<LoadedTrade, 'trade'>): 
   if (!isGone) return <QueryState query={query} />
   return (
     <EmptyState icon="swap-horizontal" title={t('trades.detail.gone')} hint={t('trades.detail.goneHint')}>
-      <Button variant="soft" label={t('trades.detail.browse')} onPress={() => goToTab('Trades')} />
+      <Button variant="secondary" label={t('trades.detail.browse')} onPress={() => goToTab('Trades')} />
     </EmptyState>
   )
 }

@@ -8,7 +8,7 @@ import Pill from '@/components/commons/Pill'
 import PillGroup from '@/components/commons/PillGroup'
 import Section from '@/components/commons/Section'
 import Sheet from '@/components/commons/Sheet'
-import FormControls from '@/components/item/FormControls'
+import FormStrip from '@/components/item/FormStrip'
 import { SORTS, type Filters } from '@/features/values/listing'
 
 interface FilterBarProps {
@@ -49,11 +49,7 @@ function FilterBar({ filters, onFilter, form, onForm }: FilterBarProps): ReactEl
           onChange={(option) => change({ category: option })}
         />
       </ScrollView>
-      {(category === 'all' || category === 'pet') && (
-        <View className="px-4">
-          <FormControls form={form} onChange={onForm} />
-        </View>
-      )}
+      {(category === 'all' || category === 'pet') && <FormStrip form={form} onChange={onForm} />}
 
       {isSheetOpen && (
         <Sheet

@@ -17,7 +17,7 @@ export default function NoMatch({ hiddenCount, onShowHidden }: NoMatchProps): Re
       title={t('item.noMatch')}
       hint={hiddenCount > 0 ? t('values.hidden', { count: hiddenCount }) : t('item.noMatchHint')}
     >
-      {hiddenCount > 0 && <Button variant="soft" label={t('values.clearFilters')} onPress={onShowHidden} />}
+      {hiddenCount > 0 && <Button variant="secondary" label={t('values.clearFilters')} onPress={onShowHidden} />}
     </EmptyState>
   )
 }

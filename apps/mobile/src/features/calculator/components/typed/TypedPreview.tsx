@@ -1,9 +1,10 @@
-import { lineTextOf, lineValueOf, SIDES, type Side, type TradeLine, type TypedTrade, type UnderstoodEntry } from '@pet-trade/core'
+import { lineValueOf, SIDES, type Side, type TradeLine, type TypedTrade, type UnderstoodEntry } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Section from '@/components/commons/Section'
 import Text from '@/components/commons/Text'
+import { lineText } from '@/components/item/itemText'
 import LineTile from '@/components/trade/LineTile'
 import type { Reading } from '@/features/calculator/reading'
 import { figureText } from '@/features/calculator/wording'
@@ -16,7 +17,7 @@ function Understood({ entry: { line, text }, reading }: { entry: UnderstoodEntry
     <View className="flex-row flex-wrap items-center gap-x-3">
       <LineTile line={line} size={44} />
       <View className="w-[7rem] grow">
-        <Text variant="label">{lineTextOf(line, reading.catalogue)}</Text>
+        <Text variant="label">{lineText(line, reading.catalogue)}</Text>
         {text ? <Text variant="caption">{t('calculator.typed.typedAs', { text })}</Text> : null}
       </View>
       <Text variant="figure" className="text-base">
