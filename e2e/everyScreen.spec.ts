@@ -8,6 +8,7 @@ const FEATURES = 'apps/mobile/src/features'
 const LOOKS = {
   light: { colorScheme: 'light', width: 390, textSize: '100%' },
   'dark, narrow and in large text': { colorScheme: 'dark', width: 320, textSize: '200%' },
+  wide: { colorScheme: 'light', width: 1024, textSize: '100%', visitors: ['pro'] },
 }
 
 const settle = async (page) => {
@@ -39,8 +40,8 @@ test('the tour below stops at every route', ({ world }) => {
   expect(paths.filter((path) => !isVisited(path))).toEqual([])
 })
 
-for (const [look, { colorScheme, width, textSize }] of Object.entries(LOOKS))
-  for (const visitor of ['guest', 'free', 'pro'])
+for (const [look, { colorScheme, width, textSize, visitors = ['guest', 'free', 'pro'] }] of Object.entries(LOOKS))
+  for (const visitor of visitors)
     test(`every screen is whole and accessible to ${visitor}: ${look}`, async ({ world, device }) => {
       test.setTimeout(600_000)
       const page = await device(world[visitor], '/', { colorScheme, viewport: { width, height: 844 }, reducedMotion: 'reduce' })

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto'
+import { expect, test } from './support/fixtures'
+
+const SMALL_PHONE = { viewport: { width: 320, height: 568 } }
+
+const enlargeText = (page) => page.evaluate(() => (document.documentElement.style.fontSize = '200%'))
+
+/** A finger that drags from a point by a distance. */
+const swipe = async (page, { x, y }, xDistance, yDistance) => {
+  const touch = await page.context().newCDPSession(page)
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] })
+  for (let step = 1; step <= 10; step++) {
+    const touchPoints = [{ x: x + (xDistance * step) / 10, y: y + (yDistance * step) / 10 }]
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints })
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+}
+
+test('Tab follows a long list from top to bottom, and back', async ({ server, device }) => {
+  const player = await server.addPlayer({ pro: true })
+  for (let n = 0; n < 25; n++)
+    await server.call('PUT /pets', {
+      as: player,
+      body: { id: randomUUID(), itemId: 'owl', stage: 'full_grown', nickname: `Pet ${n}` },
+    })
+  const page = await device(player, '/pets')
+  await page.getByRole('button', { name: 'Reminder for Pet 24' }).focus()
+
+  for (const [key, numbers] of [
+    ['Tab', Array.from({ length: 24 }, (_, n) => 23 - n)],
+    ['Shift+Tab', Array.from({ length: 24 }, (_, n) => n + 1)],
+  ])
+    for (const n of numbers) {
+      const bell = page.getByRole('button', { name: `Reminder for Pet ${n}`, exact: true })
+      await expect(bell).toBeAttached()
+      // Each card has two buttons.
+      await page.keyboard.press(key)
+      await page.keyboard.press(key)
+      await expect(bell).toBeFocused({ timeout: 2000 })
+    }
+})
+
+test('in large text on a small phone, a guest can scroll to Sign in', async ({ device }) => {
+  const page = await device(null, '/chat', SMALL_PHONE)
+  const signIn = page.getByRole('button', { name: 'Sign in' })
+  await signIn.waitFor()
+  await enlargeText(page)
+  await swipe(page, { x: 160, y: 350 }, 0, -250)
+  await expect(signIn).toBeInViewport({ ratio: 1 })
+  await signIn.tap()
+  await expect(page).toHaveURL('/sign-in')
+})
+
+test('a toast stays clear of pinned buttons that large text has made taller', async ({ device }) => {
+  const page = await device(null, '/items/frost-dragon', SMALL_PHONE)
+  const add = page.getByRole('button').filter({ hasText: 'You give' })
+  await add.waitFor()
+  await enlargeText(page)
+  await add.tap()
+  const toast = page.getByRole('status').filter({ has: page.getByRole('button') })
+  await expect(async () => {
+    const { y, height } = await toast.boundingBox()
+    expect(y + height).toBeLessThan((await add.boundingBox()).y)
+  }).toPass({ timeout: 3000 })
+})
+
+test('the banner makes way for search results while a keyboard shrinks the window', async ({ device }) => {
+  const page = await device(null, '/')
+  const banner = page.getByRole('button', { name: /^Ad: / })
+  await expect(banner).toBeVisible()
+  await page.setViewportSize({ width: 390, height: 420 })
+  await expect(banner).toBeHidden()
+})
