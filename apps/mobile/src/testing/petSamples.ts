@@ -1,15 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-export const aPet = (fields) => ({
-  id: randomUUID(),
-  itemId: 'owl',
-  form: 'NP',
-  nickname: null,
-  stage: 'newborn',
-  tasks: 0,
-  remindAt: null,
-  ...fields,
-})
+export { aPet } from '../../../../packages/core/src/testing/pets'
 
 /** The server's answer when it holds these pets. */
 export const petsReply = (pets, fields) => ({

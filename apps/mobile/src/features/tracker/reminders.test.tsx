@@ -9,7 +9,6 @@ import { usePetQueue, useTracked } from '@/store/pets'
 import { deliverDue, phone, resetPhone, tapNotification } from '@/testing/fakeNotifications'
 import { aPet, petsReply } from '@/testing/petSamples'
 import { aPlayer, renderApp } from '@/testing/renderApp'
-import { aPet } from '../../../../../packages/core/src/testing/pets'
 import { editPets } from './editPets'
 import { reconcileReminders } from './reminderSchedule'
 
