@@ -85,7 +85,7 @@ export default defineConfig(
   { files: [`${APP}/**/*.tsx`], ignores: TESTS, rules: { 'react/jsx-no-literals': 'error' } },
   {
     // Screens are required when first opened, and fonts are assets.
-    files: [`${APP}/**/routes.ts`, `${APP}/app/Tabs.tsx`, `${APP}/styles/fonts.ts`, ...TESTS],
+    files: [`${APP}/**/routes.ts`, `${APP}/app/Tabs.tsx`, `${APP}/styles/fonts*.ts`, ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   boundaries,

@@ -2,8 +2,8 @@ const { dirname, join } = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withUniwindConfig } = require('uniwind/metro')
 const { writeDragons } = require('./build/dragons')
+const { writeFonts } = require('./build/fonts')
 const { isLeftOut } = require('./build/leftOut')
-const { writeWordmarkFont } = require('./build/wordmarkFont')
 
 const config = getDefaultConfig(__dirname)
 
@@ -26,6 +26,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
 // Babel turns imports into requires, as in plain React Native. Expo's own way adds a function for every export.
 config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: false, inlineRequires: false } })
 
-module.exports = Promise.all([writeWordmarkFont(), writeDragons()]).then(() =>
+module.exports = Promise.all([writeFonts(), writeDragons()]).then(() =>
   withUniwindConfig(config, { cssEntryFile: './src/styles/global.css', dtsFile: './generated/uniwind.d.ts' })
 )

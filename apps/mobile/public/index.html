@@ -44,7 +44,8 @@
           overflow-wrap: break-word;
           unicode-bidi: plaintext;
         }
-        .plain-line {
+        .plain-line,
+        .plain-line .plain-text {
           max-width: 100%;
           overflow: hidden;
           text-overflow: ellipsis;

@@ -1,9 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons'
+import CODES from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json'
 import type { ReactElement } from 'react'
-import { Text } from 'react-native'
 
 interface GlyphProps {
-  name: keyof typeof Ionicons.glyphMap
+  name: keyof typeof CODES
   size: number
   color: string
 }
@@ -11,12 +10,8 @@ interface GlyphProps {
 /** One character of the icon font. The library's component waits for the font, which shifts the layout when it arrives. */
 export default function Glyph({ name, size, color }: GlyphProps): ReactElement {
   return (
-    <Text
-      aria-hidden
-      className="leading-none select-none"
-      style={{ fontFamily: Ionicons.getFontFamily(), fontSize: size, width: size, color }}
-    >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    <span aria-hidden className="plain-text shrink-0 leading-none select-none" style={{ fontFamily: 'Ionicons', fontSize: size, width: size, color }}>
+      {String.fromCodePoint(CODES[name])}
+    </span>
   )
 }

@@ -11,7 +11,8 @@ const LARGEST_SLOT = 84
 /** From this width, a card that has its row to itself sets five slots in a line. */
 const WIDE = 270
 /** A longer total is set smaller, to stay on the title's line. */
-const LONG_TOTAL = 8
+const LONG_TOTAL = { narrow: 5, wide: 7 }
+const NARROW = 150
 
 interface SideCardProps {
   title: string
@@ -41,7 +42,7 @@ function SideCard({ title, total, lines, valueSet = 'values', isSquare, onPressS
     <View role="group" aria-label={title} className="bg-tint shrink grow rounded-2xl p-1">
       <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-1.5 px-1.5">
         <Text variant="label">{title}</Text>
-        <Text variant="figure" className={cn('shrink', total.length > LONG_TOTAL && 'text-sm')}>
+        <Text variant="figure" className={cn('shrink', total.length > LONG_TOTAL[width < NARROW ? 'narrow' : 'wide'] && 'text-sm')}>
           {total}
         </Text>
       </View>

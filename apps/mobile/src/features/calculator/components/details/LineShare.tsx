@@ -23,7 +23,7 @@ function LineShare({ line, share, reading }: { line: TradeLine; share: number | 
       <LineTile line={line} size={44} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text variant="label" className="shrink">
+          <Text variant="label" className="w-[6rem] max-w-full grow">
             {lineText(line, reading.catalogue)}
           </Text>
           <Text variant="figure" className="text-sm">
