@@ -31,9 +31,9 @@ const MIN_TYPO_LENGTH = 3
 const MIN_LOOSE_LENGTH = 4
 
 /** A typed word, with the fit of each catalogue word that it could mean and the names that hold those. */
-const readWord = <T>({ vocabulary }: NameIndex<T>, typed: string, forgiving: boolean) => {
+const readWord = <T>({ vocabulary, vocabularyFrom }: NameIndex<T>, typed: string, forgiving: boolean) => {
   const spellings = singularsOf(typed).flatMap((spelling) => [spelling, SHORT_WORDS.get(spelling) ?? spelling])
-  const firstLetters = spellings.map((spelling) => spelling[0])
+  const firstLetters = [...new Set(spellings.map((spelling) => spelling.charAt(0)))]
   const forgiven = forgiving && typed.length >= MIN_TYPO_LENGTH
   const fitOf = (word: string): number => {
     if (spellings.includes(word)) return FIT.someWords
@@ -45,8 +45,8 @@ const readWord = <T>({ vocabulary }: NameIndex<T>, typed: string, forgiving: boo
 
   const fits = new Map<string, number>()
   const holders: IndexedName<T>[][] = []
-  for (const { word, names } of vocabulary) {
-    const fit = forgiven || firstLetters.includes(word[0]) ? fitOf(word) : FIT.none
+  for (const { word, names } of forgiven ? vocabulary : firstLetters.flatMap((letter) => vocabularyFrom.get(letter) ?? [])) {
+    const fit = fitOf(word)
     if (fit === FIT.none) continue
     fits.set(word, fit)
     holders.push(names)
@@ -85,8 +85,7 @@ const offerByWords = <T>(index: NameIndex<T>, words: readonly string[], forgivin
 const offerAsTyped = <T>(index: NameIndex<T>, words: readonly string[], offer: Offer<T>): void => {
   const key = words.join('')
   const spellings = singularsOf(key)
-  for (const name of index.names) {
-    if (name.key[0] !== key[0]) continue
+  for (const name of index.namesFrom.get(key.charAt(0)) ?? []) {
     if (name.key === key) offer(name, FIT.exact)
     else if (spellings.includes(name.key)) offer(name, FIT.allWords)
     else if (name.key.startsWith(key)) offer(name, FIT.prefix)

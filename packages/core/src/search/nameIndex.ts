@@ -21,6 +21,19 @@ export interface NameIndex<T> {
   /** Every word of every name, with the names that hold it. */
   vocabulary: { word: string; names: IndexedName<T>[] }[]
   nicknames: { text: string; key: string; name: IndexedName<T> }[]
+  /** The same names and words by first letter, which is all that a query without a typo needs to read. */
+  namesFrom: Map<string, IndexedName<T>[]>
+  vocabularyFrom: Map<string, NameIndex<T>['vocabulary']>
+}
+
+const byFirstLetter = <Entry>(entries: Entry[], textOf: (entry: Entry) => string): Map<string, Entry[]> => {
+  const groups = new Map<string, Entry[]>()
+  for (const entry of entries) {
+    const letter = textOf(entry).charAt(0)
+    if (groups.has(letter)) groups.get(letter)!.push(entry)
+    else groups.set(letter, [entry])
+  }
+  return groups
 }
 
 export const indexNames = <T extends Named>(items: T[]): NameIndex<T> => {
@@ -47,5 +60,12 @@ export const indexNames = <T extends Named>(items: T[]): NameIndex<T> => {
   const nicknames = wellKnown.flatMap((name) =>
     WELL_KNOWN.get(name.key)!.nicknames.map((text) => ({ text, key: text.replaceAll(' ', ''), name }))
   )
-  return { names, vocabulary: [...byWord.values()], nicknames }
+  const vocabulary = [...byWord.values()]
+  return {
+    names,
+    vocabulary,
+    nicknames,
+    namesFrom: byFirstLetter(names, ({ key }) => key),
+    vocabularyFrom: byFirstLetter(vocabulary, ({ word }) => word),
+  }
 }
