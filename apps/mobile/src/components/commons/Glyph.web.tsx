@@ -10,7 +10,11 @@ interface GlyphProps {
 /** One character of the icon font. The library's component waits for the font, which shifts the layout when it arrives. */
 export default function Glyph({ name, size, color }: GlyphProps): ReactElement {
   return (
-    <span aria-hidden className="plain-text shrink-0 leading-none select-none" style={{ fontFamily: 'Ionicons', fontSize: size, width: size, color }}>
+    <span
+      aria-hidden
+      className="plain-text shrink-0 leading-none select-none"
+      style={{ fontFamily: 'Ionicons', fontSize: size, width: size, color }}
+    >
       {String.fromCodePoint(CODES[name])}
     </span>
   )

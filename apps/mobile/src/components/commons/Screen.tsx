@@ -24,10 +24,14 @@ export default function Screen({ scrolls = true, footer, children, ...header }: 
         className="max-w-page w-full flex-1 self-center"
         style={{ paddingBottom: header.isTab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
       >
-        {scrolls ? <Padded>{children}</Padded> : <View className="flex-1">
+        {scrolls ? (
+          <Padded>{children}</Padded>
+        ) : (
+          <View className="flex-1">
             {/* Out of the flow and contained, so that a change in it lays out nothing around it. */}
             <View className="web:contain-strict absolute inset-0">{children}</View>
-          </View>}
+          </View>
+        )}
         {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </View>
     </KeyboardSpace>

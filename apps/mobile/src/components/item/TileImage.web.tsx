@@ -25,6 +25,12 @@ const hideUntilLoaded = ({ currentTarget: image }: SyntheticEvent<HTMLImageEleme
 /** In a browser, expo-image measures itself on every render, which forces a layout for each tile that changes. */
 export default function TileImage({ source, alt, contentFit, style }: TileImageProps): ReactElement {
   return (
-    <img src={addressOf(source)} alt={alt} draggable={false} onError={hideUntilLoaded} style={{ ...style, objectFit: contentFit, position: 'relative' }} />
+    <img
+      src={addressOf(source)}
+      alt={alt}
+      draggable={false}
+      onError={hideUntilLoaded}
+      style={{ ...style, objectFit: contentFit, position: 'relative' }}
+    />
   )
 }

@@ -1,13 +1,15 @@
 import { startTransition, useEffect, useState } from 'react'
 
-const SETTLE_MS = 120
-
-/** Follows `value` once it has been drawn and has stopped changing. `useDeferredValue` starts before the frame, and delays it. */
-export const useSettled = <Value>(value: Value): Value => {
+/** Follows `value` once it has been drawn and has held for `waitMs`. `useDeferredValue` starts before the frame, and delays it. */
+export const useSettled = <Value>(value: Value, waitMs: number): Value => {
   const [settled, setSettled] = useState(value)
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(value)), SETTLE_MS)
-    return () => clearTimeout(timer)
-  }, [value])
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => startTransition(() => setSettled(value)), waitMs)))
+    return () => {
+      cancelAnimationFrame(frame)
+      clearTimeout(timer)
+    }
+  }, [value, waitMs])
   return settled
 }

@@ -42,7 +42,10 @@ function SideCard({ title, total, lines, valueSet = 'values', isSquare, onPressS
     <View role="group" aria-label={title} className="bg-tint shrink grow rounded-2xl p-1">
       <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-1.5 px-1.5">
         <Text variant="label">{title}</Text>
-        <Text variant="figure" className={cn('shrink', total.length > LONG_TOTAL[width < NARROW ? 'narrow' : 'wide'] && 'text-sm')}>
+        <Text
+          variant="figure"
+          className={cn('shrink', total.length > LONG_TOTAL[width < NARROW ? 'narrow' : 'wide'] && 'text-sm')}
+        >
           {total}
         </Text>
       </View>

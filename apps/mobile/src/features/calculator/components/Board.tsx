@@ -1,5 +1,5 @@
 import { SIDES, type Side, type TradeLine } from '@pet-trade/core'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import SideCard from '@/components/trade/side/SideCard'
@@ -36,7 +36,7 @@ function Column({ side, trade: { sides, explanation, reading }, onPressSlot }: B
 }
 
 /** Both grids, side by side. */
-export default function Board(props: BoardProps): ReactElement {
+function Board(props: BoardProps): ReactElement {
   return (
     <View className="flex-row gap-2">
       {SIDES.map((side) => (
@@ -45,3 +45,5 @@ export default function Board(props: BoardProps): ReactElement {
     </View>
   )
 }
+
+export default memo(Board)

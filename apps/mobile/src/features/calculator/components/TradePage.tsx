@@ -12,6 +12,8 @@ import RepricedNotice from './RepricedNotice'
 import Toolbar from './Toolbar'
 import VerdictCard from './verdict/VerdictCard'
 
+const DETAILS_WAIT_MS = 120
+
 /** The page takes its trade from here, so that a new one does not redraw the scroll view around it. */
 export const TradeOnPage = createContext({} as PricedTrade)
 
@@ -22,13 +24,14 @@ interface TradePageProps {
 
 function Summary({ onPressSlot, onType, onShowFixes }: TradePageProps & { onShowFixes: () => void }): ReactElement {
   const trade = use(TradeOnPage)
+  const inGrids = useSettled(trade, 0)
   return (
     <>
       <RepricedNotice trade={trade} />
       <VerdictCard trade={trade} />
-      <Board trade={trade} onPressSlot={onPressSlot} />
+      <Board trade={inGrids} onPressSlot={onPressSlot} />
       <View className="gap-0.5">
-        <Toolbar onType={onType} onShowFixes={trade.explanation.shortfall ? onShowFixes : undefined} />
+        <Toolbar onType={onType} onShowFixes={inGrids.explanation.shortfall ? onShowFixes : undefined} />
         <ReadingControls reading={trade.reading} />
       </View>
     </>
@@ -36,10 +39,10 @@ function Summary({ onPressSlot, onType, onShowFixes }: TradePageProps & { onShow
 }
 
 function SettledDetails({ onFixed }: { onFixed: () => void }): ReactElement {
-  return <Details trade={useSettled(use(TradeOnPage))} onFixed={onFixed} />
+  return <Details trade={useSettled(use(TradeOnPage), DETAILS_WAIT_MS)} onFixed={onFixed} />
 }
 
-/** The verdict and the grids come first, on the page and in time: the details follow once they are drawn. */
+/** In time as on the page, the verdict comes first, the grids a frame later, and the details once the taps have stopped. */
 function TradePage(props: TradePageProps): ReactElement {
   const { t } = useTranslation()
   const page = useRef<ScrollView>(null)

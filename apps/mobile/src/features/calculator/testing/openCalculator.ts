@@ -25,12 +25,15 @@ export const openCalculator = async (sides, options) => {
   const requests = await renderApp({ items: ITEMS, tab: 'Calculator', ...options })
   if (!sides) return requests
   await act(async () => setDraft(sides))
-  await screen.findByText('A closer look')
+  await screen.findByText('A closer look', {}, { timeout: 10_000 })
   return requests
 }
 
-export const tap = (name, role = 'button', scope = screen) =>
-  act(async () => void fireEvent.press(scope.getByRole(role, { name })))
+/** Returns once the grids have followed. */
+export const tap = async (name, role = 'button', scope = screen) => {
+  await act(async () => void fireEvent.press(scope.getByRole(role, { name })))
+  await act(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))))
+}
 
 export const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
 
