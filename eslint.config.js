@@ -85,17 +85,17 @@ export default defineConfig(
   { files: [`${APP}/**/*.tsx`], ignores: TESTS, rules: { 'react/jsx-no-literals': 'error' } },
   {
     // Screens are required when first opened, and fonts are assets.
-    files: [`${APP}/**/routes.ts`, `${APP}/app/Tabs.tsx`, `${APP}/styles/fonts*.ts`, ...TESTS],
+    files: [`${APP}/app/{screens/*.ts,Tabs.tsx}`, `${APP}/styles/fonts*.ts`, ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   boundaries,
   {
-    // The bundles leave the rest of Reanimated out: see build/leftOut.js.
     files: [`${APP}/**`],
+    ignores: [`${APP}/lib/platform/{elements.ts,bare/*}`, ...TESTS],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { paths: [{ name: 'react-native-reanimated', allowImportNames: ['default', 'cubicBezier', 'useReducedMotion'] }] },
+        { name: 'react-native', importNames: ['Pressable', 'Text', 'View'], message: 'Import it from @/lib/platform/elements.' },
       ],
     },
   },

@@ -31,7 +31,7 @@ const arriveAt = async (page, [link, ...presses], textSize) => {
 test('the tour below stops at every route', ({ world }) => {
   const routeFiles = readdirSync(FEATURES, { recursive: true }).filter((file) => file.endsWith('routes.ts'))
   const paths = routeFiles.flatMap((file) =>
-    [...readFileSync(`${FEATURES}/${file}`, 'utf8').matchAll(/path: '(.+?)'/g)].map(([, path]) => path)
+    [...readFileSync(`${FEATURES}/${file}`, 'utf8').matchAll(/^ {2}\w+: '(.+?)'/gm)].map(([, path]) => path)
   )
   const links = Object.values(stopsOf(world)).flatMap((stops) => stops.map(([link]) => link.split('?')[0]))
   const isVisited = (path) => links.some((link) => new RegExp(`^/${path.replace(/:\w+/g, '[^/]{5,}')}$`).test(link))

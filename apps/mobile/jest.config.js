@@ -14,7 +14,6 @@ const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
-  resolver: '<rootDir>/build/jestResolver.js',
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   moduleNameMapper: { '\\.(css|otf|ttf|webp)$': '<rootDir>/src/testing/emptyFile.ts', '^@/(.*)$': '<rootDir>/src/$1' },

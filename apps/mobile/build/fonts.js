@@ -4,7 +4,7 @@ const subsetFont = require('subset-font')
 
 const SOURCE = join(__dirname, '../src')
 const TARGET = join(__dirname, '../generated')
-const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons'
+const ICONS = '@react-native-vector-icons/ionicons'
 const PRETENDARD = 'pretendard-std/dist/public/static/PretendardStd'
 
 const range = (first, last) => String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index))
@@ -16,11 +16,11 @@ const readSource = async () => {
   return (await Promise.all(files.map((file) => readFile(join(SOURCE, file), 'utf8')))).join('')
 }
 
-/** Every quoted word that names an icon, filled and in outline. */
+/** The code point of every quoted word that names an icon, filled and in outline. */
 const iconsIn = (source) => {
   const codes = require(`${ICONS}/glyphmaps/Ionicons.json`)
   const names = Array.from(source.matchAll(/(?<=['"])[a-z-]+(?=['"])/g), ([name]) => [name, `${name}-outline`]).flat()
-  return String.fromCodePoint(...names.filter((name) => Object.hasOwn(codes, name)).map((name) => codes[name]))
+  return Object.fromEntries(Object.entries(codes).filter(([name]) => names.includes(name)))
 }
 
 const writeSubset = async (name, font, characters) =>
@@ -30,9 +30,11 @@ const writeSubset = async (name, font, characters) =>
 exports.writeFonts = async () => {
   const source = await readSource()
   const text = [...new Set(LATIN_AND_PUNCTUATION + source)].join('')
+  const icons = iconsIn(source)
   await mkdir(TARGET, { recursive: true })
   await writeSubset('Jua-Latin.ttf', '@expo-google-fonts/jua/400Regular/Jua_400Regular.ttf', ASCII)
   await writeSubset('Pretendard-Regular.otf', `${PRETENDARD}-Regular.otf`, text)
   await writeSubset('Pretendard-SemiBold.otf', `${PRETENDARD}-SemiBold.otf`, text)
-  await writeSubset('Ionicons.ttf', `${ICONS}/Fonts/Ionicons.ttf`, iconsIn(source))
+  await writeSubset('Ionicons.ttf', `${ICONS}/fonts/Ionicons.ttf`, String.fromCodePoint(...Object.values(icons)))
+  await writeFile(join(TARGET, 'Ionicons.json'), JSON.stringify(icons))
 }

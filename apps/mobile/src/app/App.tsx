@@ -1,3 +1,4 @@
+import '@/lib/i18n'
 import '@/styles/global.css'
 import { useFonts } from 'expo-font'
 import { useEffect, useState, type ReactElement } from 'react'

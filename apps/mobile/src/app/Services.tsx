@@ -4,6 +4,7 @@ import BoostService from '@/features/boosts/BoostService'
 import ChatService from '@/features/chat/ChatService'
 import TrackerService from '@/features/tracker/TrackerService'
 import CatalogueService from '@/features/values/CatalogueService'
+import { useAccountScreensAhead } from './screens/loadAccountScreen'
 import { useConnectionWatch } from './useConnectionWatch'
 import { useLiveUpdates } from './useLiveUpdates'
 
@@ -11,6 +12,7 @@ import { useLiveUpdates } from './useLiveUpdates'
 export default function Services(): ReactElement {
   useConnectionWatch()
   useLiveUpdates()
+  useAccountScreensAhead()
   return (
     <>
       <CatalogueService />

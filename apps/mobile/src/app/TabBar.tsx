@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import AdSlot from '@/components/ads/AdSlot'
 import Icon from '@/components/commons/Icon'
 import Text from '@/components/commons/Text'
@@ -10,6 +10,7 @@ import { useUnreadCount } from '@/features/chat/useUnreadCount'
 import { healthQuery } from '@/lib/api/system'
 import { cn } from '@/lib/cn'
 import type { TabName } from '@/lib/navigation'
+import { Pressable, View } from '@/lib/platform/elements'
 
 const ICONS = { Values: 'paw', Calculator: 'calculator', Trades: 'storefront', Chat: 'chatbubbles', Profile: 'person' } as const
 /** A browser's keyboard shrinks the window, and the banners would then cover the search results. */

@@ -10,7 +10,7 @@ export const linking: LinkingOptions<StackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Values: '', Calculator: 'calculator', Trades: 'trades', Chat: 'chat', Profile: 'profile' } },
-      ...Object.fromEntries(STACK_ROUTES.map(([name, { path }]) => [name, path])),
+      ...Object.fromEntries(STACK_ROUTES),
     },
   },
 }

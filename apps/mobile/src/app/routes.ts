@@ -10,7 +10,7 @@ import { scamsRoutes } from '@/features/scams/routes'
 import { trackerRoutes } from '@/features/tracker/routes'
 import { tradesRoutes } from '@/features/trades/routes'
 import { valuesRoutes } from '@/features/values/routes'
-import type { ScreenName, ScreenRoute } from '@/lib/navigation'
+import type { ScreenName } from '@/lib/navigation'
 
 export const STACK_ROUTES = Object.entries({
   ...accountRoutes,
@@ -25,4 +25,4 @@ export const STACK_ROUTES = Object.entries({
   ...trackerRoutes,
   ...tradesRoutes,
   ...valuesRoutes,
-}) as [ScreenName, ScreenRoute][]
+}) as [name: ScreenName, path: string][]

@@ -15,13 +15,11 @@ export interface ScreenProps<Name extends ScreenName> {
   route: RouteProp<StackParamList, Name>
 }
 
-export interface ScreenRoute<Name extends ScreenName = ScreenName> {
-  /** The link that opens it. Parameters are strings, and may come from a damaged link. */
-  path: string
-  /** Requires the screen's module, so that its code runs only once it is opened. */
-  load: () => ComponentType<ScreenProps<Name>>
-}
-export type ScreenRoutes = { [Name in ScreenName]?: ScreenRoute<Name> }
+/** The link that opens each screen. Parameters are strings, and may come from a damaged link. */
+export type ScreenRoutes = Partial<Record<ScreenName, string>>
+
+/** Requires a screen's module, so that its code runs only once it is opened. */
+export type ScreenLoader = () => ComponentType
 
 export const navigationRef = createNavigationContainerRef<StackParamList>()
 

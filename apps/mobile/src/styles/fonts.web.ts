@@ -7,3 +7,5 @@ export const FONTS: Record<string, FontSource> = {
   Jua: { uri: require('../../generated/Jua-Latin.ttf'), display: FontDisplay.SWAP },
   Ionicons: { uri: require('../../generated/Ionicons.ttf'), display: FontDisplay.BLOCK },
 }
+
+export const ICON_CODES: Record<string, number> = require('../../generated/Ionicons.json')

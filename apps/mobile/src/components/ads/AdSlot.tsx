@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
 import Icon from '@/components/commons/Icon'
 import Text from '@/components/commons/Text'
 import { goTo } from '@/lib/navigation'
+import { Pressable, View } from '@/lib/platform/elements'
 import { useIsPro } from '@/store/session'
 
 /** The house banner above the tab bar. Gone for Pro. Like the tab bar, it keeps its height at any text size. */

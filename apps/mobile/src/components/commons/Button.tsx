@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
-import { Pressable, type PressableProps } from 'react-native'
+import { type PressableProps } from 'react-native'
 import { cn } from '@/lib/cn'
+import { Pressable } from '@/lib/platform/elements'
 import type { ColorToken } from '@/styles/palette'
 import Icon, { type IconName } from './Icon'
 import Spinner from './Spinner'

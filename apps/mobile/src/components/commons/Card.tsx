@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
-import { Pressable, View, type ViewProps } from 'react-native'
+import { type ViewProps } from 'react-native'
 import { cn } from '@/lib/cn'
+import { Pressable, View } from '@/lib/platform/elements'
 
 interface CardProps extends ViewProps {
   /** Makes the whole card one button, which must then hold no other control. */

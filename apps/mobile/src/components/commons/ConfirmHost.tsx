@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import { useQuestion } from '@/store/confirm'
 import Button from './Button'
 import Overlay from './Overlay'

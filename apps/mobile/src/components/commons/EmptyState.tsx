@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import Icon, { type IconName } from './Icon'
 import Text from './Text'
 

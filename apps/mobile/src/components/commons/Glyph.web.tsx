@@ -1,8 +1,8 @@
-import CODES from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json'
 import type { ReactElement } from 'react'
+import { ICON_CODES } from '@/styles/fonts.web'
 
 interface GlyphProps {
-  name: keyof typeof CODES
+  name: string
   size: number
   color: string
 }
@@ -15,7 +15,7 @@ export default function Glyph({ name, size, color }: GlyphProps): ReactElement {
       className="plain-text shrink-0 leading-none select-none"
       style={{ fontFamily: 'Ionicons', fontSize: size, width: size, color }}
     >
-      {String.fromCodePoint(CODES[name])}
+      {String.fromCodePoint(ICON_CODES[name]!)}
     </span>
   )
 }

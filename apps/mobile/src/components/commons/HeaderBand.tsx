@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/cn'
 import { goBack } from '@/lib/navigation'
+import { View } from '@/lib/platform/elements'
 import IconButton from './IconButton'
 import Text from './Text'
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import type { ReactElement, Ref } from 'react'
-import { View } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import { ListCell } from '@/lib/platform/listCell'
 
 const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 import Icon, { type IconName } from './Icon'
 import Text from './Text'
 import { TONES, type Tone } from './tones'

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
 import { cn } from '@/lib/cn'
+import { Pressable, View } from '@/lib/platform/elements'
 import Icon, { type IconName } from './Icon'
 import Text from './Text'
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 import Pill from './Pill'
 
 interface PillGroupProps<Value extends string> {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import List, { type ListProps } from './List'
 import QueryState, { type QueryStatus } from './QueryState'
 import Spinner from './Spinner'

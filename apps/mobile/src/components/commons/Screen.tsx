@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { View } from '@/lib/platform/elements'
 import HeaderBand, { type HeaderBandProps } from './HeaderBand'
 import KeyboardSpace from './KeyboardSpace'
 import Padded from './Padded'

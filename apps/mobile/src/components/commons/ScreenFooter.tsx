@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import { keepToastsAbove } from '@/store/toasts'
 
 /** A screen's pinned actions. Toasts stay clear of them, however tall large text or a notice makes them. */

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import Text from './Text'
 
 interface SectionProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import Card from './Card'
 
 export default function Skeleton({ rows = 4 }: { rows?: number }): ReactElement {

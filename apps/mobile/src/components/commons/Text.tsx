@@ -1,7 +1,8 @@
 import { cva, type VariantProps } from 'class-variance-authority'
 import { memo, type ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { type TextProps as NativeTextProps } from 'react-native'
 import { cn } from '@/lib/cn'
+import { Text as NativeText } from '@/lib/platform/elements'
 
 const textClasses = cva('text-ink', {
   variants: {

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react'
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 import { usePalette } from '@/styles/palette'
 import Text from './Text'
 

@@ -1,9 +1,9 @@
 import { formOf, partsOf, VARIANTS, type Form, type FormParts } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Pill from '@/components/commons/Pill'
 import PillGroup from '@/components/commons/PillGroup'
+import { View } from '@/lib/platform/elements'
 
 /** Normal, Neon or Mega, with the Fly and Ride toggles. */
 export default function FormControls({ form, onChange }: { form: Form; onChange: (form: Form) => void }): ReactElement {

@@ -1,6 +1,6 @@
 import type { Form } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
-import { Text, View } from 'react-native'
+import { Text, View } from '@/lib/platform/elements'
 
 const GROUNDS: Record<string, string> = { N: 'bg-neon-fill', M: 'bg-mega-fill', F: 'bg-fly-fill', R: 'bg-ride-fill' }
 

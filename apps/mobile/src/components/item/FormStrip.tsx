@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
+import { View } from '@/lib/platform/elements'
 import FormControls from './FormControls'
 
 const OWN_HEIGHT = { flexGrow: 0, flexShrink: 0 }

@@ -1,7 +1,7 @@
 import { partsOf, type Form, type Item, type Rarity } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 import { urlOf } from '@/lib/serverUrl'
 import { artOf } from './art/artOf'
 import FormMarks from './FormMarks'

@@ -1,9 +1,10 @@
 import { Image, type ImageContentFit } from 'expo-image'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Icon from '@/components/commons/Icon'
 import { bearer } from '@/lib/api/client'
+import { View } from '@/lib/platform/elements'
 import { urlOf } from '@/lib/serverUrl'
 import { useToken } from '@/store/session'
 

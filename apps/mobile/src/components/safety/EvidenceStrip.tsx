@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, View } from '@/lib/platform/elements'
 import EvidenceImage from './EvidenceImage'
 import EvidenceViewer from './EvidenceViewer'
 

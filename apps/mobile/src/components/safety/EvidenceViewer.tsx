@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import IconButton from '@/components/commons/IconButton'
 import Sheet from '@/components/commons/Sheet'
 import Text from '@/components/commons/Text'
+import { View } from '@/lib/platform/elements'
 import EvidenceImage from './EvidenceImage'
 
 interface EvidenceViewerProps {

@@ -1,11 +1,11 @@
 import { NEW_ACCOUNT_DAYS } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import Notice from '@/components/commons/Notice'
 import { usePlayerWarnings } from '@/lib/api/scams'
 import { goTo } from '@/lib/navigation'
+import { View } from '@/lib/platform/elements'
 import { useIsOffline } from '@/store/connection'
 import { useMe } from '@/store/session'
 

@@ -2,12 +2,12 @@ import type { ReportStatus } from '@pet-trade/core'
 import type { ScamReport } from '@pet-trade/core/api/scams'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Badge from '@/components/commons/Badge'
 import Card from '@/components/commons/Card'
 import Text from '@/components/commons/Text'
 import type { Tone } from '@/components/commons/tones'
 import { timeAgo } from '@/lib/dates'
+import { View } from '@/lib/platform/elements'
 import EvidenceStrip from './EvidenceStrip'
 
 const STATUS_TONES: Record<ReportStatus, Tone> = { pending: 'warn', confirmed: 'brand', rejected: 'neutral' }

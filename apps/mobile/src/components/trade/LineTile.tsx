@@ -1,8 +1,8 @@
 import { formOf, type TradeLine } from '@pet-trade/core'
 import type { ReactElement } from 'react'
-import { Text, View } from 'react-native'
 import { shownItem } from '@/components/item/itemText'
 import ItemTile from '@/components/item/ItemTile'
+import { Text, View } from '@/lib/platform/elements'
 import { useCatalogue } from '@/store/catalogue'
 
 /** A line's tile, with its quantity in the corner. */

@@ -1,10 +1,10 @@
 import { appraise, displayValue, lineKeyOf, type Side, type TradeSides } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Icon from '@/components/commons/Icon'
 import Text from '@/components/commons/Text'
 import { linesText } from '@/components/item/itemText'
+import { View } from '@/lib/platform/elements'
 import { useCatalogue } from '@/store/catalogue'
 import LineTile from './LineTile'
 

@@ -1,8 +1,8 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import Text from '@/components/commons/Text'
+import { View } from '@/lib/platform/elements'
 import { urlOf } from '@/lib/serverUrl'
 
 interface AvatarProps {

@@ -1,8 +1,8 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Text from '@/components/commons/Text'
+import { View } from '@/lib/platform/elements'
 import Avatar from './Avatar'
 import ProBadge from './ProBadge'
 

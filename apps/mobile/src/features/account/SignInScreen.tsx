@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
+import { maybeCompleteAuthSession } from 'expo-web-browser'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import QueryState from '@/components/commons/QueryState'
@@ -12,6 +13,9 @@ import { toast } from '@/store/toasts'
 import CodeStep, { type SentCode } from './components/CodeStep'
 import MethodsStep from './components/MethodsStep'
 import NamesStep from './components/NamesStep'
+
+// In a browser, Google sends its window back to this screen. This hands the answer to the first window.
+maybeCompleteAuthSession()
 
 function Steps(): ReactElement {
   const methods = useQuery(signInMethodsQuery)

@@ -11,9 +11,9 @@ declare module '@/lib/navigation' {
 }
 
 export const accountRoutes: ScreenRoutes = {
-  SignIn: { path: 'sign-in', load: () => require('./SignInScreen').default },
-  EditProfile: { path: 'profile/edit', load: () => require('./EditProfileScreen').default },
-  Settings: { path: 'settings', load: () => require('./SettingsScreen').default },
-  Paywall: { path: 'pro', load: () => require('./PaywallScreen').default },
-  Player: { path: 'players/:userId', load: () => require('./PlayerScreen').default },
+  SignIn: 'sign-in',
+  EditProfile: 'profile/edit',
+  Settings: 'settings',
+  Paywall: 'pro',
+  Player: 'players/:userId',
 }

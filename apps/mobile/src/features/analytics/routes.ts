@@ -7,5 +7,5 @@ declare module '@/lib/navigation' {
 }
 
 export const analyticsRoutes: ScreenRoutes = {
-  Analytics: { path: 'analytics', load: () => require('./AnalyticsScreen').default },
+  Analytics: 'analytics',
 }

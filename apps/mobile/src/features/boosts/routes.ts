@@ -7,5 +7,5 @@ declare module '@/lib/navigation' {
 }
 
 export const boostsRoutes: ScreenRoutes = {
-  MyBoosts: { path: 'boosts', load: () => require('./MyBoostsScreen').default },
+  MyBoosts: 'boosts',
 }

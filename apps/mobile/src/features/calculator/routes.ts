@@ -7,5 +7,5 @@ declare module '@/lib/navigation' {
 }
 
 export const calculatorRoutes: ScreenRoutes = {
-  SharedCheck: { path: 'check/:code', load: () => require('./SharedCheckScreen').default },
+  SharedCheck: 'check/:code',
 }

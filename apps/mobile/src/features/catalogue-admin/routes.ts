@@ -8,6 +8,6 @@ declare module '@/lib/navigation' {
 }
 
 export const catalogueAdminRoutes: ScreenRoutes = {
-  EditItem: { path: 'moderation/item', load: () => require('./EditItemScreen').default },
-  ImportSheet: { path: 'moderation/import', load: () => require('./ImportSheetScreen').default },
+  EditItem: 'moderation/item',
+  ImportSheet: 'moderation/import',
 }

@@ -8,6 +8,6 @@ declare module '@/lib/navigation' {
 }
 
 export const chatRoutes: ScreenRoutes = {
-  Thread: { path: 'chat/thread', load: () => require('./ThreadScreen').default },
-  BlockedPlayers: { path: 'blocked', load: () => require('./BlockedPlayersScreen').default },
+  Thread: 'chat/thread',
+  BlockedPlayers: 'blocked',
 }

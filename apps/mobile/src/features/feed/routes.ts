@@ -8,6 +8,6 @@ declare module '@/lib/navigation' {
 }
 
 export const feedRoutes: ScreenRoutes = {
-  BoostedTrades: { path: 'boosted', load: () => require('./BoostedTradesScreen').default },
-  MyTrades: { path: 'my-trades', load: () => require('./MyTradesScreen').default },
+  BoostedTrades: 'boosted',
+  MyTrades: 'my-trades',
 }

@@ -10,8 +10,8 @@ declare module '@/lib/navigation' {
 }
 
 export const moderationRoutes: ScreenRoutes = {
-  Moderation: { path: 'moderation', load: () => require('./ModerationScreen').default },
-  ScamQueue: { path: 'moderation/scams', load: () => require('./ScamQueueScreen').default },
-  CaseQueue: { path: 'moderation/reported', load: () => require('./CaseQueueScreen').default },
-  ModerationLog: { path: 'moderation/log', load: () => require('./ModerationLogScreen').default },
+  Moderation: 'moderation',
+  ScamQueue: 'moderation/scams',
+  CaseQueue: 'moderation/reported',
+  ModerationLog: 'moderation/log',
 }

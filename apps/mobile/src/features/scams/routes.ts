@@ -9,7 +9,7 @@ declare module '@/lib/navigation' {
 }
 
 export const scamsRoutes: ScreenRoutes = {
-  Scams: { path: 'scams', load: () => require('./ScamsScreen').default },
-  ReportScam: { path: 'scams/report', load: () => require('./ReportScamScreen').default },
-  MyReports: { path: 'scams/mine', load: () => require('./MyReportsScreen').default },
+  Scams: 'scams',
+  ReportScam: 'scams/report',
+  MyReports: 'scams/mine',
 }

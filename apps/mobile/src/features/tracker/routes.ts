@@ -11,9 +11,9 @@ declare module '@/lib/navigation' {
 }
 
 export const trackerRoutes: ScreenRoutes = {
-  Tracker: { path: 'pets', load: () => require('./TrackerScreen').default },
-  AddPet: { path: 'pets/new', load: () => require('./AddPetScreen').default },
-  Pet: { path: 'pets/:id', load: () => require('./PetScreen').default },
-  EditPet: { path: 'pets/:id/edit', load: () => require('./EditPetScreen').default },
-  GrowthTable: { path: 'moderation/growth', load: () => require('./GrowthTableScreen').default },
+  Tracker: 'pets',
+  AddPet: 'pets/new',
+  Pet: 'pets/:id',
+  EditPet: 'pets/:id/edit',
+  GrowthTable: 'moderation/growth',
 }

@@ -10,8 +10,8 @@ declare module '@/lib/navigation' {
 }
 
 export const tradesRoutes: ScreenRoutes = {
-  CreateTrade: { path: 'post', load: () => require('./CreateTradeScreen').default },
-  TradeDetail: { path: 'trades/:tradeId', load: () => require('./TradeDetailScreen').default },
-  MakeOffer: { path: 'trades/:tradeId/offer', load: () => require('./MakeOfferScreen').default },
-  SavedTrades: { path: 'saved', load: () => require('./SavedTradesScreen').default },
+  CreateTrade: 'post',
+  TradeDetail: 'trades/:tradeId',
+  MakeOffer: 'trades/:tradeId/offer',
+  SavedTrades: 'saved',
 }

@@ -7,5 +7,5 @@ declare module '@/lib/navigation' {
 }
 
 export const valuesRoutes: ScreenRoutes = {
-  ItemDetail: { path: 'items/:itemId', load: () => require('./ItemDetailScreen').default },
+  ItemDetail: 'items/:itemId',
 }

@@ -3,12 +3,11 @@ import type { ErrorReply } from '@pet-trade/core/api/common'
 import { SERVER_TIME_HEADER } from '@pet-trade/core/api/live'
 import { create, isCancel, type AxiosError, type AxiosResponse } from 'axios'
 import { openSignIn } from '@/lib/gates'
-import { i18n } from '@/lib/i18n'
 import { noteServerTime } from '@/lib/serverClock'
 import { urlOf } from '@/lib/serverUrl'
 import { useConnection } from '@/store/connection'
 import { expireSession, useToken } from '@/store/session'
-import { ApiError } from './errors'
+import { ApiError, unreachable } from './errors'
 
 export const client = create({ baseURL: urlOf('/api'), timeout: 20 * SECOND_MS })
 
@@ -24,8 +23,6 @@ const noteAnswer = (response?: AxiosResponse): boolean => {
   useConnection.setState({ isServerUnreachable: !time })
   return Boolean(time)
 }
-
-const unreachable = (): ApiError => new ApiError(0, 'unreachable', i18n.t('common.unreachable'))
 
 client.interceptors.request.use((request) => {
   request.headers.Authorization ??= bearer(useToken.getState().token)

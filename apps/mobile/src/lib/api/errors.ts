@@ -16,5 +16,7 @@ export class ApiError extends Error {
   }
 }
 
+export const unreachable = (): ApiError => new ApiError(0, 'unreachable', i18n.t('common.unreachable'))
+
 /** What to tell the player about any error. */
 export const messageOf = (error: unknown): string => (error instanceof ApiError ? error.message : i18n.t('common.wentWrong'))

@@ -1,10 +1,6 @@
 import { ResponseType } from 'expo-auth-session'
 import { randomUUID } from 'expo-crypto'
-import { maybeCompleteAuthSession } from 'expo-web-browser'
 import { askGoogle } from './googleRequest'
-
-// Google sends its window back to Sign In, which loads this module. This hands the answer to the first window.
-maybeCompleteAuthSession()
 
 /** A page can keep no client secret to trade a code with, so it asks for the token itself. */
 export const getGoogleIdToken = async (clientId: string): Promise<string | null> => {

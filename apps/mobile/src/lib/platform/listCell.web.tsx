@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactElement, type RefObject } from 'react'
-import { View, type LayoutChangeEvent, type ViewProps } from 'react-native'
+import { type LayoutChangeEvent, type ViewProps } from 'react-native'
 import { useStableCallback } from '@/hooks/useStableCallback'
+import { View } from './elements'
 
 const indexOf = (cell: HTMLElement): number => Number(cell.dataset.index)
 

@@ -1,6 +1,6 @@
 import { formOf, type TradeLine } from '@pet-trade/core'
 import { createContext, useContext, type ReactElement } from 'react'
-import { Text } from 'react-native'
+import { Text } from '@/lib/platform/elements'
 import type { Choice } from './pickerMemory'
 
 /** The side that is being filled. As a context, an add redraws the counts and not the rows. */

@@ -1,10 +1,10 @@
 import { FORMS, partsOf, VARIANTS, type Form, type FormValues } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
 import Text from '@/components/commons/Text'
 import { valueText } from '@/components/item/itemText'
 import { cn } from '@/lib/cn'
+import { Pressable, View } from '@/lib/platform/elements'
 
 interface FormTableProps {
   values: FormValues

@@ -1,9 +1,10 @@
 import type { Form, Item, ValueSet } from '@pet-trade/core'
 import type { ReactElement } from 'react'
-import { Pressable, ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import Text from '@/components/commons/Text'
 import { formedName, valueText } from '@/components/item/itemText'
 import ItemTile from '@/components/item/ItemTile'
+import { Pressable, View } from '@/lib/platform/elements'
 import AddedCount from './AddedCount'
 
 interface ShelfProps {

@@ -2,12 +2,12 @@ import { DAILY_BOOSTS } from '@pet-trade/core'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Icon, { type IconName } from '@/components/commons/Icon'
 import Text from '@/components/commons/Text'
 import { useBoostAllowance } from '@/hooks/useBoostAllowance'
 import { busyHoursQuery } from '@/lib/api/boosts'
 import { clockText, dayAndClockText } from '@/lib/dates'
+import { View } from '@/lib/platform/elements'
 import { useIsPro } from '@/store/session'
 
 function Fact({ icon, name, value }: { icon: IconName; name: string; value: string }): ReactElement {

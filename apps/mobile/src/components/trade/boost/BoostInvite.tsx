@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import Card from '@/components/commons/Card'
 import Text from '@/components/commons/Text'
 import { useBoostAllowance } from '@/hooks/useBoostAllowance'
 import { dayAndClockText } from '@/lib/dates'
+import { View } from '@/lib/platform/elements'
 import { useIsPro } from '@/store/session'
 
 interface BoostInviteProps {

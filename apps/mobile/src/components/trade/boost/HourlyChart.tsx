@@ -2,11 +2,11 @@ import { hoursIn, MEASURES, type Measure } from '@pet-trade/core'
 import type { Boost } from '@pet-trade/core/api/boosts'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Svg, { Line, Rect } from 'react-native-svg'
 import PillGroup from '@/components/commons/PillGroup'
 import Text from '@/components/commons/Text'
 import { clockText } from '@/lib/dates'
+import { View } from '@/lib/platform/elements'
 import { usePalette } from '@/styles/palette'
 
 const HEIGHT = 88

@@ -1,9 +1,10 @@
 import { MEASURES, totalOf, type Tally } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import Text from '@/components/commons/Text'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 import { lengthText } from './lengthText'
 
 const COLUMNS = ['before', 'during'] as const

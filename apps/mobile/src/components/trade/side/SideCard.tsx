@@ -1,9 +1,9 @@
 import { MAX_LINES, type TradeLine, type ValueSet } from '@pet-trade/core'
 import { memo, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Text from '@/components/commons/Text'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 import Slot from './Slot'
 
 const SMALLEST_SLOT = 44

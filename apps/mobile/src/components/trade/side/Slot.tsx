@@ -1,9 +1,9 @@
 import { lineValueOf, type TradeLine, type ValueSet } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
-import { Pressable, Text, View } from 'react-native'
 import Icon from '@/components/commons/Icon'
 import { lineText, shownItem, valueText } from '@/components/item/itemText'
 import LineTile from '@/components/trade/LineTile'
+import { Pressable, Text, View } from '@/lib/platform/elements'
 import { useCatalogue } from '@/store/catalogue'
 
 const MARGIN = 2.5

@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@pet-trade/core'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import Text from '@/components/commons/Text'
 import { lengthText } from '@/components/trade/boost/lengthText'
@@ -9,6 +8,7 @@ import { useBoostAllowance } from '@/hooks/useBoostAllowance'
 import { useNow } from '@/hooks/useNow'
 import { dayAndClockText } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
+import { View } from '@/lib/platform/elements'
 import { useIsPro } from '@/store/session'
 
 function Panel({ title, hint, children }: { title: string; hint: string; children?: ReactNode }): ReactElement {

@@ -1,11 +1,11 @@
 import { SIDES, type Side, type TradeLine } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import SideCard from '@/components/trade/side/SideCard'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/wording'
 import { useStableCallback } from '@/hooks/useStableCallback'
+import { View } from '@/lib/platform/elements'
 
 export interface SlotPlace {
   side: Side

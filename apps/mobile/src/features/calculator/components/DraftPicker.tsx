@@ -1,12 +1,12 @@
 import { lineOf, SIDES, type Side } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import PillGroup from '@/components/commons/PillGroup'
 import ItemPicker from '@/components/item/picker/ItemPicker'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/wording'
+import { View } from '@/lib/platform/elements'
 import { addToDraft } from '@/store/draft'
 import RunningVerdict from './verdict/RunningVerdict'
 

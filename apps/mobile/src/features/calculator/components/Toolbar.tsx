@@ -1,10 +1,10 @@
 import { isEmptyTrade, swapSides } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import IconButton from '@/components/commons/IconButton'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
+import { View } from '@/lib/platform/elements'
 import { currentDraft, editDraft, NO_SIDES, undoDraft, useDraft } from '@/store/draft'
 
 interface ToolbarProps {

@@ -2,13 +2,13 @@ import { BIG_CHANGE_PERCENT } from '@pet-trade/core'
 import type { ImportSummary, SomeNames } from '@pet-trade/core/api/catalogueAdmin'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Card from '@/components/commons/Card'
 import Notice from '@/components/commons/Notice'
 import Section from '@/components/commons/Section'
 import Text from '@/components/commons/Text'
 import { formedName, valueText } from '@/components/item/itemText'
 import { i18n } from '@/lib/i18n'
+import { View } from '@/lib/platform/elements'
 
 const COUNTS = ['rows', 'valuesChanged', 'valuesUnlisted', 'newerValuesKept', 'historyPoints', 'estimatesReplaced'] as const
 const NAME_LISTS = ['added', 'reclassified', 'unplaced', 'ignoredColumns'] as const

@@ -2,10 +2,10 @@ import { ITEM_PICTURE_SIDE } from '@pet-trade/core'
 import { Image } from 'expo-image'
 import { useState, type ComponentProps, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import Notice from '@/components/commons/Notice'
 import ItemTile from '@/components/item/ItemTile'
+import { View } from '@/lib/platform/elements'
 import { pickImages } from '@/lib/platform/pickImages'
 
 const SIZE = 72

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Badge from '@/components/commons/Badge'
 import Card from '@/components/commons/Card'
 import Text from '@/components/commons/Text'
@@ -9,6 +8,7 @@ import type { InboxEntry } from '@/features/chat/inboxEntries'
 import { cn } from '@/lib/cn'
 import { timeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
+import { View } from '@/lib/platform/elements'
 
 export default function ConversationCard({ entry }: { entry: InboxEntry }): ReactElement {
   const { t } = useTranslation()

@@ -2,7 +2,6 @@ import type { FeedTrade } from '@pet-trade/core/api/feed'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Badge from '@/components/commons/Badge'
 import Button from '@/components/commons/Button'
 import EmptyState from '@/components/commons/EmptyState'
@@ -13,6 +12,7 @@ import TradeCard from '@/components/trade/TradeCard'
 import { boostEndTimeOf, useIsBoosted } from '@/hooks/useIsBoosted'
 import { feedQuery } from '@/lib/api/feed'
 import { goTo } from '@/lib/navigation'
+import { View } from '@/lib/platform/elements'
 
 function OwnTrade({ trade, onBoost }: { trade: FeedTrade; onBoost: () => void }): ReactElement {
   const { t } = useTranslation()

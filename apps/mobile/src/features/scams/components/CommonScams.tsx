@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Card from '@/components/commons/Card'
 import Icon, { type IconName } from '@/components/commons/Icon'
 import MenuRow from '@/components/commons/MenuRow'
@@ -8,6 +7,7 @@ import Section from '@/components/commons/Section'
 import Text from '@/components/commons/Text'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
+import { View } from '@/lib/platform/elements'
 
 const SCAMS = [
   ['goFirst', 'hand-left-outline'],

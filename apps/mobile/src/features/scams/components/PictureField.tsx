@@ -3,11 +3,12 @@ import type { UseMutationResult } from '@tanstack/react-query'
 import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, StyleSheet, View } from 'react-native'
+import { Linking, StyleSheet } from 'react-native'
 import Button from '@/components/commons/Button'
 import IconButton from '@/components/commons/IconButton'
 import Notice from '@/components/commons/Notice'
 import Text from '@/components/commons/Text'
+import { View } from '@/lib/platform/elements'
 import type { pickImages } from '@/lib/platform/pickImages'
 
 interface PictureFieldProps {

@@ -1,12 +1,12 @@
 import { usernameKeyOf } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import EmptyState from '@/components/commons/EmptyState'
 import Notice from '@/components/commons/Notice'
 import QueryList from '@/components/commons/QueryList'
 import Text from '@/components/commons/Text'
 import { useScammers } from '@/lib/api/scams'
+import { View } from '@/lib/platform/elements'
 import ScammerCard from './ScammerCard'
 
 export default function SearchResults({ username }: { username: string }): ReactElement {

@@ -1,7 +1,6 @@
 import { petValue, type Form } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/commons/Button'
 import Card from '@/components/commons/Card'
 import Icon from '@/components/commons/Icon'
@@ -10,6 +9,7 @@ import FormControls from '@/components/item/FormControls'
 import ItemTile from '@/components/item/ItemTile'
 import { kindText, shownItem, valueText } from '@/components/item/itemText'
 import ItemPicker from '@/components/item/picker/ItemPicker'
+import { View } from '@/lib/platform/elements'
 import { useCatalogue } from '@/store/catalogue'
 
 interface SpeciesFieldProps {

@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { startOfMinute } from 'date-fns/startOfMinute'
 import { useState, type ReactElement } from 'react'
-import { Platform, View } from 'react-native'
+import { Platform } from 'react-native'
 import Button from '@/components/commons/Button'
 import { dayAndClockText } from '@/lib/dates'
+import { View } from '@/lib/platform/elements'
 
 export interface TimePickerProps {
   label: string

@@ -2,12 +2,12 @@ import { MAX_STARS } from '@pet-trade/core'
 import type { TradeDetail } from '@pet-trade/core/api/trades'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Card from '@/components/commons/Card'
 import IconButton from '@/components/commons/IconButton'
 import Notice from '@/components/commons/Notice'
 import Section from '@/components/commons/Section'
 import { rateTrade } from '@/lib/api/trades'
+import { View } from '@/lib/platform/elements'
 import ActionButton from './ActionButton'
 
 const STARS = Array.from({ length: MAX_STARS }, (_, index) => index + 1)

@@ -1,7 +1,6 @@
 import { displayValue, type Appraisal } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Icon from '@/components/commons/Icon'
 import Notice from '@/components/commons/Notice'
 import Text from '@/components/commons/Text'
@@ -9,6 +8,7 @@ import { TONES } from '@/components/commons/tones'
 import { linesText } from '@/components/item/itemText'
 import { VERDICT_ICONS } from '@/components/trade/VerdictBadge'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 import { useCatalogue } from '@/store/catalogue'
 
 export default function VerdictBanner({ appraisal: { give, get, unlisted, verdict } }: { appraisal: Appraisal }): ReactElement {

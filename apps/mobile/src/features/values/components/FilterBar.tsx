@@ -1,7 +1,7 @@
 import { CATEGORIES, RARITIES, type Form } from '@pet-trade/core'
 import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import Button from '@/components/commons/Button'
 import OfflineNotice from '@/components/commons/OfflineNotice'
 import Pill from '@/components/commons/Pill'
@@ -10,6 +10,7 @@ import Section from '@/components/commons/Section'
 import Sheet from '@/components/commons/Sheet'
 import FormStrip from '@/components/item/FormStrip'
 import { SORTS, type Filters } from '@/features/values/listing'
+import { View } from '@/lib/platform/elements'
 
 interface FilterBarProps {
   filters: Filters

@@ -1,7 +1,6 @@
 import { formOf, lineKeyOf, SIDES } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Card from '@/components/commons/Card'
 import Notice from '@/components/commons/Notice'
 import Text from '@/components/commons/Text'
@@ -9,6 +8,7 @@ import { formedName, shownItem } from '@/components/item/itemText'
 import VerdictBadge from '@/components/trade/VerdictBadge'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/wording'
+import { View } from '@/lib/platform/elements'
 import LineShare from './LineShare'
 
 /** What lies behind the verdict: falling items, last week's verdict, and every line's value and share. */

@@ -1,7 +1,6 @@
 import { lineKeyOf, type Fix } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Badge from '@/components/commons/Badge'
 import Card from '@/components/commons/Card'
 import Icon from '@/components/commons/Icon'
@@ -10,6 +9,7 @@ import { lineText } from '@/components/item/itemText'
 import LineTile from '@/components/trade/LineTile'
 import type { Reading } from '@/features/calculator/reading'
 import { figureText } from '@/features/calculator/wording'
+import { View } from '@/lib/platform/elements'
 
 export default function FixCard({ fix, reading, onPress }: { fix: Fix; reading: Reading; onPress: () => void }): ReactElement {
   const { t } = useTranslation()

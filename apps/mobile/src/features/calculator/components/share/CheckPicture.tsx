@@ -1,7 +1,6 @@
 import { lineKeyOf, SIDES } from '@pet-trade/core'
 import type { ReactElement, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Text from '@/components/commons/Text'
 import { lineText } from '@/components/item/itemText'
 import LineTile from '@/components/trade/LineTile'
@@ -10,6 +9,7 @@ import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { sentenceOf, totalText, usesEstimates } from '@/features/calculator/wording'
 import { cn } from '@/lib/cn'
 import { dayText } from '@/lib/dates'
+import { View } from '@/lib/platform/elements'
 import { serverNow } from '@/lib/serverClock'
 
 /** The check as it is shared in a picture. */

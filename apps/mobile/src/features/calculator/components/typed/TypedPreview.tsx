@@ -1,13 +1,13 @@
 import { lineValueOf, SIDES, type Side, type TradeLine, type TypedTrade, type UnderstoodEntry } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Section from '@/components/commons/Section'
 import Text from '@/components/commons/Text'
 import { lineText } from '@/components/item/itemText'
 import LineTile from '@/components/trade/LineTile'
 import type { Reading } from '@/features/calculator/reading'
 import { figureText } from '@/features/calculator/wording'
+import { View } from '@/lib/platform/elements'
 import TypedQuestion from './TypedQuestion'
 
 function Understood({ entry: { line, text }, reading }: { entry: UnderstoodEntry; reading: Reading }): ReactElement {

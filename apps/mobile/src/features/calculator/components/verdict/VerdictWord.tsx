@@ -1,7 +1,6 @@
 import type { TradeExplanation } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Icon from '@/components/commons/Icon'
 import Text from '@/components/commons/Text'
 import { TONES } from '@/components/commons/tones'
@@ -9,6 +8,7 @@ import { VERDICT_ICONS } from '@/components/trade/VerdictBadge'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { percentText, signedText } from '@/features/calculator/wording'
 import { cn } from '@/lib/cn'
+import { View } from '@/lib/platform/elements'
 
 export const toneOf = ({ verdict, noVerdict }: TradeExplanation): (typeof TONES)['win'] =>
   TONES[verdict ?? (noVerdict === 'unlisted' ? 'warn' : 'brand')]

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { Text as FullText, type TextProps } from 'react-native'
 import { plainProps } from './plainProps'
 
-/** What the app's code gets for `Text` in a browser (see metro.config.js): a bare element where that is all it needs. */
 export default function Text(props: TextProps): ReactElement {
   const plain =
     props.numberOfLines === 1

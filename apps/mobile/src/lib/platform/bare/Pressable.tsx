@@ -2,7 +2,6 @@ import type { MouseEvent, ReactElement } from 'react'
 import { Pressable as FullPressable, type GestureResponderEvent, type PressableProps } from 'react-native'
 import { plainProps } from './plainProps'
 
-/** What the app's code gets for `Pressable` in a browser (see metro.config.js): a bare button where that is all it needs. */
 export default function Pressable(props: PressableProps): ReactElement {
   const { onPress, disabled, ...rest } = props
   const plain = typeof rest.children !== 'function' && typeof rest.style !== 'function' && plainProps(rest, 'plain-view')
