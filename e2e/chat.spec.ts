@@ -87,8 +87,8 @@ test('a long thread opens at its newest message, pages back to its first, and re
   const seen = new Set()
   await page.getByText('offer 128', { exact: true }).hover()
   await expect(async () => {
-    await page.mouse.wheel(0, -500)
     for (const text of await bubbles(page).allTextContents()) seen.add(text)
+    await page.mouse.wheel(0, -400)
     expect(seen).toContain('offer 0')
   }).toPass({ intervals: [200] })
   expect(seen.size).toBe(130)
