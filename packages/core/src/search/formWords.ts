@@ -21,6 +21,7 @@ const MARKS: ReadonlyMap<string, string> = new Map([
     flyride: 'FR',
     nopot: 'P',
     nopotion: 'P',
+    unpotted: 'P',
     normal: '',
     regular: '',
     reg: '',
@@ -28,6 +29,7 @@ const MARKS: ReadonlyMap<string, string> = new Map([
 ])
 
 const POTION = /^pot(ion)?s?$/
+const NEGATIONS = ['no', 'not', 'non', 'without']
 
 export interface FormWord {
   marks: string
@@ -37,7 +39,8 @@ export interface FormWord {
 
 export const formWordAt = (words: readonly string[], at: number): FormWord | null => {
   const word = words[at] ?? ''
-  if ((word === 'no' || word === 'without') && POTION.test(words[at + 1] ?? '')) return { marks: 'P', length: 2 }
+  if (NEGATIONS.includes(word) && POTION.test(words[at + 1] ?? '')) return { marks: 'P', length: 2 }
+  if (NEGATIONS.includes(word) && /^[NMFR]+$/.test(MARKS.get(words[at + 1] ?? '') ?? '')) return { marks: '', length: 2 }
   const marks = MARKS.get(word)
   return marks === undefined ? null : { marks, length: 1 }
 }

@@ -101,11 +101,13 @@ export const mentionsOf = (section: Token[], catalogue: Catalogue): Mention[] =>
   const stretches = groupBy(section, (a, b) => !breaks.has(a) && !breaks.has(b)).filter(([first]) => !breaks.has(first!))
 
   const mentions: Mention[] = []
+  const followsWith = (token: Token): boolean => token.type === 'form' && section[section.indexOf(token) - 1]?.keys[0] === 'with'
   for (const mention of stretches.flatMap((stretch) => mentionsIn(stretch, catalogue))) {
-    // "owl - nfr" and "owl, x2" go on about the item before.
+    // "owl - nfr", "owl, x2" and "owl with ride" go on about the item before.
     const before = mentions.at(-1)
     const continues = before && mention.tokens.length === 0 && mention.modifiers.every(({ type }) => !has(before.modifiers, type))
-    if (continues && mention.modifiers.every((modifier) => !isUnclearAlone(modifier))) before.modifiers.push(...mention.modifiers)
+    if (continues && (followsWith(mention.modifiers[0]!) || !mention.modifiers.some(isUnclearAlone)))
+      before.modifiers.push(...mention.modifiers)
     else mentions.push(mention)
   }
   return mentions

@@ -1,4 +1,5 @@
 import { otherSide, type Side } from '../../trades/lines'
+import { sidesOfLabels } from './labels'
 import { isContent, type Token } from './tokens'
 import type { LabelRole } from './vocabulary'
 
@@ -36,21 +37,8 @@ const draftSections = (tokens: Token[]): Draft[] => {
   return drafts.filter((draft) => draft.tokens.length > 0)
 }
 
-const sideOfLabels = (labels: LabelRole[], yourSide: Side): Side | null => {
-  if (labels.length === 0) return null
-  const owners: Partial<Record<LabelRole, Side>> = { my: 'give', your: yourSide, their: 'get' }
-  const subjects: Partial<Record<LabelRole, Side>> = { i: 'give', you: yourSide, they: 'get' }
-  const owner = labels.flatMap((role) => owners[role] ?? []).at(-1)
-  const subject = labels.flatMap((role) => subjects[role] ?? [])[0] ?? 'give'
-  return owner ?? (labels.filter((role) => role === 'gives' || role === 'gets').at(-1) === 'gets' ? otherSide(subject) : subject)
-}
-
 const assignSides = (drafts: Draft[]): Section[] => {
-  // "You" is the user in "You give, you get" and "Your offer, their offer", and the other trader beside "I".
-  const says = (...roles: LabelRole[]): boolean => drafts.some(({ labels }) => labels.some((role) => roles.includes(role)))
-  const yourSide = !says('i', 'my') && says('you', 'they', 'their') ? 'give' : 'get'
-  const labelled = drafts.map(({ labels }) => sideOfLabels(labels, yourSide))
-
+  const labelled = sidesOfLabels(drafts.map(({ labels }) => labels))
   const second = labelled[1]
   const turnsLater = drafts.slice(2).some((draft, at) => draft.afterPivot || labelled[at + 2] !== second)
   let side = labelled[0] ?? (!second ? 'give' : turnsLater && !drafts[1]!.afterPivot ? second : otherSide(second))

@@ -41,7 +41,7 @@ const countAt = (words: Word[], at: number): [Meaning, number] | null => {
   if (/^\d+x$/i.test(raw)) return [count(raw.slice(0, -1), 'before'), 1]
   if (/^x\d+$/i.test(raw)) return [count(raw.slice(1), 'after'), 1]
   if (key === 'x' && joined && /^\d+$/.test(next.raw)) return [count(next.raw, 'after'), 2]
-  const spelled = vocabulary.NUMBER_WORDS.indexOf(key)
+  const spelled = key === 'pair' ? 2 : vocabulary.NUMBER_WORDS.indexOf(key)
   return spelled < 0 ? null : [count(String(spelled), 'before'), 1]
 }
 
@@ -56,7 +56,9 @@ const grammarAt = (words: Word[], at: number): [Meaning, number] => {
   const role = vocabulary.LABELS.get(key) ?? (next?.gap.startsWith(':') ? vocabulary.LETTER_LABELS.get(key) : undefined)
 
   if (key === 'offered' && vocabulary.PASSIVES.has(words[at - 1]?.key ?? '')) return [{ type: 'label', role: 'gets', heading }, 1]
-  if (role) return [{ type: 'label', role, heading }, key === 'looking' && (next?.key === 'for' || next?.key === '4') ? 2 : 1]
+  if (key === 'my' && vocabulary.OTHER_PEOPLE.has(next?.key ?? '')) return [{ type: 'label', role: 'they', heading: false }, 2]
+  if (role)
+    return [{ type: 'label', role, heading }, vocabulary.TAKES_FOR.has(key) && (next?.key === 'for' || next?.key === '4') ? 2 : 1]
   if (vocabulary.PIVOTS.has(key)) return [{ type: 'pivot' }, 1]
   if (vocabulary.JOINERS.has(key)) return [{ type: 'break', style: 'item' }, 1]
   if (vocabulary.ADDS.has(key)) return [{ type: 'adds' }, 1]
@@ -69,6 +71,7 @@ const meaningAt = (names: KnownNames, words: Word[], keys: string[], at: number)
   if (name) return [{ type: 'name', items: name.items, plural: name.plural }, name.length]
   const form = formWordAt(keys, at)
   if (form) return [{ type: 'form', marks: form.marks }, form.length]
+  if (vocabulary.NEON_AGES.has(keys[at]!)) return [{ type: 'form', marks: 'N' }, 1]
   return countAt(words, at) ?? grammarAt(words, at)
 }
 
