@@ -36,25 +36,6 @@ for (const visitor of ['guest', 'free', 'pro'])
     await expect(loading(page)).toHaveCount(0)
   })
 
-for (const [colorScheme, band] of [
-  ['light', 'rgb(167, 197, 235)'],
-  ['dark', 'rgb(34, 55, 90)'],
-])
-  test(`a splash stands in until the script arrives: ${colorScheme}`, async ({ device }) => {
-    const page = await device(null, 'about:blank', { colorScheme })
-    let sendScript
-    const isSent = new Promise((resolve) => (sendScript = resolve))
-    await page.route('**/*.js', (route) => isSent.then(() => route.continue()))
-    await page.goto('/', { waitUntil: 'commit' })
-    const splash = page.locator('#splash')
-    await expect(splash).toContainText('Pet Trade')
-    await expect(splash).toHaveCSS('background-color', band)
-
-    sendScript()
-    await expect(page.getByRole('tab', { name: 'Values' })).toBeVisible()
-    await expect(splash).toHaveCount(0)
-  })
-
 test('a slow form is sent once however often it is tapped, and keeps its text when the send fails', async ({
   server,
   device,

@@ -5,10 +5,18 @@ import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 import { WEB_BUILD_DIR } from '../apps/server/src/paths'
 import { MOBILE_DIR, runExpo } from './expo'
+import { buildServiceWorker } from './serviceWorkerBuild'
 
 const STAMP = join(WEB_BUILD_DIR, '../web.stamp')
 const SOURCE_FOLDERS = ['src', 'assets', 'build', 'public', '../../packages/core/src', '../../packages/core/data']
-const SOURCE_FILES = ['app.config.js', 'babel.config.js', 'metro.config.js', 'index.ts', '../../package-lock.json']
+const SOURCE_FILES = [
+  'app.config.js',
+  'babel.config.js',
+  'metro.config.js',
+  'index.ts',
+  'serviceWorker.ts',
+  '../../package-lock.json',
+]
 
 export const filesUnder = (folder: string): string[] =>
   readdirSync(folder, { recursive: true, withFileTypes: true })
@@ -39,6 +47,7 @@ export const ensureWebBuild = async (): Promise<void> => {
   const sources = fingerprint()
   if (existsSync(WEB_BUILD_DIR) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return
   await runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIR])
+  await buildServiceWorker(filesUnder(WEB_BUILD_DIR), sources)
   await Promise.all(
     filesUnder(WEB_BUILD_DIR)
       .filter((file) => /\.(js|css|ttf|otf)$/.test(file))

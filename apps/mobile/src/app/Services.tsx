@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import AccountService from '@/features/account/AccountService'
 import BoostService from '@/features/boosts/BoostService'
 import ChatService from '@/features/chat/ChatService'
 import TrackerService from '@/features/tracker/TrackerService'
 import CatalogueService from '@/features/values/CatalogueService'
+import { prepareOfflineStart } from '@/lib/platform/offlineStart'
 import { useAccountScreensAhead } from './screens/loadAccountScreen'
 import { useConnectionWatch } from './useConnectionWatch'
 import { useLiveUpdates } from './useLiveUpdates'
@@ -13,6 +14,7 @@ export default function Services(): ReactElement {
   useConnectionWatch()
   useLiveUpdates()
   useAccountScreensAhead()
+  useEffect(() => prepareOfflineStart(), [])
   return (
     <>
       <CatalogueService />
