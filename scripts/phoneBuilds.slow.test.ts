@@ -12,7 +12,7 @@ const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64')
 const exportBundles = async (...options) => {
   const folder = join(MOBILE_DIR, 'dist/phones')
   await runExpo(['export', '-p', 'android', '-p', 'ios', '--output-dir', folder, ...options])
-  const bundles = filesUnder(join(folder, '_expo/static/js'))
+  const bundles = filesUnder(join(folder, '_expo/static/js')).filter((file) => !file.endsWith('.map'))
   expect(bundles).toHaveLength(2)
   return bundles
 }
@@ -26,7 +26,8 @@ test('every module of the Android and iOS bundles loads', async () => {
 })
 
 test.skipIf(!hasCompiler)('both compile to Hermes bytecode, within their size', async () => {
-  for (const bundle of await exportBundles()) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
+  // As in a release build, where the debug data goes in a source map and not in the app.
+  for (const bundle of await exportBundles('--source-maps')) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
 })
 
 test("prebuild's Android manifest asks for reminders and nothing that records", async () => {

@@ -12,7 +12,7 @@ import { press } from '@/testing/press'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 
 jest.mock('expo-application', () => ({ applicationId: 'app.pettrade' }))
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }))
+jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openAuthSessionAsync: jest.fn() }))
 jest.mock('expo-auth-session', () => ({ ...jest.requireActual('expo-auth-session'), exchangeCodeAsync: jest.fn() }))
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto')

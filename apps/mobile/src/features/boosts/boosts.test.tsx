@@ -33,7 +33,8 @@ describe('My boosts', () => {
   test('shows the countdown, the counts beside the time before, the chart and the next boost', async () => {
     const past = { ...results, id: 'b0', tradeId: 't0', startedAt: inMs(-2 * DAY_MS), endsAt: inMs(-1.9 * DAY_MS) }
     await open([{ ...results, ...running }, past], { left: 0 })
-    const [now, earlier] = await screen.findAllByTestId('boost-results')
+    await waitFor(() => expect(screen.getAllByTestId('boost-results').length).toBe(2))
+    const [now, earlier] = screen.getAllByTestId('boost-results')
     expect(now).toHaveTextContent(/Boost running21:5\d:\d\d left.*Before45 minBoosted2 h/)
     expect(earlier).toHaveTextContent(/Boost ended early/)
     expect(screen.getAllByLabelText('People reached: 2 before, 11 boosted')).toHaveLength(2)

@@ -110,10 +110,10 @@ test('messages queued offline survive a restart, and go once each, in order', as
   await openThread()
   for (const text of ['one', 'two', 'three']) await send(text)
   await openThread()
-  expect(await screen.findAllByText('Sending…')).toHaveLength(3)
+  await waitFor(() => expect(screen.getAllByText('Sending…').length).toBe(3))
 
   await act(async () => socketServer.setUp(true))
-  await waitFor(() => expect(screen.getAllByText(/^Sent /)).toHaveLength(3))
+  await waitFor(() => expect(screen.getAllByText(/^Sent /).length).toBe(3))
   expect(sentTexts()).toEqual(['one', 'two', 'three'])
 })
 
@@ -143,7 +143,7 @@ test('a refused message says why, keeps its text, holds nothing up and can be tr
   expect(screen.getByText('one')).toBeOnTheScreen()
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }))
-  await waitFor(() => expect(screen.getAllByText(/^Sent /)).toHaveLength(2))
+  await waitFor(() => expect(screen.getAllByText(/^Sent /).length).toBe(2))
   expect(sentTexts()).toEqual(['one', 'two', 'one'])
 })
 

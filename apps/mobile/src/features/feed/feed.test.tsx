@@ -1,5 +1,5 @@
 import { DAY_MS } from '@pet-trade/core'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { goToTab } from '@/lib/navigation'
 import { useConnection } from '@/store/connection'
 import { aPage, aTrade, inMs, press, pro, stranger } from '@/testing/boostSamples'
@@ -9,7 +9,8 @@ const openFeed = (answer, me = undefined) => renderApp({ me, tab: 'Trades', api:
 
 test("shows each trade's verdict from the viewer's side", async () => {
   await openFeed(aPage([aTrade('theirs', stranger), aTrade('own', pro)]), pro)
-  const [theirs, own] = await screen.findAllByTestId('trade-card')
+  await waitFor(() => expect(screen.getAllByTestId('trade-card').length).toBe(2))
+  const [theirs, own] = screen.getAllByTestId('trade-card')
   expect(theirs).toHaveTextContent(/Win/)
   expect(own).toHaveTextContent(/Lose/)
 })
