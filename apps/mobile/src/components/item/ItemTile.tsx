@@ -27,8 +27,6 @@ const RINGS = {
   },
 }
 
-const DISC_ALPHA = '4d'
-
 interface ItemTileProps {
   item: Pick<Item, 'name' | 'category' | 'rarity' | 'imageUrl'>
   form?: Form
@@ -37,7 +35,7 @@ interface ItemTileProps {
 
 /** An item's picture, with its form. Decorative: the text beside it names the item. */
 function ItemTile({ item, form = 'NP', size = 56 }: ItemTileProps): ReactElement {
-  const { glyph, accent } = artOf(item)
+  const { glyph, disc } = artOf(item)
   const square = (share: number) => ({ width: size * share, height: size * share })
   return (
     <View
@@ -45,9 +43,7 @@ function ItemTile({ item, form = 'NP', size = 56 }: ItemTileProps): ReactElement
       className={cn('relative items-center justify-center rounded-xl', item.rarity ? GROUNDS[item.rarity] : 'bg-neutral-soft')}
       style={[square(1), RINGS[partsOf(form).variant]]}
     >
-      {!item.imageUrl && (
-        <View className="absolute rounded-full" style={[square(0.82), { backgroundColor: accent + DISC_ALPHA }]} />
-      )}
+      {!item.imageUrl && <View className="absolute rounded-full" style={[square(0.82), { backgroundColor: disc }]} />}
       <Image
         source={item.imageUrl ? urlOf(item.imageUrl) : glyph}
         alt=""

@@ -69,10 +69,10 @@ describe('the accent', () => {
 })
 
 describe('artOf', () => {
-  it('gives the image and the accent, as the same object each time', () => {
+  it('gives the image and a pale disc of the accent, as the same object each time', () => {
     const art = artOf({ name: 'Frost Dragon', category: 'pet' })
     expect(art.glyph).toBeDefined()
-    expect(art.accent).toBe(accentOf('Frost Dragon'))
+    expect([accentOf('Frost Dragon'), art.disc]).toEqual(['#74cdf0', 'rgb(211,239,250)'])
     expect(artOf({ name: 'Frost Dragon', category: 'pet' })).toBe(art)
     expect(artOf({ name: 'Frost Dragon', category: 'toy' })).not.toBe(art)
   })
