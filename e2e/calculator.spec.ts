@@ -169,3 +169,14 @@ test('Post as trade carries the trade to Create Trade', async ({ server, device 
   await expect(page).not.toHaveURL('/calculator')
   await expect(button(grid(page, 'You get'), 'FR Crow, 106')).toBeVisible()
 })
+
+test('each example of a typed trade is understood, and shows its verdict before it is entered', async ({ device }) => {
+  const page = await device(null, '/calculator')
+  await button(page, 'Type or paste').tap()
+  for (const example of [/^fr frost/, /^Me:/, /^they offered/]) {
+    await button(page, example).tap()
+    await expect(sheet(page).getByRole('status', { name: 'Verdict so far' })).toContainText(/Win|Fair|Lose/)
+    await expect(button(page, 'Check this trade')).toBeEnabled()
+    await button(page, 'Start again').tap()
+  }
+})

@@ -1,5 +1,6 @@
 import {
   answerEntry,
+  hasBothSides,
   hasQuestions,
   isEmptyTrade,
   readTypedTrade,
@@ -15,10 +16,13 @@ import { create } from 'zustand'
 import Button from '@/components/commons/Button'
 import Sheet from '@/components/commons/Sheet'
 import TextField from '@/components/commons/TextField'
+import RunningVerdict from '@/features/calculator/components/verdict/RunningVerdict'
+import { priceTrade } from '@/features/calculator/pricedTrade'
 import { useReading } from '@/features/calculator/reading'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
 import { View } from '@/lib/platform/elements'
 import { toast } from '@/store/toasts'
+import TypedExamples from './TypedExamples'
 import TypedPreview from './TypedPreview'
 
 /** Outside the sheet, so that closing it loses no words. */
@@ -43,11 +47,15 @@ function TypedTradeForm({ onClose }: TypedTradeSheetProps): ReactElement {
     setAnswered(null)
   }
 
+  const fillIn = (whole: string): void => {
+    type(whole)
+    Keyboard.dismiss()
+  }
+
   const paste = async (): Promise<void> => {
     const copied = await getStringAsync().catch(() => '')
-    if (!copied) return toast.info(t('calculator.typed.nothingToPaste'))
-    type(copied)
-    Keyboard.dismiss()
+    if (copied) fillIn(copied)
+    else toast.info(t('calculator.typed.nothingToPaste'))
   }
 
   const confirm = (confirmed: TradeSides): void => {
@@ -65,12 +73,14 @@ function TypedTradeForm({ onClose }: TypedTradeSheetProps): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           label={t('calculator.typed.field')}
-          placeholder={t('calculator.typed.example')}
+          placeholder={t('calculator.typed.placeholder')}
           hint={typed ? undefined : t('calculator.typed.hint')}
           error={typeof read === 'string' ? t(`calculator.typed.refusals.${read}`) : undefined}
           value={text}
           onChangeText={type}
         />
+        {!text && <TypedExamples onChoose={fillIn} />}
+        {sides && hasBothSides(sides) && <RunningVerdict trade={priceTrade(sides, reading)} />}
         {typed && (
           <TypedPreview typed={typed} reading={reading} onAnswer={(...answer) => setAnswered(answerEntry(typed, ...answer))} />
         )}
