@@ -71,3 +71,15 @@ test('the banner makes way for search results while a keyboard shrinks the windo
   await page.setViewportSize({ width: 390, height: 420 })
   await expect(banner).toBeHidden()
 })
+
+test('a sheet closes when it is pulled down by its title, and comes back from a nudge', async ({ device }) => {
+  const page = await device(null, '/', { reducedMotion: 'reduce' })
+  await page.getByRole('button', { name: 'Filter' }).tap()
+  const title = page.getByRole('heading', { name: 'Filter and sort' })
+  const place = await title.boundingBox()
+
+  await swipe(page, place, 0, 20)
+  await expect.poll(() => title.boundingBox()).toEqual(place)
+  await swipe(page, place, 0, 200)
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+})

@@ -18,7 +18,21 @@
       #root {
         display: flex;
       }
-      /* React Native's defaults, for the bare elements of src/lib/web. In a layer, so that any utility class wins. */
+      @media (prefers-reduced-motion: no-preference) {
+        .rising {
+          animation: rise 180ms ease-out;
+        }
+      }
+      @keyframes rise {
+        from {
+          opacity: 0;
+          transform: translateY(25px);
+        }
+      }
+      input {
+        text-overflow: ellipsis;
+      }
+      /* React Native's defaults, for the elements of src/lib/platform/bare. In a layer, so that any utility class wins. */
       @layer plain {
         .plain-view {
           position: relative;

@@ -3,11 +3,19 @@ import { useEffect, useId, useRef, type ReactElement, type ReactNode } from 'rea
 import { BackHandler, Keyboard, Platform } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStableCallback } from '@/hooks/useStableCallback'
 import { cn } from '@/lib/cn'
 import { Pressable, View } from '@/lib/platform/elements'
 import { useModalFocus } from '@/lib/platform/modalFocus'
+import { Rising } from '@/lib/platform/motion'
+import { Pullable } from '@/lib/platform/pullDown'
 import { coveredProps, useOverlays } from '@/store/overlays'
 import KeyboardSpace from './KeyboardSpace'
+
+const FILL = { flex: 1 }
+
+/** A long pull, or a short flick. */
+const isDismissal = (distance: number, speed: number): boolean => distance > (speed > 600 ? 24 : 120)
 
 interface OverlayProps {
   label: string
@@ -35,26 +43,31 @@ function Layer({ label, onClose, placement, className, children }: OverlayProps)
     return () => subscription.remove()
   }, [onClose, isOnTop])
 
+  const release = useStableCallback((distance: number, speed: number) => isDismissal(distance, speed) && onClose())
   const pressBackdrop = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())
 
   return (
     <KeyboardSpace className="bg-backdrop absolute inset-0" {...coveredProps(!isOnTop)}>
-      <View
-        className={cn('flex-1 items-center', placement === 'bottom' ? 'justify-end' : 'justify-center p-4')}
-        style={{ paddingTop: top + 16 }}
-      >
-        <Pressable testID="backdrop" aria-hidden tabIndex={-1} onPress={pressBackdrop} className="absolute inset-0" />
-        <View
-          ref={panel}
-          role="dialog"
-          aria-label={label}
-          tabIndex={-1}
-          onAccessibilityEscape={onClose}
-          className={cn('bg-page web:outline-none w-full shrink overflow-hidden', className)}
-        >
-          {children}
-        </View>
-      </View>
+      <Rising style={FILL}>
+        <Pullable onRelease={release}>
+          <View
+            className={cn('flex-1 items-center', placement === 'bottom' ? 'justify-end' : 'justify-center p-4')}
+            style={{ paddingTop: top + 16 }}
+          >
+            <Pressable testID="backdrop" aria-hidden tabIndex={-1} onPress={pressBackdrop} className="absolute inset-0" />
+            <View
+              ref={panel}
+              role="dialog"
+              aria-label={label}
+              tabIndex={-1}
+              onAccessibilityEscape={onClose}
+              className={cn('bg-page web:outline-none w-full shrink overflow-hidden', className)}
+            >
+              {children}
+            </View>
+          </View>
+        </Pullable>
+      </Rising>
     </KeyboardSpace>
   )
 }

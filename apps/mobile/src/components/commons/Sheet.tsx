@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react'
+import { memo, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/cn'
 import { View } from '@/lib/platform/elements'
+import { PullHandle } from '@/lib/platform/pullDown'
 import IconButton from './IconButton'
 import Overlay from './Overlay'
 import Text from './Text'
@@ -17,16 +18,12 @@ interface SheetProps {
   children: ReactNode
 }
 
-/**
- * A bottom sheet, shown while mounted. Its content renders in a portal one step late,
- * so a text field's state must live in a component inside the sheet or the cursor jumps on phones.
- */
-export default function Sheet({ title, onClose, scrolls = true, footer, children }: SheetProps): ReactElement {
+const Header = memo(function Header({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
   const { t } = useTranslation()
-  const { bottom } = useSafeAreaInsets()
   return (
-    <Overlay label={title} onClose={onClose} placement="bottom" className={cn('max-w-page rounded-t-2xl', !scrolls && 'flex-1')}>
-      <View className="flex-row items-center py-1.5 pr-1.5 pl-4">
+    <PullHandle>
+      <View className="bg-tint-strong mt-1.5 h-1 w-9 self-center rounded-full" />
+      <View className="flex-row items-center pr-1.5 pb-0.5 pl-4">
         {/* It grows as little as a screen's title does, to leave large text its room below. */}
         <Text
           variant="title"
@@ -39,6 +36,19 @@ export default function Sheet({ title, onClose, scrolls = true, footer, children
         </Text>
         <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
       </View>
+    </PullHandle>
+  )
+})
+
+/**
+ * A bottom sheet, shown while mounted. Its content renders in a portal one step late,
+ * so a text field's state must live in a component inside the sheet or the cursor jumps on phones.
+ */
+export default function Sheet({ title, onClose, scrolls = true, footer, children }: SheetProps): ReactElement {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Overlay label={title} onClose={onClose} placement="bottom" className={cn('max-w-page rounded-t-2xl', !scrolls && 'flex-1')}>
+      <Header title={title} onClose={onClose} />
       {scrolls ? (
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4">
           {children}

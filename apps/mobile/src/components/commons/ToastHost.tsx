@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { View } from '@/lib/platform/elements'
+import { Rising } from '@/lib/platform/motion'
 import { hideToast, useToast, type Toast } from '@/store/toasts'
 import Button from './Button'
 import Icon, { type IconName } from './Icon'
@@ -10,8 +11,8 @@ import KeyboardSpace from './KeyboardSpace'
 import Text from './Text'
 
 const ICONS: Record<Toast['tone'], IconName> = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' }
-/** Clears the tab bar, or a sheet's button. */
-const LEAST_LIFT = 84
+/** Clears the tab bar and its banner, or a sheet's buttons. */
+const LEAST_LIFT = 120
 
 /** Draws the latest toast, above the keyboard. Taps pass through it, except on its button. */
 export default function ToastHost(): ReactElement {
@@ -33,18 +34,20 @@ export default function ToastHost(): ReactElement {
 
   return (
     <KeyboardSpace pointerEvents="box-none" className="absolute inset-0 justify-end">
-      <View role="status" pointerEvents="box-none" className="items-center px-4" style={{ marginBottom: bottom + lift }}>
+      <View role="status" pointerEvents="box-none" className="px-4" style={{ marginBottom: bottom + lift }}>
         {current && (
-          <View
-            pointerEvents={current.action ? 'auto' : 'none'}
-            className="bg-inverse max-w-dialog min-h-12 w-full flex-row items-center gap-2 rounded-xl py-1.5 pr-1.5 pl-3"
-          >
-            <Icon name={ICONS[current.tone]} color="on-inverse" />
-            <Text variant="label" className="text-on-inverse flex-1">
-              {current.message}
-            </Text>
-            {current.action && <Button variant="soft" size="sm" label={current.action.label} onPress={act} />}
-          </View>
+          <Rising pointerEvents="box-none">
+            <View
+              pointerEvents={current.action ? 'auto' : 'none'}
+              className="bg-inverse max-w-dialog min-h-12 w-full flex-row items-center gap-2 self-center rounded-xl py-1.5 pr-1.5 pl-3"
+            >
+              <Icon name={ICONS[current.tone]} color="on-inverse" />
+              <Text variant="label" className="text-on-inverse flex-1">
+                {current.message}
+              </Text>
+              {current.action && <Button variant="soft" size="sm" label={current.action.label} onPress={act} />}
+            </View>
+          </Rising>
         )}
       </View>
     </KeyboardSpace>
