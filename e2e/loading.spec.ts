@@ -1,7 +1,11 @@
+import { basename } from 'node:path'
+import { WEB_BUILD_DIR } from '../apps/server/src/paths'
+import { filesUnder } from '../scripts/webBuild'
 import { expect, test } from './support/fixtures'
 
 const MAX_FIRST_SCRIPT_BYTES = 600_000
 const ACCOUNT_SCRIPT = '**/accountScreens-*.js'
+const PENGUIN_PICTURE = '**/1f427.*.webp'
 
 const keepForOffline = async (page) => {
   await page.evaluate(() => navigator.serviceWorker.ready)
@@ -77,4 +81,30 @@ test('a page whose second script went with a release gets the new one', async ({
   await page.getByRole('button', { name: 'Sign in' }).click()
   await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name: 'Try again' }).click()])
   await expect(page.getByLabel('E-mail address')).toBeVisible()
+})
+
+const firstPicture = (page) => page.getByTestId('value-row').first().locator('img')
+
+test('a pet that was never in view has its picture offline', async ({ device }) => {
+  const page = await device(null, 'about:blank')
+  const missing = new Set(filesUnder(WEB_BUILD_DIR).flatMap((file) => (file.endsWith('.webp') ? basename(file) : [])))
+  page.on('requestfinished', (request) => missing.delete(basename(request.url())))
+  await page.goto('/')
+  await expect.poll(() => [...missing], { timeout: 30_000 }).toEqual([])
+
+  await page.context().setOffline(true)
+  await page.getByRole('searchbox').fill('penguin')
+  await expect(page.getByTestId('value-row').first()).toContainText('Penguin')
+  await expect(firstPicture(page)).not.toHaveJSProperty('naturalWidth', 0)
+})
+
+test('on a slow network a row does not keep the picture of the pet before it', async ({ device }) => {
+  const page = await device(null, 'about:blank', { serviceWorkers: 'block' })
+  await page.route(PENGUIN_PICTURE, () => {})
+  await page.goto('/')
+  await expect(firstPicture(page)).not.toHaveJSProperty('naturalWidth', 0)
+
+  await page.getByRole('searchbox').fill('penguin')
+  await expect(page.getByTestId('value-row').first()).toContainText('Penguin')
+  await expect(firstPicture(page)).toHaveJSProperty('naturalWidth', 0)
 })

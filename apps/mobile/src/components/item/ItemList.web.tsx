@@ -1,9 +1,12 @@
 import { Fragment, startTransition, useEffect, useLayoutEffect, useRef, useState, type ReactElement, type UIEvent } from 'react'
+import { loadArt } from './art/artInMemory'
 import type { ItemListProps } from './ItemList'
 
 const GAP = 8
 /** Drawn before the list has been measured. */
 const FIRST_HEIGHT = 500
+/** The values, and the pictures in view, get the network first. */
+const ART_DELAY_MS = 1000
 
 /**
  * FlashList measures its rows, which in a browser forces several layouts per keystroke and shuffles their reading order.
@@ -23,6 +26,11 @@ export default function ItemList({ items, renderRow, rowHeight, listing, header,
     const observer = new ResizeObserver(([entry]) => setHeight((known) => entry!.target.clientHeight || known))
     observer.observe(scroller.current!)
     return () => observer.disconnect()
+  }, [])
+
+  useEffect(() => {
+    const timer = setTimeout(loadArt, ART_DELAY_MS)
+    return () => clearTimeout(timer)
   }, [])
 
   useLayoutEffect(() => {

@@ -1,19 +1,11 @@
-import { Asset } from 'expo-asset'
 import type { ReactElement, SyntheticEvent } from 'react'
+import { addressOf, isInMemory, type Picture } from './art/artInMemory'
 
 interface TileImageProps {
-  source: string | number
+  source: Picture
   alt: string
   contentFit: 'contain'
   style: { width: number; height: number }
-}
-
-const addresses = new Map<TileImageProps['source'], string>()
-
-/** Expo parses a URL each time that it is asked. */
-const addressOf = (source: TileImageProps['source']): string => {
-  if (!addresses.has(source)) addresses.set(source, Asset.fromModule(source).uri)
-  return addresses.get(source)!
 }
 
 /** Offline, a picture that is not cached would show as the browser's broken image. */
@@ -26,6 +18,8 @@ const hideUntilLoaded = ({ currentTarget: image }: SyntheticEvent<HTMLImageEleme
 export default function TileImage({ source, alt, contentFit, style }: TileImageProps): ReactElement {
   return (
     <img
+      // An element that is used again shows its last picture until the next has arrived: the wrong pet, on a slow network.
+      key={isInMemory(source) ? 'ready' : addressOf(source)}
       src={addressOf(source)}
       alt={alt}
       draggable={false}
