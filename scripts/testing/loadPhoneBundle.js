@@ -10,7 +10,9 @@ const anything = (known = {}) =>
       if (name === Symbol.toPrimitive) return () => ''
       if (name === Symbol.iterator) return function* () {}
       if (name === 'prototype') return target.prototype
-      return typeof name === 'symbol' || name === 'then' ? undefined : anything()
+      if (typeof name === 'symbol' || name === 'then') return undefined
+      // Expo names a native method so when it returns a promise.
+      return name.endsWith('Async') ? () => new Promise(() => {}) : anything()
     },
     set: (_, name, value) => Reflect.set(known, name, value),
     apply: () => anything(),
