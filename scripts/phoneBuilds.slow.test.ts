@@ -30,20 +30,31 @@ test.skipIf(!hasCompiler)('both compile to Hermes bytecode, within their size', 
   for (const bundle of await exportBundles('--source-maps')) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
 })
 
-test("prebuild's Android manifest asks for reminders and nothing that records", async () => {
+/** Generates a platform's native project, and reads one file of it. */
+const prebuilt = async (platform, file) => {
   // Prebuild edits package.json, so it runs on a copy.
   const project = join(MOBILE_DIR, '.expo/prebuild')
   rmSync(project, { recursive: true, force: true })
   mkdirSync(project, { recursive: true })
-  for (const name of ['package.json', 'app.config.js', 'assets'])
+  for (const name of ['package.json', 'app.config.js', 'assets', 'build'])
     cpSync(join(MOBILE_DIR, name), join(project, name), { recursive: true })
   const template = join(MOBILE_DIR, '../../node_modules/expo/template.tgz')
-  await runExpo(['prebuild', project, '--platform', 'android', '--no-install', '--template', template], {
+  await runExpo(['prebuild', project, '--platform', platform, '--no-install', '--template', template], {
     EXPO_NO_GIT_STATUS: '1',
   })
-
-  const manifest = readFileSync(join(project, 'android/app/src/main/AndroidManifest.xml'), 'utf8')
+  const text = readFileSync(join(project, platform, file), 'utf8')
   rmSync(project, { recursive: true })
+  return text
+}
+
+test("prebuild's iOS project writes a source map in a release", async () => {
+  const settings = await prebuilt('ios', 'PetTrade.xcodeproj/project.pbxproj')
+  const mapped = [...settings.matchAll(/SOURCEMAP_FILE = [^]*?name = (\w+);/g)].map(([, configuration]) => configuration)
+  expect(new Set(mapped)).toEqual(new Set(['Release']))
+})
+
+test("prebuild's Android manifest asks for reminders and nothing that records", async () => {
+  const manifest = await prebuilt('android', 'app/src/main/AndroidManifest.xml')
   const asked = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g)].map(
     ([, name]) => name
   )

@@ -20,6 +20,7 @@ module.exports = {
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: BAND, lang: 'en' },
   plugins: [
+    './build/withIosSourceMap',
     'expo-font',
     'expo-secure-store',
     'expo-web-browser',
