@@ -1,6 +1,7 @@
 import { DAILY_POSTS, decodeCatalogue, HOUR_MS } from '@pet-trade/core'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 import { runDueJobs } from '#server/shared/jobs'
+import { COSTLY_READS_A_MINUTE } from '#server/shared/readLimit'
 import { connectChat } from '#server/testing/chatClient'
 import { fileForm, pictureForm, SIDES } from '#server/testing/ownedThings'
 import { avoidMidnight, PATIENTLY, postgresForTests, signUp, spawnCallable } from '#server/testing/processes'
@@ -23,6 +24,15 @@ const statusesOf = async (count, call) =>
   (await Promise.all(Array.from({ length: count }, (_, n) => call(servers[n % 2], n)))).map(({ status }) => status).toSorted()
 const allowed = (count, refused) => [...Array(count).fill(200), ...Array(refused).fill(429)]
 const itemsOn = async ({ call }) => decodeCatalogue((await call('GET /items')).body).items
+
+/** Two servers on a new database, with one clock that the test moves. */
+const pairOnOneClock = async () => {
+  const shared = { DATABASE_URL: await createPostgresDatabase(postgres.url) }
+  const first = await startTestServer(shared)
+  const pair = [first, await startTestServer(shared, { clock: first.clock })]
+  onTestFinished(() => Promise.all(pair.map(({ stop }) => stop())))
+  return pair
+}
 
 test('servers that start at once on an empty database share one starter catalogue', async () => {
   const together = { DATABASE_URL: await createPostgresDatabase(postgres.url) }
@@ -52,6 +62,14 @@ test('rate limits count across both', async () => {
   expect(await statusesOf(12, askForCode)).toEqual(allowed(5, 7))
 })
 
+test('read limits count across both, and each read has its own', async () => {
+  const pair = await pairOnOneClock()
+  const statuses = []
+  for (let n = 0; n < COSTLY_READS_A_MINUTE + 2; n++) statuses.push((await pair[n % 2].call('GET /items/owl/history')).status)
+  expect(statuses).toEqual(allowed(COSTLY_READS_A_MINUTE, 2))
+  expect((await pair[0].call('GET /scammers?username=sample')).status).toBe(200)
+})
+
 test('a picture uploaded to one is served by the other, until it is removed', async () => {
   const [one, two] = servers
   const as = await signUp(one)
@@ -75,16 +93,13 @@ test('a sheet imported on one is served at once by the other, whose apps are tol
 })
 
 test('each turn of a timed job runs on one server only', async () => {
-  const shared = { DATABASE_URL: await createPostgresDatabase(postgres.url) }
-  const first = await startTestServer(shared)
-  const pair = [first, await startTestServer(shared, { clock: first.clock })]
-  onTestFinished(() => Promise.all(pair.map(({ stop }) => stop())))
+  const pair = await pairOnOneClock()
   let runs = 0
   const job = { name: 'sample', everyMs: HOUR_MS, run: async () => void runs++ }
 
   for (let turn = 1; turn <= 10; turn++) {
     await Promise.all([...pair, ...pair].map(({ context }) => runDueJobs(context, [job])))
     expect(runs).toBe(turn)
-    first.clock.advance(HOUR_MS)
+    pair[0].clock.advance(HOUR_MS)
   }
 })

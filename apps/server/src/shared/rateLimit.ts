@@ -30,7 +30,7 @@ const countCall = prepared((db) => {
     .prepare('count_call')
 })
 
-export const tooFast = (waitMs: number): Refusal => {
+const tooFast = (waitMs: number): Refusal => {
   const minutes = Math.ceil(waitMs / MINUTE_MS)
   return new Refusal(429, 'too_fast', `That is too many tries. Wait ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`)
 }

@@ -28,7 +28,7 @@ export const catalogueFeature: Feature = {
       '/items/:id/history',
       {
         config: { access: 'anonymous' },
-        onRequest: limitReads(context),
+        onRequest: limitReads(context, 'value-chart'),
         schema: { params: itemParamsSchema, querystring: historyQuerySchema, response: { 200: historySchema } },
         ...unparsedReply,
       },

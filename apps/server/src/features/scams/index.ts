@@ -32,7 +32,7 @@ const lookupRoutes = (api: Api, context: Context): void => {
     '/scammers',
     {
       config: { access: 'anonymous' },
-      onRequest: limitReads(context),
+      onRequest: limitReads(context, 'scam-search'),
       schema: { querystring: scammerQuerySchema, response: { 200: scammerResultsSchema } },
     },
     ({ query }) => searchScammers(context.db, query.username)
