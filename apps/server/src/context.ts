@@ -7,10 +7,11 @@ import type {
 } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import type { Logger } from 'pino'
+import type { CatalogueCache } from '#features/catalogue'
 import type { Config } from './config'
 import type { Db } from './db/database'
-import type { CatalogueCache } from './shared/catalogueCache'
-import type { Live, PlayerSocket } from './shared/live'
+import type { Listeners } from './plumbing/events'
+import type { Live, PlayerSocket } from './plumbing/live'
 
 export interface Clock {
   now: () => Date
@@ -24,6 +25,7 @@ export interface Context {
   log: Logger
   live: Live
   catalogue: CatalogueCache
+  listeners: Listeners[]
 }
 
 export type Api = FastifyInstance<
@@ -45,5 +47,6 @@ export interface Feature {
   /** Registers routes under /api. It may first check its own settings or set up data. */
   routes: (api: Api, context: Context) => void | Promise<void>
   jobs?: Job[]
+  on?: Listeners
   onSocket?: (socket: PlayerSocket, context: Context) => void
 }

@@ -1,24 +1,30 @@
 import type { Logger } from 'pino'
+import { createCatalogueCache } from '#features/catalogue'
 import type { Config } from './config'
 import type { Clock, Context } from './context'
 import type { Database } from './db/database'
 import { openDatabase } from './db/open'
+import { features } from './features'
 import { createLog } from './log'
-import { createCatalogueCache } from './shared/catalogueCache'
-import { createLive } from './shared/live'
+import { createLive } from './plumbing/live'
 
 export interface Overrides {
   clock?: Clock
   log?: Logger
+  open?: typeof openDatabase
 }
 
 const systemClock: Clock = { now: () => new Date() }
 
 export const openContext = async (
   config: Config,
-  { clock = systemClock, log = createLog(config) }: Overrides = {}
+  { clock = systemClock, log = createLog(config), open = openDatabase }: Overrides = {}
 ): Promise<{ context: Context; database: Database }> => {
-  const database = await openDatabase(config, log)
+  const database = await open(config, log)
   const { db } = database
-  return { database, context: { config, db, clock, log, live: createLive(config), catalogue: createCatalogueCache(db, clock) } }
+  const listeners = features.flatMap((feature) => feature.on ?? [])
+  return {
+    database,
+    context: { config, db, clock, log, listeners, live: createLive(config), catalogue: createCatalogueCache(db, clock) },
+  }
 }

@@ -7,9 +7,9 @@ import type { Context } from './context'
 import { features } from './features'
 import { buildApp } from './http/app'
 import { openContext, type Overrides } from './openContext'
-import { scheduleJobs } from './shared/jobs'
-import { acceptSockets } from './shared/live'
-import { relaySockets } from './shared/relay'
+import { scheduleJobs } from './plumbing/jobs'
+import { acceptSockets } from './plumbing/live'
+import { relaySockets } from './plumbing/relay'
 
 export interface RunningServer {
   url: string

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify'
+import { findViewer, type Viewer } from '#features/players'
 import type { Api, Context } from '#server/context'
-import { findViewer, type Viewer } from '#server/shared/sessions'
-import { Refusal } from './errors'
+import { Refusal, signInFirst } from './errors'
 
 /**
  * Who may call a route. `signedIn` has a session, and a `trader` has also chosen names.
@@ -17,8 +17,6 @@ declare module 'fastify' {
     viewer: Viewer | null
   }
 }
-
-export const signInFirst = (): Refusal => new Refusal(401, 'signed_out', 'Sign in to continue.')
 
 export const requireAccess = (viewer: Viewer | null, access: Exclude<Access, 'anonymous' | 'guest'>): void => {
   if (!viewer) throw signInFirst()

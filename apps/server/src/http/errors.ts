@@ -13,6 +13,8 @@ export class Refusal extends Error {
   }
 }
 
+export const signInFirst = (): Refusal => new Refusal(401, 'signed_out', 'Sign in to continue.')
+
 export const notFound = (what: string): Refusal => new Refusal(404, 'not_found', `That ${what} was not found.`)
 
 export const invalid = (field: string, message: string): Refusal => new Refusal(400, 'invalid', `${field}: ${message}`)

@@ -2,11 +2,11 @@ import { DAY_MS, lineOf, TRADE_LIFETIME_MS, usernameKeyOf } from '@pet-trade/cor
 import { readConfig } from '#server/config'
 import { usernameHistory, users } from '#server/db/schema/accounts'
 import { trades } from '#server/db/schema/trades'
+import { createSession } from '#server/features/players/sessions'
+import { runDueJobs } from '#server/plumbing/jobs'
 import { jobs, startServer } from '#server/server'
-import { runDueJobs } from '#server/shared/jobs'
-import { createSession } from '#server/shared/sessions'
 import { callerAt } from './caller'
-import { freshDatabaseSettings } from './testDatabase'
+import { startedDatabase } from './templateDatabase'
 
 const testClock = () => {
   let time = Date.parse('2027-03-10T12:00:00Z')
@@ -17,9 +17,16 @@ let players = 0
 
 /** The real server on a free loopback port, with a fresh database that holds the starter catalogue, and a clock that stands still. */
 export const startTestServer = async (settings = {}, { clock = testClock(), log } = {}) => {
-  const database = settings.DATABASE_URL || settings.DATA_DIR ? {} : await freshDatabaseSettings()
-  const config = readConfig({ PORT: '0', LOCAL_MODE: 'true', LOG_LEVEL: 'error', WEB_DIR: 'none', ...database, ...settings })
-  const { url, app, context, stop } = await startServer(config, { clock, log })
+  const database = settings.DATABASE_URL || settings.DATA_DIR ? {} : await startedDatabase()
+  const config = readConfig({
+    PORT: '0',
+    LOCAL_MODE: 'true',
+    LOG_LEVEL: 'error',
+    WEB_DIR: 'none',
+    ...database.settings,
+    ...settings,
+  })
+  const { url, app, context, stop } = await startServer(config, { clock, log, open: database.open })
   const { db } = context
 
   const call = callerAt(url)

@@ -5,7 +5,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { signInCodes } from '#server/db/schema/accounts'
 import { Refusal } from '#server/http/errors'
-import { hashOf } from '#server/shared/hash'
+import { hashOf } from '#server/plumbing/hash'
 
 const MAX_GUESSES = 5
 

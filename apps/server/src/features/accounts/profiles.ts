@@ -1,10 +1,10 @@
 import { usernameKeyOf } from '@pet-trade/core'
 import type { ProfileEdit } from '@pet-trade/core/api/accounts'
 import { eq } from 'drizzle-orm'
+import { lockAccount, updateAccount } from '#features/players'
 import type { Db } from '#server/db/database'
 import { usernameHistory, type UserRow } from '#server/db/schema/accounts'
 import { images } from '#server/db/schema/system'
-import { lockAccount, updateAccount } from '#server/shared/me'
 
 export const saveProfile = (db: Db, userId: string, edit: ProfileEdit): Promise<UserRow> =>
   db.transaction(async (tx) => {

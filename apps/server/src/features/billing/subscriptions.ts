@@ -1,12 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pet-trade/core'
 import type { ProductId, StoreName } from '@pet-trade/core/api/billing'
 import { eq, max, sql, type SQL } from 'drizzle-orm'
+import { isProAt, lockAccount, updateAccount } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { subscriptions } from '#server/db/schema/accounts'
 import { Refusal } from '#server/http/errors'
-import { lockAccount, updateAccount } from '#server/shared/me'
-import { isProAt } from '#server/shared/users'
 import type { Standing } from './store'
 
 const LOCAL_DAYS: Record<ProductId, number> = { pro_monthly: 30, pro_yearly: 365 }

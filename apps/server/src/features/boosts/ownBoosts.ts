@@ -1,13 +1,13 @@
 import { BOOST_MS, DAILY_BOOSTS, nextUtcMidnight } from '@pet-trade/core'
 import type { BoostAllowance, BoostList, BoostTimes } from '@pet-trade/core/api/boosts'
 import { and, desc, eq, gt } from 'drizzle-orm'
+import { usedToday } from '#features/players'
+import { findTradeSummaries } from '#features/trades'
 import type { Context } from '#server/context'
 import { boosts, type BoostRow } from '#server/db/schema/boosts'
-import { duringOf } from '#server/shared/boostTallies'
-import { usedToday } from '#server/shared/dailyCounters'
-import { pageOf, pagingBy } from '#server/shared/paging'
-import { findTradeSummaries } from '#server/shared/tradeSummaries'
+import { pageOf, pagingBy } from '#server/plumbing/paging'
 import { isBarred } from './startBoost'
+import { duringOf } from './tallies'
 
 export const timesOf = ({ id, tradeId, startedAt, endsAt }: BoostRow): BoostTimes => ({
   id,

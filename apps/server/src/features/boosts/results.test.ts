@@ -2,7 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, totalOf } from '@pet-trade/core'
 import { beforeEach, expect, test } from 'vitest'
 import { viewerMarks } from '#server/db/schema/boosts'
 import { offers, trades } from '#server/db/schema/trades'
-import { setTradeStatus } from '#server/shared/tradeStatus'
+import { setTradeStatus } from '#server/features/trades/status'
+import { inTransaction } from '#server/plumbing/transaction'
 import { serverForTests } from '#server/testing/serverForTests'
 
 const server = serverForTests()
@@ -83,7 +84,7 @@ test('accepting an offer ends the boost, counts that offer and forgets the viewe
   await boost()
   server.clock.advance(HOUR_MS)
   await Promise.all([view(ann, true), offer(ann)])
-  await server.db.transaction((tx) => setTradeStatus(tx, trade.id, 'pending', server.clock.now()))
+  await inTransaction(server.context, (inside) => setTradeStatus(inside, trade.id, 'pending', server.clock.now()))
 
   expect(await marks()).toBe(0)
   server.clock.advance(HOUR_MS)

@@ -3,7 +3,8 @@ import { beforeEach, expect, test } from 'vitest'
 import { boosts } from '#server/db/schema/boosts'
 import { scamReports } from '#server/db/schema/safety'
 import { trades } from '#server/db/schema/trades'
-import { lockTrade, setTradeStatus } from '#server/shared/tradeStatus'
+import { lockTrade, setTradeStatus } from '#server/features/trades/status'
+import { inTransaction } from '#server/plumbing/transaction'
 import { feedPage } from '#server/testing/feedWalk'
 import { decide, sendReport } from '#server/testing/scamReports'
 import { serverForTests } from '#server/testing/serverForTests'
@@ -124,9 +125,9 @@ test('a boost ends when its trade stops being open, and stays ended if it opens 
   await boost(trade)
   server.clock.advance(HOUR_MS)
   for (const status of ['hidden', 'open'])
-    await server.db.transaction(async (tx) => {
-      await lockTrade(tx, trade.id, server.clock.now())
-      await setTradeStatus(tx, trade.id, status, server.clock.now())
+    await inTransaction(server.context, async (inside) => {
+      await lockTrade(inside.db, trade.id, server.clock.now())
+      await setTradeStatus(inside, trade.id, status, server.clock.now())
     })
 
   expect(await firstInFeed()).toMatchObject({ id: trade.id, boostedUntil: null })

@@ -1,14 +1,14 @@
 import { BOOST_MS, boostEndOf, DAILY_BOOSTS, type Tally } from '@pet-trade/core'
 import { and, eq } from 'drizzle-orm'
+import { spendToday } from '#features/players'
+import { scamStatusOfUser } from '#features/scams'
+import { lockTrade } from '#features/trades'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { boosts, type BoostRow } from '#server/db/schema/boosts'
 import { trades, type TradeRow } from '#server/db/schema/trades'
 import { Refusal } from '#server/http/errors'
-import { forgetViewers, tallyOf } from '#server/shared/boostTallies'
-import { spendToday } from '#server/shared/dailyCounters'
-import { scamStatusOfUser } from '#server/shared/scamStanding'
-import { lockTrade } from '#server/shared/tradeStatus'
+import { forgetViewers, tallyOf } from './tallies'
 
 interface BoostRequest {
   userId: string

@@ -5,8 +5,8 @@ import type { Context, Job } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { boosts, viewerMarks } from '#server/db/schema/boosts'
 import { invalid } from '#server/http/errors'
-import { settleBoosts } from '#server/shared/boostTallies'
-import { limitRate, type Rate } from '#server/shared/rateLimit'
+import { limitRate, type Rate } from '#server/plumbing/rateLimit'
+import { settleBoosts } from './tallies'
 
 const PLAYER_BATCHES: Rate = { name: 'view-batches', max: 30, windowMs: MINUTE_MS }
 /** A guest can make up device ids, so guests are limited by address. Past this, their views go uncounted. */

@@ -2,7 +2,7 @@ import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 import { encodeCatalogue, type Catalogue } from '@pet-trade/core'
 import type { FastifyReply, FastifyRequest } from 'fastify'
-import { hashOf } from '#server/shared/hash'
+import { hashOf } from '#server/plumbing/hash'
 
 /** Brotli's best setting takes seconds on more than this, and the first caller after a change waits for it. */
 const BEST_QUALITY_BYTES = 400_000

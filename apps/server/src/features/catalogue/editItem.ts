@@ -1,11 +1,11 @@
 import { displayValue, FORMS, isBigChange, nameKeyOf, type Form } from '@pet-trade/core'
 import type { ItemEdit, NewItem } from '@pet-trade/core/api/catalogueAdmin'
 import { eq } from 'drizzle-orm'
+import { logModeration } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { images } from '#server/db/schema/system'
 import { invalid, notFound, Refusal } from '#server/http/errors'
-import { logModeration } from '#server/shared/moderationLog'
 import { statedOf, strayFormOf, unconfirmedBigChange, type CatalogueDraft, type DraftItem, type SetName } from './draft'
 import { announceChanges, openDraft, saveDraft } from './draftStore'
 

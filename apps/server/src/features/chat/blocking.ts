@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@pet-trade/core'
 import type { BlockedPage } from '@pet-trade/core/api/chat'
 import { and, desc, eq, lt } from 'drizzle-orm'
+import { requirePlayer, userSummaryColumns, userSummaryOf } from '#features/players'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { blocks } from '#server/db/schema/chat'
 import { invalid } from '#server/http/errors'
-import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/shared/paging'
-import { limitRate, type Rate } from '#server/shared/rateLimit'
-import { requirePlayer, userSummaryColumns, userSummaryOf } from '#server/shared/users'
+import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/plumbing/paging'
+import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 
 const BLOCKING_RATE: Rate = { name: 'block', max: 60, windowMs: MINUTE_MS }
 

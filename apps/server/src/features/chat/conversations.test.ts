@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@pet-trade/core'
 import { eq } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { messages } from '#server/db/schema/chat'
-import { isBlockedBetween } from '#server/shared/blocks'
+import { isBlockedBetween } from '#server/features/players/blocks'
 import { chattingPair, connectChat, openChat, threadOf } from '#server/testing/chatClient'
 import { serverForTests } from '#server/testing/serverForTests'
 

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest'
 import { sessions, users } from '#server/db/schema/accounts'
 import { messages } from '#server/db/schema/chat'
 import { trades } from '#server/db/schema/trades'
-import { hashOf } from '#server/shared/hash'
+import { hashOf } from '#server/plumbing/hash'
 import { chattingPair, connectChat, openChat, threadOf } from '#server/testing/chatClient'
 import { serverForTests } from '#server/testing/serverForTests'
 

@@ -1,10 +1,10 @@
 import { outgoingMessageSchema, readMarkSchema, type Acknowledgement, type OutgoingMessage } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ, MESSAGE_SEND } from '@pet-trade/core/api/chatEvents'
+import { findViewer } from '#features/players'
 import type { Context } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { Refusal, replyFor } from '#server/http/errors'
-import type { PlayerSocket } from '#server/shared/live'
-import { findViewer } from '#server/shared/sessions'
+import type { PlayerSocket } from '#server/plumbing/live'
 import { markRead } from './inbox'
 import { sendMessage } from './sending'
 

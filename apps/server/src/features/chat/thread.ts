@@ -3,7 +3,7 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { messages, type MessageRow } from '#server/db/schema/chat'
-import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/shared/paging'
+import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/plumbing/paging'
 import { findShownTrades } from './tradeCards'
 
 /** A message as the conversation list shows it, without its trade. */

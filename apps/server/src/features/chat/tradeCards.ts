@@ -1,9 +1,9 @@
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import { and, desc, eq, gt } from 'drizzle-orm'
+import { findTradeSummaries, tradeSummaryColumns, tradeSummaryOf, type TradeSummaryRow } from '#features/trades'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { trades } from '#server/db/schema/trades'
-import { findTradeSummaries, tradeSummaryColumns, tradeSummaryOf, type TradeSummaryRow } from '#server/shared/tradeSummaries'
 
 const MAX_SENDABLE_TRADES = 100
 

@@ -1,5 +1,5 @@
 import { invalid } from '#server/http/errors'
-import { hashOf } from '#server/shared/hash'
+import { hashOf } from '#server/plumbing/hash'
 
 export type ListName = 'open' | 'boosted' | 'mine'
 

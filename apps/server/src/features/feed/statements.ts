@@ -1,10 +1,10 @@
 import { MAX_PINNED } from '@pet-trade/core'
 import { eq, sql, type SQL } from 'drizzle-orm'
+import { tradeSummaryColumns, type TradeSummaryRow } from '#features/trades'
 import type { Db } from '#server/db/database'
 import { prepared } from '#server/db/prepared'
 import { users } from '#server/db/schema/accounts'
 import { SLOTS, trades, wantedIn } from '#server/db/schema/trades'
-import { tradeSummaryColumns, type TradeSummaryRow } from '#server/shared/tradeSummaries'
 
 export const PAGE_SIZE = 20
 

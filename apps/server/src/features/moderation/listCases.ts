@@ -1,14 +1,14 @@
 import type { CaseStatus } from '@pet-trade/core'
 import type { Case, CasePage } from '@pet-trade/core/api/moderation'
 import { and, eq, sql } from 'drizzle-orm'
+import { userSummaryColumns, userSummaryOf } from '#features/players'
+import { findTradeSummaries } from '#features/trades'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { messages } from '#server/db/schema/chat'
 import { cases, flags } from '#server/db/schema/safety'
 import { trades } from '#server/db/schema/trades'
-import { pageOf, pagingBy } from '#server/shared/paging'
-import { findTradeSummaries } from '#server/shared/tradeSummaries'
-import { userSummaryColumns, userSummaryOf } from '#server/shared/users'
+import { pageOf, pagingBy } from '#server/plumbing/paging'
 
 const reasons = sql<Case['reasons']>`(
   select coalesce(json_agg(tally order by count desc, reason), '[]')

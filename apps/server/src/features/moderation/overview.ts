@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
 import { users } from '#server/db/schema/accounts'
 import { cases, moderationLog, scamReports } from '#server/db/schema/safety'
-import { pageOf, pagingBy } from '#server/shared/paging'
+import { pageOf, pagingBy } from '#server/plumbing/paging'
 
 export const countWaiting = async (db: Db): Promise<WaitingCounts> => ({
   scamReports: await db.$count(scamReports, eq(scamReports.status, 'pending')),

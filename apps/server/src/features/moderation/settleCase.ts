@@ -1,22 +1,22 @@
 import { CASE_STEPS, caseNumberOf, type CaseAction } from '@pet-trade/core'
 import { eq } from 'drizzle-orm'
+import { logModeration, refreshModerators } from '#features/players'
+import { lockTrade, setTradeStatus } from '#features/trades'
 import type { Context } from '#server/context'
-import type { Db } from '#server/db/database'
 import { conversationMembers, messages } from '#server/db/schema/chat'
 import { cases, flags, type CaseRow } from '#server/db/schema/safety'
 import { offers } from '#server/db/schema/trades'
 import { notFound, Refusal } from '#server/http/errors'
-import { logModeration } from '#server/shared/moderationLog'
-import { refreshModerators } from '#server/shared/moderators'
-import { lockTrade, setTradeStatus } from '#server/shared/tradeStatus'
+import { inTransaction } from '#server/plumbing/transaction'
 
 const VERBS: Record<CaseAction, string> = { hide: 'Hid', unhide: 'Unhid', dismiss: 'Dismissed the reports on' }
 
 /** These two return the players whose screens show the target. */
-const setTradeHidden = async (tx: Db, found: CaseRow, isHidden: boolean, now: Date): Promise<string[]> => {
+const setTradeHidden = async (context: Context, found: CaseRow, isHidden: boolean, now: Date): Promise<string[]> => {
+  const tx = context.db
   const trade = await lockTrade(tx, found.tradeId!, now)
   if (isHidden !== (trade.status === 'hidden')) {
-    await setTradeStatus(tx, trade.id, isHidden ? 'hidden' : (found.tradeStatusBefore ?? 'closed'), now)
+    await setTradeStatus(context, trade.id, isHidden ? 'hidden' : (found.tradeStatusBefore ?? 'closed'), now)
     await tx
       .update(cases)
       .set({ tradeStatusBefore: isHidden ? trade.status : null })
@@ -30,7 +30,7 @@ const setTradeHidden = async (tx: Db, found: CaseRow, isHidden: boolean, now: Da
   return [trade.ownerId, ...watchers.map(({ id }) => id)]
 }
 
-const setMessageHidden = async (tx: Db, found: CaseRow, isHidden: boolean, now: Date): Promise<string[]> => {
+const setMessageHidden = async ({ db: tx }: Context, found: CaseRow, isHidden: boolean, now: Date): Promise<string[]> => {
   const [message] = await tx
     .update(messages)
     .set({ hiddenAt: isHidden ? now : null })
@@ -45,10 +45,11 @@ const setMessageHidden = async (tx: Db, found: CaseRow, isHidden: boolean, now: 
 
 /** Hides, unhides or dismisses. Asking again for the status a case already has changes nothing. */
 export const settleCase = async (context: Context, moderatorId: string, caseId: string, action: CaseAction): Promise<void> => {
-  const { db, clock, live } = context
+  const { clock, live } = context
   const { from, to } = CASE_STEPS[action]
   const now = clock.now()
-  const { kind, concerned } = await db.transaction(async (tx) => {
+  const { kind, concerned } = await inTransaction(context, async (inside) => {
+    const tx = inside.db
     const [found] = await tx.select().from(cases).where(eq(cases.id, caseId)).for('no key update')
     if (!found) throw notFound('report')
     const kind = found.tradeId ? 'trade' : 'message'
@@ -61,7 +62,7 @@ export const settleCase = async (context: Context, moderatorId: string, caseId: 
     const detail = `${VERBS[action]} a ${kind} (case ${caseNumberOf(caseId)})`
     await logModeration(tx, { moderatorId, at: now, action: `${kind}.${action}`, detail })
     const setHidden = kind === 'trade' ? setTradeHidden : setMessageHidden
-    return { kind, concerned: action === 'dismiss' ? [] : await setHidden(tx, found, action === 'hide', now) }
+    return { kind, concerned: action === 'dismiss' ? [] : await setHidden(inside, found, action === 'hide', now) }
   })
   if (kind === 'trade') live.refresh(concerned, 'trades')
   // A chat shows trades too, as cards.

@@ -1,11 +1,11 @@
 import type { Decision } from '@pet-trade/core/api/scams'
 import { eq } from 'drizzle-orm'
+import { logModeration, refreshModerators } from '#features/players'
 import type { Context } from '#server/context'
 import { scamReports } from '#server/db/schema/safety'
 import { notFound, Refusal } from '#server/http/errors'
-import { logModeration } from '#server/shared/moderationLog'
-import { refreshModerators } from '#server/shared/moderators'
-import { endBoostsOfUsername } from '#server/shared/tradeStatus'
+import { announce } from '#server/plumbing/events'
+import { inTransaction } from '#server/plumbing/transaction'
 
 const VERBS = { confirmed: 'Confirmed', rejected: 'Rejected' }
 
@@ -23,10 +23,11 @@ export const decideReport = async (
 ): Promise<void> => {
   const { from, to } = decision
   const now = context.clock.now()
-  const { reporterId, unboostedIds } = await context.db.transaction(async (tx) => {
+  const { reporterId } = await inTransaction(context, async (inside) => {
+    const tx = inside.db
     const [report] = await tx.select().from(scamReports).where(eq(scamReports.id, reportId)).for('no key update')
     if (!report) throw notFound('report')
-    if (report.status === to) return { ...report, unboostedIds: [] }
+    if (report.status === to) return report
     if (report.status !== from)
       throw new Refusal(409, 'already_decided', `That report is now ${report.status}. Look at it again.`)
     await tx
@@ -34,9 +35,14 @@ export const decideReport = async (
       .set({ status: to, goesWithId: to === 'confirmed' ? null : report.reporterId })
       .where(eq(scamReports.id, reportId))
     await logModeration(tx, { moderatorId, at: now, ...logEntryFor(decision, report.gameUsername) })
-    return { ...report, unboostedIds: to === 'confirmed' ? await endBoostsOfUsername(tx, report.usernameKey, now) : [] }
+    await announce(inside, 'reportDecided', {
+      reportId,
+      reporterId: report.reporterId,
+      usernameKey: report.usernameKey,
+      status: to,
+    })
+    return report
   })
-  context.live.refresh(unboostedIds, 'trades')
   if (reporterId) context.live.refresh([reporterId], 'scams')
   await refreshModerators(context)
 }

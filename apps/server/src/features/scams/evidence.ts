@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm'
+import type { Viewer } from '#features/players'
 import type { Db } from '#server/db/database'
 import { scamEvidence, scamReports } from '#server/db/schema/safety'
 import { images } from '#server/db/schema/system'
 import { notFound } from '#server/http/errors'
-import type { Viewer } from '#server/shared/sessions'
 
 export const evidenceUrlOf = (imageId: string): string => `/api/evidence/${imageId}`
 

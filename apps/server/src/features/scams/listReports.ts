@@ -2,7 +2,7 @@ import type { ScamReportPage } from '@pet-trade/core/api/scams'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
 import { scamEvidence, scamReports, scamStatements } from '#server/db/schema/safety'
-import { pageOf, pagingBy } from '#server/shared/paging'
+import { pageOf, pagingBy } from '#server/plumbing/paging'
 import { evidenceUrlOf } from './evidence'
 
 const { id, seq, gameUsername, status, createdAt } = scamReports

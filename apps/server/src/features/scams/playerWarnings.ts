@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { notFound } from '#server/http/errors'
-import { scamListingOfUser } from '#server/shared/scamStanding'
+import { scamListingOfUser } from './standing'
 
 export const playerWarnings = async ({ db, clock }: Context, userId: string): Promise<PlayerWarnings> => {
   const [player] = await db.select({ createdAt: users.createdAt }).from(users).where(eq(users.id, userId))

@@ -4,8 +4,8 @@ import { sql } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
 import { prepared } from '#server/db/prepared'
 import { scamReports } from '#server/db/schema/safety'
-import { standingColumns } from '#server/shared/scamStanding'
 import { evidenceUrlOf } from './evidence'
+import { standingColumns } from './standing'
 
 const MAX_RESULTS = 20
 const MAX_PICTURES = 12

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@pet-trade/core'
 import { expect, test } from 'vitest'
-import { runDueJobs } from '#server/shared/jobs'
-import { limitRate } from '#server/shared/rateLimit'
+import { runDueJobs } from '#server/plumbing/jobs'
+import { limitRate } from '#server/plumbing/rateLimit'
 import { serverForTests } from '#server/testing/serverForTests'
 
 const server = serverForTests()

@@ -1,8 +1,8 @@
 import { DEFAULT_GROWTH_TABLE, RARITIES, type GrowthRules, type GrowthTable, type Rarity } from '@pet-trade/core'
+import { logModeration } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { growthRows } from '#server/db/schema/pets'
-import { logModeration } from '#server/shared/moderationLog'
 
 export const readGrowthTable = async (db: Db): Promise<GrowthTable> => ({
   ...DEFAULT_GROWTH_TABLE,

@@ -1,12 +1,14 @@
 import { and, eq } from 'drizzle-orm'
+import type { Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { offers, type OfferRow, type TradeRow } from '#server/db/schema/trades'
-import type { Viewer } from '#server/shared/sessions'
-import { lockTrade } from '#server/shared/tradeStatus'
+import { inTransaction } from '#server/plumbing/transaction'
 import { requireVisible } from './checks'
+import { lockTrade } from './status'
 
 export interface TradeChange {
+  context: Context
   tx: Db
   trade: TradeRow
   now: Date
@@ -16,21 +18,22 @@ export interface TradeChange {
 
 /** Runs a player's change with the trade locked, and tells those it concerns once it is stored. */
 export const changeTrade = async <Result>(
-  { db, clock, live }: Context,
+  outer: Context,
   viewer: Viewer,
   tradeId: string,
   change: (locked: TradeChange) => Promise<Result>
 ): Promise<Result> => {
   const told = new Set([viewer.id])
   const tell: TradeChange['tell'] = (...userIds) => userIds.forEach((id) => told.add(id))
-  const result = await db.transaction(async (tx) => {
+  const result = await inTransaction(outer, async (context) => {
+    const { db: tx, clock } = context
     const now = clock.now()
     const trade = await lockTrade(tx, tradeId, now)
     requireVisible(trade.status, trade.ownerId, viewer)
     tell(trade.ownerId)
-    return change({ tx, trade, now, tell })
+    return change({ context, tx, trade, now, tell })
   })
-  live.refresh([...told], 'trades')
+  outer.live.refresh([...told], 'trades')
   return result
 }
 

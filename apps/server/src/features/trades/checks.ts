@@ -1,7 +1,7 @@
 import { formOf, formsOf, type Catalogue, type TradeLine, type TradeStatus } from '@pet-trade/core'
+import type { Viewer } from '#features/players'
 import type { TradeRow } from '#server/db/schema/trades'
 import { invalid, notFound, Refusal } from '#server/http/errors'
-import type { Viewer } from '#server/shared/sessions'
 
 export const requireRealItems = (field: string, lines: TradeLine[], catalogue: Catalogue): void =>
   lines.forEach((line, index) => {

@@ -1,16 +1,15 @@
 import { MAX_SHOWN_OFFERS, type TradeStatus } from '@pet-trade/core'
 import type { TradeDetail, TradeOffer } from '@pet-trade/core/api/trades'
 import { and, desc, eq, sql } from 'drizzle-orm'
+import { userSummaryColumns, userSummaryOf, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { users } from '#server/db/schema/accounts'
 import { ratings, savedTrades } from '#server/db/schema/tradeMarks'
 import { offers, trades, type OfferRow } from '#server/db/schema/trades'
 import { notFound } from '#server/http/errors'
-import type { Viewer } from '#server/shared/sessions'
-import { tradeSummaryColumns, tradeSummaryOf } from '#server/shared/tradeSummaries'
-import { userSummaryColumns, userSummaryOf } from '#server/shared/users'
 import { requireVisible } from './checks'
+import { tradeSummaryColumns, tradeSummaryOf } from './summaries'
 
 export const offerColumns = { id: offers.id, items: offers.items, status: offers.status, createdAt: offers.createdAt }
 

@@ -1,19 +1,19 @@
 import { appraise, MINUTE_MS, type TradeStatus } from '@pet-trade/core'
 import { and, eq, lte, sql } from 'drizzle-orm'
+import type { Viewer } from '#features/players'
 import type { Context, Job } from '#server/context'
-import type { Db } from '#server/db/database'
 import { users } from '#server/db/schema/accounts'
 import { trades } from '#server/db/schema/trades'
-import type { Viewer } from '#server/shared/sessions'
-import { setTradeStatus } from '#server/shared/tradeStatus'
+import { inTransaction } from '#server/plumbing/transaction'
 import { changeTrade, findAcceptedOffer } from './changeTrade'
 import { requireOwner, requireStatus, wrongStatus } from './checks'
+import { setTradeStatus } from './status'
 
 const CLOSED_PER_TURN = 2000
 
 export const completeTrade = async (context: Context, viewer: Viewer, tradeId: string): Promise<void> => {
   const catalogue = await context.catalogue.current()
-  await changeTrade(context, viewer, tradeId, async ({ tx, trade, now, tell }) => {
+  await changeTrade(context, viewer, tradeId, async ({ context, tx, trade, now, tell }) => {
     requireOwner(trade, viewer)
     if (trade.status === 'completed') return
     requireStatus(trade, 'pending')
@@ -25,7 +25,7 @@ export const completeTrade = async (context: Context, viewer: Viewer, tradeId: s
       .update(trades)
       .set({ completedAt: now, ...(verdict && { completedGive: give, completedGet: get, completedVerdict: verdict }) })
       .where(eq(trades.id, tradeId))
-    await setTradeStatus(tx, tradeId, 'completed', now)
+    await setTradeStatus(context, tradeId, 'completed', now)
     // In a fixed order, so that two players completing trades with each other cannot deadlock.
     for (const userId of [trade.ownerId, offer.fromUserId].sort())
       await tx
@@ -37,43 +37,43 @@ export const completeTrade = async (context: Context, viewer: Viewer, tradeId: s
 }
 
 /** Returns the players whose offers this ends. */
-const close = async (tx: Db, tradeId: string, at: Date): Promise<string[]> => {
-  const accepted = await findAcceptedOffer(tx, tradeId)
-  const declined = await setTradeStatus(tx, tradeId, 'closed', at)
+const close = async (context: Context, tradeId: string, at: Date): Promise<string[]> => {
+  const accepted = await findAcceptedOffer(context.db, tradeId)
+  const declined = await setTradeStatus(context, tradeId, 'closed', at)
   return accepted ? [accepted.fromUserId, ...declined] : declined
 }
 
 export const closeTrade = (context: Context, viewer: Viewer, tradeId: string): Promise<void> =>
-  changeTrade(context, viewer, tradeId, async ({ tx, trade, now, tell }) => {
+  changeTrade(context, viewer, tradeId, async ({ context, trade, now, tell }) => {
     requireOwner(trade, viewer)
     if (trade.status === 'closed') return
     requireStatus(trade, 'open', 'pending')
-    tell(...(await close(tx, tradeId, now)))
+    tell(...(await close(context, tradeId, now)))
   })
 
 /** Returns the players to tell, or null when no trade is due. */
-const closeNextDue = async (tx: Db, status: TradeStatus, now: Date): Promise<string[] | null> => {
-  const [due] = await tx
+const closeNextDue = async (context: Context, status: TradeStatus, now: Date): Promise<string[] | null> => {
+  const [due] = await context.db
     .select({ id: trades.id, ownerId: trades.ownerId, closesAt: trades.closesAt })
     .from(trades)
     .where(and(eq(trades.status, status), lte(trades.closesAt, now)))
     .orderBy(trades.closesAt)
     .limit(1)
     .for('no key update', { skipLocked: true })
-  return due ? [due.ownerId, ...(await close(tx, due.id, due.closesAt))] : null
+  return due ? [due.ownerId, ...(await close(context, due.id, due.closesAt))] : null
 }
 
 /** A trade reads as closed from its closing time. This records it, and tells the players. */
 export const closeOldTrades: Job = {
   name: 'close-old-trades',
   everyMs: MINUTE_MS,
-  run: async ({ db, clock, live }) => {
+  run: async (context) => {
     // One status at a time: asked for both, the database walks the whole index to find that none is due.
     for (const status of ['open', 'pending'] as const) {
       for (let closed = 0; closed < CLOSED_PER_TURN; closed++) {
-        const players = await db.transaction((tx) => closeNextDue(tx, status, clock.now()))
+        const players = await inTransaction(context, (inside) => closeNextDue(inside, status, context.clock.now()))
         if (!players) break
-        live.refresh(players, 'trades')
+        context.live.refresh(players, 'trades')
       }
     }
   },

@@ -5,9 +5,9 @@ import { prepared } from '#server/db/prepared'
 import { users } from '#server/db/schema/accounts'
 import { savedTrades } from '#server/db/schema/tradeMarks'
 import { offers, trades } from '#server/db/schema/trades'
-import { NEWEST, PAGE_SIZE, pageOf } from '#server/shared/paging'
-import { tradeSummaryColumns, tradeSummaryOf } from '#server/shared/tradeSummaries'
+import { NEWEST, PAGE_SIZE, pageOf } from '#server/plumbing/paging'
 import { offerColumns, offerOf } from './detail'
+import { tradeSummaryColumns, tradeSummaryOf } from './summaries'
 
 const userId = sql.placeholder('userId')
 const cursor = sql.placeholder('cursor')

@@ -1,16 +1,15 @@
 import { HOUR_MS, itemsKeyOf, MAX_OFFERS_PER_VISITOR, type OfferStatus } from '@pet-trade/core'
 import type { Created, NewOffer } from '@pet-trade/core/api/trades'
 import { and, eq } from 'drizzle-orm'
+import { isBlockedBetween, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { offers, type OfferRow } from '#server/db/schema/trades'
 import { notFound, Refusal } from '#server/http/errors'
-import { isBlockedBetween } from '#server/shared/blocks'
-import { limitRate, type Rate } from '#server/shared/rateLimit'
-import type { Viewer } from '#server/shared/sessions'
-import { setTradeStatus } from '#server/shared/tradeStatus'
+import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 import { changeTrade, type TradeChange } from './changeTrade'
 import { keyReused, requireOwner, requireRealItems, requireStatus } from './checks'
+import { setTradeStatus } from './status'
 
 const OFFER_RATE: Rate = { name: 'offer', max: 120, windowMs: HOUR_MS }
 
@@ -60,16 +59,16 @@ const findOffer = async (db: Db, offerId: string): Promise<OfferRow> => {
 
 type Answer = Exclude<OfferStatus, 'pending'>
 
-const accept = async ({ tx, trade, now, tell }: TradeChange, offer: OfferRow): Promise<void> => {
+const accept = async ({ context, tx, trade, now, tell }: TradeChange, offer: OfferRow): Promise<void> => {
   requireStatus(trade, 'open')
   await requireNoBlock(tx, trade.ownerId, offer.fromUserId)
-  tell(...(await setTradeStatus(tx, trade.id, 'pending', now)))
+  tell(...(await setTradeStatus(context, trade.id, 'pending', now)))
 }
 
 /** Either party may back out of an accepted offer until the trade is completed, which opens the trade again. */
-const drop = async ({ tx, trade, now }: TradeChange, offer: OfferRow): Promise<void> => {
+const drop = async ({ context, trade, now }: TradeChange, offer: OfferRow): Promise<void> => {
   requireStatus(trade, 'open', 'pending')
-  if (offer.status === 'accepted') await setTradeStatus(tx, trade.id, 'open', now)
+  if (offer.status === 'accepted') await setTradeStatus(context, trade.id, 'open', now)
 }
 
 /** The owner accepts or declines an offer, or its maker withdraws it. Giving the same answer again changes nothing. */

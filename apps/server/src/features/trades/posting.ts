@@ -2,11 +2,10 @@ import { isDeepStrictEqual } from 'node:util'
 import { dailyPostLimit, nextUtcMidnight, SIDES, TRADE_LIFETIME_MS } from '@pet-trade/core'
 import type { Created, NewTrade, PostAllowance } from '@pet-trade/core/api/trades'
 import { and, eq } from 'drizzle-orm'
+import { spendToday, usedToday, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { trades } from '#server/db/schema/trades'
 import { Refusal } from '#server/http/errors'
-import { spendToday, usedToday } from '#server/shared/dailyCounters'
-import type { Viewer } from '#server/shared/sessions'
 import { keyReused, requireRealItems } from './checks'
 
 export const postAllowanceOf = async ({ db, clock }: Context, viewer: Viewer): Promise<PostAllowance> => {

@@ -1,9 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm'
+import type { Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { ratings } from '#server/db/schema/tradeMarks'
 import { Refusal } from '#server/http/errors'
-import type { Viewer } from '#server/shared/sessions'
 import { changeTrade, findAcceptedOffer } from './changeTrade'
 
 /** Each party to a completed trade rates the other once. Sending the same stars again changes nothing. */

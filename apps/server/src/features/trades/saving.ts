@@ -1,11 +1,11 @@
 import { HOUR_MS } from '@pet-trade/core'
 import { and, eq } from 'drizzle-orm'
+import type { Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { savedTrades } from '#server/db/schema/tradeMarks'
-import { limitRate, type Rate } from '#server/shared/rateLimit'
-import type { Viewer } from '#server/shared/sessions'
-import { lockTrade } from '#server/shared/tradeStatus'
+import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 import { requireVisible } from './checks'
+import { lockTrade } from './status'
 
 const SAVE_RATE: Rate = { name: 'save-trade', max: 300, windowMs: HOUR_MS }
 

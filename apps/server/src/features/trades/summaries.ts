@@ -1,10 +1,10 @@
 import type { TradeStatus } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import { eq, inArray } from 'drizzle-orm'
+import { userSummaryColumns, userSummaryOf, type UserSummaryRow } from '#features/players'
 import type { Db } from '#server/db/database'
 import { users } from '#server/db/schema/accounts'
 import { trades, type TradeRow } from '#server/db/schema/trades'
-import { userSummaryColumns, userSummaryOf, type UserSummaryRow } from './users'
 
 /** A trade closes itself on time, whether or not the job that records it has run. */
 export const statusAt = ({ status, closesAt }: Pick<TradeRow, 'status' | 'closesAt'>, now: Date): TradeStatus =>

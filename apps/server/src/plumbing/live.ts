@@ -1,10 +1,9 @@
 import { DATA_CHANGED, type Topic } from '@pet-trade/core/api/live'
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
+import { findViewer, type Viewer } from '#features/players'
 import type { Config } from '#server/config'
 import type { Context, Feature } from '#server/context'
-import { replyFor } from '#server/http/errors'
-import { signInFirst } from '#server/http/access'
-import { findViewer, type Viewer } from './sessions'
+import { replyFor, signInFirst } from '#server/http/errors'
 
 const MAX_EVENT_BYTES = 20_000
 

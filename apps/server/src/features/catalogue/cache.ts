@@ -4,7 +4,7 @@ import type { Clock } from '#server/context'
 import type { Db } from '#server/db/database'
 import { prepared } from '#server/db/prepared'
 import { catalogueState, valuePoints } from '#server/db/schema/catalogue'
-import { imageUrlOf } from './images'
+import { imageUrlOf } from '#server/plumbing/images'
 
 const WEEK_MS = 7 * DAY_MS
 

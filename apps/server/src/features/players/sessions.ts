@@ -4,7 +4,7 @@ import { and, eq, gt, sql } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { sessions, users, type UserRow } from '#server/db/schema/accounts'
-import { hashOf } from './hash'
+import { hashOf } from '#server/plumbing/hash'
 import { hasProfile, isModerator, isProAt } from './users'
 
 const SESSION_LIFETIME_MS = 180 * DAY_MS

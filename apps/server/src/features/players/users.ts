@@ -5,7 +5,7 @@ import type { Config } from '#server/config'
 import type { Db } from '#server/db/database'
 import { users, type UserRow } from '#server/db/schema/accounts'
 import { notFound } from '#server/http/errors'
-import { imageUrlOf } from './images'
+import { imageUrlOf } from '#server/plumbing/images'
 
 export const isProAt = ({ proExpiresAt }: Pick<UserRow, 'proExpiresAt'>, now: Date): boolean =>
   proExpiresAt !== null && proExpiresAt > now

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm'
 import type { Config } from '#server/config'
 import type { Db } from '#server/db/database'
 import { users, type UserRow } from '#server/db/schema/accounts'
-import { signInFirst } from '#server/http/access'
+import { signInFirst } from '#server/http/errors'
 import { profileOf, hasProfile, isModerator } from './users'
 
 export const meOf = (user: UserRow, config: Config, now: Date): Me => ({

@@ -1,0 +1,29 @@
+import { HOUR_MS } from '@pet-trade/core'
+import { lte } from 'drizzle-orm'
+import { readSettings } from '#server/config'
+import type { Feature, Job } from '#server/context'
+import { sessions, signInCodes } from '#server/db/schema/accounts'
+import { legalRoutes } from './legalPages'
+import { profileRoutes } from './profileRoutes'
+import { accountSettingsSchema } from './settings'
+import { signInRoutes } from './signInRoutes'
+
+const dropExpiredSecrets: Job = {
+  name: 'drop-expired-codes-and-sessions',
+  everyMs: HOUR_MS,
+  run: async ({ db, clock, live }) => {
+    await db.delete(signInCodes).where(lte(signInCodes.expiresAt, clock.now()))
+    const ended = await db.delete(sessions).where(lte(sessions.expiresAt, clock.now())).returning()
+    for (const { tokenHash } of ended) live.disconnect(tokenHash)
+  },
+}
+
+export const accountsFeature: Feature = {
+  jobs: [dropExpiredSecrets],
+  routes: async (api, context) => {
+    const settings = readSettings(accountSettingsSchema, context.config.env)
+    await signInRoutes(api, context, settings)
+    profileRoutes(api, context)
+    legalRoutes(api, settings)
+  },
+}

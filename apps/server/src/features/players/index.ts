@@ -1,0 +1,7 @@
+export { isBlockedBetween } from './blocks'
+export { spendToday, usedToday } from './dailyCounters'
+export { lockAccount, meOf, updateAccount } from './me'
+export { logModeration } from './moderationLog'
+export { refreshModerators } from './moderators'
+export { createSession, findViewer, type Viewer } from './sessions'
+export { findPlayer, isProAt, profileOf, requirePlayer, type UserSummaryRow, userSummaryColumns, userSummaryOf } from './users'

@@ -1,0 +1,96 @@
+import { HOUR_MS } from '@pet-trade/core'
+import { cursorQuerySchema, doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
+import {
+  decisionSchema,
+  playerWarningsSchema,
+  reportQueueQuerySchema,
+  reportReceiptSchema,
+  scammerQuerySchema,
+  scammerResultsSchema,
+  scamReportPageSchema,
+} from '@pet-trade/core/api/scams'
+import { eq } from 'drizzle-orm'
+import { refreshModerators } from '#features/players'
+import type { Api, Context, Feature } from '#server/context'
+import { scamReports } from '#server/db/schema/safety'
+import { viewerOf } from '#server/http/access'
+import { IMAGE_TYPE } from '#server/plumbing/images'
+import { limitRate, type Rate } from '#server/plumbing/rateLimit'
+import { limitReads } from '#server/plumbing/readLimit'
+import { decideReport } from './decideReport'
+import { readEvidence } from './evidence'
+import { fileReport } from './fileReport'
+import { listReports } from './listReports'
+import { playerWarnings } from './playerWarnings'
+import { readReportForm } from './readReportForm'
+import { searchScammers } from './searchScammers'
+
+const REPORT_RATE: Rate = { name: 'scam-report', max: 20, windowMs: HOUR_MS }
+
+const lookupRoutes = (api: Api, context: Context): void => {
+  api.get(
+    '/scammers',
+    {
+      config: { access: 'anonymous' },
+      onRequest: limitReads(context, 'scam-search'),
+      schema: { querystring: scammerQuerySchema, response: { 200: scammerResultsSchema } },
+    },
+    ({ query }) => searchScammers(context.db, query.username)
+  )
+
+  // No cache may keep evidence: a reversal takes it back at once.
+  api.get('/evidence/:id', { config: { access: 'guest' }, schema: { params: idParamsSchema } }, async (request, reply) => {
+    const picture = await readEvidence(context.db, request.params.id, request.viewer)
+    return reply.type(IMAGE_TYPE).send(picture)
+  })
+
+  api.get(
+    '/players/:id/warnings',
+    { config: { access: 'pro' }, schema: { params: idParamsSchema, response: { 200: playerWarningsSchema } } },
+    ({ params }) => playerWarnings(context, params.id)
+  )
+}
+
+const reporterRoutes = (api: Api, context: Context): void => {
+  const description = 'A multipart form with `gameUsername`, `description` and up to four files in `images`.'
+  api.post(
+    '/reports',
+    { config: { access: 'trader' }, schema: { description, response: { 200: reportReceiptSchema } } },
+    async (request) => {
+      const { id } = viewerOf(request)
+      await limitRate(context, REPORT_RATE, id)
+      const receipt = await fileReport(context, id, await readReportForm(request))
+      await refreshModerators(context)
+      return receipt
+    }
+  )
+
+  api.get(
+    '/reports',
+    { config: { access: 'signedIn' }, schema: { querystring: cursorQuerySchema, response: { 200: scamReportPageSchema } } },
+    (request) => listReports(context.db, eq(scamReports.reporterId, viewerOf(request).id), 'newest', request.query.cursor)
+  )
+}
+
+const moderatorRoutes = (api: Api, context: Context): void => {
+  const config = { access: 'moderator' } as const
+  api.get(
+    '/moderation/reports',
+    { config, schema: { querystring: reportQueueQuerySchema, response: { 200: scamReportPageSchema } } },
+    ({ query: { status, cursor } }) =>
+      listReports(context.db, eq(scamReports.status, status), status === 'pending' ? 'oldest' : 'newest', cursor)
+  )
+
+  api.post(
+    '/moderation/reports/:id/decision',
+    { config, schema: { params: idParamsSchema, body: decisionSchema, response: { 200: doneSchema } } },
+    async (request) => {
+      await decideReport(context, viewerOf(request).id, request.params.id, request.body)
+      return { ok: true } as const
+    }
+  )
+}
+
+export const scamsFeature: Feature = {
+  routes: (api, context) => [lookupRoutes, reporterRoutes, moderatorRoutes].forEach((register) => register(api, context)),
+}
