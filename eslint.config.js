@@ -19,27 +19,31 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: patterns.map(([regex, message]) => ({ regex, message })) }] },
 })
 
+const BY_INDEX = 'Use another feature through its index.ts.'
 const NO_PARENTS = ['^\\.\\./', 'Import from another folder by its alias.']
 const APP_RULES = [NO_PARENTS, ['^(date-fns|@expo/vector-icons)$', 'Import the one module: Metro bundles all that is imported.']]
 
-/** Imports point one way: app, then features, then the shared folders, then core. No feature reaches into another. */
+/** Imports point one way: app, then features, then the shared folders, then core. A feature uses another through its index.ts. */
 const boundaries = [
   forbid([`${APP}/**`], ...APP_RULES, ['^@/(app|features)/', 'Shared code cannot import a feature.']),
-  forbid([`${APP}/app/**`], ...APP_RULES),
+  forbid([`${APP}/app/**`], ...APP_RULES, ['^@/features/[^/]+/(?!\\w+Screen$|wording$)', BY_INDEX]),
   ...foldersIn(`${APP}/features`).map((name) =>
-    forbid([`${APP}/features/${name}/**`], ...APP_RULES, [
-      `^@/(app/|features/(?!${name}/))`,
-      'Move what two features need to a shared folder.',
-    ])
+    forbid(
+      [`${APP}/features/${name}/**`],
+      ...APP_RULES,
+      ['^@/app/', 'A feature cannot import the app.'],
+      [`^@/features/(?!${name}/)[^/]+/`, BY_INDEX]
+    )
   ),
-  forbid([`${SERVER}/{db,http,shared}/**`], NO_PARENTS, ['^#server/features', 'Shared code cannot import a feature.']),
+  forbid([`${SERVER}/**`], NO_PARENTS, ['^#server/features/', BY_INDEX]),
+  forbid([`${SERVER}/{db,http,plumbing}/**`], NO_PARENTS, [
+    '^#(server/features|features/(?!players$))',
+    'Plumbing knows of players and no other feature.',
+  ]),
   ...foldersIn(`${SERVER}/features`).map((name) =>
-    forbid([`${SERVER}/features/${name}/**`], NO_PARENTS, [
-      `^#server/features/(?!${name}/)`,
-      'Move what two features need to shared/.',
-    ])
+    forbid([`${SERVER}/features/${name}/**`], NO_PARENTS, [`^#server/features/(?!${name}/)`, BY_INDEX])
   ),
-  forbid(['packages/core/src/**'], ['^(node:|react|@/|#server)', 'Core is pure TypeScript, for the server and the app alike.']),
+  forbid(['packages/core/src/**'], ['^(node:|react|@/|#)', 'Core is pure TypeScript, for the server and the app alike.']),
 ]
 
 export default defineConfig(
@@ -85,19 +89,9 @@ export default defineConfig(
   { files: [`${APP}/**/*.tsx`], ignores: TESTS, rules: { 'react/jsx-no-literals': 'error' } },
   {
     // Screens are required when first opened, and fonts are assets.
-    files: [`${APP}/app/{screens/*.ts,Tabs.tsx}`, `${APP}/styles/fonts*.ts`, ...TESTS],
+    files: [`${APP}/app/routes.ts`, `${APP}/styles/fonts.ts`, ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   boundaries,
-  {
-    files: [`${APP}/**`],
-    ignores: [`${APP}/lib/platform/{elements.ts,bare/*}`, ...TESTS],
-    rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { name: 'react-native', importNames: ['Pressable', 'Text', 'View'], message: 'Import it from @/lib/platform/elements.' },
-      ],
-    },
-  },
   prettier
 )

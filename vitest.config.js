@@ -9,7 +9,7 @@ export default defineConfig({
       {
         test: {
           name: 'quick',
-          include: ['packages/core/src/**/*.test.ts', 'apps/server/src/**/*.test.ts'],
+          include: ['packages/core/src/**/*.test.ts', 'apps/server/src/**/*.test.ts', 'scripts/**/*.test.ts'],
           exclude: [SLOW],
           setupFiles,
           testTimeout: 60_000,

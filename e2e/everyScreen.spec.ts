@@ -1,10 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { faultsOn, watchPolicy } from './support/audit'
 import { expect } from './support/fixtures'
 import { test } from './support/sampleWorld'
 import { stopsOf } from './support/stops'
 
-const FEATURES = 'apps/mobile/src/features'
+const ROUTE_TABLE = 'apps/mobile/src/app/routes.ts'
 const LOOKS = {
   light: { colorScheme: 'light', width: 390, textSize: '100%' },
   'dark, narrow and in large text': { colorScheme: 'dark', width: 320, textSize: '200%' },
@@ -29,10 +29,7 @@ const arriveAt = async (page, [link, ...presses], textSize) => {
 }
 
 test('the tour below stops at every route', ({ world }) => {
-  const routeFiles = readdirSync(FEATURES, { recursive: true }).filter((file) => file.endsWith('routes.ts'))
-  const paths = routeFiles.flatMap((file) =>
-    [...readFileSync(`${FEATURES}/${file}`, 'utf8').matchAll(/^ {2}\w+: '(.+?)'/gm)].map(([, path]) => path)
-  )
+  const paths = [...readFileSync(ROUTE_TABLE, 'utf8').matchAll(/: route\b.*?\(\s*'(.*?)'/g)].map(([, path]) => path)
   const links = Object.values(stopsOf(world)).flatMap((stops) => stops.map(([link]) => link.split('?')[0]))
   const isVisited = (path) => links.some((link) => new RegExp(`^/${path.replace(/:\w+/g, '[^/]{5,}')}$`).test(link))
 

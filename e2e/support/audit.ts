@@ -1,8 +1,7 @@
-import { readdirSync } from 'node:fs'
-import { parse } from 'node:path'
+import { readFileSync } from 'node:fs'
 import axe from 'axe-core'
 
-const TEXT_AREAS = readdirSync('apps/mobile/src/locales/en').map((file) => parse(file).name)
+const TEXT_AREAS = [...readFileSync('apps/mobile/src/app/wording.ts', 'utf8').matchAll(/^ {2}(\w+),$/gm)].map(([, area]) => area)
 const RAW_TEXT = new RegExp(`\\b(?:${TEXT_AREAS.join('|')})\\.[a-z]\\w+|\\{\\{\\w+|\\bundefined\\b|\\bNaN\\b`, 'g')
 
 /** Runs in the page. */

@@ -1,7 +1,7 @@
 const { existsSync, mkdirSync } = require('node:fs')
 const { join } = require('node:path')
 const sharp = require('sharp')
-const accentWords = require('../src/components/item/art/accentWords.json')
+const accentWords = require('../src/features/items/art/accentWords.json')
 
 const FOLDER = join(__dirname, '../generated')
 const DRAGON = require.resolve('@lobehub/fluent-emoji-3d/assets/1f409.webp')

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { currentMe } from '@/store/session'
+import { currentMe } from '@/lib/session'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 
 test('opens on Values, with five tabs', async () => {

@@ -1,5 +1,5 @@
-import '@/lib/i18n'
 import '@/styles/global.css'
+import './wording'
 import { useFonts } from 'expo-font'
 import { useEffect, useState, type ReactElement } from 'react'
 import { Platform } from 'react-native'

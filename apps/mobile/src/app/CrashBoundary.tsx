@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react'
-import Button from '@/components/commons/Button'
-import EmptyState from '@/components/commons/EmptyState'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
 import { i18n } from '@/lib/i18n'
-import { View } from '@/lib/platform/elements'
 
 /** Offers a fresh start in place of a blank page when a screen throws. React has no hook for this. */
 export default class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {

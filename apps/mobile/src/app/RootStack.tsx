@@ -1,9 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
-import type { StackParamList } from '@/lib/navigation'
-import { STACK_ROUTES } from './routes'
-import { GUEST_SCREENS, needsAccount } from './screens/guestScreens'
-import { loadAccountScreen } from './screens/loadAccountScreen'
+import type { ScreenName, StackParamList } from '@/lib/navigation'
+import RouteGate from './RouteGate'
+import { SCREENS } from './routes'
 import Tabs from './Tabs'
 
 const Stack = createNativeStackNavigator<StackParamList>()
@@ -12,11 +11,12 @@ export default function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      {STACK_ROUTES.map(([name]) => (
+      {Object.entries(SCREENS).map(([name, { screen, gate }]) => (
         <Stack.Screen
           key={name}
-          name={name}
-          getComponent={needsAccount(name) ? () => loadAccountScreen(name) : GUEST_SCREENS[name]}
+          name={name as ScreenName}
+          getComponent={screen}
+          layout={({ children }) => <RouteGate gate={gate}>{children}</RouteGate>}
         />
       ))}
     </Stack.Navigator>

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react'
-import AccountService from '@/features/account/AccountService'
-import BoostService from '@/features/boosts/BoostService'
-import ChatService from '@/features/chat/ChatService'
-import TrackerService from '@/features/tracker/TrackerService'
-import CatalogueService from '@/features/values/CatalogueService'
+import { AccountService } from '@/features/account'
+import { BoostService } from '@/features/boosts'
+import { ChatService } from '@/features/chat'
+import { CatalogueService } from '@/features/items'
+import { TrackerService } from '@/features/tracker'
 import { prepareOfflineStart } from '@/lib/platform/offlineStart'
-import { useAccountScreensAhead } from './screens/loadAccountScreen'
+import { useSecondScriptAhead } from './secondScript'
 import { useConnectionWatch } from './useConnectionWatch'
 import { useLiveUpdates } from './useLiveUpdates'
 
@@ -13,7 +13,7 @@ import { useLiveUpdates } from './useLiveUpdates'
 export default function Services(): ReactElement {
   useConnectionWatch()
   useLiveUpdates()
-  useAccountScreensAhead()
+  useSecondScriptAhead()
   useEffect(() => prepareOfflineStart(), [])
   return (
     <>

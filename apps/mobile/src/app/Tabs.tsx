@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
-import type { TabParams } from '@/lib/navigation'
+import type { TabName, TabParams } from '@/lib/navigation'
+import RouteGate from './RouteGate'
+import { TABS } from './routes'
 import TabBar from './TabBar'
 
 const Tab = createBottomTabNavigator<TabParams>()
@@ -8,11 +10,18 @@ const Tab = createBottomTabNavigator<TabParams>()
 export default function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Values" getComponent={() => require('@/features/values/ValuesScreen').default} />
-      <Tab.Screen name="Calculator" getComponent={() => require('@/features/calculator/CalculatorScreen').default} />
-      <Tab.Screen name="Trades" getComponent={() => require('@/features/feed/TradesScreen').default} />
-      <Tab.Screen name="Chat" getComponent={() => require('@/features/chat/ChatScreen').default} />
-      <Tab.Screen name="Profile" getComponent={() => require('@/features/account/ProfileScreen').default} />
+      {Object.entries(TABS).map(([name, { screen, gate }]) => (
+        <Tab.Screen
+          key={name}
+          name={name as TabName}
+          getComponent={screen}
+          layout={({ children }) => (
+            <RouteGate gate={gate} isTab>
+              {children}
+            </RouteGate>
+          )}
+        />
+      ))}
     </Tab.Navigator>
   )
 }

@@ -1,6 +1,6 @@
-import { restoreCatalogue } from '@/features/values/savedCatalogue'
+import { restoreCatalogue } from '@/features/items'
+import { restoreSession } from '@/lib/session'
 import { restoreSavedStores } from '@/lib/storage/savedStore'
-import { restoreSession } from '@/store/session'
 
 /** Brings back what the device has stored, before the first screen is drawn. */
 export const restoreDevice = async (): Promise<void> => {

@@ -5,8 +5,8 @@ import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { queryClient } from '@/lib/api/queryClient'
 import { healthQuery } from '@/lib/api/system'
+import { isOffline, useConnection } from '@/lib/connection'
 import { urlOf } from '@/lib/serverUrl'
-import { isOffline, useConnection } from '@/store/connection'
 
 const RETRY_MS = 3 * SECOND_MS
 

@@ -3,7 +3,7 @@ import { DATA_CHANGED, type Topic } from '@pet-trade/core/api/live'
 import { useEffect } from 'react'
 import { queryClient } from '@/lib/api/queryClient'
 import { socket } from '@/lib/api/socket'
-import { useToken } from '@/store/session'
+import { useToken } from '@/lib/session'
 
 const RETRY_MS = 3 * SECOND_MS
 

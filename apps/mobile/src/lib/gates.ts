@@ -1,7 +1,7 @@
-import { confirm } from '@/store/confirm'
-import { currentMe } from '@/store/session'
+import { confirm } from './confirm'
 import { i18n } from './i18n'
 import { goTo } from './navigation'
+import { currentMe } from './session'
 
 let interrupted: (() => void) | undefined
 

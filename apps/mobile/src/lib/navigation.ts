@@ -4,7 +4,7 @@ import type { ComponentType } from 'react'
 export type TabName = 'Values' | 'Calculator' | 'Trades' | 'Chat' | 'Profile'
 export type TabParams = Record<TabName, undefined>
 
-/** Every screen above the tabs, with its parameters. Each feature adds its own in its routes.ts. */
+/** Every screen above the tabs, with its parameters. The route table adds them. */
 export interface StackParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined
 }
@@ -14,9 +14,6 @@ export type ScreenName = Exclude<keyof StackParams, 'Tabs'>
 export interface ScreenProps<Name extends ScreenName> {
   route: RouteProp<StackParamList, Name>
 }
-
-/** The link that opens each screen. Parameters are strings, and may come from a damaged link. */
-export type ScreenRoutes = Partial<Record<ScreenName, string>>
 
 /** Requires a screen's module, so that its code runs only once it is opened. */
 export type ScreenLoader = () => ComponentType

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { EventEmitter } from 'node:events'
-import { currentMe } from '@/store/session'
+import { currentMe } from '@/lib/session'
 
 const incoming = new EventEmitter()
 let lastSeq = 1000

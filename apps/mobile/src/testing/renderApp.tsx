@@ -1,16 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { encodeCatalogue } from '@pet-trade/core'
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, render, screen } from '@testing-library/react-native'
 import App from '@/app/App'
 import { restoreDevice } from '@/app/restoreDevice'
 import { queryClient } from '@/lib/api/queryClient'
+import { useQuestion } from '@/lib/confirm'
+import { useConnection } from '@/lib/connection'
 import { goTo, goToTab } from '@/lib/navigation'
-import { useQuestion } from '@/store/confirm'
-import { useConnection } from '@/store/connection'
-import { startSession } from '@/store/session'
-import { hideToast } from '@/store/toasts'
-import { anItem } from '../../../../packages/core/src/testing/items'
+import { startSession } from '@/lib/session'
+import { hideToast } from '@/lib/toasts'
 import { fakeApi } from './fakeApi'
+import { anItem } from '../../../../packages/core/src/testing/items'
 
 export { anItem }
 

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup'
 import fc from 'fast-check'
-import '@/lib/i18n'
+import '@/app/wording'
 
 fc.configureGlobal({ seed: 20270106 })
 

@@ -2,10 +2,10 @@ import { SECOND_MS } from '@pet-trade/core'
 import type { Me } from '@pet-trade/core/api/users'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useRef, type ReactElement } from 'react'
-import { useNow } from '@/hooks/useNow'
-import { meQuery } from '@/lib/api/account'
 import { queryClient } from '@/lib/api/queryClient'
-import { setMe, useMe } from '@/store/session'
+import { useNow } from '@/lib/hooks/useNow'
+import { setMe, useMe } from '@/lib/session'
+import { meQuery } from './api'
 
 const LAPSE_CHECK_MS = 5 * SECOND_MS
 

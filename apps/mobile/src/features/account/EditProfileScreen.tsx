@@ -5,17 +5,16 @@ import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import FormField from '@/components/commons/FormField'
-import Notice from '@/components/commons/Notice'
-import OfflineNotice from '@/components/commons/OfflineNotice'
-import Screen from '@/components/commons/Screen'
-import SignInFirst from '@/components/user/SignInFirst'
-import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import { saveProfile } from '@/lib/api/account'
+import Button from '@/components/Button'
+import FormField from '@/components/FormField'
+import Notice from '@/components/Notice'
+import OfflineNotice from '@/components/OfflineNotice'
+import Screen from '@/components/Screen'
+import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
 import { goBack, goTo } from '@/lib/navigation'
-import { useMe } from '@/store/session'
-import { toast } from '@/store/toasts'
+import { useMe } from '@/lib/session'
+import { toast } from '@/lib/toasts'
+import { saveProfile } from './api'
 import AvatarEditor from './components/AvatarEditor'
 import BannerField from './components/BannerField'
 import FailureNotice from './components/FailureNotice'
@@ -50,7 +49,7 @@ export default function EditProfileScreen(): ReactElement {
   })
   const submit = handleSubmit((edit) => saving.mutate(edit))
 
-  const footer = me?.hasProfile && (
+  const footer = (
     <>
       <FailureNotice error={saving.error} />
       <Button label={t('common.save')} isBusy={saving.isPending} onPress={() => submit()} />
@@ -58,21 +57,19 @@ export default function EditProfileScreen(): ReactElement {
   )
   return (
     <Screen title={t('account.edit.title')} footer={footer}>
-      <SignInFirst hint={t('account.profile.guestHint')}>
-        <OfflineNotice message={t('account.edit.offline')} />
-        {me && <AvatarEditor me={me} />}
-        <NameFields control={control} onSubmit={submit} />
-        {me?.isPro ? (
-          <>
-            <FormField control={control} name="bio" label={t('account.edit.bio')} limit={MAX_BIO_LENGTH} multiline />
-            <BannerField control={control} />
-          </>
-        ) : (
-          <Notice tone="cream" icon="star-outline" message={t('account.edit.proHint')}>
-            <Button variant="secondary" size="sm" label={t('common.seePro')} onPress={() => goTo('Paywall')} />
-          </Notice>
-        )}
-      </SignInFirst>
+      <OfflineNotice message={t('account.edit.offline')} />
+      {me && <AvatarEditor me={me} />}
+      <NameFields control={control} onSubmit={submit} />
+      {me?.isPro ? (
+        <>
+          <FormField control={control} name="bio" label={t('account.edit.bio')} limit={MAX_BIO_LENGTH} multiline />
+          <BannerField control={control} />
+        </>
+      ) : (
+        <Notice tone="cream" icon="star-outline" message={t('account.edit.proHint')}>
+          <Button variant="secondary" size="sm" label={t('common.seePro')} onPress={() => goTo('Paywall')} />
+        </Notice>
+      )}
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image'
-import { revokeSession } from '@/lib/api/account'
-import { endSession, useToken } from '@/store/session'
+import { endSession, useToken } from '@/lib/session'
+import { revokeSession } from './api'
 
 /** Removes all that the device holds of the player, the pictures they saw included. */
 export const forgetPlayer = async (): Promise<void> => {

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import QueryState from '@/components/commons/QueryState'
-import Screen from '@/components/commons/Screen'
-import Text from '@/components/commons/Text'
-import ProFirst from '@/components/user/ProFirst'
-import { analyticsQuery } from '@/lib/api/analytics'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
 import { timeAgo } from '@/lib/dates'
+import { analyticsQuery } from './api'
 import HourHeatmap from './components/HourHeatmap'
 import Movers from './components/Movers'
 import Ranking from './components/Ranking'
@@ -33,9 +32,7 @@ export default function AnalyticsScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('analytics.title')}>
-      <ProFirst hint={t('analytics.proHint')}>
-        <Figures />
-      </ProFirst>
+      <Figures />
     </Screen>
   )
 }

@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryList from '@/components/commons/QueryList'
-import Screen from '@/components/commons/Screen'
-import SignInFirst from '@/components/user/SignInFirst'
-import { boostsQuery } from '@/lib/api/boosts'
+import EmptyState from '@/components/EmptyState'
+import QueryList from '@/components/QueryList'
+import Screen from '@/components/Screen'
+import { boostsQuery } from './api'
 import BoostRow from './components/BoostRow'
 import NextBoost from './components/NextBoost'
 
@@ -29,9 +28,7 @@ export default function MyBoostsScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('boosts.mine.title')} scrolls={false}>
-      <SignInFirst hint={t('boosts.mine.signInHint')}>
-        <Boosts />
-      </SignInFirst>
+      <Boosts />
     </Screen>
   )
 }

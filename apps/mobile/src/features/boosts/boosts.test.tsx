@@ -1,14 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pet-trade/core'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
-import { refreshTrades } from '@/lib/api/trades'
-import { useNotificationSettings } from '@/store/notificationSettings'
-import { endSession, startSession } from '@/store/session'
-import { noteView } from '@/store/tradeViews'
+import { refresh } from '@/lib/api/queries'
+import { useNotificationSettings } from '@/lib/platform/notificationSettings'
+import { endSession, startSession } from '@/lib/session'
 import { anAllowance, aPage, aTrade, inMs, press, pro, sentTo, stranger } from '@/testing/boostSamples'
 import { refusal } from '@/testing/fakeApi'
 import { phone } from '@/testing/fakeNotifications'
 import { renderApp } from '@/testing/renderApp'
+import { noteView } from './tradeViews'
 
 const running = { id: 'b1', tradeId: 't1', startedAt: inMs(-2 * HOUR_MS), endsAt: inMs(22 * HOUR_MS) }
 
@@ -66,7 +66,7 @@ describe('notifications', () => {
     expect(Math.abs(phone.scheduled.get('boost-ended-b1').trigger.date - Date.parse(running.endsAt))).toBeLessThan(5000)
 
     recent = [{ ...running, endsAt: inMs(-1000) }]
-    await act(refreshTrades)
+    await act(() => refresh('trades'))
     await expectScheduled('boost-ready')
   })
 

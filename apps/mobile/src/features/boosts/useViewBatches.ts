@@ -2,13 +2,13 @@ import { MAX_VIEWS_IN_BATCH, SECOND_MS } from '@pet-trade/core'
 import { randomUUID } from 'expo-crypto'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
-import { sendViews } from '@/lib/api/boosts'
 import { ApiError } from '@/lib/api/errors'
+import { isOffline } from '@/lib/connection'
+import { currentMe, useToken } from '@/lib/session'
 import { PUBLIC_PREFIX } from '@/lib/storage/deviceStorage'
 import { createSavedStore } from '@/lib/storage/savedStore'
-import { isOffline } from '@/store/connection'
-import { currentMe, useToken } from '@/store/session'
-import { forgetViews, queueView, takeViews } from '@/store/tradeViews'
+import { sendViews } from './api'
+import { forgetViews, queueView, takeViews } from './tradeViews'
 
 const SEND_EVERY_MS = 20 * SECOND_MS
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Screen from '@/components/commons/Screen'
+import Screen from '@/components/Screen'
 import HeaderActions from './components/HeaderActions'
 import Workbench from './components/Workbench'
 

@@ -1,13 +1,13 @@
 import { lineOf } from '@pet-trade/core'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
-import { useChecks } from '@/store/checks'
-import { currentDraft, setDraft } from '@/store/draft'
+import { useChecks } from './checks'
+import { currentDraft, setDraft } from './draft'
 import { fr, inside, ITEMS, openCalculator, tap, type, verdict } from './testing/openCalculator'
 
-jest.mock('@/hooks/useOwnedPets', () => {
+jest.mock('@/features/picker/ownedItems', () => {
   const owned = [require('@pet-trade/core').lineOf('turtle', 'N')]
-  return { useOwnedPets: () => owned }
+  return { useOwnedItems: () => owned, setTrackedItems: () => {} }
 })
 jest.mock('expo-clipboard', () => ({ getStringAsync: async () => 'Me: fr frost / Them: 2 fr owls wfl?' }))
 

@@ -1,8 +1,8 @@
 import { tradeUnitsOf, type Catalogue, type TradeUnit, type ValueSet } from '@pet-trade/core'
 import { useMemo } from 'react'
+import { useCatalogue } from '@/features/items'
+import { useIsPro } from '@/lib/session'
 import { createSavedStore } from '@/lib/storage/savedStore'
-import { useCatalogue } from '@/store/catalogue'
-import { useIsPro } from '@/store/session'
 
 /** How a trade is read: from which values, and counted in what. */
 export interface Reading {

@@ -1,7 +1,7 @@
 import { isEmptyTrade, type TradeSides } from '@pet-trade/core'
 import { i18n } from '@/lib/i18n'
-import { currentDraft, editDraft, setDraft } from '@/store/draft'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
+import { currentDraft, editDraft, setDraft } from './draft'
 
 /** Puts another trade in the calculator, and offers the one that was there back. */
 export const replaceDraft = (sides: TradeSides): void => {

@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native'
 import { shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
+import { currentCatalogue } from '@/features/items/store'
 import { goTo } from '@/lib/navigation'
-import { currentCatalogue } from '@/store/catalogue'
-import { currentDraft } from '@/store/draft'
+import { currentDraft } from './draft'
 import { fr, openCalculator, tap, verdict } from './testing/openCalculator'
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))

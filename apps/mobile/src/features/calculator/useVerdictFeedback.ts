@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics'
 import { useEffect, useRef } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import type { PricedTrade } from './pricedTrade'
-import { spokenOf } from './wording'
+import { spokenOf } from './verdictText'
 
 /** A tick and an announcement when the verdict changes in view. Browsers announce the verdict's live region instead. */
 export const useVerdictFeedback = ({ explanation, reading }: PricedTrade): void => {

@@ -1,64 +1,158 @@
-import {
-  displayValue,
-  FAIR_PERCENT,
-  formOf,
-  inTradeUnit,
-  UNITS_PER_POINT,
-  type Appraisal,
-  type Side,
-  type TradeExplanation,
-  type TradeLine,
-  type TradeSides,
-} from '@pet-trade/core'
-import { linesText } from '@/components/item/itemText'
-import { i18n } from '@/lib/i18n'
-import type { Reading } from './reading'
+export const calculator = {
+  swap: 'Swap sides',
+  undo: 'Undo last change',
+  clear: 'Clear trade',
+  cleared: 'Trade cleared',
+  replaced: 'The calculator has a new trade',
+  post: 'Post as trade',
+  postOffline: 'You are offline, so posting is off. Your trade stays here.',
+  repriced: 'Values were just updated, so this trade has new totals.',
+  repricedFrom: 'Values were just updated. This trade went from {{before}} to {{now}}.',
 
-const { t } = i18n
+  verdict: {
+    label: 'Verdict',
+    waiting: 'Fair trade?',
+    running: 'Verdict so far',
+    pick: 'Tap an item to add it.',
+    band: '±{{percent}}%',
+    win: 'You get {{amount}} more than you give.',
+    lose: 'You give {{amount}} more than you get.',
+    fair: 'You get within {{percent}}% of what you give.',
+    even: 'Both sides are worth exactly the same.',
+    empty: 'Tap + to add items, or type the trade.',
+    emptyGive: 'Now add what you give.',
+    emptyGet: 'Now add what you get.',
+    unlisted: 'No value is listed for {{names}}.',
+    unavailable: 'Not available for all items. AMVGG has no value for {{names}}.',
+    estimated: 'Uses estimates',
+    byExternal: 'By AMVGG values',
+    spoken: '{{verdict}}. {{sentence}}',
+  },
 
-const counted = (units: number, { unit, catalogue, valueSet }: Reading): number => inTradeUnit(units, unit, catalogue, valueSet)!
+  units: {
+    label: 'Count in',
+    names: { points: 'Points', sharks: 'Sharks', frosts: 'Frosts' },
+    single: { points: '1 point', sharks: '1 Shark', frosts: '1 Frost' },
+    many: { points: '{{amount}} points', sharks: '{{amount}} Sharks', frosts: '{{amount}} Frosts' },
+  },
 
-/** "12 points", "1 Shark". */
-export const amountText = (units: number, reading: Reading): string => {
-  const amount = counted(units, reading)
-  return amount === UNITS_PER_POINT
-    ? t(`calculator.units.single.${reading.unit}`)
-    : t(`calculator.units.many.${reading.unit}`, { amount: displayValue(amount) })
-}
+  external: {
+    name: 'AMVGG',
+    disagree: 'The two value lists disagree: ours says {{ours}}, and AMVGG says {{external}}.',
+  },
 
-/** Points go without their name, as they do all over the app. */
-export const figureText = (units: number, reading: Reading): string =>
-  reading.unit === 'points' || units === 0 ? displayValue(units) : amountText(units, reading)
+  fixes: {
+    title: 'Even it out',
+    show: 'Fix it',
+    missing: { give: 'Your side needs {{amount}} more', get: 'Their side needs {{amount}} more' },
+    none: 'No simple change makes this Fair. Try different items.',
+    add: { give: 'You add', get: 'Ask them to add' },
+    remove: { give: 'You take back', get: 'They take back' },
+    label: '{{action}} {{names}}, {{worth}}',
+    owned: 'You have this',
+  },
 
-const signOf = (amount: number): string => (amount > 0 ? '+' : amount < 0 ? '−' : '')
+  context: {
+    title: 'A closer look',
+    share: '{{percent}}% of this side',
+    tinyShare: 'Under 1% of this side',
+    weekAgo: '7 days ago this trade was',
+    falling: {
+      get: 'Careful: {{name}} is down {{percent}}% in 7 days.',
+      give: '{{name}}, which you give, is down {{percent}}% in 7 days.',
+    },
+  },
 
-export const signedText = (units: number, reading: Reading): string => signOf(units) + figureText(Math.abs(units), reading)
+  typed: {
+    open: 'Type or paste',
+    openShort: 'Type',
+    title: 'Type or paste a trade',
+    field: 'The trade',
+    placeholder: 'My items for their items…',
+    tryExample: 'Or try an example',
+    examples: {
+      short: 'fr frost + 2 ride pots for nfr owl',
+      sides: 'Me: mega turtle, crow x2 / Them: shadow (no pot)',
+      sentence: 'they offered a fr parrot for my 2 neon cows',
+    },
+    hint: 'Write what you give, then “for”, then what you get. A pet with no letters counts as NP (no potion).',
+    paste: 'Paste',
+    nothingToPaste: 'There is nothing to paste, or pasting was not allowed.',
+    confirm: 'Check this trade',
+    answerFirst: 'Answer first',
+    erase: 'Start again',
+    find: 'Find an item',
+    leaveOut: 'Leave it out',
+    leaveEmpty: 'Leave it empty',
+    typedAs: 'You typed “{{text}}”',
+    refusals: {
+      tooLong: 'That is over 1,000 characters. Keep only the trade itself.',
+      tooManyItems: 'That is too many items. A trade holds 9 different items a side.',
+      nothingFound: 'No items found yet. Write their names, such as “fr owl for crow”.',
+      damagedLink: 'That link is damaged. Ask for it again, and copy all of it.',
+    },
+    questions: {
+      unknown: 'No item is called “{{text}}”. What did you mean?',
+      ambiguous: 'Which one is “{{text}}”?',
+      vague: '“{{text}}” has no value by itself. Which item is it?',
+      howMany: 'How many is “{{text}}”?',
+      whichForm: 'Which form is “{{text}}”?',
+      notAPet: 'Only pets have forms. Is “{{text}}” the plain item?',
+      stackFull: '“{{text}}” does not fit: a slot holds at most 9.',
+      sideFull: '“{{text}}” does not fit: a side holds 9 different items.',
+      noSides: 'Nothing is on this side yet. Put “for” between the two sides.',
+      extraSide: '“{{text}}” comes after a second “for”, so its side is not clear.',
+    },
+  },
 
-export const percentText = (percent: number): string => `${signOf(percent)}${Math.abs(percent)}%`
+  share: {
+    title: 'Share this check',
+    image: 'Image',
+    text: 'Text',
+    link: 'Link',
+    why: 'Pictures can be faked. A link cannot: it is priced again each time it is opened.',
+    failed: 'That could not be shared. Try again.',
+  },
 
-export const totalText = (sides: TradeSides, side: Side, appraisal: Appraisal, reading: Reading): string =>
-  sides[side].some((line) => appraisal.unlisted.includes(line)) ? t('item.notListed') : figureText(appraisal[side], reading)
+  link: {
+    title: 'Shared trade',
+    priced: 'The link holds only the items. This verdict comes from the values on your device, so the sender cannot fake it.',
+    side: 'Whose side',
+    sides: { sender: 'The sender’s side', other: 'The other side' },
+    open: 'Open in calculator',
+    damaged: 'This link is damaged',
+    damagedHint: 'Part of it is missing or was changed. Ask for the link again.',
+    toCalculator: 'Go to the calculator',
+    missing: 'This trade has items that are not in your values',
+    missingHint: 'So it gets no verdict. They may be new: the trade shows here as soon as your values have them.',
+  },
 
-/** The one sentence that explains the verdict, or why there is none. */
-export const sentenceOf = ({ verdict, noVerdict, difference, unlisted }: TradeExplanation, reading: Reading): string => {
-  if (noVerdict === 'unlisted') {
-    const names = linesText(unlisted, reading.catalogue)
-    return t(reading.valueSet === 'values' ? 'calculator.verdict.unlisted' : 'calculator.verdict.unavailable', { names })
-  }
-  if (!verdict) return t(`calculator.verdict.${noVerdict ?? 'empty'}`)
-  if (difference === 0) return t('calculator.verdict.even')
-  return t(`calculator.verdict.${verdict}`, { amount: amountText(Math.abs(difference), reading), percent: FAIR_PERCENT })
-}
+  checks: {
+    title: 'Recent checks',
+    empty: 'No checks yet',
+    emptyHint: 'Your last {{max}} trades wait here, to open again.',
+  },
 
-/** "Win. You get 6 points more than you give." */
-export const spokenOf = (explanation: TradeExplanation, reading: Reading): string => {
-  const sentence = sentenceOf(explanation, reading)
-  const { verdict } = explanation
-  return verdict ? t('calculator.verdict.spoken', { verdict: t(`trade.verdicts.${verdict}`), sentence }) : sentence
-}
-
-export const isEstimate = (line: TradeLine, { catalogue, valueSet }: Reading): boolean =>
-  valueSet === 'values' && Boolean(catalogue.byId.get(line.itemId)?.estimatedForms.includes(formOf(line)))
-
-export const usesEstimates = ({ give, get }: TradeSides, reading: Reading): boolean =>
-  [...give, ...get].some((line) => isEstimate(line, reading))
+  help: {
+    title: 'How it works',
+    verdicts: {
+      win: 'You get over {{percent}}% more than you give.',
+      fair: 'You get within {{percent}}% of what you give. If you give 100, anything from 95 to 105 is Fair.',
+      lose: 'You get over {{percent}}% less than you give.',
+    },
+    formsTitle: 'The letters',
+    forms: {
+      NP: 'NP is no potion: the plain pet.',
+      FR: 'F is Fly and R is Ride. A potion gave the pet that power.',
+      N: 'N is Neon, made from four grown pets.',
+      M: 'M is Mega, made from four grown Neons.',
+    },
+    goodToKnow: 'Good to know',
+    tips: {
+      units: 'A Shark is one Shark with no potion. A Frost is one FR Frost Dragon. Counting in them never changes the verdict.',
+      estimates: 'An estimate is a rough starter value that a moderator has not replaced yet.',
+      external: 'AMVGG is a second community value list. With Pro you can check a trade against it too.',
+      safety: 'Values are a guide. Look at the trade window once more before you accept, and never go first.',
+    },
+  },
+} as const

@@ -2,16 +2,15 @@ import { useMutation } from '@tanstack/react-query'
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Card from '@/components/commons/Card'
-import EmptyState from '@/components/commons/EmptyState'
-import Notice from '@/components/commons/Notice'
-import OfflineNotice from '@/components/commons/OfflineNotice'
-import QueryState from '@/components/commons/QueryState'
-import Screen from '@/components/commons/Screen'
-import SwitchRow from '@/components/commons/SwitchRow'
-import Text from '@/components/commons/Text'
-import ModeratorOnly from '@/components/user/ModeratorOnly'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import EmptyState from '@/components/EmptyState'
+import Notice from '@/components/Notice'
+import OfflineNotice from '@/components/OfflineNotice'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import SwitchRow from '@/components/SwitchRow'
+import Text from '@/components/Text'
 import { ApiError } from '@/lib/api/errors'
 import ImportPreview from './components/ImportPreview'
 import { useSheetImport } from './useSheetImport'
@@ -36,34 +35,32 @@ export default function ImportSheetScreen(): ReactElement {
 
   return (
     <Screen title={t('catalogueAdmin.importTitle')} footer={footer}>
-      <ModeratorOnly>
-        <OfflineNotice message={t('catalogueAdmin.offline')} />
-        {file ? (
-          <Card className="gap-2">
-            <Text variant="heading">{file.name}</Text>
-            <Button variant="soft" size="sm" label={t('catalogueAdmin.otherFile')} onPress={() => choose.mutate()} />
-          </Card>
-        ) : (
-          <EmptyState icon="document-text-outline" title={t('catalogueAdmin.emptyTitle')} hint={t('catalogueAdmin.emptyHint')}>
-            <Button label={t('catalogueAdmin.chooseFile')} onPress={() => choose.mutate()} />
-          </EmptyState>
-        )}
-        <SwitchRow
-          label={t('catalogueAdmin.external')}
-          hint={t('catalogueAdmin.externalHint')}
-          isOn={external}
-          onChange={setExternal}
-        />
-        <SwitchRow
-          label={t('catalogueAdmin.replace')}
-          hint={t('catalogueAdmin.replaceHint')}
-          isOn={replace}
-          onChange={setReplace}
-        />
-        {summary && <ImportPreview summary={summary} />}
-        {refusal && <Notice tone="lose" icon="alert-circle-outline" message={refusal} />}
-        {file && !summary && !refusal && <QueryState query={preview} rows={2} />}
-      </ModeratorOnly>
+      <OfflineNotice message={t('catalogueAdmin.offline')} />
+      {file ? (
+        <Card className="gap-2">
+          <Text variant="heading">{file.name}</Text>
+          <Button variant="soft" size="sm" label={t('catalogueAdmin.otherFile')} onPress={() => choose.mutate()} />
+        </Card>
+      ) : (
+        <EmptyState icon="document-text-outline" title={t('catalogueAdmin.emptyTitle')} hint={t('catalogueAdmin.emptyHint')}>
+          <Button label={t('catalogueAdmin.chooseFile')} onPress={() => choose.mutate()} />
+        </EmptyState>
+      )}
+      <SwitchRow
+        label={t('catalogueAdmin.external')}
+        hint={t('catalogueAdmin.externalHint')}
+        isOn={external}
+        onChange={setExternal}
+      />
+      <SwitchRow
+        label={t('catalogueAdmin.replace')}
+        hint={t('catalogueAdmin.replaceHint')}
+        isOn={replace}
+        onChange={setReplace}
+      />
+      {summary && <ImportPreview summary={summary} />}
+      {refusal && <Notice tone="lose" icon="alert-circle-outline" message={refusal} />}
+      {file && !summary && !refusal && <QueryState query={preview} rows={2} />}
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import { BIG_CHANGE_PERCENT } from '@pet-trade/core'
+import { confirm } from '@/lib/confirm'
 import { i18n } from '@/lib/i18n'
-import { confirm } from '@/store/confirm'
 
 export const confirmBigChange = (message: string): Promise<boolean> =>
   confirm({

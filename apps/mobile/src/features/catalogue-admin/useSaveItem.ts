@@ -1,10 +1,10 @@
 import type { EditableItem, ItemEdit } from '@pet-trade/core/api/catalogueAdmin'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useRef } from 'react'
-import { valueText } from '@/components/item/itemText'
-import { addItem, editItem, refreshAfterEdit, setItemPicture } from '@/lib/api/catalogueAdmin'
+import { valueText } from '@/features/items'
 import { ApiError } from '@/lib/api/errors'
 import { i18n } from '@/lib/i18n'
+import { addItem, editItem, refreshAfterEdit, setItemPicture } from './api'
 import { confirmBigChange } from './confirmBigChange'
 import { editOf, type CheckedFields, type FieldChange } from './itemForm'
 

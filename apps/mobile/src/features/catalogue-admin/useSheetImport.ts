@@ -2,11 +2,12 @@ import { BIG_CHANGE_PERCENT, MAX_SHEET_BYTES, MAX_SHEET_MEGABYTES } from '@pet-t
 import type { ImportOptions, ImportSummary } from '@pet-trade/core/api/catalogueAdmin'
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query'
 import type { DocumentPickerAsset } from 'expo-document-picker'
-import { importSheet, refreshAfterEdit } from '@/lib/api/catalogueAdmin'
 import { ApiError } from '@/lib/api/errors'
+import { keyOf } from '@/lib/api/queries'
 import { i18n } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
+import { importSheet, refreshAfterEdit } from './api'
 import { confirmBigChange } from './confirmBigChange'
 
 interface SheetImport {
@@ -21,7 +22,7 @@ export const useSheetImport = (file: DocumentPickerAsset | undefined, options: I
   }
 
   const preview = useQuery({
-    queryKey: ['sheet-preview', file?.uri, options],
+    queryKey: keyOf('quiet', '/moderation/sheets', { uri: file?.uri, ...options }),
     queryFn: () => send({ dryRun: true }),
     enabled: file !== undefined,
     // Each preview uploads the file, so it is made once for each choice of file and switches.

@@ -2,13 +2,12 @@ import type { UserSummary } from '@pet-trade/core/api/users'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Card from '@/components/commons/Card'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryList from '@/components/commons/QueryList'
-import Screen from '@/components/commons/Screen'
-import SignInFirst from '@/components/user/SignInFirst'
-import UserLine from '@/components/user/UserLine'
-import { blockedPlayersQuery } from '@/lib/api/chat'
+import Card from '@/components/Card'
+import EmptyState from '@/components/EmptyState'
+import QueryList from '@/components/QueryList'
+import Screen from '@/components/Screen'
+import { UserLine } from '@/features/players'
+import { blockedPlayersQuery } from './api'
 import UnblockButton from './components/UnblockButton'
 
 function BlockedCard({ player }: { player: UserSummary }): ReactElement {
@@ -38,9 +37,7 @@ export default function BlockedPlayersScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('chat.blockedPlayers')} scrolls={false}>
-      <SignInFirst hint={t('chat.blockedSignInHint')}>
-        <BlockedList />
-      </SignInFirst>
+      <BlockedList />
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react'
-import { useMe } from '@/store/session'
+import { useMe } from '@/lib/session'
 import { runLiveChat } from './liveChat'
 import { useUnreadNotification } from './useUnreadNotification'
 

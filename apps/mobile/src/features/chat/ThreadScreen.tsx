@@ -3,13 +3,11 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Padded from '@/components/commons/Padded'
-import Screen from '@/components/commons/Screen'
-import SignInFirst from '@/components/user/SignInFirst'
-import { chatKeys, openingQuery } from '@/lib/api/chat'
+import Padded from '@/components/Padded'
+import Screen from '@/components/Screen'
 import { queryClient } from '@/lib/api/queryClient'
 import type { ScreenProps, StackParamList } from '@/lib/navigation'
-import { useMe } from '@/store/session'
+import { conversationQuery, openingQuery } from './api'
 import NoThread from './components/NoThread'
 import OpenThread from './components/OpenThread'
 
@@ -21,7 +19,7 @@ function Opening(target: OpenConversation): ReactElement {
 
   useEffect(() => {
     if (!conversation) return
-    queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation)
+    queryClient.setQueryData(conversationQuery(conversation.id).queryKey, conversation)
     navigation.replaceParams({ conversationId: conversation.id })
   }, [conversation, navigation])
 
@@ -35,12 +33,10 @@ function Opening(target: OpenConversation): ReactElement {
 export default function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   const { t } = useTranslation()
   const { conversationId, userId = '', tradeId } = route.params ?? {}
-  if (useMe()?.hasProfile && conversationId) return <OpenThread key={conversationId} conversationId={conversationId} />
+  if (conversationId) return <OpenThread key={conversationId} conversationId={conversationId} />
   return (
     <Screen title={t('chat.title')} scrolls={false}>
-      <SignInFirst hint={t('chat.signInHint')}>
-        <Opening userId={userId} tradeId={tradeId} />
-      </SignInFirst>
+      <Opening userId={userId} tradeId={tradeId} />
     </Screen>
   )
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { pushGateway } from '@/lib/platform/pushGateway'
-import { endSession } from '@/store/session'
+import { endSession } from '@/lib/session'
 import { socketServer } from '@/testing/fakeSocket'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 

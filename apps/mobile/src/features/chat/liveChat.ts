@@ -1,12 +1,13 @@
 import type { Message } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ, MESSAGE_NEW } from '@pet-trade/core/api/chatEvents'
+import type { QueryKey } from '@tanstack/react-query'
 import { create } from 'zustand'
-import { chatKeys } from '@/lib/api/chat'
 import { queryClient } from '@/lib/api/queryClient'
 import { socket } from '@/lib/api/socket'
 import { i18n } from '@/lib/i18n'
 import { goTo } from '@/lib/navigation'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
+import { conversationQuery, conversationsQuery, unreadQuery } from './api'
 import { runOutbox, type Unsent } from './outbox'
 
 interface LiveChat {
@@ -19,17 +20,17 @@ interface LiveChat {
 export const useLiveChat = create<LiveChat>(() => ({ arrivals: {}, viewedId: null }))
 
 /** A first fetch that is under way may predate the news, and invalidating alone would let it stand. */
-const refetch = async (queryKey: readonly string[]): Promise<void> => {
+const refetch = async ({ queryKey }: { queryKey: QueryKey }): Promise<void> => {
   await queryClient.cancelQueries({ queryKey })
   await queryClient.invalidateQueries({ queryKey })
 }
 
-const refetchChat = (): void => void refetch(chatKeys.all)
+const refetchChat = (): void => void refetch({ queryKey: ['chat'] })
 
-const refetchCounts = (): void => void Promise.all([refetch(chatKeys.conversations), refetch(chatKeys.unread)])
+const refetchCounts = (): void => void Promise.all([refetch(conversationsQuery), refetch(unreadQuery)])
 
 const tellRefusal = ({ conversationId, peerName }: Unsent): void => {
-  void refetch(chatKeys.conversation(conversationId))
+  void refetch(conversationQuery(conversationId))
   if (useLiveChat.getState().viewedId === conversationId) return
   toast.error(i18n.t('chat.notSentTo', { name: peerName }), {
     label: i18n.t('chat.open'),
@@ -44,7 +45,7 @@ export const runLiveChat = (myId: string): (() => void) => {
     const earlier = arrivals[message.conversationId] ?? []
     if (earlier.some(({ id }) => id === message.id)) return
     useLiveChat.setState({ arrivals: { ...arrivals, [message.conversationId]: [...earlier, message] } })
-    if (message.senderId === myId) void refetch(chatKeys.conversations)
+    if (message.senderId === myId) void refetch(conversationsQuery)
     // One that is in view is about to be marked as read, which refetches the counts.
     else if (message.conversationId !== viewedId) refetchCounts()
   }

@@ -1,10 +1,10 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { chatKeys, setBlocked } from '@/lib/api/chat'
-import { queryClient } from '@/lib/api/queryClient'
-import { confirm } from '@/store/confirm'
-import { toast } from '@/store/toasts'
+import { refresh } from '@/lib/api/queries'
+import { confirm } from '@/lib/confirm'
+import { toast } from '@/lib/toasts'
+import { setBlocked } from './api'
 
 interface Blocking {
   block: () => Promise<void>
@@ -18,8 +18,8 @@ export const useBlocking = ({ id, displayName: name }: UserSummary): Blocking =>
     mutationFn: (isBlocked: boolean) => setBlocked(id, isBlocked),
     onSuccess: (_reply, isBlocked) => {
       toast.success(t(isBlocked ? 'chat.blocked' : 'chat.unblocked', { name }))
-      void queryClient.invalidateQueries({ queryKey: ['trades'] })
-      return queryClient.invalidateQueries({ queryKey: chatKeys.all })
+      void refresh('trades')
+      return refresh('chat')
     },
   })
   const block = async (): Promise<void> => {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
-import { unreadQuery } from '@/lib/api/chat'
-import { useMe } from '@/store/session'
+import { useMe } from '@/lib/session'
+import { unreadQuery } from './api'
 
 /** Undefined until the server has said. */
 export const useKnownUnreadCount = (): number | undefined =>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-import EmptyState from '@/components/commons/EmptyState'
-import Screen from '@/components/commons/Screen'
+import Badge from '@/components/Badge'
+import EmptyState from '@/components/EmptyState'
+import Screen from '@/components/Screen'
+import { useCatalogue } from '@/features/items'
 import type { ScreenProps } from '@/lib/navigation'
-import { useCatalogue } from '@/store/catalogue'
 import FeedList from './components/FeedList'
 
 export default function BoostedTradesScreen({ route: { params } }: ScreenProps<'BoostedTrades'>): ReactElement {

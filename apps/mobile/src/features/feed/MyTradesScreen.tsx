@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Screen from '@/components/commons/Screen'
-import SignInFirst from '@/components/user/SignInFirst'
+import Screen from '@/components/Screen'
 import OwnTrades from './components/OwnTrades'
 import PostButton from './components/PostButton'
 
@@ -10,9 +9,7 @@ export default function MyTradesScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('feed.mine.trades')} scrolls={false} footer={<PostButton />}>
-      <SignInFirst hint={t('feed.signInHint')}>
-        <OwnTrades />
-      </SignInFirst>
+      <OwnTrades />
     </Screen>
   )
 }

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@pet-trade/core'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { useConnection } from '@/lib/connection'
 import { goToTab } from '@/lib/navigation'
-import { useConnection } from '@/store/connection'
 import { aPage, aTrade, inMs, press, pro, stranger } from '@/testing/boostSamples'
 import { renderApp } from '@/testing/renderApp'
 

@@ -1,9 +1,9 @@
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
-import type { ListProps } from '@/components/commons/List'
-import { useStableCallback } from '@/hooks/useStableCallback'
-import { noteView } from '@/store/tradeViews'
+import type { ListProps } from '@/components/List'
+import { noteView } from '@/features/boosts'
+import { useStableCallback } from '@/lib/hooks/useStableCallback'
 
 /** A card is seen once half of it has stayed on screen for a moment. */
 const SEEN = { itemVisiblePercentThreshold: 50, minimumViewTime: 400 }

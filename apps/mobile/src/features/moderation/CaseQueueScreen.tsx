@@ -1,16 +1,16 @@
 import { CASE_STATUSES, type CaseStatus } from '@pet-trade/core'
+import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Screen from '@/components/commons/Screen'
-import ModeratorOnly from '@/components/user/ModeratorOnly'
-import { useCases } from '@/lib/api/moderation'
+import Screen from '@/components/Screen'
+import { casesQuery } from './api'
 import CaseCard from './components/CaseCard'
 import Queue from './components/Queue'
 
 function CaseQueue(): ReactElement {
   const { t } = useTranslation()
   const [status, setStatus] = useState<CaseStatus>('open')
-  const query = useCases(status)
+  const query = useInfiniteQuery(casesQuery(status))
   return (
     <Queue
       statuses={CASE_STATUSES}
@@ -28,9 +28,7 @@ export default function CaseQueueScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('moderation.cases')} scrolls={false}>
-      <ModeratorOnly>
-        <CaseQueue />
-      </ModeratorOnly>
+      <CaseQueue />
     </Screen>
   )
 }

@@ -1,17 +1,17 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Card from '@/components/commons/Card'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryList from '@/components/commons/QueryList'
-import Screen from '@/components/commons/Screen'
-import Text from '@/components/commons/Text'
-import ModeratorOnly from '@/components/user/ModeratorOnly'
-import { useModerationLog } from '@/lib/api/moderation'
+import Card from '@/components/Card'
+import EmptyState from '@/components/EmptyState'
+import QueryList from '@/components/QueryList'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
 import { clockText, dayText } from '@/lib/dates'
+import { moderationLogQuery } from './api'
 
 function Log(): ReactElement {
   const { t } = useTranslation()
-  const query = useModerationLog()
+  const query = useInfiniteQuery(moderationLogQuery)
   return (
     <QueryList
       query={query}
@@ -34,9 +34,7 @@ export default function ModerationLogScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('moderation.log')} scrolls={false}>
-      <ModeratorOnly>
-        <Log />
-      </ModeratorOnly>
+      <Log />
     </Screen>
   )
 }

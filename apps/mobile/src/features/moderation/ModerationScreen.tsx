@@ -1,15 +1,15 @@
+import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import MenuRow from '@/components/commons/MenuRow'
-import Screen from '@/components/commons/Screen'
-import Section from '@/components/commons/Section'
-import ModeratorOnly from '@/components/user/ModeratorOnly'
-import { useWaitingCounts } from '@/lib/api/moderation'
+import MenuRow from '@/components/MenuRow'
+import Screen from '@/components/Screen'
+import Section from '@/components/Section'
 import { goTo } from '@/lib/navigation'
+import { waitingCountsQuery } from './api'
 
 function Hub(): ReactElement {
   const { t } = useTranslation()
-  const { data } = useWaitingCounts()
+  const { data } = useQuery(waitingCountsQuery)
 
   return (
     <>
@@ -48,9 +48,7 @@ export default function ModerationScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('moderation.title')}>
-      <ModeratorOnly>
-        <Hub />
-      </ModeratorOnly>
+      <Hub />
     </Screen>
   )
 }

@@ -1,12 +1,11 @@
 import { REPORT_STATUSES, type ReportStatus } from '@pet-trade/core'
 import type { ScamReport } from '@pet-trade/core/api/scams'
+import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Screen from '@/components/commons/Screen'
-import ScamReportCard from '@/components/safety/ScamReportCard'
-import ModeratorOnly from '@/components/user/ModeratorOnly'
-import { decideReport, useReportQueue } from '@/lib/api/scams'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import Screen from '@/components/Screen'
+import { decideReport, ScamReportCard, reportQueueQuery } from '@/features/scams'
 import ActionButton from './components/ActionButton'
 import Queue from './components/Queue'
 
@@ -37,7 +36,7 @@ function Decisions({ report: { id, status, gameUsername } }: { report: ScamRepor
 function ScamQueue(): ReactElement {
   const { t } = useTranslation()
   const [status, setStatus] = useState<ReportStatus>('pending')
-  const query = useReportQueue(status)
+  const query = useInfiniteQuery(reportQueueQuery(status))
   return (
     <Queue
       statuses={REPORT_STATUSES}
@@ -59,9 +58,7 @@ export default function ScamQueueScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('moderation.scamReports')} scrolls={false}>
-      <ModeratorOnly>
-        <ScamQueue />
-      </ModeratorOnly>
+      <ScamQueue />
     </Screen>
   )
 }

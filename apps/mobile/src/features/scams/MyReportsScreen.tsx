@@ -1,18 +1,18 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryList from '@/components/commons/QueryList'
-import Screen from '@/components/commons/Screen'
-import Text from '@/components/commons/Text'
-import ScamReportCard from '@/components/safety/ScamReportCard'
-import SignInFirst from '@/components/user/SignInFirst'
-import { useMyReports } from '@/lib/api/scams'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import QueryList from '@/components/QueryList'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
 import { goTo } from '@/lib/navigation'
+import { myReportsQuery } from './api'
+import ScamReportCard from './components/ScamReportCard'
 
 function ReportList(): ReactElement {
   const { t } = useTranslation()
-  const query = useMyReports()
+  const query = useInfiniteQuery(myReportsQuery)
   return (
     <QueryList
       query={query}
@@ -36,9 +36,7 @@ export default function MyReportsScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('scams.myReports')} scrolls={false}>
-      <SignInFirst hint={t('scams.mine.signIn')}>
-        <ReportList />
-      </SignInFirst>
+      <ReportList />
     </Screen>
   )
 }

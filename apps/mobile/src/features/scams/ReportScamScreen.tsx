@@ -6,22 +6,20 @@ import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import FormField from '@/components/commons/FormField'
-import Notice from '@/components/commons/Notice'
-import OfflineNotice from '@/components/commons/OfflineNotice'
-import Screen from '@/components/commons/Screen'
-import Text from '@/components/commons/Text'
-import SignInFirst from '@/components/user/SignInFirst'
-import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import Button from '@/components/Button'
+import FormField from '@/components/FormField'
+import Notice from '@/components/Notice'
+import OfflineNotice from '@/components/OfflineNotice'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
 import { messageOf } from '@/lib/api/errors'
-import { queryClient } from '@/lib/api/queryClient'
-import { sendScamReport } from '@/lib/api/scams'
+import { refresh } from '@/lib/api/queries'
+import { useIsOffline } from '@/lib/connection'
+import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
 import type { ScreenProps } from '@/lib/navigation'
 import { pickImages } from '@/lib/platform/pickImages'
-import { useIsOffline } from '@/store/connection'
-import { useMe } from '@/store/session'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
+import { sendScamReport } from './api'
 import PictureField from './components/PictureField'
 import { usernameIn } from './usernameIn'
 
@@ -29,7 +27,6 @@ export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): 
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isOffline = useIsOffline()
-  const isSignedIn = useMe()?.hasProfile
   const [uris, setUris] = useState<string[]>([])
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(scamReportFormSchema),
@@ -47,7 +44,7 @@ export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): 
     meta: { showsOwnError: true },
     mutationFn: (report: ScamReportForm) => sendScamReport(report, uris),
     onSuccess: () => {
-      void queryClient.invalidateQueries({ queryKey: ['scams'] })
+      void refresh('scams')
       toast.success(t('scams.form.sent'))
       allowLeaving()
       if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('MyReports'))
@@ -68,27 +65,25 @@ export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): 
   )
 
   return (
-    <Screen title={t('scams.report')} footer={isSignedIn && footer}>
-      <SignInFirst hint={t('scams.form.signIn')}>
-        <Text variant="meta">{t('scams.form.intro')}</Text>
-        <FormField
-          control={control}
-          name="gameUsername"
-          label={t('scams.form.username')}
-          hint={t('scams.form.usernameHint')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <FormField
-          control={control}
-          name="description"
-          label={t('scams.form.description')}
-          hint={t('scams.form.descriptionHint', { min: REPORT_LENGTH.min })}
-          limit={REPORT_LENGTH.max}
-          multiline
-        />
-        <PictureField uris={uris} picker={picker} onRemove={(uri) => setUris(uris.filter((other) => other !== uri))} />
-      </SignInFirst>
+    <Screen title={t('scams.report')} footer={footer}>
+      <Text variant="meta">{t('scams.form.intro')}</Text>
+      <FormField
+        control={control}
+        name="gameUsername"
+        label={t('scams.form.username')}
+        hint={t('scams.form.usernameHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="description"
+        label={t('scams.form.description')}
+        hint={t('scams.form.descriptionHint', { min: REPORT_LENGTH.min })}
+        limit={REPORT_LENGTH.max}
+        multiline
+      />
+      <PictureField uris={uris} picker={picker} onRemove={(uri) => setUris(uris.filter((other) => other !== uri))} />
     </Screen>
   )
 }

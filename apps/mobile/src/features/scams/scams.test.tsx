@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { ImageManipulator } from 'expo-image-manipulator'
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker'
 import { Linking } from 'react-native'
-import { useConnection } from '@/store/connection'
+import { useConnection } from '@/lib/connection'
 import { refusal } from '@/testing/fakeApi'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 

@@ -2,13 +2,13 @@ import type { Pet } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { goBack, type ScreenProps } from '@/lib/navigation'
-import { useTracked } from '@/store/pets'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 import MissingPet from './components/MissingPet'
 import PetForm from './components/PetForm'
 import { askToRing, editPets } from './editPets'
 import { findPet, forgetUndo } from './logGrowth'
 import { changedFields, formValuesOf, type PetFormValues } from './petFormValues'
+import { useTracked } from './store'
 
 function Editor({ pet }: { pet: Pet }): ReactElement {
   const { t } = useTranslation()

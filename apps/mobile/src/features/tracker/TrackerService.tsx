@@ -1,4 +1,4 @@
-import { usePushResponses } from '@/hooks/usePushResponses'
+import { usePushResponses } from '@/lib/platform/usePushResponses'
 import { snoozePet } from './editPets'
 import { useReminderSchedule } from './reminderSchedule'
 import { usePetSync } from './usePetSync'

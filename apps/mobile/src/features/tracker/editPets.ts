@@ -1,15 +1,14 @@
 import { applyEdit, SECOND_MS, SNOOZE_MS, type PetEdit } from '@pet-trade/core'
 import { randomUUID } from 'expo-crypto'
-import { PETS_KEY } from '@/lib/api/pets'
-import { queryClient } from '@/lib/api/queryClient'
+import { refresh } from '@/lib/api/queries'
 import { dayAndClockText } from '@/lib/dates'
 import { i18n } from '@/lib/i18n'
+import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
-import { useNotificationSettings } from '@/store/notificationSettings'
-import { usePetQueue, useTracked } from '@/store/pets'
-import { currentMe } from '@/store/session'
-import { toast } from '@/store/toasts'
+import { currentMe } from '@/lib/session'
+import { toast } from '@/lib/toasts'
 import { refusalText } from './petText'
+import { usePetQueue, useTracked } from './store'
 
 /** Keeps the queue's row well inside what Android can read back. */
 const MAX_WAITING_EDITS = 5000
@@ -35,7 +34,7 @@ export const editPets = (edit: PetEdit): boolean => {
   }
   usePetQueue.setState(({ edits }) => ({ edits: [...edits, { id: randomUUID(), edit }] }))
   clearTimeout(sendTimer)
-  sendTimer = setTimeout(() => void queryClient.invalidateQueries({ queryKey: PETS_KEY }), SEND_AFTER_MS)
+  sendTimer = setTimeout(() => void refresh('pets'), SEND_AFTER_MS)
   return true
 }
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { usePetQueue } from '@/store/pets'
 import { refusal } from '@/testing/fakeApi'
 import { aPet, petsReply } from '@/testing/petSamples'
 import { press } from '@/testing/press'
 import { aPlayer, renderApp } from '@/testing/renderApp'
+import { usePetQueue } from './store'
 import { syncPets } from './syncPets'
 
 const HOOT = aPet({ nickname: 'Hoot', stage: 'junior', tasks: 4 })

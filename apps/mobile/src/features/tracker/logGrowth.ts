@@ -17,10 +17,10 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import { Platform } from 'react-native'
 import { create } from 'zustand'
 import { i18n } from '@/lib/i18n'
-import { useTracked } from '@/store/pets'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 import { editPets } from './editPets'
 import { petName, stageName } from './petText'
+import { useTracked } from './store'
 
 export type GrowthStep = 'one' | 'five' | 'potion' | 'finish'
 

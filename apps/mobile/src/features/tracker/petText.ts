@@ -1,5 +1,5 @@
 import { groupDigits, MAX_PETS, variantOf, type Catalogue, type EditRefusal, type Pet, type Stage } from '@pet-trade/core'
-import { formedName, shownItem } from '@/components/item/itemText'
+import { formedName, shownItem } from '@/features/items'
 import { i18n } from '@/lib/i18n'
 
 export const speciesName = ({ itemId, form }: Pick<Pet, 'itemId' | 'form'>, catalogue: Catalogue): string =>

@@ -2,11 +2,11 @@ import { nextReminderTime, nextStage, reminderTime, SECOND_MS, type Catalogue, t
 import { useEffect } from 'react'
 import { AppState, Platform } from 'react-native'
 import { i18n } from '@/lib/i18n'
+import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway, usePushPermission, type Reminder } from '@/lib/platform/pushGateway'
-import { useNotificationSettings } from '@/store/notificationSettings'
-import { useTracked } from '@/store/pets'
-import { currentMe, useMe } from '@/store/session'
+import { currentMe, useMe } from '@/lib/session'
 import { petName, stageName } from './petText'
+import { useTracked } from './store'
 
 const RETRY_MS = 30 * SECOND_MS
 const LONGEST_TIMER_MS = 2 ** 31 - 1

@@ -5,12 +5,12 @@ import { startActivityAsync } from 'expo-intent-launcher'
 import fc from 'fast-check'
 import { Linking, Platform } from 'react-native'
 import { restoreDevice } from '@/app/restoreDevice'
-import { usePetQueue, useTracked } from '@/store/pets'
 import { deliverDue, phone, resetPhone, tapNotification } from '@/testing/fakeNotifications'
 import { aPet, petsReply } from '@/testing/petSamples'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 import { editPets } from './editPets'
 import { reconcileReminders } from './reminderSchedule'
+import { usePetQueue, useTracked } from './store'
 
 const START = Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS
 let now

@@ -1,13 +1,13 @@
 import { MAX_EDITS_PER_SYNC, type Pet } from '@pet-trade/core'
 import type { PetsReply, QueuedEdit } from '@pet-trade/core/api/pets'
 import { ApiError } from '@/lib/api/errors'
-import { fetchPets, sendPetEdits } from '@/lib/api/pets'
-import { queryClient } from '@/lib/api/queryClient'
+import { refresh } from '@/lib/api/queries'
 import { i18n } from '@/lib/i18n'
-import { usePetQueue, usePetSnapshot } from '@/store/pets'
-import { currentMe, useToken } from '@/store/session'
-import { toast } from '@/store/toasts'
+import { currentMe, useToken } from '@/lib/session'
+import { toast } from '@/lib/toasts'
+import { fetchPets, sendPetEdits } from './api'
 import { refusalText } from './petText'
+import { usePetQueue, usePetSnapshot } from './store'
 
 const report = (reason: string): void => toast.error(i18n.t('tracker.notSaved', { reason }))
 
@@ -49,7 +49,7 @@ const exchange = async (): Promise<void> => {
       if (useToken.getState().token !== token) return
       await settle(reply, batch)
     } catch (error) {
-      if (hasStatus(error, 403)) void queryClient.invalidateQueries({ queryKey: ['me'] })
+      if (hasStatus(error, 403)) void refresh('me')
       if (batch.length === 0 || !hasStatus(error, 400, 413)) throw error
       // An edit that the server cannot read spoils its batch. Sent one by one, only that edit is dropped.
       batchSize = 1

@@ -1,7 +1,7 @@
 import { createPetFilter, nextReminderTime, SECOND_MS, sortPets, type Pet, type PetSort } from '@pet-trade/core'
 import { useEffect, useMemo, useState } from 'react'
-import { useTracked } from '@/store/pets'
 import { msUntilThumbRests } from './logGrowth'
+import { useTracked } from './store'
 
 /** The device's time, as reminders ring by it. It moves only when a pet comes due, and not while the player is logging. */
 export const useDueClock = (): number => {

@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@pet-trade/core'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { fetchGrowthTable, GROWTH_TABLE_KEY, PETS_KEY } from '@/lib/api/pets'
-import { useGrowthTable, usePetQueue } from '@/store/pets'
-import { useMe } from '@/store/session'
+import { keyOf } from '@/lib/api/queries'
+import { useMe } from '@/lib/session'
+import { fetchGrowthTable, GROWTH_TABLE_KEY } from './api'
+import { useGrowthTable, usePetQueue } from './store'
 import { syncPets } from './syncPets'
 
 const RETRY_MS = 10 * SECOND_MS
@@ -11,7 +12,7 @@ const RETRY_MS = 10 * SECOND_MS
 export const usePetSync = (): UseQueryResult<null> => {
   const me = useMe()
   return useQuery({
-    queryKey: [...PETS_KEY, me?.id, me?.isPro],
+    queryKey: keyOf('pets', '/pets', { userId: me?.id, isPro: me?.isPro }),
     queryFn: () => syncPets().then(() => null),
     enabled: me !== null,
     refetchInterval: () => usePetQueue.getState().edits.length > 0 && RETRY_MS,

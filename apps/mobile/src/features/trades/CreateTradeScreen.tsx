@@ -1,27 +1,27 @@
 import { appraise, encodeTrade, hasBothSides, MAX_NOTE_LENGTH, SIDES } from '@pet-trade/core'
-import type { Created, NewTrade } from '@pet-trade/core/api/trades'
+import type { Created } from '@pet-trade/core/api/trades'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import FormField from '@/components/commons/FormField'
-import Notice from '@/components/commons/Notice'
-import OfflineNotice from '@/components/commons/OfflineNotice'
-import Screen from '@/components/commons/Screen'
-import SideGrid from '@/components/trade/SideGrid'
-import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import FormField from '@/components/FormField'
+import Notice from '@/components/Notice'
+import OfflineNotice from '@/components/OfflineNotice'
+import Screen from '@/components/Screen'
+import { useCatalogue } from '@/features/items'
+import { SideGrid } from '@/features/sides'
 import { ApiError, messageOf } from '@/lib/api/errors'
-import { postTrade, refreshTrades } from '@/lib/api/trades'
+import { refresh } from '@/lib/api/queries'
+import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
+import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
 import { replaceWith, type ScreenProps } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
-import { useCatalogue } from '@/store/catalogue'
-import { useIsOffline } from '@/store/connection'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
+import { postTrade } from './api'
 import PostsLeft from './components/PostsLeft'
 import VerdictBanner from './components/VerdictBanner'
-import { sendOnce } from './sendOnce'
 import { usePostAllowance } from './usePostAllowance'
 import { usePostForm } from './usePostForm'
 
@@ -35,8 +35,8 @@ export default function CreateTradeScreen({ route }: ScreenProps<'CreateTrade'>)
   const isOffline = useIsOffline()
 
   const posting = useMutation({
-    mutationFn: (trade: NewTrade) => sendOnce(trade, (key) => postTrade(trade, key)),
-    onSettled: () => void refreshTrades(),
+    mutationFn: postTrade,
+    onSettled: () => void refresh('trades'),
     meta: { showsOwnError: true },
   })
   const showPosted = ({ id }: Created): void => {

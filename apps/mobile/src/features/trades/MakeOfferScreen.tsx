@@ -4,22 +4,21 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Notice from '@/components/commons/Notice'
-import OfflineNotice from '@/components/commons/OfflineNotice'
-import Screen from '@/components/commons/Screen'
-import { linesText } from '@/components/item/itemText'
-import PlayerWarning from '@/components/safety/PlayerWarning'
-import SideGrid from '@/components/trade/SideGrid'
-import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import OfflineNotice from '@/components/OfflineNotice'
+import Screen from '@/components/Screen'
+import { linesText, useCatalogue } from '@/features/items'
+import { PlayerWarning } from '@/features/scams'
+import { SideGrid } from '@/features/sides'
 import { messageOf } from '@/lib/api/errors'
-import { refreshTrades } from '@/lib/api/trades'
+import { refresh } from '@/lib/api/queries'
+import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
+import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
 import type { ScreenProps } from '@/lib/navigation'
-import { useCatalogue } from '@/store/catalogue'
-import { useIsOffline } from '@/store/connection'
-import { useMe } from '@/store/session'
-import { toast } from '@/store/toasts'
+import { useMe } from '@/lib/session'
+import { toast } from '@/lib/toasts'
 import NoTrade from './components/NoTrade'
 import SideList from './components/SideList'
 import VerdictBanner from './components/VerdictBanner'
@@ -62,7 +61,7 @@ export default function MakeOfferScreen({ route }: ScreenProps<'MakeOffer'>): Re
 
   const sending = useMutation({
     mutationFn: (offered: TradeLine[]) => sendOffer(tradeId, offered),
-    onSettled: () => void refreshTrades(),
+    onSettled: () => void refresh('trades'),
     meta: { showsOwnError: true },
   })
   const showSent = (): void => {

@@ -1,14 +1,13 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryList from '@/components/commons/QueryList'
-import Screen from '@/components/commons/Screen'
-import TradeCard from '@/components/trade/TradeCard'
-import ProFirst from '@/components/user/ProFirst'
-import { savedTradesQuery } from '@/lib/api/trades'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import QueryList from '@/components/QueryList'
+import Screen from '@/components/Screen'
 import { goToTab } from '@/lib/navigation'
+import { savedTradesQuery } from './api'
+import TradeCard from './components/TradeCard'
 
 function SavedList(): ReactElement {
   const { t } = useTranslation()
@@ -32,9 +31,7 @@ export default function SavedTradesScreen(): ReactElement {
   const { t } = useTranslation()
   return (
     <Screen title={t('trades.saved.title')} scrolls={false}>
-      <ProFirst hint={t('trades.saved.proHint')}>
-        <SavedList />
-      </ProFirst>
+      <SavedList />
     </Screen>
   )
 }

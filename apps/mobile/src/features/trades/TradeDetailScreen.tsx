@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-import OfflineNotice from '@/components/commons/OfflineNotice'
-import Screen from '@/components/commons/Screen'
-import PlayerWarning from '@/components/safety/PlayerWarning'
-import ReportSheet from '@/components/safety/ReportSheet'
-import BoostPanel from '@/components/trade/BoostPanel'
-import StatusBadge from '@/components/trade/StatusBadge'
-import { useIsBoosted } from '@/hooks/useIsBoosted'
-import { useTradeOpened } from '@/hooks/useTradeOpened'
+import { View } from 'react-native'
+import Badge from '@/components/Badge'
+import OfflineNotice from '@/components/OfflineNotice'
+import Screen from '@/components/Screen'
+import { BoostPanel, useIsBoosted, useTradeOpened } from '@/features/boosts'
+import { ReportSheet } from '@/features/reporting'
+import { PlayerWarning } from '@/features/scams'
+import { StatusBadge } from '@/features/sides'
 import type { ScreenProps } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
-import { useMe } from '@/store/session'
+import { useMe } from '@/lib/session'
 import EndButton from './components/EndButton'
 import HeaderActions from './components/HeaderActions'
 import MainActions, { hasMainActions } from './components/MainActions'
@@ -34,7 +32,7 @@ function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolea
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <PlayerLink user={trade.owner} since={trade.createdAt} />
         <View testID="trade-status" className="flex-row flex-wrap gap-1">
-          {isBoosted && <Badge tone="cream" icon="rocket" label={t('trade.boosted')} />}
+          {isBoosted && <Badge tone="cream" icon="rocket" label={t('boosts.boosted')} />}
           <StatusBadge status={trade.status} />
         </View>
       </View>

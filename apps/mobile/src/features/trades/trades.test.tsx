@@ -1,12 +1,12 @@
 import { lineOf } from '@pet-trade/core'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { Share } from 'react-native'
-import { useQuestion } from '@/store/confirm'
-import { useConnection } from '@/store/connection'
-import { currentDraft, setDraft } from '@/store/draft'
+import { currentDraft, setDraft } from '@/features/calculator/draft'
+import { useQuestion } from '@/lib/confirm'
+import { useConnection } from '@/lib/connection'
+import { goTo } from '@/lib/navigation'
 import { refusal } from '@/testing/fakeApi'
 import { aPlayer, renderApp } from '@/testing/renderApp'
-import { goTo } from '@/lib/navigation'
 
 const me = aPlayer()
 const other = aPlayer({ id: 'other', displayName: 'Player Two', gameUsername: 'player_two' })

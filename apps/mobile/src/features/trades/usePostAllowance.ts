@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@pet-trade/core'
 import type { PostAllowance } from '@pet-trade/core/api/trades'
 import { useQuery } from '@tanstack/react-query'
-import { postAllowanceQuery } from '@/lib/api/trades'
 import { serverNow } from '@/lib/serverClock'
-import { useMe } from '@/store/session'
+import { useMe } from '@/lib/session'
+import { postAllowanceQuery } from './api'
 
 /** The posts left today, asked again when they reset and when Pro starts or ends. Undefined for a guest. */
 export const usePostAllowance = (): PostAllowance | undefined => {

@@ -3,8 +3,8 @@ import { encodeTrade } from '@pet-trade/core'
 import { newTradeSchema, type NewTrade } from '@pet-trade/core/api/trades'
 import { useEffect, useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
+import { currentDraft, NO_SIDES } from '@/features/calculator'
 import { createSavedStore } from '@/lib/storage/savedStore'
-import { currentDraft, NO_SIDES } from '@/store/draft'
 
 interface Unposted {
   /** The code of the trade that the form started from. */

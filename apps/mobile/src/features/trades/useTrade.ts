@@ -1,8 +1,8 @@
 import type { TradeDetail } from '@pet-trade/core/api/trades'
 import { useQuery } from '@tanstack/react-query'
-import type { QueryStatus } from '@/components/commons/QueryState'
+import type { QueryStatus } from '@/components/QueryState'
 import { ApiError } from '@/lib/api/errors'
-import { tradeQuery } from '@/lib/api/trades'
+import { tradeQuery } from './api'
 
 export interface LoadedTrade {
   /** Undefined while loading, and once the trade is gone. It stays when only the connection is. */

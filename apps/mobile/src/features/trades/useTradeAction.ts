@@ -1,10 +1,10 @@
 import type { TradeLine } from '@pet-trade/core'
 import { useMutation } from '@tanstack/react-query'
-import { makeOffer, refreshTrades } from '@/lib/api/trades'
-import { confirm, type Question } from '@/store/confirm'
-import { useIsOffline } from '@/store/connection'
-import { toast } from '@/store/toasts'
-import { sendOnce } from './sendOnce'
+import { refresh } from '@/lib/api/queries'
+import { confirm, type Question } from '@/lib/confirm'
+import { useIsOffline } from '@/lib/connection'
+import { toast } from '@/lib/toasts'
+import { makeOffer } from './api'
 
 export interface TradeAction {
   send: () => Promise<unknown>
@@ -22,12 +22,15 @@ interface ActionControl {
 
 /** The props of a button that changes a trade. A refusal is toasted, and either way the trade is read again. */
 export const useTradeAction = ({ send, done, question }: TradeAction): ActionControl => {
-  const { mutate, isPending } = useMutation({ mutationFn: send, onSuccess: () => toast.success(done), onSettled: refreshTrades })
+  const { mutate, isPending } = useMutation({
+    mutationFn: send,
+    onSuccess: () => toast.success(done),
+    onSettled: () => refresh('trades'),
+  })
   const onPress = async (): Promise<void> => {
     if (!question || (await confirm(question))) mutate()
   }
   return { onPress, isBusy: isPending, disabled: useIsOffline() }
 }
 
-export const sendOffer = (tradeId: string, items: TradeLine[]): Promise<unknown> =>
-  sendOnce([tradeId, items], (key) => makeOffer(tradeId, { items }, key))
+export const sendOffer = (tradeId: string, items: TradeLine[]): Promise<unknown> => makeOffer(tradeId, { items })

@@ -1,7 +1,7 @@
 import type { Side, TradeSides } from '@pet-trade/core'
 import type { TradeDetail, TradeOffer } from '@pet-trade/core/api/trades'
 import type { UserSummary } from '@pet-trade/core/api/users'
-import { sidesFor } from '@/components/trade/viewerSides'
+import { sidesFor } from '@/features/sides'
 
 /** A trade as one viewer sees it. */
 export interface Viewpoint {

@@ -1,7 +1,7 @@
 import type { HistoryRange } from '@pet-trade/core'
 import type { ItemHistory } from '@pet-trade/core/api/history'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { fetchHistory, itemKeys } from '@/lib/api/items'
+import { fetchHistory, itemKeys } from '@/features/items'
 import { createSavedStore } from '@/lib/storage/savedStore'
 
 const MAX_SAVED_LENGTH = 500_000

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { useDraft } from '@/features/calculator/draft'
+import { currentCatalogue } from '@/features/items/store'
+import { endSession } from '@/lib/session'
 import { readLarge, writeLarge } from '@/lib/storage/largeRows'
-import { currentCatalogue } from '@/store/catalogue'
-import { useDraft } from '@/store/draft'
-import { endSession } from '@/store/session'
 import { anItem, aPlayer, renderApp } from '@/testing/renderApp'
 import { nearestIndex, plotOf } from './chartGeometry'
 

@@ -2,11 +2,11 @@ import { SECOND_MS } from '@pet-trade/core'
 import type { ErrorReply } from '@pet-trade/core/api/common'
 import { SERVER_TIME_HEADER } from '@pet-trade/core/api/live'
 import { create, isCancel, type AxiosError, type AxiosResponse } from 'axios'
+import { useConnection } from '@/lib/connection'
 import { openSignIn } from '@/lib/gates'
 import { noteServerTime } from '@/lib/serverClock'
 import { urlOf } from '@/lib/serverUrl'
-import { useConnection } from '@/store/connection'
-import { expireSession, useToken } from '@/store/session'
+import { expireSession, useToken } from '@/lib/session'
 import { ApiError, unreachable } from './errors'
 
 export const client = create({ baseURL: urlOf('/api'), timeout: 20 * SECOND_MS })

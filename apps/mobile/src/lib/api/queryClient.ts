@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@pet-trade/core'
 import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 import { ApiError, messageOf } from './errors'
 
 declare module '@tanstack/react-query' {

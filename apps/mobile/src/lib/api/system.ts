@@ -1,5 +1,4 @@
 import type { Health } from '@pet-trade/core/api/system'
-import { queryOptions } from '@tanstack/react-query'
-import { client, dataOf } from './client'
+import { serverQuery } from './queries'
 
-export const healthQuery = queryOptions({ queryKey: ['health'], queryFn: () => dataOf(client.get<Health>('/health')) })
+export const healthQuery = serverQuery<Health>('quiet', '/health')

@@ -1,7 +1,6 @@
 import { useLayoutEffect, type ReactElement, type RefObject } from 'react'
-import { type LayoutChangeEvent, type ViewProps } from 'react-native'
-import { useStableCallback } from '@/hooks/useStableCallback'
-import { View } from './elements'
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native'
+import { useStableCallback } from '@/lib/hooks/useStableCallback'
 
 const indexOf = (cell: HTMLElement): number => Number(cell.dataset.index)
 

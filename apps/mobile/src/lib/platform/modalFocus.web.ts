@@ -1,5 +1,5 @@
 import { useEffect, useState, type RefObject } from 'react'
-import type { View } from './elements'
+import type { View } from 'react-native'
 
 /** Moves keyboard focus into a dialog and back out of it, and closes it on Escape. */
 export const useModalFocus = (panel: RefObject<View | null>, onClose: () => void, isOnTop: boolean): void => {

@@ -1,7 +1,6 @@
 // A browser runs CSS animations itself, which keeps Reanimated out of the web build.
 import type { ReactElement } from 'react'
-import type { ViewProps } from 'react-native'
-import { View } from './elements'
+import { View, type ViewProps } from 'react-native'
 
 export const MovingView = View
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@pet-trade/core'
 import { i18n } from '@/lib/i18n'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 import type { Notifier, Push, PushResponse } from './pushTypes'
 
 /** Timers stand still while a computer sleeps and overflow after 24 days, so a long wait is made of short ones. */

@@ -1,8 +1,8 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView, type PanGesture } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { View } from './elements'
 
 export interface PullableProps {
   /** How far down it was let go, in points, and how fast, in points a second. It then returns to its place. */

@@ -2,10 +2,10 @@ import { HOUR_MS } from '@pet-trade/core'
 import { act, render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/app/App'
 import { navigationRef } from '@/lib/navigation'
-import { useNotificationSettings } from '@/store/notificationSettings'
-import { endSession } from '@/store/session'
+import { endSession } from '@/lib/session'
 import { phone, tapNotification } from '@/testing/fakeNotifications'
 import { aPlayer, renderApp } from '@/testing/renderApp'
+import { useNotificationSettings } from './notificationSettings'
 import { pushGateway } from './pushGateway'
 
 const me = aPlayer()

@@ -1,6 +1,6 @@
 import { create } from 'zustand'
-import { useNotificationSettings } from '@/store/notificationSettings'
-import { currentMe } from '@/store/session'
+import { currentMe } from '@/lib/session'
+import { useNotificationSettings } from './notificationSettings'
 import { notifier } from './notifier'
 import type { NotificationKind, Push, PushPermission } from './pushTypes'
 

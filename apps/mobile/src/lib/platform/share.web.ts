@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard'
 import { i18n } from '@/lib/i18n'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 
 /** Many desktop browsers have no share sheet, so the web copies. */
 export const shareText = async (message: string): Promise<void> => {

@@ -1,6 +1,6 @@
 import { shareAsync } from 'expo-sharing'
+import type { View } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
-import type { View } from './elements'
 
 /** Opens the system's share sheet on a picture of the view, which needs `collapsable={false}`. */
 export const shareImage = async (view: View, name: string): Promise<void> => {

@@ -1,4 +1,4 @@
-import type { View } from './elements'
+import type { View } from 'react-native'
 
 const SCALE = 3
 const BORDER_COLORS = ['borderTopColor', 'borderRightColor', 'borderBottomColor', 'borderLeftColor', 'borderTopColor'] as const

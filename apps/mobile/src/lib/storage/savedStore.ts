@@ -1,6 +1,6 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand'
 import { i18n } from '@/lib/i18n'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 import { deviceStorage, PUBLIC_PREFIX } from './deviceStorage'
 
 /** The version of every saved row's shape. Raising it takes a migration here, tested on the stored fixtures. */

@@ -2,9 +2,9 @@ import type { ProfileEdit } from '@pet-trade/core/api/accounts'
 import type { ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import Icon from '@/components/commons/Icon'
-import Text from '@/components/commons/Text'
-import { Pressable, View } from '@/lib/platform/elements'
+import { Pressable, View } from 'react-native'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
 
 /** These are stored with the profile, so they are the same in both themes. No text is drawn on them. */
 const BANNERS = [

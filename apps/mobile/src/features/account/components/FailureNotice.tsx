@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import Notice from '@/components/commons/Notice'
+import Notice from '@/components/Notice'
 import { messageOf } from '@/lib/api/errors'
 
 /** Why a form was not taken, shown until the next try. */

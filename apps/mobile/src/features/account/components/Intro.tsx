@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import Icon, { type IconName } from '@/components/commons/Icon'
-import Text from '@/components/commons/Text'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import Icon, { type IconName } from '@/components/Icon'
+import Text from '@/components/Text'
 
 export default function Intro({ icon, title, text }: { icon: IconName; title: string; text: string }): ReactElement {
   return (

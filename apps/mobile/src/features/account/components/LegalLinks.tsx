@@ -1,8 +1,8 @@
 import { openBrowserAsync } from 'expo-web-browser'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import Button from '@/components/Button'
 import { urlOf } from '@/lib/serverUrl'
 
 const PAGES = ['terms', 'privacy'] as const

@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH, type ProfileEdit } from '@pet-trade/core/api/accounts'
 import type { ReactElement } from 'react'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import FormField from '@/components/commons/FormField'
+import FormField from '@/components/FormField'
 
 export default function NameFields({ control, onSubmit }: { control: Control<ProfileEdit>; onSubmit: () => void }): ReactElement {
   const { t } = useTranslation()

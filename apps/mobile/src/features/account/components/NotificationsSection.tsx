@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, Platform } from 'react-native'
-import Button from '@/components/commons/Button'
-import Notice from '@/components/commons/Notice'
-import Section from '@/components/commons/Section'
-import SwitchRow from '@/components/commons/SwitchRow'
-import { View } from '@/lib/platform/elements'
+import { Linking, Platform, View } from 'react-native'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import Section from '@/components/Section'
+import SwitchRow from '@/components/SwitchRow'
+import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway, usePushPermission } from '@/lib/platform/pushGateway'
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/lib/platform/pushTypes'
-import { useNotificationSettings } from '@/store/notificationSettings'
 
 export default function NotificationsSection({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation()

@@ -2,15 +2,16 @@ import type { ProductId } from '@pet-trade/core/api/billing'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Notice from '@/components/commons/Notice'
-import PillGroup from '@/components/commons/PillGroup'
-import QueryState from '@/components/commons/QueryState'
-import Text from '@/components/commons/Text'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import PillGroup from '@/components/PillGroup'
+import QueryState from '@/components/QueryState'
+import Text from '@/components/Text'
+import { billing } from '@/features/account/billing'
+import { keyOf } from '@/lib/api/queries'
 import { whenSignedIn } from '@/lib/gates'
-import { billing } from '@/lib/platform/billing'
-import { View } from '@/lib/platform/elements'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 
 /** Pro may have been bought on another device, or be on the account that a guest has just signed in to. */
 const buyOnce = async (id: ProductId): Promise<'active' | 'bought' | 'pending'> => {
@@ -21,7 +22,7 @@ const buyOnce = async (id: ProductId): Promise<'active' | 'bought' | 'pending'> 
 /** The plans with their prices, and the button that buys one. */
 export default function Offer(): ReactElement {
   const { t } = useTranslation()
-  const products = useQuery({ queryKey: ['pro-products'], queryFn: billing.getProducts })
+  const products = useQuery({ queryKey: keyOf('quiet', '/billing/stores'), queryFn: billing.getProducts })
   const [chosenId, setChosenId] = useState<ProductId>()
   const buying = useMutation({
     mutationFn: buyOnce,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import MenuRow from '@/components/commons/MenuRow'
+import MenuRow from '@/components/MenuRow'
 import { planText } from '@/features/account/planText'
 import { goTo } from '@/lib/navigation'
-import { useMe } from '@/store/session'
+import { useMe } from '@/lib/session'
 
 export default function PlanRow(): ReactElement {
   const { t } = useTranslation()

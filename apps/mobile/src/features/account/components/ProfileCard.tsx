@@ -1,12 +1,11 @@
 import type { Profile } from '@pet-trade/core/api/accounts'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import Card from '@/components/commons/Card'
-import Text from '@/components/commons/Text'
-import Avatar from '@/components/user/Avatar'
-import ProBadge from '@/components/user/ProBadge'
+import { View } from 'react-native'
+import Card from '@/components/Card'
+import Text from '@/components/Text'
+import { Avatar, ProBadge } from '@/features/players'
 import { dayText } from '@/lib/dates'
-import { View } from '@/lib/platform/elements'
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   return (

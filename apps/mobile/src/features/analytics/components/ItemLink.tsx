@@ -1,12 +1,10 @@
 import type { Form } from '@pet-trade/core'
 import type { ReactElement, ReactNode } from 'react'
-import Text from '@/components/commons/Text'
-import { formedName, shownItem } from '@/components/item/itemText'
-import ItemTile from '@/components/item/ItemTile'
+import { Pressable, View } from 'react-native'
+import Text from '@/components/Text'
+import { formedName, ItemTile, shownItem, useCatalogue } from '@/features/items'
 import { goTo } from '@/lib/navigation'
-import { Pressable, View } from '@/lib/platform/elements'
 import { roomForText } from '@/lib/roomForText'
-import { useCatalogue } from '@/store/catalogue'
 
 interface ItemLinkProps {
   itemId: string

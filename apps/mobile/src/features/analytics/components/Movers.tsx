@@ -2,8 +2,8 @@ import { displayValue } from '@pet-trade/core'
 import type { Mover } from '@pet-trade/core/api/analytics'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import MoveBadge from '@/components/item/MoveBadge'
 import ItemLink from './ItemLink'
+import MoveBadge from './MoveBadge'
 import Panel from './Panel'
 
 export default function Movers({ movers }: { movers: Mover[] }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import Card from '@/components/commons/Card'
-import Notice from '@/components/commons/Notice'
-import Section from '@/components/commons/Section'
-import Text from '@/components/commons/Text'
+import Card from '@/components/Card'
+import Notice from '@/components/Notice'
+import Section from '@/components/Section'
+import Text from '@/components/Text'
 
 interface PanelProps {
   title: string

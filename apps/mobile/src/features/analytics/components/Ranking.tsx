@@ -1,7 +1,7 @@
 import type { Ranking as Entries } from '@pet-trade/core/api/analytics'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Text from '@/components/commons/Text'
+import Text from '@/components/Text'
 import ItemLink from './ItemLink'
 import Panel from './Panel'
 

@@ -2,9 +2,9 @@ import { ACTIVITY_WEEKS, MIN_COMPLETED_TRADES, percentagesOf, VERDICTS } from '@
 import type { Activity } from '@pet-trade/core/api/analytics'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Text from '@/components/commons/Text'
-import VerdictBadge from '@/components/trade/VerdictBadge'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import Text from '@/components/Text'
+import { VerdictBadge } from '@/features/sides'
 import { usePalette } from '@/styles/palette'
 import Panel from './Panel'
 

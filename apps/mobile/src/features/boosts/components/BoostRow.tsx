@@ -1,12 +1,11 @@
 import type { Boost } from '@pet-trade/core/api/boosts'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import { linesText } from '@/components/item/itemText'
-import BoostResults from '@/components/trade/boost/BoostResults'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import { linesText, useCatalogue } from '@/features/items'
 import { goTo } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
-import { useCatalogue } from '@/store/catalogue'
+import BoostResults from './BoostResults'
 
 export default function BoostRow({ boost, isLatest }: { boost: Boost; isLatest: boolean }): ReactElement {
   const { t } = useTranslation()

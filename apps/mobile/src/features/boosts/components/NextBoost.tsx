@@ -1,15 +1,15 @@
 import { SECOND_MS } from '@pet-trade/core'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Text from '@/components/commons/Text'
-import { lengthText } from '@/components/trade/boost/lengthText'
-import { useBoostAllowance } from '@/hooks/useBoostAllowance'
-import { useNow } from '@/hooks/useNow'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Text from '@/components/Text'
+import { lengthText } from '@/features/boosts/lengthText'
+import { useBoostAllowance } from '@/features/boosts/useBoostAllowance'
 import { dayAndClockText } from '@/lib/dates'
+import { useNow } from '@/lib/hooks/useNow'
 import { goTo } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
-import { useIsPro } from '@/store/session'
+import { useIsPro } from '@/lib/session'
 
 function Panel({ title, hint, children }: { title: string; hint: string; children?: ReactNode }): ReactElement {
   return (

@@ -1,11 +1,11 @@
 import { SIDES, type Side, type TradeLine } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import SideCard from '@/components/trade/side/SideCard'
+import { View } from 'react-native'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
-import { totalText } from '@/features/calculator/wording'
-import { useStableCallback } from '@/hooks/useStableCallback'
-import { View } from '@/lib/platform/elements'
+import { totalText } from '@/features/calculator/verdictText'
+import { SideCard } from '@/features/sides'
+import { useStableCallback } from '@/lib/hooks/useStableCallback'
 
 export interface SlotPlace {
   side: Side

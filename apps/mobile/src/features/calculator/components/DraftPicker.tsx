@@ -1,13 +1,13 @@
 import { lineOf, SIDES, type Side } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import PillGroup from '@/components/commons/PillGroup'
-import ItemPicker from '@/components/item/picker/ItemPicker'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import PillGroup from '@/components/PillGroup'
+import { addToDraft } from '@/features/calculator/draft'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
-import { totalText } from '@/features/calculator/wording'
-import { View } from '@/lib/platform/elements'
-import { addToDraft } from '@/store/draft'
+import { totalText } from '@/features/calculator/verdictText'
+import { ItemPicker } from '@/features/picker'
 import RunningVerdict from './verdict/RunningVerdict'
 
 interface DraftPickerProps {
@@ -34,7 +34,7 @@ export default function DraftPicker({ trade, firstSide, onClose }: DraftPickerPr
         <View className="-mt-2 gap-1">
           <PillGroup
             fills
-            label={t('calculator.side.chooser')}
+            label={t('trade.side.chooser')}
             options={SIDES}
             value={side}
             labelOf={(option) => `${t(`trade.sides.${option}`)} · ${totalText(sides, option, explanation, reading)}`}

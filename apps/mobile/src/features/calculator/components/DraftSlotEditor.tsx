@@ -1,10 +1,10 @@
 import { moveLine, otherSide, type Side, type TradeLine } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import SlotEditor from '@/components/trade/side/SlotEditor'
+import { editDraft } from '@/features/calculator/draft'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
-import { editDraft } from '@/store/draft'
-import { toast } from '@/store/toasts'
+import { SlotEditor } from '@/features/sides'
+import { toast } from '@/lib/toasts'
 import RunningVerdict from './verdict/RunningVerdict'
 
 interface DraftSlotEditorProps {
@@ -21,7 +21,7 @@ export default function DraftSlotEditor({ trade, side, line, onClose }: DraftSlo
   const move = (moved: TradeLine): void => {
     const after = moveLine(sides, side, moved)
     if (typeof after === 'string')
-      return toast.error(t(after === 'sideFull' ? 'calculator.side.otherFull' : 'trade.refusals.stackFull'))
+      return toast.error(t(after === 'sideFull' ? 'trade.side.otherFull' : 'trade.refusals.stackFull'))
     editDraft(after)
     onClose()
   }
@@ -33,7 +33,7 @@ export default function DraftSlotEditor({ trade, side, line, onClose }: DraftSlo
       valueSet={reading.valueSet}
       onChange={(lines) => editDraft({ ...sides, [side]: lines })}
       onClose={onClose}
-      move={{ label: t('calculator.side.moveTo', { side: t(`trade.sides.${otherSide(side)}`) }), run: move }}
+      move={{ label: t('trade.side.moveTo', { side: t(`trade.sides.${otherSide(side)}`) }), run: move }}
       summary={<RunningVerdict trade={trade} />}
     />
   )

@@ -1,12 +1,12 @@
 import { FAIR_PERCENT, VERDICTS } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Section from '@/components/commons/Section'
-import Sheet from '@/components/commons/Sheet'
-import Text from '@/components/commons/Text'
-import ItemTile from '@/components/item/ItemTile'
-import VerdictBadge from '@/components/trade/VerdictBadge'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import Section from '@/components/Section'
+import Sheet from '@/components/Sheet'
+import Text from '@/components/Text'
+import { ItemTile } from '@/features/items'
+import { VerdictBadge } from '@/features/sides'
 
 const SAMPLE_PET = { name: 'Dog', category: 'pet', rarity: 'common', imageUrl: null } as const
 const FORMS = ['NP', 'FR', 'N', 'M'] as const

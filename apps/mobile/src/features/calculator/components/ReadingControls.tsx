@@ -1,12 +1,12 @@
 import { tradeUnitsOf } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Pill from '@/components/commons/Pill'
-import PillGroup from '@/components/commons/PillGroup'
+import { View } from 'react-native'
+import Pill from '@/components/Pill'
+import PillGroup from '@/components/PillGroup'
 import { useReadingChoice, type Reading } from '@/features/calculator/reading'
 import { whenPro } from '@/lib/gates'
-import { View } from '@/lib/platform/elements'
-import { useIsPro } from '@/store/session'
+import { useIsPro } from '@/lib/session'
 
 /** The unit of the totals, and the Pro switch to the external values. */
 function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: Reading }): ReactElement {

@@ -1,9 +1,9 @@
 import { appraise, type Appraisal, type TradeSides, type ValueSet } from '@pet-trade/core'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Notice from '@/components/commons/Notice'
+import Notice from '@/components/Notice'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
-import { useCatalogueStore } from '@/store/catalogue'
+import { useCatalogueStore } from '@/features/items'
 
 /** Says that a values update changed the open trade's totals, until the trade is next changed. */
 export default function RepricedNotice({ trade: { sides, reading, explanation } }: { trade: PricedTrade }): ReactElement | null {

@@ -1,11 +1,11 @@
 import { isEmptyTrade, swapSides } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import IconButton from '@/components/commons/IconButton'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import IconButton from '@/components/IconButton'
+import { currentDraft, editDraft, NO_SIDES, undoDraft, useDraft } from '@/features/calculator/draft'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
-import { View } from '@/lib/platform/elements'
-import { currentDraft, editDraft, NO_SIDES, undoDraft, useDraft } from '@/store/draft'
 
 interface ToolbarProps {
   onType: () => void

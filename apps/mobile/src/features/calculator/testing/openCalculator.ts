@@ -1,6 +1,6 @@
 import { lineOf, parseValue } from '@pet-trade/core'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
-import { setDraft } from '@/store/draft'
+import { setDraft } from '@/features/calculator/draft'
 import { anItem, renderApp } from '@/testing/renderApp'
 
 const inFr = (points) => ({ FR: parseValue(String(points)) })

@@ -2,11 +2,11 @@ import type { Form } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import FormField from '@/components/commons/FormField'
-import Section from '@/components/commons/Section'
-import Text from '@/components/commons/Text'
+import { View } from 'react-native'
+import FormField from '@/components/FormField'
+import Section from '@/components/Section'
+import Text from '@/components/Text'
 import type { CheckedFields, EditedSet, ItemFields } from '@/features/catalogue-admin/itemForm'
-import { View } from '@/lib/platform/elements'
 
 interface ValueFieldsProps {
   control: Control<ItemFields, unknown, CheckedFields>

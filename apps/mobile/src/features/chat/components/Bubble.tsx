@@ -1,9 +1,9 @@
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import type { ReactElement } from 'react'
-import Text from '@/components/commons/Text'
-import TradeCard from '@/components/trade/TradeCard'
+import { View } from 'react-native'
+import Text from '@/components/Text'
+import { TradeCard } from '@/features/trades'
 import { cn } from '@/lib/cn'
-import { View } from '@/lib/platform/elements'
 
 interface BubbleProps {
   text?: string | null

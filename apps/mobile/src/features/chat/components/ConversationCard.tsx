@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-import Card from '@/components/commons/Card'
-import Text from '@/components/commons/Text'
-import Avatar from '@/components/user/Avatar'
+import { View } from 'react-native'
+import Badge from '@/components/Badge'
+import Card from '@/components/Card'
+import Text from '@/components/Text'
 import type { InboxEntry } from '@/features/chat/inboxEntries'
+import { Avatar } from '@/features/players'
 import { cn } from '@/lib/cn'
 import { timeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
 
 export default function ConversationCard({ entry }: { entry: InboxEntry }): ReactElement {
   const { t } = useTranslation()

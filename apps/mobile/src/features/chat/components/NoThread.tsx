@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryState, { type QueryStatus } from '@/components/commons/QueryState'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import QueryState, { type QueryStatus } from '@/components/QueryState'
 import { ApiError } from '@/lib/api/errors'
 import { goToTab } from '@/lib/navigation'
 

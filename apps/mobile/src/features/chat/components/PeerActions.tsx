@@ -1,7 +1,7 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import IconButton from '@/components/commons/IconButton'
+import IconButton from '@/components/IconButton'
 import { useBlocking } from '@/features/chat/useBlocking'
 import { goTo } from '@/lib/navigation'
 

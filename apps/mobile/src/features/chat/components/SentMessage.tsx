@@ -1,12 +1,12 @@
 import type { Message } from '@pet-trade/core/api/chat'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import IconButton from '@/components/commons/IconButton'
-import Text from '@/components/commons/Text'
-import ScamLineWarning from '@/components/safety/ScamLineWarning'
+import { View } from 'react-native'
+import IconButton from '@/components/IconButton'
+import Text from '@/components/Text'
+import { ScamLineWarning } from '@/features/scams'
 import { cn } from '@/lib/cn'
 import { clockText } from '@/lib/dates'
-import { View } from '@/lib/platform/elements'
 import Bubble from './Bubble'
 
 interface SentMessageProps {

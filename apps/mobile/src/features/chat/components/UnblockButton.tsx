@@ -1,7 +1,7 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
+import Button from '@/components/Button'
 import { useBlocking } from '@/features/chat/useBlocking'
 
 export default function UnblockButton({ player }: { player: UserSummary }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Notice from '@/components/commons/Notice'
-import Text from '@/components/commons/Text'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import Text from '@/components/Text'
 import { dropMessage, retryMessage, type Unsent } from '@/features/chat/outbox'
-import { View } from '@/lib/platform/elements'
 import Bubble from './Bubble'
 
 export default function UnsentMessage({ unsent }: { unsent: Unsent }): ReactElement {

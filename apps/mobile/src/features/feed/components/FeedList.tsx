@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { memo, useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import QueryList from '@/components/commons/QueryList'
-import TradeCard from '@/components/trade/TradeCard'
+import Button from '@/components/Button'
+import QueryList from '@/components/QueryList'
+import { feedQuery, type FeedFilter } from '@/features/feed/api'
 import { useSeenTrades } from '@/features/feed/useSeenTrades'
-import { feedQuery, type FeedFilter } from '@/lib/api/feed'
+import { TradeCard } from '@/features/trades'
 import { goTo } from '@/lib/navigation'
 
 const Row = memo(TradeCard)

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import PillGroup from '@/components/commons/PillGroup'
-import MyOffersList from '@/components/trade/MyOffersList'
-import SignInFirst from '@/components/user/SignInFirst'
+import PillGroup from '@/components/PillGroup'
+import { Gate } from '@/features/players'
+import { MyOffersList } from '@/features/trades'
 import OwnTrades from './OwnTrades'
 
 const LISTS = ['trades', 'offers'] as const
@@ -11,7 +11,7 @@ export default function Mine(): ReactElement {
   const { t } = useTranslation()
   const [list, setList] = useState<(typeof LISTS)[number]>('trades')
   return (
-    <SignInFirst hint={t('feed.signInHint')}>
+    <Gate access="player" why={t('feed.signInHint')}>
       <PillGroup
         fills
         label={t('feed.mine.label')}
@@ -22,6 +22,6 @@ export default function Mine(): ReactElement {
         className="px-4"
       />
       {list === 'trades' ? <OwnTrades /> : <MyOffersList />}
-    </SignInFirst>
+    </Gate>
   )
 }

@@ -1,7 +1,7 @@
 import type { Item } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import EmptyState from '@/components/commons/EmptyState'
+import EmptyState from '@/components/EmptyState'
 import FeedList from './FeedList'
 
 export default function OpenTrades({ wanted }: { wanted: Item | undefined }): ReactElement {

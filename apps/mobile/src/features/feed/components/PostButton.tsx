@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
+import Button from '@/components/Button'
+import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
-import { useIsOffline } from '@/store/connection'
 
 export default function PostButton(): ReactElement {
   const { t } = useTranslation()

@@ -1,12 +1,12 @@
 import type { Item } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Icon from '@/components/commons/Icon'
-import IconButton from '@/components/commons/IconButton'
-import Text from '@/components/commons/Text'
-import ItemTile from '@/components/item/ItemTile'
-import ItemPicker from '@/components/item/picker/ItemPicker'
-import { Pressable, View } from '@/lib/platform/elements'
+import { Pressable, View } from 'react-native'
+import Icon from '@/components/Icon'
+import IconButton from '@/components/IconButton'
+import Text from '@/components/Text'
+import { ItemTile } from '@/features/items'
+import { ItemPicker } from '@/features/picker'
 
 interface WantedFilterProps {
   item: Item | undefined

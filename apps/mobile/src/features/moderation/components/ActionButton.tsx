@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import Button from '@/components/commons/Button'
-import { refetchModerated } from '@/lib/api/moderation'
-import { confirm, type Question } from '@/store/confirm'
-import { useIsOffline } from '@/store/connection'
-import { toast } from '@/store/toasts'
+import Button from '@/components/Button'
+import { refetchModerated } from '@/features/reporting'
+import { confirm, type Question } from '@/lib/confirm'
+import { useIsOffline } from '@/lib/connection'
+import { toast } from '@/lib/toasts'
 
 interface ActionButtonProps {
   label: string

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import EmptyState from '@/components/commons/EmptyState'
-import OfflineNotice from '@/components/commons/OfflineNotice'
-import PillGroup from '@/components/commons/PillGroup'
-import QueryList from '@/components/commons/QueryList'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import EmptyState from '@/components/EmptyState'
+import OfflineNotice from '@/components/OfflineNotice'
+import PillGroup from '@/components/PillGroup'
+import QueryList from '@/components/QueryList'
 
 interface QueueProps<Status extends string, Row> extends Pick<ComponentProps<typeof QueryList<Row>>, 'query' | 'rows'> {
   statuses: readonly Status[]

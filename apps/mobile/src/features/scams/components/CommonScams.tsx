@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Card from '@/components/commons/Card'
-import Icon, { type IconName } from '@/components/commons/Icon'
-import MenuRow from '@/components/commons/MenuRow'
-import Section from '@/components/commons/Section'
-import Text from '@/components/commons/Text'
+import { View } from 'react-native'
+import Card from '@/components/Card'
+import Icon, { type IconName } from '@/components/Icon'
+import MenuRow from '@/components/MenuRow'
+import Section from '@/components/Section'
+import Text from '@/components/Text'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
 
 const SCAMS = [
   ['goFirst', 'hand-left-outline'],

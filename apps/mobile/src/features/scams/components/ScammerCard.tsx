@@ -1,11 +1,11 @@
 import type { Scammer } from '@pet-trade/core/api/scams'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-import Card from '@/components/commons/Card'
-import Text from '@/components/commons/Text'
-import EvidenceStrip from '@/components/safety/EvidenceStrip'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import Badge from '@/components/Badge'
+import Card from '@/components/Card'
+import Text from '@/components/Text'
+import EvidenceStrip from './EvidenceStrip'
 
 export default function ScammerCard({ scammer }: { scammer: Scammer }): ReactElement {
   const { t } = useTranslation()

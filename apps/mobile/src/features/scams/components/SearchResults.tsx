@@ -1,17 +1,18 @@
 import { usernameKeyOf } from '@pet-trade/core'
+import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import EmptyState from '@/components/commons/EmptyState'
-import Notice from '@/components/commons/Notice'
-import QueryList from '@/components/commons/QueryList'
-import Text from '@/components/commons/Text'
-import { useScammers } from '@/lib/api/scams'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import EmptyState from '@/components/EmptyState'
+import Notice from '@/components/Notice'
+import QueryList from '@/components/QueryList'
+import Text from '@/components/Text'
+import { scammersQuery } from '@/features/scams/api'
 import ScammerCard from './ScammerCard'
 
 export default function SearchResults({ username }: { username: string }): ReactElement {
   const { t } = useTranslation()
-  const query = useScammers(username)
+  const query = useQuery(scammersQuery(username))
   // After a failed look-up, an earlier "not listed" must not pass for today's.
   const results = query.isError ? undefined : query.data?.results
   const [closest] = results ?? []

@@ -2,16 +2,15 @@ import { combinedForm, petValue, PETS_TO_COMBINE, type Pet, type Project } from 
 import { randomUUID } from 'expo-crypto'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Sheet from '@/components/commons/Sheet'
-import SwitchRow from '@/components/commons/SwitchRow'
-import Text from '@/components/commons/Text'
-import { valueText } from '@/components/item/itemText'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Sheet from '@/components/Sheet'
+import SwitchRow from '@/components/SwitchRow'
+import Text from '@/components/Text'
+import { useCatalogue, valueText } from '@/features/items'
 import { editPets } from '@/features/tracker/editPets'
 import { petName, speciesName } from '@/features/tracker/petText'
-import { View } from '@/lib/platform/elements'
-import { useCatalogue } from '@/store/catalogue'
-import { toast } from '@/store/toasts'
+import { toast } from '@/lib/toasts'
 
 export default function CombineSheet({ project, onClose }: { project: Project; onClose: () => void }): ReactElement {
   const { t } = useTranslation()

@@ -1,9 +1,9 @@
 import { MAX_PETS_AT_ONCE } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import IconButton from '@/components/commons/IconButton'
-import Text from '@/components/commons/Text'
-import { View } from '@/lib/platform/elements'
+import { View } from 'react-native'
+import IconButton from '@/components/IconButton'
+import Text from '@/components/Text'
 
 export default function CountField({ value, onChange }: { value: number; onChange: (count: number) => void }): ReactElement {
   const { t } = useTranslation()

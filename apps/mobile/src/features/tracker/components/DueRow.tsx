@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-import Button from '@/components/commons/Button'
+import { View } from 'react-native'
+import Badge from '@/components/Badge'
+import Button from '@/components/Button'
 import { setReminder, snoozePet } from '@/features/tracker/editPets'
-import { View } from '@/lib/platform/elements'
 
 function DueRow({ id, canEdit }: { id: string; canEdit: boolean }): ReactElement {
   const { t } = useTranslation()

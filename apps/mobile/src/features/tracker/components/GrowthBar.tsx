@@ -1,7 +1,7 @@
 import { STAGES, type Growth, type StageSizes } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
+import { View } from 'react-native'
 import { cn } from '@/lib/cn'
-import { View } from '@/lib/platform/elements'
 
 function StepView({ share, color, isLast }: { share: number; color: string; isLast: boolean }): ReactElement {
   return (

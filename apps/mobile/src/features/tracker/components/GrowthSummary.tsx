@@ -1,9 +1,9 @@
 import { nextStage, potionsFor, STAGES, tasksUntil, variantOf, type Pet, type Stage, type StageSizes } from '@pet-trade/core'
 import type { ReactElement } from 'react'
-import Text from '@/components/commons/Text'
+import { View } from 'react-native'
+import Text from '@/components/Text'
 import { stageName, tasksText } from '@/features/tracker/petText'
 import { i18n } from '@/lib/i18n'
-import { View } from '@/lib/platform/elements'
 import GrowthBar from './GrowthBar'
 
 const { t } = i18n

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Notice from '@/components/commons/Notice'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
 import { goTo } from '@/lib/navigation'
-import { useIsPro } from '@/store/session'
+import { useIsPro } from '@/lib/session'
 
 export default function LapsedNotice(): ReactElement | null {
   const { t } = useTranslation()

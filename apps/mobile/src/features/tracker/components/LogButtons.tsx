@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import IconButton from '@/components/commons/IconButton'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import IconButton from '@/components/IconButton'
 import type { GrowthStep } from '@/features/tracker/logGrowth'
-import { View } from '@/lib/platform/elements'
 
 const BY_TASKS: GrowthStep[] = ['finish', 'potion', 'five', 'one']
 const BY_STAGE: GrowthStep[] = ['finish']

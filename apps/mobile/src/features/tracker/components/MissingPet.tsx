@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryState from '@/components/commons/QueryState'
-import Screen from '@/components/commons/Screen'
-import SignInFirst from '@/components/user/SignInFirst'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
 import { showAllPets } from '@/features/tracker/showAllPets'
 import { usePetSync } from '@/features/tracker/usePetSync'
 
@@ -14,15 +13,13 @@ export default function MissingPet(): ReactElement {
   const sync = usePetSync()
   return (
     <Screen title={t('tracker.pet.title')}>
-      <SignInFirst hint={t('tracker.emptyHint')}>
-        {sync.isSuccess ? (
-          <EmptyState icon="paw-outline" title={t('tracker.pet.gone')} hint={t('tracker.pet.goneHint')}>
-            <Button variant="secondary" label={t('tracker.pet.all')} onPress={showAllPets} />
-          </EmptyState>
-        ) : (
-          <QueryState query={sync} rows={1} />
-        )}
-      </SignInFirst>
+      {sync.isSuccess ? (
+        <EmptyState icon="paw-outline" title={t('tracker.pet.gone')} hint={t('tracker.pet.goneHint')}>
+          <Button variant="secondary" label={t('tracker.pet.all')} onPress={showAllPets} />
+        </EmptyState>
+      ) : (
+        <QueryState query={sync} rows={1} />
+      )}
     </Screen>
   )
 }

@@ -1,13 +1,12 @@
 import { petValue, type Catalogue, type Pet } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import IconButton from '@/components/commons/IconButton'
-import Text from '@/components/commons/Text'
-import ItemTile from '@/components/item/ItemTile'
-import { shownItem, valueText } from '@/components/item/itemText'
+import { Pressable, View } from 'react-native'
+import IconButton from '@/components/IconButton'
+import Text from '@/components/Text'
+import { ItemTile, shownItem, valueText } from '@/features/items'
 import { speciesName } from '@/features/tracker/petText'
 import { dayAndClockText } from '@/lib/dates'
-import { Pressable, View } from '@/lib/platform/elements'
 
 interface PetHeadingProps extends Omit<Pet, 'stage' | 'tasks'> {
   catalogue: Catalogue

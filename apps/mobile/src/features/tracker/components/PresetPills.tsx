@@ -1,7 +1,7 @@
 import { presetsAt, type ReminderPreset } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import PillGroup from '@/components/commons/PillGroup'
+import PillGroup from '@/components/PillGroup'
 
 export type ReminderOption = ReminderPreset | 'none' | 'pick'
 

@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking, Platform } from 'react-native'
-import Button from '@/components/commons/Button'
-import Notice from '@/components/commons/Notice'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
 import { reconcileReminders } from '@/features/tracker/reminderSchedule'
 import { goTo } from '@/lib/navigation'
 import { needsExactAlarms, openExactAlarmSettings } from '@/lib/platform/exactAlarms'
+import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway, usePushPermission } from '@/lib/platform/pushGateway'
+import { useMe } from '@/lib/session'
 import { PUBLIC_PREFIX } from '@/lib/storage/deviceStorage'
 import { createSavedStore } from '@/lib/storage/savedStore'
-import { useNotificationSettings } from '@/store/notificationSettings'
-import { useMe } from '@/store/session'
 
 const useExactAlarms = createSavedStore(`${PUBLIC_PREFIX}exact-alarms`, { wasOffered: false })
 

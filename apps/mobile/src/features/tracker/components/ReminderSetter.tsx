@@ -1,10 +1,10 @@
 import type { Pet } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
+import { View } from 'react-native'
+import Button from '@/components/Button'
 import { setReminder } from '@/features/tracker/editPets'
 import { problemWith, remindAtOf, type ReminderChoice } from '@/features/tracker/reminderChoice'
-import { View } from '@/lib/platform/elements'
 import ReminderField from './ReminderField'
 import ReminderNotice from './ReminderNotice'
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Sheet from '@/components/commons/Sheet'
+import Sheet from '@/components/Sheet'
+import { useCatalogue } from '@/features/items'
 import { findPet } from '@/features/tracker/logGrowth'
 import { petName } from '@/features/tracker/petText'
-import { useCatalogue } from '@/store/catalogue'
-import { useTracked } from '@/store/pets'
+import { useTracked } from '@/features/tracker/store'
 import ReminderSetter from './ReminderSetter'
 
 export default function ReminderSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {

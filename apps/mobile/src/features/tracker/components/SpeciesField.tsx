@@ -1,16 +1,13 @@
 import { petValue, type Form } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Card from '@/components/commons/Card'
-import Icon from '@/components/commons/Icon'
-import Text from '@/components/commons/Text'
-import FormControls from '@/components/item/FormControls'
-import ItemTile from '@/components/item/ItemTile'
-import { kindText, shownItem, valueText } from '@/components/item/itemText'
-import ItemPicker from '@/components/item/picker/ItemPicker'
-import { View } from '@/lib/platform/elements'
-import { useCatalogue } from '@/store/catalogue'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import { FormControls, ItemTile, kindText, shownItem, useCatalogue, valueText } from '@/features/items'
+import { ItemPicker } from '@/features/picker'
 
 interface SpeciesFieldProps {
   /** Empty until one is chosen, and the picker then starts open. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-import { useIsOffline } from '@/store/connection'
-import { usePetQueue } from '@/store/pets'
-import { useIsPro } from '@/store/session'
+import Badge from '@/components/Badge'
+import { usePetQueue } from '@/features/tracker/store'
+import { useIsOffline } from '@/lib/connection'
+import { useIsPro } from '@/lib/session'
 
 /** A badge and not a banner, which would push the cards away from under the thumb when the network drops. */
 export default function SyncStatus(): ReactElement {

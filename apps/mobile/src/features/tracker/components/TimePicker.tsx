@@ -1,10 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { startOfMinute } from 'date-fns/startOfMinute'
 import { useState, type ReactElement } from 'react'
-import { Platform } from 'react-native'
-import Button from '@/components/commons/Button'
+import { Platform, View } from 'react-native'
+import Button from '@/components/Button'
 import { dayAndClockText } from '@/lib/dates'
-import { View } from '@/lib/platform/elements'
 
 export interface TimePickerProps {
   label: string

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react'
-import Button from '@/components/commons/Button'
+import Button from '@/components/Button'
 import { useTradeAction, type TradeAction } from '@/features/trades/useTradeAction'
 import { whenSignedIn } from '@/lib/gates'
 

@@ -1,7 +1,7 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
+import Button from '@/components/Button'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { endTrade, type TradeEnding } from '@/lib/api/trades'
+import { endTrade, type TradeEnding } from '@/features/trades/api'
 import ActionButton from './ActionButton'
 
 export default function EndButton({ tradeId, ending }: { tradeId: string; ending: TradeEnding }): ReactElement {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import IconButton from '@/components/commons/IconButton'
-import { linesText } from '@/components/item/itemText'
+import IconButton from '@/components/IconButton'
+import { currentCatalogue, linesText } from '@/features/items'
+import { setTradeSaved } from '@/features/trades/api'
 import { useTradeAction } from '@/features/trades/useTradeAction'
 import type { Viewpoint } from '@/features/trades/viewpoint'
-import { setTradeSaved } from '@/lib/api/trades'
 import { whenPro, whenSignedIn } from '@/lib/gates'
 import { shareText } from '@/lib/platform/share'
 import { urlOf } from '@/lib/serverUrl'
-import { currentCatalogue } from '@/store/catalogue'
 
 export default function HeaderActions({
   view: { trade, isOwner },

@@ -1,10 +1,9 @@
 import { lineValueOf, type TradeLine } from '@pet-trade/core'
 import type { ReactElement } from 'react'
-import Text from '@/components/commons/Text'
-import { lineText, valueText } from '@/components/item/itemText'
-import LineTile from '@/components/trade/LineTile'
-import { View } from '@/lib/platform/elements'
-import { useCatalogue } from '@/store/catalogue'
+import { View } from 'react-native'
+import Text from '@/components/Text'
+import { lineText, useCatalogue, valueText } from '@/features/items'
+import { LineTile } from '@/features/sides'
 
 /** Each line with its picture, whole name and today's value. */
 export default function ItemRows({ lines, hasValues = true }: { lines: TradeLine[]; hasValues?: boolean }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
+import { View } from 'react-native'
+import Button from '@/components/Button'
 import type { Viewpoint } from '@/features/trades/viewpoint'
+import { useIsOffline } from '@/lib/connection'
 import { goTo } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
-import { useIsOffline } from '@/store/connection'
 import ChatButton from './ChatButton'
 import EndButton from './EndButton'
 

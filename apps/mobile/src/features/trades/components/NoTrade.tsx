@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import EmptyState from '@/components/commons/EmptyState'
-import QueryState from '@/components/commons/QueryState'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import QueryState from '@/components/QueryState'
 import type { LoadedTrade } from '@/features/trades/useTrade'
 import { goToTab } from '@/lib/navigation'
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import Section from '@/components/commons/Section'
-import Text from '@/components/commons/Text'
+import Button from '@/components/Button'
+import Section from '@/components/Section'
+import Text from '@/components/Text'
 import type { Viewpoint } from '@/features/trades/viewpoint'
 import OfferCard from './OfferCard'
 

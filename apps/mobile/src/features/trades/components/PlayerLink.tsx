@@ -1,10 +1,10 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import UserLine from '@/components/user/UserLine'
+import { Pressable } from 'react-native'
+import { UserLine } from '@/features/players'
 import { timeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
-import { Pressable } from '@/lib/platform/elements'
 
 export default function PlayerLink({ user, since }: { user: UserSummary; since: string }): ReactElement {
   const { t } = useTranslation()

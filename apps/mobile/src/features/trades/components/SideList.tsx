@@ -1,10 +1,9 @@
 import { appraise, type TradeLine } from '@pet-trade/core'
 import type { ReactElement } from 'react'
-import Card from '@/components/commons/Card'
-import Section from '@/components/commons/Section'
-import Text from '@/components/commons/Text'
-import { valueText } from '@/components/item/itemText'
-import { useCatalogue } from '@/store/catalogue'
+import Card from '@/components/Card'
+import Section from '@/components/Section'
+import Text from '@/components/Text'
+import { useCatalogue, valueText } from '@/features/items'
 import ItemRows from './ItemRows'
 
 interface SideListProps {

@@ -1,15 +1,14 @@
 import { displayValue, type Appraisal } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Icon from '@/components/commons/Icon'
-import Notice from '@/components/commons/Notice'
-import Text from '@/components/commons/Text'
-import { TONES } from '@/components/commons/tones'
-import { linesText } from '@/components/item/itemText'
-import { VERDICT_ICONS } from '@/components/trade/VerdictBadge'
+import { View } from 'react-native'
+import Icon from '@/components/Icon'
+import Notice from '@/components/Notice'
+import Text from '@/components/Text'
+import { TONES } from '@/components/tones'
+import { linesText, useCatalogue } from '@/features/items'
+import { VERDICT_ICONS } from '@/features/sides'
 import { cn } from '@/lib/cn'
-import { View } from '@/lib/platform/elements'
-import { useCatalogue } from '@/store/catalogue'
 
 export default function VerdictBanner({ appraisal: { give, get, unlisted, verdict } }: { appraisal: Appraisal }): ReactElement {
   const { t } = useTranslation()

@@ -1,11 +1,11 @@
 import { formOf, partsOf, VARIANTS, type Form, type Item } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Section from '@/components/commons/Section'
-import Text from '@/components/commons/Text'
-import { valueText } from '@/components/item/itemText'
+import { Pressable, View } from 'react-native'
+import Section from '@/components/Section'
+import Text from '@/components/Text'
+import { valueText } from '@/features/items'
 import { cn } from '@/lib/cn'
-import { Pressable, View } from '@/lib/platform/elements'
 import { roomForText } from '@/lib/roomForText'
 
 const POTIONS = ['NP', 'F', 'R', 'FR'] as const

@@ -1,12 +1,10 @@
 import { weekChangeOf, type Form, type Item } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Text from '@/components/commons/Text'
-import ChangeArrow from '@/components/item/ChangeArrow'
-import { kindText, valueText } from '@/components/item/itemText'
-import ItemTile from '@/components/item/ItemTile'
+import { View } from 'react-native'
+import Text from '@/components/Text'
+import { ChangeArrow, ItemTile, kindText, valueText } from '@/features/items'
 import { timeAgo } from '@/lib/dates'
-import { View } from '@/lib/platform/elements'
 import { roomForText } from '@/lib/roomForText'
 
 export default function ItemHeadline({ item, form }: { item: Item; form: Form }): ReactElement {

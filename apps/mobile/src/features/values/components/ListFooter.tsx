@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Text from '@/components/commons/Text'
+import Text from '@/components/Text'
 
 export default function ListFooter(): ReactElement {
   const { t } = useTranslation()

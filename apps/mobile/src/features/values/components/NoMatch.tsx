@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/commons/Button'
-import EmptyState from '@/components/commons/EmptyState'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
 
 interface NoMatchProps {
   /** How many items the filters are hiding. */

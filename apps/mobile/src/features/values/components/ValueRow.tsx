@@ -1,13 +1,11 @@
 import { weekChangeOf, type Form, type Item } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
-import Card from '@/components/commons/Card'
-import Text from '@/components/commons/Text'
-import ChangeArrow from '@/components/item/ChangeArrow'
-import { kindText, valueText } from '@/components/item/itemText'
-import ItemTile from '@/components/item/ItemTile'
+import { View } from 'react-native'
+import Card from '@/components/Card'
+import Text from '@/components/Text'
+import { ChangeArrow, ItemTile, kindText, valueText } from '@/features/items'
 import { i18n } from '@/lib/i18n'
 import { goTo } from '@/lib/navigation'
-import { View } from '@/lib/platform/elements'
 import { roomForText } from '@/lib/roomForText'
 
 const NAME_ROOM = roomForText(96)

@@ -1,15 +1,15 @@
 import { lineKeyOf, type Fix } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-import Card from '@/components/commons/Card'
-import Icon from '@/components/commons/Icon'
-import Text from '@/components/commons/Text'
-import { lineText } from '@/components/item/itemText'
-import LineTile from '@/components/trade/LineTile'
+import { View } from 'react-native'
+import Badge from '@/components/Badge'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
 import type { Reading } from '@/features/calculator/reading'
-import { figureText } from '@/features/calculator/wording'
-import { View } from '@/lib/platform/elements'
+import { figureText } from '@/features/calculator/verdictText'
+import { lineText } from '@/features/items'
+import { LineTile } from '@/features/sides'
 
 export default function FixCard({ fix, reading, onPress }: { fix: Fix; reading: Reading; onPress: () => void }): ReactElement {
   const { t } = useTranslation()

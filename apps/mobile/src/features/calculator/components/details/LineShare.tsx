@@ -1,12 +1,12 @@
 import { lineValueOf, type TradeLine } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Text from '@/components/commons/Text'
-import { lineText } from '@/components/item/itemText'
-import LineTile from '@/components/trade/LineTile'
+import { View } from 'react-native'
+import Text from '@/components/Text'
 import type { Reading } from '@/features/calculator/reading'
-import { figureText, isEstimate } from '@/features/calculator/wording'
-import { View } from '@/lib/platform/elements'
+import { figureText, isEstimate } from '@/features/calculator/verdictText'
+import { lineText } from '@/features/items'
+import { LineTile } from '@/features/sides'
 
 /** A line with its value and its part of its side, from 0 to 1. */
 function LineShare({ line, share, reading }: { line: TradeLine; share: number | null; reading: Reading }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Card from '@/components/commons/Card'
-import Icon from '@/components/commons/Icon'
-import Section from '@/components/commons/Section'
-import Text from '@/components/commons/Text'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import Section from '@/components/Section'
+import Text from '@/components/Text'
 
 const EXAMPLES = ['short', 'sides', 'sentence'] as const
 

@@ -1,11 +1,11 @@
 import { lineKeyOf, lineOf, lineTextOf, type QuestionEntry, type TradeLine } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Notice from '@/components/commons/Notice'
-import Pill from '@/components/commons/Pill'
-import ItemPicker from '@/components/item/picker/ItemPicker'
-import { View } from '@/lib/platform/elements'
-import { useCatalogue } from '@/store/catalogue'
+import { View } from 'react-native'
+import Notice from '@/components/Notice'
+import Pill from '@/components/Pill'
+import { useCatalogue } from '@/features/items'
+import { ItemPicker } from '@/features/picker'
 
 /** Where another item could be the answer. */
 const SEARCHABLE: QuestionEntry['reason'][] = ['unknown', 'ambiguous', 'vague', 'noSides']

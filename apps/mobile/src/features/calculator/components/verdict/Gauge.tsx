@@ -1,8 +1,8 @@
 import { FAIR_PERCENT, GAUGE_BAND, type Verdict } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Text, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
-import { Text, View } from '@/lib/platform/elements'
 import { cubicBezier, MovingView, useReducedMotion } from '@/lib/platform/motion'
 import { usePalette } from '@/styles/palette'
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Icon from '@/components/commons/Icon'
-import Text from '@/components/commons/Text'
-import { VERDICT_ICONS } from '@/components/trade/VerdictBadge'
+import { View } from 'react-native'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
-import { percentText, sentenceOf } from '@/features/calculator/wording'
+import { percentText, sentenceOf } from '@/features/calculator/verdictText'
+import { VERDICT_ICONS } from '@/features/sides'
 import { cn } from '@/lib/cn'
-import { View } from '@/lib/platform/elements'
 import { toneOf } from './VerdictWord'
 
 /** The verdict in one line, for a sheet that covers the card. */

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Text from '@/components/commons/Text'
+import { View } from 'react-native'
+import Text from '@/components/Text'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
-import { sentenceOf, usesEstimates } from '@/features/calculator/wording'
+import { sentenceOf, usesEstimates } from '@/features/calculator/verdictText'
 import { cn } from '@/lib/cn'
-import { View } from '@/lib/platform/elements'
 import Gauge from './Gauge'
 import VerdictWord, { toneOf } from './VerdictWord'
 

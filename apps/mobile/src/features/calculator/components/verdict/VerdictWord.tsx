@@ -1,14 +1,14 @@
 import type { TradeExplanation } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Icon from '@/components/commons/Icon'
-import Text from '@/components/commons/Text'
-import { TONES } from '@/components/commons/tones'
-import { VERDICT_ICONS } from '@/components/trade/VerdictBadge'
+import { View } from 'react-native'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import { TONES } from '@/components/tones'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
-import { percentText, signedText } from '@/features/calculator/wording'
+import { percentText, signedText } from '@/features/calculator/verdictText'
+import { VERDICT_ICONS } from '@/features/sides'
 import { cn } from '@/lib/cn'
-import { View } from '@/lib/platform/elements'
 
 export const toneOf = ({ verdict, noVerdict }: TradeExplanation): (typeof TONES)['win'] =>
   TONES[verdict ?? (noVerdict === 'unlisted' ? 'warn' : 'brand')]

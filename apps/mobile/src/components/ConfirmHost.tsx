@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { useQuestion } from '@/lib/confirm'
+import Button from './Button'
+import Overlay from './Overlay'
+import Text from './Text'
+
+/** Draws the question that `confirm` asks. */
+export default function ConfirmHost(): ReactElement | null {
+  const { t } = useTranslation()
+  const question = useQuestion(({ current }) => current)
+  if (!question) return null
+  const { title, message, action, isDestructive, answer } = question
+
+  return (
+    <Overlay label={title} onClose={() => answer(false)} placement="center" className="max-w-dialog rounded-xl">
+      <ScrollView contentContainerClassName="gap-2 p-5">
+        <Text variant="title" role="heading" aria-level={2} className="text-center">
+          {title}
+        </Text>
+        {message ? <Text className="text-muted text-center">{message}</Text> : null}
+        <View className="mt-3 flex-row flex-wrap gap-3">
+          <Button variant="secondary" label={t('common.cancel')} onPress={() => answer(false)} className="grow" />
+          <Button variant={isDestructive ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} className="grow" />
+        </View>
+      </ScrollView>
+    </Overlay>
+  )
+}

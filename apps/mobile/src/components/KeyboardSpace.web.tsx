@@ -1,0 +1,2 @@
+// A browser shrinks the window for its keyboard.
+export { View as default } from 'react-native'

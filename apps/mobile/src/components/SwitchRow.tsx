@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { cn } from '@/lib/cn'
+import Text from './Text'
+
+interface SwitchRowProps {
+  label: string
+  hint?: string
+  aside?: ReactNode
+  isOn: boolean
+  onChange: (isOn: boolean) => void
+}
+
+/** The whole row is the switch, so that its target is large. */
+export default function SwitchRow({ label, hint, aside, isOn, onChange }: SwitchRowProps): ReactElement {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
+    >
+      <View className="flex-1">
+        <Text>{label}</Text>
+        {hint ? <Text variant="meta">{hint}</Text> : null}
+      </View>
+      {aside}
+      <View className={cn('w-12 rounded-full p-0.5', isOn ? 'bg-fill items-end' : 'bg-line-strong items-start')}>
+        <View className="bg-on-fill size-6 rounded-full" />
+      </View>
+    </Pressable>
+  )
+}

@@ -1,8 +1,0 @@
-import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import Badge from '@/components/commons/Badge'
-
-export default function ProBadge(): ReactElement {
-  const { t } = useTranslation()
-  return <Badge tone="cream" icon="star" label={t('common.pro')} />
-}

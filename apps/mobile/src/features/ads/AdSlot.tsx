@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import { goTo } from '@/lib/navigation'
+import { useIsPro } from '@/lib/session'
+
+/** The house banner above the tab bar. Gone for Pro. Like the tab bar, it keeps its height at any text size. */
+export default function AdSlot(): ReactElement | null {
+  const { t } = useTranslation()
+  if (useIsPro()) return null
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('account.ad.mark')}: ${t('account.ad.text')}`}
+      onPress={() => goTo('Paywall')}
+      className="border-cream-line bg-cream h-[44px] border-t active:opacity-70"
+    >
+      <View className="max-w-page w-full flex-1 flex-row items-center gap-[8px] self-center px-[16px]">
+        <Text
+          variant="label"
+          allowFontScaling={false}
+          className="border-on-cream text-on-cream rounded-sm border px-[4px] text-[11px] leading-[16px]"
+        >
+          {t('account.ad.mark')}
+        </Text>
+        <Text allowFontScaling={false} numberOfLines={1} className="text-on-cream flex-1 text-[14px] leading-[20px]">
+          {t('account.ad.text')}
+        </Text>
+        <Icon name="chevron-forward" size={16} color="on-cream" />
+      </View>
+    </Pressable>
+  )
+}

@@ -1,0 +1,8 @@
+export { default as BoostService } from './BoostService'
+export { default as BoostedBadge } from './components/BoostedBadge'
+export { default as BoostPanel } from './components/BoostPanel'
+export { default as BoostSheet } from './components/BoostSheet'
+export { default as Countdown } from './components/Countdown'
+export { noteView } from './tradeViews'
+export { boostEndTimeOf, useIsBoosted } from './useIsBoosted'
+export { useTradeOpened } from './useTradeOpened'

@@ -1,0 +1,1 @@
+export { NO_SIDES, addToDraft, currentDraft, setDraft } from './draft'

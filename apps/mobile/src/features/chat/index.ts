@@ -1,0 +1,2 @@
+export { default as ChatService } from './ChatService'
+export { useUnreadCount } from './useUnreadCount'

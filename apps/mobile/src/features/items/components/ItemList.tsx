@@ -1,0 +1,33 @@
+import type { Item } from '@pet-trade/core'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useLayoutEffect, useRef, type ReactElement } from 'react'
+import List from '@/components/List'
+
+export interface ItemListProps {
+  items: Item[]
+  renderRow: (item: Item) => ReactElement
+  /** The least height of a row. */
+  rowHeight: number
+  /** The list returns to its top when this changes: the search text and the filters. */
+  listing: string
+  header?: ReactElement | null
+  empty: ReactElement
+  footer?: ReactElement
+}
+
+/** Search results, which change on every keystroke. Rows have no keys, so that each is reused in its place. */
+export default function ItemList({ items, renderRow, listing, header, empty, footer }: ItemListProps): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null)
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing])
+  return (
+    <List
+      ref={list}
+      data={items}
+      renderItem={({ item }) => renderRow(item)}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+    />
+  )
+}

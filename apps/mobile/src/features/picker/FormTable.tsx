@@ -1,0 +1,55 @@
+import { FORMS, partsOf, VARIANTS, type Form, type FormValues } from '@pet-trade/core'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import Text from '@/components/Text'
+import { valueText } from '@/features/items'
+import { cn } from '@/lib/cn'
+
+interface FormTableProps {
+  values: FormValues
+  /** With one, the table is a choice among forms. Without, each form is a button. */
+  chosen?: Form
+  onChoose: (form: Form) => void
+}
+
+/** A pet's twelve forms with their values, a row for each variant. */
+function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
+  const { t } = useTranslation()
+
+  const cell = (form: Form): ReactElement => {
+    const isOn = form === chosen
+    return (
+      <Pressable
+        key={form}
+        role={chosen ? 'radio' : 'button'}
+        aria-checked={chosen && isOn}
+        aria-label={`${form}, ${valueText(values[form])}`}
+        onPress={() => onChoose(form)}
+        className={cn(
+          'min-h-12 min-w-[22%] grow items-center justify-center rounded-lg p-1 active:opacity-70',
+          isOn ? 'bg-fill' : 'bg-tint'
+        )}
+      >
+        <Text variant="caption" className={cn(isOn && 'text-on-fill')}>
+          {form}
+        </Text>
+        <Text variant="figure" className={cn('text-sm', isOn && 'text-on-fill')}>
+          {valueText(values[form])}
+        </Text>
+      </Pressable>
+    )
+  }
+
+  return (
+    <View role={chosen ? 'radiogroup' : 'group'} aria-label={t('picker.forms')} className="gap-1.5">
+      {VARIANTS.map((variant) => (
+        <View key={variant} className="flex-row flex-wrap gap-1.5">
+          {FORMS.filter((form) => partsOf(form).variant === variant).map(cell)}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+export default memo(FormTable)

@@ -1,0 +1,73 @@
+import type { Form, Item, ValueSet } from '@pet-trade/core'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import IconButton from '@/components/IconButton'
+import Text from '@/components/Text'
+import { formedName, ItemTile, kindText, valueText } from '@/features/items'
+import AddedCount from './AddedCount'
+import FormTable from './FormTable'
+import { toggleFavourite, usePickerMemory } from './pickerMemory'
+
+interface PickerRowProps {
+  item: Item
+  form: Form
+  /** Null when only the item matters: no value and no forms. */
+  valueSet: ValueSet | null
+  isOpen: boolean
+  onOpen: (itemId: string | null) => void
+  onPick: (item: Item, form: Form) => void
+}
+
+function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowProps): ReactElement {
+  const { t } = useTranslation()
+  const isFavourite = usePickerMemory(({ favourites }) => favourites.includes(item.id))
+  const value = valueSet && valueText(item[valueSet][form])
+
+  return (
+    <View className="border-line bg-surface rounded-xl border">
+      <View className="flex-row items-center">
+        <Pressable
+          role="button"
+          onPress={() => onPick(item, form)}
+          className="flex-1 flex-row items-center gap-3 py-2 pl-2 active:opacity-60"
+        >
+          <View className="relative">
+            <ItemTile item={item} form={valueSet ? form : 'NP'} size={44} />
+            <AddedCount itemId={item.id} form={form} />
+          </View>
+          <View className="flex-1">
+            <Text variant="label">{value ? formedName(item, form) : item.name}</Text>
+            <Text variant="caption">
+              {value && <Text variant="figure" className="text-base">{`${value}  `}</Text>}
+              {kindText(item)}
+            </Text>
+          </View>
+        </Pressable>
+        {valueSet && item.category === 'pet' && (
+          <IconButton
+            icon={isOpen ? 'chevron-up' : 'chevron-down'}
+            label={t('picker.allForms', { name: item.name })}
+            aria-expanded={isOpen}
+            onPress={() => onOpen(isOpen ? null : item.id)}
+          />
+        )}
+        <IconButton
+          role="checkbox"
+          aria-checked={isFavourite}
+          icon={isFavourite ? 'star' : 'star-outline'}
+          color={isFavourite ? 'on-cream' : 'line-strong'}
+          label={t('picker.favourite', { name: item.name })}
+          onPress={() => toggleFavourite(item.id)}
+        />
+      </View>
+      {valueSet && isOpen && (
+        <View className="px-2 pb-2">
+          <FormTable values={item[valueSet]} onChoose={(chosen) => onPick(item, chosen)} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+export default memo(PickerRow)

@@ -1,0 +1,70 @@
+import { FLAG_REASONS, type FlagKind, type FlagReason } from '@pet-trade/core'
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import OfflineNotice from '@/components/OfflineNotice'
+import PillGroup from '@/components/PillGroup'
+import Section from '@/components/Section'
+import Sheet from '@/components/Sheet'
+import Text from '@/components/Text'
+import { messageOf } from '@/lib/api/errors'
+import { useIsOffline } from '@/lib/connection'
+import { useMe } from '@/lib/session'
+import { toast } from '@/lib/toasts'
+import { refetchModerated, sendFlag, settleCase } from './api'
+
+interface ReportSheetProps {
+  kind: FlagKind
+  targetId: string
+  onClose: () => void
+}
+
+/** Reports a trade or a message to the moderators. A moderator can hide it in the same step. */
+export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const [reason, setReason] = useState<FlagReason | null>(null)
+  const isOffline = useIsOffline()
+  const isModerator = useMe()?.role === 'moderator'
+
+  const send = useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: async (step: 'report' | 'hide') => {
+      const { caseId } = await sendFlag({ kind, targetId, reason: reason! })
+      if (step === 'hide') await settleCase(caseId, 'hide').then(refetchModerated)
+    },
+    onSuccess: (_nothing, step) => {
+      toast.success(t(step === 'hide' ? 'scams.flag.hidden' : 'scams.form.sent'))
+      onClose()
+    },
+  })
+
+  const button = (step: 'report' | 'hide'): ReactElement => (
+    <Button
+      variant={step === 'hide' ? 'danger' : 'primary'}
+      label={t(step === 'hide' ? 'scams.flag.hideNow' : 'scams.form.send')}
+      disabled={!reason || isOffline}
+      isBusy={send.isPending && send.variables === step}
+      onPress={() => send.mutate(step)}
+    />
+  )
+
+  return (
+    <Sheet title={t(`scams.flag.titles.${kind}`)} onClose={onClose} footer={button('report')}>
+      <OfflineNotice message={t('scams.flag.offline')} />
+      {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
+      <Section title={t('scams.flag.why')}>
+        <PillGroup
+          label={t('scams.flag.why')}
+          options={FLAG_REASONS}
+          value={reason}
+          labelOf={(option) => t(`scams.flag.reasons.${option}`)}
+          onChange={setReason}
+        />
+      </Section>
+      <Text variant="meta">{t('scams.flag.note')}</Text>
+      {isModerator && button('hide')}
+    </Sheet>
+  )
+}

@@ -1,0 +1,2 @@
+export { refetchModerated, settleCase } from './api'
+export { default as ReportSheet } from './ReportSheet'

@@ -1,0 +1,113 @@
+import {
+  formOf,
+  lineKeyOf,
+  lineValueOf,
+  MAX_QUANTITY,
+  partsOf,
+  replaceLine,
+  withoutLine,
+  type Form,
+  type TradeLine,
+  type ValueSet,
+} from '@pet-trade/core'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Badge from '@/components/Badge'
+import Button from '@/components/Button'
+import IconButton from '@/components/IconButton'
+import Sheet from '@/components/Sheet'
+import Text from '@/components/Text'
+import { shownItem, useCatalogue, valueText } from '@/features/items'
+import { FormTable } from '@/features/picker'
+import LineTile from '@/features/sides/LineTile'
+import { useStableCallback } from '@/lib/hooks/useStableCallback'
+import { toast } from '@/lib/toasts'
+
+interface SlotEditorProps {
+  lines: TradeLine[]
+  /** The line that was tapped. The editor follows it as its form changes. */
+  opened: TradeLine
+  valueSet?: ValueSet
+  onChange: (lines: TradeLine[]) => void
+  onClose: () => void
+  move?: { label: string; run: (line: TradeLine) => void }
+  /** Shown above the buttons: the running verdict. */
+  summary?: ReactNode
+}
+
+/** Changes a line's form and quantity, or takes it away. Each tap counts at once. */
+export default function SlotEditor({
+  lines,
+  opened,
+  valueSet = 'values',
+  onChange,
+  onClose,
+  move,
+  summary,
+}: SlotEditorProps): ReactElement {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const [edited, setEdited] = useState(opened)
+  const line = lines.find((other) => lineKeyOf(other) === lineKeyOf(edited)) ?? edited
+  const item = catalogue.byId.get(line.itemId)
+
+  const change = (parts: Partial<TradeLine>): void => {
+    const changed = replaceLine(lines, line, { ...line, ...parts })
+    if (typeof changed === 'string') return toast.error(t(`trade.refusals.${changed}`))
+    setEdited({ ...line, ...parts })
+    onChange(changed)
+  }
+
+  const chooseForm = useStableCallback((form: Form) => change(partsOf(form)))
+
+  const remove = (): void => {
+    onChange(withoutLine(lines, line))
+    onClose()
+  }
+
+  return (
+    <Sheet
+      title={shownItem(line.itemId, catalogue).name}
+      onClose={onClose}
+      footer={
+        <>
+          {summary}
+          <View className="flex-row flex-wrap gap-2">
+            <Button variant="danger" icon="trash-outline" label={t('trade.side.remove')} onPress={remove} className="grow" />
+            <Button label={t('common.done')} onPress={onClose} className="grow-2" />
+          </View>
+        </>
+      }
+    >
+      <View className="flex-row flex-wrap items-center gap-3 pt-1">
+        <LineTile line={line} size={60} />
+        <View className="grow items-start">
+          <Text variant="figure" className="text-2xl">
+            {valueText(lineValueOf(line, catalogue, valueSet))}
+          </Text>
+          {valueSet === 'values' && item?.estimatedForms.includes(formOf(line)) && <Badge label={t('item.estimate')} />}
+        </View>
+        <View role="group" aria-label={t('trade.side.quantity')} className="bg-tint flex-row items-center rounded-full">
+          <IconButton
+            icon="remove"
+            label={t('trade.side.fewer')}
+            disabled={line.qty === 1}
+            onPress={() => change({ qty: line.qty - 1 })}
+          />
+          <Text variant="figure" aria-live="polite" className="min-w-5 text-center">
+            {line.qty}
+          </Text>
+          <IconButton
+            icon="add"
+            label={t('trade.side.more')}
+            disabled={line.qty === MAX_QUANTITY}
+            onPress={() => change({ qty: line.qty + 1 })}
+          />
+        </View>
+      </View>
+      {item?.category === 'pet' && <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={chooseForm} />}
+      {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(line)} />}
+    </Sheet>
+  )
+}

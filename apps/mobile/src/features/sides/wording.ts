@@ -1,0 +1,30 @@
+export const trade = {
+  sides: { give: 'You give', get: 'You get' },
+  verdicts: { win: 'Win', fair: 'Fair', lose: 'Lose' },
+  noVerdict: 'No verdict',
+  statuses: {
+    open: 'Open',
+    pending: 'Pending',
+    completed: 'Completed',
+    closed: 'Closed',
+    hidden: 'Hidden',
+    accepted: 'Accepted',
+    declined: 'Declined',
+    withdrawn: 'Withdrawn',
+  },
+  side: {
+    add: 'Add to {{side}}',
+    full: 'Full: {{max}} slots a side',
+    quantity: 'Quantity',
+    fewer: 'One fewer',
+    more: 'One more',
+    remove: 'Remove',
+    moveTo: 'Move to “{{side}}”',
+    chooser: 'Side to add to',
+    otherFull: 'The other side is full: a trade holds 9 different items a side.',
+  },
+  refusals: {
+    sideFull: 'This side is full: a trade holds 9 different items a side.',
+    stackFull: 'A slot holds at most 9 of the same item.',
+  },
+} as const

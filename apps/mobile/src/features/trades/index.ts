@@ -1,0 +1,2 @@
+export { default as MyOffersList } from './components/MyOffersList'
+export { default as TradeCard } from './components/TradeCard'

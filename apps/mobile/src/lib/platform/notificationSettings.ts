@@ -1,0 +1,8 @@
+import { createSavedStore } from '@/lib/storage/savedStore'
+import type { NotificationKind } from './pushGateway'
+
+export const useNotificationSettings = createSavedStore<Record<NotificationKind, boolean>>('notification-settings', {
+  reminders: true,
+  boosts: true,
+  chat: true,
+})
