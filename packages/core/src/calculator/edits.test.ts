@@ -1,19 +1,20 @@
 import { expect, test } from 'vitest'
-import { lineOf, moveLine, replaceLine } from '../index'
+import { lineOf, moveLine, replaceLine, withoutLine } from '../index'
 
 const [owl, neonOwl, crow] = [lineOf('owl', 'FR', 2), lineOf('owl', 'NFR', 7), lineOf('crow')]
 
 test('a changed line keeps its slot', () => {
-  expect(replaceLine([owl, crow], owl, lineOf('owl', 'M', 3))).toEqual([lineOf('owl', 'M', 3), crow])
+  expect(replaceLine([owl, crow], 0, lineOf('owl', 'M', 3))).toEqual([lineOf('owl', 'M', 3), crow])
 })
 
-test('a line that becomes the twin of another stacks on it, up to 9', () => {
-  expect(replaceLine([owl, crow, neonOwl], owl, lineOf('owl', 'NFR', 2))).toEqual([crow, lineOf('owl', 'NFR', 9)])
-  expect(replaceLine([owl, neonOwl], owl, lineOf('owl', 'NFR', 3))).toBe('stackFull')
+test('editing a slot never changes another, even its twin', () => {
+  const twins = replaceLine([owl, neonOwl], 0, lineOf('owl', 'NFR', 2))
+  expect(replaceLine(twins, 0, owl)).toEqual([owl, neonOwl])
+  expect(withoutLine(twins, 0)).toEqual([neonOwl])
 })
 
 test('a line moves across whole, or not at all', () => {
-  expect(moveLine({ give: [owl, crow], get: [owl] }, 'give', owl)).toEqual({ give: [crow], get: [lineOf('owl', 'FR', 4)] })
+  expect(moveLine({ give: [owl, crow], get: [owl] }, 'give', 0)).toEqual({ give: [crow], get: [lineOf('owl', 'FR', 4)] })
   const full = [...'abcdefghi'].map((id) => lineOf(id))
-  expect(moveLine({ give: full, get: [owl] }, 'get', owl)).toBe('sideFull')
+  expect(moveLine({ give: full, get: [owl] }, 'get', 0)).toBe('sideFull')
 })

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest'
 import { aCatalogue, anItem } from '../testing/items'
 import { appraise } from './appraisal'
 import { addLine, lineOf } from './lines'
+import { itemsKeyOf } from './offers'
 
 const catalogue = aCatalogue(anItem('Owl', { FR: 100, NFR: 300 }), anItem('Crow', 50))
 
@@ -16,9 +17,14 @@ test('gives no verdict for an empty side or an unlisted form', () => {
   expect(appraise({ give: [lineOf('crow')], get: [mega] }, catalogue)).toMatchObject({ verdict: null, unlisted: [mega] })
 })
 
-test('stacks the same item and form to nine, in nine slots', () => {
+test('a stack runs on into the next slot, as far as the ninth', () => {
   expect(addLine([lineOf('owl', 'FR', 8)], lineOf('owl', 'FR'))).toEqual([lineOf('owl', 'FR', 9)])
-  expect(addLine([lineOf('owl', 'FR', 9)], lineOf('owl', 'FR'))).toBe('stackFull')
+  const owls = (qty) => lineOf('owl', 'FR', qty)
+  expect(addLine([owls(8), lineOf('crow')], owls(15))).toEqual([owls(9), lineOf('crow'), owls(9), owls(5)])
+  expect(addLine([], owls(81))).toHaveLength(9)
+  expect(addLine([], owls(82))).toBe('sideFull')
+  expect(itemsKeyOf([owls(9), owls(6)])).toBe(itemsKeyOf([owls(7), owls(8)]))
+  expect(itemsKeyOf([owls(9), owls(6)])).not.toBe(itemsKeyOf([owls(9)]))
   const full = Array.from({ length: 9 }, (_, index) => lineOf(`pet-${index}`))
   expect(addLine(full, lineOf('owl'))).toBe('sideFull')
   expect(addLine(full, lineOf('pet-0'))).toHaveLength(9)

@@ -22,13 +22,30 @@ export const lineOf = (itemId: string, form: Form = 'NP', qty = 1): TradeLine =>
 /** Lines with the same key stack. */
 export const lineKeyOf = (line: TradeLine): string => `${line.itemId}:${formOf(line)}`
 
-export type AddRefusal = 'sideFull' | 'stackFull'
+/** One line for each item and form, with its whole quantity, however it was split between slots. */
+export const stacksOf = (lines: TradeLine[]): TradeLine[] => {
+  const stacks = new Map<string, TradeLine>()
+  for (const line of lines) stacks.set(lineKeyOf(line), { ...line, qty: line.qty + (stacks.get(lineKeyOf(line))?.qty ?? 0) })
+  return [...stacks.values()]
+}
 
-/** Stacks the line on its twin or takes a free slot. Returns the reason when it does not fit. */
+/** Tops up the line's twins, and runs on into as many new slots as it needs. It may pass the ninth: see `addLine`. */
+export const withLine = (lines: TradeLine[], added: TradeLine): TradeLine[] => {
+  let left = added.qty
+  const topUp = (line: TradeLine): TradeLine => {
+    const taken = Math.min(left, MAX_QUANTITY - line.qty)
+    left -= taken
+    return taken > 0 ? { ...line, qty: line.qty + taken } : line
+  }
+  const slots = lines.map((line) => (lineKeyOf(line) === lineKeyOf(added) ? topUp(line) : line))
+  while (left > 0) slots.push(topUp({ ...added, qty: 0 }))
+  return slots
+}
+
+export type AddRefusal = 'sideFull'
+
+/** As `withLine`, but refuses what the nine slots cannot hold. */
 export const addLine = (lines: TradeLine[], added: TradeLine): TradeLine[] | AddRefusal => {
-  const twin = lines.find((line) => lineKeyOf(line) === lineKeyOf(added))
-  const qty = added.qty + (twin?.qty ?? 0)
-  if (qty > MAX_QUANTITY) return 'stackFull'
-  if (twin) return lines.map((line) => (line === twin ? { ...line, qty } : line))
-  return lines.length < MAX_LINES ? [...lines, added] : 'sideFull'
+  const slots = withLine(lines, added)
+  return slots.length > MAX_LINES ? 'sideFull' : slots
 }

@@ -62,7 +62,7 @@ describe('the picker', () => {
     expect(currentDraft()).toEqual({ give: [fr('crow'), fr('parrot'), lineOf('turtle', 'N')], get: [fr('crow')] })
   })
 
-  test('says why a full side or a full slot takes no more', async () => {
+  test('says why a full side takes no more', async () => {
     const get = [fr('owl', 9), ...['NP', 'F', 'R', 'N', 'NF', 'NR', 'M', 'MF'].map((form) => lineOf('dog', form))]
     await openCalculator({ give: [], get })
     expect(screen.getByText('Full: 9 slots a side')).toBeOnTheScreen()
@@ -71,7 +71,6 @@ describe('the picker', () => {
     await tap('FR Crow')
     expect(screen.getByText(/This side is full/)).toBeOnTheScreen()
     await tap('FR Owl')
-    expect(screen.getByText(/at most 9 of the same item/)).toBeOnTheScreen()
     expect(currentDraft().get).toEqual(get)
   })
 

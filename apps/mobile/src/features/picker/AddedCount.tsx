@@ -1,4 +1,4 @@
-import { formOf, type TradeLine } from '@pet-trade/core'
+import { formOf, stacksOf, type TradeLine } from '@pet-trade/core'
 import { createContext, useContext, type ReactElement } from 'react'
 import { Text } from 'react-native'
 import type { Choice } from './pickerMemory'
@@ -8,7 +8,7 @@ export const AddedLines = createContext<TradeLine[] | undefined>(undefined)
 
 /** How many of a choice the side holds, on the corner of its tile. */
 export default function AddedCount({ itemId, form }: Choice): ReactElement | null {
-  const qty = useContext(AddedLines)?.find((line) => line.itemId === itemId && formOf(line) === form)?.qty
+  const qty = stacksOf(useContext(AddedLines) ?? []).find((line) => line.itemId === itemId && formOf(line) === form)?.qty
   if (!qty) return null
   return (
     <Text

@@ -21,10 +21,9 @@ export const trade = {
     remove: 'Remove',
     moveTo: 'Move to “{{side}}”',
     chooser: 'Side to add to',
-    otherFull: 'The other side is full: a trade holds 9 different items a side.',
+    otherFull: 'The other side is full: it has 9 slots.',
   },
   refusals: {
-    sideFull: 'This side is full: a trade holds 9 different items a side.',
-    stackFull: 'A slot holds at most 9 of the same item.',
+    sideFull: 'This side is full: it has 9 slots.',
   },
 } as const

@@ -27,9 +27,15 @@ export interface Gap {
 export const offCentre = (units: number, { min, max }: Gap): number => Math.abs(2 * units - min - max) / Math.max(max - min, 1)
 
 const removeLine = (lines: TradeLine[], removed: TradeLine): TradeLine[] | null => {
-  const twin = lines.find((line) => lineKeyOf(line) === lineKeyOf(removed))
-  if (!twin || twin.qty < removed.qty) return null
-  return lines.map((line) => (line === twin ? { ...line, qty: line.qty - removed.qty } : line)).filter(({ qty }) => qty > 0)
+  const kept = [...lines]
+  let left = removed.qty
+  for (let at = lines.length - 1; at >= 0; at--) {
+    const line = lines[at]!
+    if (lineKeyOf(line) !== lineKeyOf(removed)) continue
+    kept[at] = { ...line, qty: line.qty - left }
+    left = Math.max(left - line.qty, 0)
+  }
+  return left > 0 ? null : kept.filter(({ qty }) => qty > 0)
 }
 
 /** The trade after the fix. A fix that no longer fits, because the trade has changed since, returns `sides` itself. */

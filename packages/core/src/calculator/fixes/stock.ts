@@ -1,5 +1,14 @@
 import type { Catalogue, ValueSet } from '../../catalogue/item'
-import { lineKeyOf, MAX_LINES, MAX_QUANTITY, otherSide, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
+import {
+  lineKeyOf,
+  MAX_LINES,
+  MAX_QUANTITY,
+  otherSide,
+  stacksOf,
+  type Side,
+  type TradeLine,
+  type TradeSides,
+} from '../../trades/lines'
 import { formOf } from '../../values/forms'
 import { candidatesOf, type Candidate } from './candidates'
 
@@ -22,11 +31,7 @@ export interface StockRequest {
 /** Handing back what the other side offers evens a trade, but nobody does it. */
 const MIRROR_ODDITY = 12
 
-const countsOf = (lines: TradeLine[]): Map<string, TradeLine> => {
-  const counts = new Map<string, TradeLine>()
-  for (const line of lines) counts.set(lineKeyOf(line), { ...line, qty: line.qty + (counts.get(lineKeyOf(line))?.qty ?? 0) })
-  return counts
-}
+const countsOf = (lines: TradeLine[]): Map<string, TradeLine> => new Map(stacksOf(lines).map((line) => [lineKeyOf(line), line]))
 
 /** Gives a look-up of what the side can take: all such owned pets whose value passes a test, then up to `limit` other items. */
 export const stockOf = ({ sides, side, catalogue, set, owned }: StockRequest) => {

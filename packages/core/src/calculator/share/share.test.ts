@@ -48,7 +48,11 @@ test('a code that is cut short or has a changed character is refused', () => {
 
 test('a code for more than the grids hold is refused', () => {
   expect(decodeTrade(encodeTrade({ give: FORMS.map((form) => lineOf('owl', form)), get: [] }), catalogue)).toBeNull()
-  expect(decodeTrade(encodeTrade({ give: [lineOf('owl', 'NP', 9), lineOf('owl')], get: [] }), catalogue)).toBeNull()
+})
+
+test('a stack that fills several slots keeps them', () => {
+  const sides = { give: [lineOf('owl', 'NP', 9), lineOf('ox'), lineOf('owl')], get: [] }
+  expect(decodeTrade(encodeTrade(sides), catalogue).sides).toEqual(sides)
 })
 
 test('random text is no code', () => {

@@ -1,5 +1,5 @@
 import { formsOf, type Catalogue } from '../../catalogue/item'
-import { addLine, lineOf, SIDES, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
+import { lineOf, MAX_LINES, SIDES, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
 import { FORMS, formOf } from '../../values/forms'
 
 /*
@@ -35,14 +35,13 @@ export const encodeTrade = ({ give, get }: TradeSides): string => {
 }
 
 const decodeSide = (text: string): TradeLine[] | null => {
-  let lines: TradeLine[] = []
+  const lines: TradeLine[] = []
   for (const part of text ? text.split(/(?=[A-L])/) : []) {
     const [, letter, qty, id] = LINE.exec(part) ?? []
-    const added = letter && id && addLine(lines, lineOf(unescapeId(id), FORMS[FORM_LETTERS.indexOf(letter)], Number(qty)))
-    if (!Array.isArray(added)) return null
-    lines = added
+    if (!letter || !id) return null
+    lines.push(lineOf(unescapeId(id), FORMS[FORM_LETTERS.indexOf(letter)], Number(qty)))
   }
-  return lines
+  return lines.length > MAX_LINES ? null : lines
 }
 
 export interface DecodedTrade {

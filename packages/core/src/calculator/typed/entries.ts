@@ -1,4 +1,4 @@
-import { addLine, lineKeyOf, MAX_QUANTITY, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
+import { addLine, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
 import type { Form } from '../../values/forms'
 
 export type QuestionReason =
@@ -67,8 +67,7 @@ export const fitEntries = (entries: TypedEntry[]): { entries: TypedEntry[]; line
       lines = added
       return entry
     }
-    const room = MAX_QUANTITY - (lines.find((line) => lineKeyOf(line) === lineKeyOf(entry.line))?.qty ?? 0)
-    return question(added, entry.text, { options: added === 'stackFull' && room > 0 ? [{ ...entry.line, qty: room }] : [] })
+    return question(added, entry.text)
   })
   return { entries: fitted, lines }
 }

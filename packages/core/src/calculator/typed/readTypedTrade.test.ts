@@ -139,7 +139,7 @@ test.each([
   ["owl for crow (I'm the owl)", "NP Owl > unknown?crow (I'm the owl)"],
   ['big hat for luminous owl', 'unknown?big hat > N Owl'],
   ['neon safari egg for owl', 'notAPet?neon safari egg > NP Owl'],
-  ['12 ride pots for 5 owls + 5 owls', 'stackFull?12 ride pots > 5x NP Owl, stackFull?5 owls'],
+  ['12 ride pots for 5 owls + 5 owls', '12x Ride-A-Pet Potion > 5x NP Owl, 5x NP Owl'],
   ['owl, crow', 'NP Owl, NP Crow > noSides?'],
   ['owl\ncrow\ncow', 'NP Owl, NP Crow, NP Cow > noSides?'],
   ['Me:\nowl\ncrow', 'NP Owl, NP Crow > noSides?'],
@@ -165,7 +165,7 @@ test('asks about a tenth line', () => {
 })
 
 test('a question offers lines in the typed form and count, and an answer settles it', () => {
-  const trade = readTypedTrade('2 fr shadw, adds, fr shadow for 12 ride pots, mr wiskerpips', catalogue)
+  const trade = readTypedTrade('2 fr shadw, adds, fr shadow for 9 ride potoin, mr wiskerpips', catalogue)
   expect(trade.give[0].options).toEqual([lineOf('shadow-dragon', 'FR', 2)])
   expect(trade.get.map(({ options }) => options)).toEqual([[lineOf('ride-a-pet-potion', 'NP', 9)], [lineOf('mr-whiskerpips')]])
 

@@ -18,10 +18,9 @@ export default function DraftSlotEditor({ trade, side, line, onClose }: DraftSlo
   const { t } = useTranslation()
   const { sides, reading } = trade
 
-  const move = (moved: TradeLine): void => {
-    const after = moveLine(sides, side, moved)
-    if (typeof after === 'string')
-      return toast.error(t(after === 'sideFull' ? 'trade.side.otherFull' : 'trade.refusals.stackFull'))
+  const move = (slot: number): void => {
+    const after = moveLine(sides, side, slot)
+    if (after === 'sideFull') return toast.error(t('trade.side.otherFull'))
     editDraft(after)
     onClose()
   }

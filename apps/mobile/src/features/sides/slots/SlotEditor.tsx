@@ -1,6 +1,5 @@
 import {
   formOf,
-  lineKeyOf,
   lineValueOf,
   MAX_QUANTITY,
   partsOf,
@@ -22,16 +21,15 @@ import { shownItem, useCatalogue, valueText } from '@/features/items'
 import { FormTable } from '@/features/picker'
 import LineTile from '@/features/sides/LineTile'
 import { useStableCallback } from '@/lib/hooks/useStableCallback'
-import { toast } from '@/lib/toasts'
 
 interface SlotEditorProps {
   lines: TradeLine[]
-  /** The line that was tapped. The editor follows it as its form changes. */
+  /** The line that was tapped. The editor stays on its slot. */
   opened: TradeLine
   valueSet?: ValueSet
   onChange: (lines: TradeLine[]) => void
   onClose: () => void
-  move?: { label: string; run: (line: TradeLine) => void }
+  move?: { label: string; run: (slot: number) => void }
   /** Shown above the buttons: the running verdict. */
   summary?: ReactNode
 }
@@ -48,21 +46,16 @@ export default function SlotEditor({
 }: SlotEditorProps): ReactElement {
   const { t } = useTranslation()
   const catalogue = useCatalogue()
-  const [edited, setEdited] = useState(opened)
-  const line = lines.find((other) => lineKeyOf(other) === lineKeyOf(edited)) ?? edited
+  const [slot] = useState(lines.indexOf(opened))
+  const line = lines[slot] ?? opened
   const item = catalogue.byId.get(line.itemId)
 
-  const change = (parts: Partial<TradeLine>): void => {
-    const changed = replaceLine(lines, line, { ...line, ...parts })
-    if (typeof changed === 'string') return toast.error(t(`trade.refusals.${changed}`))
-    setEdited({ ...line, ...parts })
-    onChange(changed)
-  }
+  const change = (parts: Partial<TradeLine>): void => onChange(replaceLine(lines, slot, { ...line, ...parts }))
 
   const chooseForm = useStableCallback((form: Form) => change(partsOf(form)))
 
   const remove = (): void => {
-    onChange(withoutLine(lines, line))
+    onChange(withoutLine(lines, slot))
     onClose()
   }
 
@@ -107,7 +100,7 @@ export default function SlotEditor({
         </View>
       </View>
       {item?.category === 'pet' && <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={chooseForm} />}
-      {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(line)} />}
+      {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(slot)} />}
     </Sheet>
   )
 }

@@ -1,4 +1,4 @@
-import { formOf, lineKeyOf, SIDES } from '@pet-trade/core'
+import { formOf, SIDES } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -16,9 +16,9 @@ export default function Breakdown({ trade: { sides, explanation, reading } }: { 
   const { t } = useTranslation()
   return (
     <>
-      {explanation.falling.map(({ side, line, percent }) => (
+      {explanation.falling.map(({ side, line, percent }, at) => (
         <Notice
-          key={side + lineKeyOf(line)}
+          key={at}
           tone={side === 'get' ? 'warn' : 'brand'}
           icon="trending-down"
           message={t(`calculator.context.falling.${side}`, {
@@ -40,7 +40,7 @@ export default function Breakdown({ trade: { sides, explanation, reading } }: { 
             <Text variant="figure">{totalText(sides, side, explanation, reading)}</Text>
           </View>
           {sides[side].map((line, at) => (
-            <LineShare key={lineKeyOf(line)} line={line} share={explanation.shares[side][at] ?? null} reading={reading} />
+            <LineShare key={at} line={line} share={explanation.shares[side][at] ?? null} reading={reading} />
           ))}
         </Card>
       ))}

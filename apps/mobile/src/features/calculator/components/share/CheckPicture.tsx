@@ -1,4 +1,4 @@
-import { lineKeyOf, SIDES } from '@pet-trade/core'
+import { lineKeyOf, SIDES, stacksOf } from '@pet-trade/core'
 import type { ReactElement, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -41,7 +41,7 @@ export default function CheckPicture({ trade, ref }: { trade: PricedTrade; ref: 
               <Text variant="label">{t(`trade.sides.${side}`)}</Text>
               <Text variant="figure">{totalText(sides, side, explanation, reading)}</Text>
             </View>
-            {sides[side].map((line) => (
+            {stacksOf(sides[side]).map((line) => (
               <View key={lineKeyOf(line)} className="flex-row items-center gap-2">
                 <LineTile line={line} size={44} />
                 <Text variant="caption" className="text-ink flex-1">
