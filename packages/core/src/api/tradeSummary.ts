@@ -24,6 +24,8 @@ export const tradeSummarySchema = z.object({
   owner: userSummarySchema,
   give: z.array(tradeLineSchema),
   get: z.array(tradeLineSchema),
+  /** The accepted offer's items, which take the place of `get`. */
+  agreed: z.array(tradeLineSchema).nullable(),
   note: z.string().nullable(),
   status: z.enum(TRADE_STATUSES),
   /** Null unless a boost is running. */

@@ -1,7 +1,7 @@
 import { MAX_LINES, OFFER_STATUSES, TRADE_STATUSES, VERDICTS, type TradeLine } from '@pet-trade/core'
 import { sql, type SQL } from 'drizzle-orm'
-import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
-import { ownedBy } from './accounts'
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { ownedBy, users } from './accounts'
 import { sequence, time, units } from './columns'
 
 const lines = () => jsonb().$type<TradeLine[]>().notNull()
@@ -19,9 +19,13 @@ export const trades = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     seq: sequence(),
-    ownerId: ownedBy(),
+    /** Null on a completed trade whose owner has deleted their account. It is kept for the partner alone. */
+    ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     give: lines(),
+    /** Empty on a post that is taking offers. */
     get: lines(),
+    /** The accepted offer's items, which take the place of `get` for as long as the deal stands. */
+    agreed: jsonb().$type<TradeLine[]>(),
     note: text(),
     status: text({ enum: TRADE_STATUSES }).notNull().default('open'),
     boostedUntil: time(),
@@ -57,7 +61,7 @@ export const trades = pgTable(
     }),
   ]
 )
-export type TradeRow = typeof trades.$inferSelect
+export type TradeRow = typeof trades.$inferSelect & { ownerId: string }
 
 export const tradeRef = () =>
   uuid()
@@ -73,6 +77,8 @@ export const offers = pgTable(
     fromUserId: ownedBy(),
     items: lines(),
     status: text({ enum: OFFER_STATUSES }).notNull().default('pending'),
+    /** Stays true when the deal is called off. */
+    wasAccepted: boolean().notNull().default(false),
     idempotencyKey: text(),
     createdAt: time().notNull(),
   },

@@ -31,5 +31,5 @@ export const endBoostsOfUsername = async (tx: Db, usernameKey: string, now: Date
     .orderBy(trades.id)
     .for('no key update')
   for (const { id } of boosted) await endBoost(tx, id, now)
-  return boosted.map(({ ownerId }) => ownerId)
+  return boosted.map(({ ownerId }) => ownerId!)
 }

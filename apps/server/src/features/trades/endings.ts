@@ -60,7 +60,7 @@ const closeNextDue = async (context: Context, status: TradeStatus, now: Date): P
     .orderBy(trades.closesAt)
     .limit(1)
     .for('no key update', { skipLocked: true })
-  return due ? [due.ownerId, ...(await close(context, due.id, due.closesAt))] : null
+  return due ? [due.ownerId!, ...(await close(context, due.id, due.closesAt))] : null
 }
 
 /** A trade reads as closed from its closing time. This records it, and tells the players. */

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm'
 import { isBlockedBetween, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
-import { offers, type OfferRow } from '#server/db/schema/trades'
+import { offers, trades, type OfferRow } from '#server/db/schema/trades'
 import { notFound, Refusal } from '#server/http/errors'
 import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 import { changeTrade, type TradeChange } from './changeTrade'
@@ -62,6 +62,7 @@ type Answer = Exclude<OfferStatus, 'pending'>
 const accept = async ({ context, tx, trade, now, tell }: TradeChange, offer: OfferRow): Promise<void> => {
   requireStatus(trade, 'open')
   await requireNoBlock(tx, trade.ownerId, offer.fromUserId)
+  await tx.update(trades).set({ agreed: offer.items }).where(eq(trades.id, trade.id))
   tell(...(await setTradeStatus(context, trade.id, 'pending', now)))
 }
 

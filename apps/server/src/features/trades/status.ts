@@ -10,8 +10,8 @@ import { statusAt } from './summaries'
 /** Reads a trade and holds it for the rest of the transaction, so that changes to it happen one at a time. */
 export const lockTrade = async (tx: Db, tradeId: string, now: Date): Promise<TradeRow> => {
   const [trade] = await tx.select().from(trades).where(eq(trades.id, tradeId)).for('no key update')
-  if (!trade) throw notFound('trade')
-  return { ...trade, status: statusAt(trade, now) }
+  if (!trade?.ownerId) throw notFound('trade')
+  return { ...trade, ownerId: trade.ownerId, status: statusAt(trade, now) }
 }
 
 /**
@@ -20,7 +20,10 @@ export const lockTrade = async (tx: Db, tradeId: string, now: Date): Promise<Tra
  */
 export const setTradeStatus = async (context: Context, tradeId: string, status: TradeStatus, at: Date): Promise<string[]> => {
   const tx = context.db
-  await tx.update(trades).set({ status }).where(eq(trades.id, tradeId))
+  await tx
+    .update(trades)
+    .set({ status, agreed: status === 'open' || status === 'closed' ? null : undefined })
+    .where(eq(trades.id, tradeId))
   await announce(context, 'tradeStatusChanged', { tradeId, status, at })
   if (status === 'open') return []
   const declined = await tx

@@ -29,12 +29,12 @@ export const reopenStrandedTrades = async ({ db, clock, live }: Context, tradeId
     // Asked again, since another offer may have been accepted while this waited for a lock.
     return tx
       .update(trades)
-      .set({ status: 'open' })
+      .set({ status: 'open', agreed: null })
       .where(and(isStranded, isAmong(held.map(({ id }) => id))))
       .returning({ ownerId: trades.ownerId })
   })
   live.refresh(
-    reopened.map(({ ownerId }) => ownerId),
+    reopened.map(({ ownerId }) => ownerId!),
     'trades'
   )
 }

@@ -10,7 +10,7 @@ import { trades, type TradeRow } from '#server/db/schema/trades'
 export const statusAt = ({ status, closesAt }: Pick<TradeRow, 'status' | 'closesAt'>, now: Date): TradeStatus =>
   (status === 'open' || status === 'pending') && closesAt <= now ? 'closed' : status
 
-const { id, seq, give, get, note, status, boostedUntil, createdAt, closesAt } = trades
+const { id, seq, give, get, agreed, note, status, boostedUntil, createdAt, closesAt } = trades
 
 /** The columns to select, from `trades` joined to its owner in `users`, for `tradeSummaryOf`. */
 export const tradeSummaryColumns = {
@@ -18,6 +18,7 @@ export const tradeSummaryColumns = {
   seq,
   give,
   get,
+  agreed,
   note,
   status,
   boostedUntil,
@@ -34,6 +35,7 @@ export const tradeSummaryOf = (trade: TradeSummaryRow, now: Date): TradeSummary 
     owner: userSummaryOf(trade.owner, now),
     give: trade.give,
     get: trade.get,
+    agreed: status === 'closed' ? null : trade.agreed,
     note: status === 'hidden' ? null : trade.note,
     status,
     boostedUntil: status === 'open' && trade.boostedUntil && trade.boostedUntil > now ? trade.boostedUntil.toISOString() : null,
