@@ -6,8 +6,10 @@ import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { blocks } from '#server/db/schema/chat'
 import { invalid } from '#server/http/errors'
+import { announce } from '#server/plumbing/events'
 import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/plumbing/paging'
 import { limitRate, type Rate } from '#server/plumbing/rateLimit'
+import { inTransaction } from '#server/plumbing/transaction'
 
 const BLOCKING_RATE: Rate = { name: 'block', max: 60, windowMs: MINUTE_MS }
 
@@ -18,11 +20,15 @@ export const setBlocked = async (context: Context, blockerId: string, playerId: 
   const { id: blockedId } = await requirePlayer(db, playerId)
   if (blockedId === blockerId) throw invalid('id', 'You cannot block yourself.')
 
-  const changed = await (
-    isBlocked
-      ? db.insert(blocks).values({ blockerId, blockedId, createdAt: clock.now() }).onConflictDoNothing()
-      : db.delete(blocks).where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)))
-  ).returning()
+  const changed = await inTransaction(context, async (inside) => {
+    const rows = await (
+      isBlocked
+        ? inside.db.insert(blocks).values({ blockerId, blockedId, createdAt: clock.now() }).onConflictDoNothing()
+        : inside.db.delete(blocks).where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)))
+    ).returning()
+    if (isBlocked) await announce(inside, 'playerBlocked', { blockerId, blockedId })
+    return rows
+  })
   if (changed.length === 0) return
   live.refresh([blockerId, blockedId], 'chat')
   live.refresh([blockerId, blockedId], 'trades')
