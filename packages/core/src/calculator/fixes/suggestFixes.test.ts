@@ -58,7 +58,7 @@ test('a Fair trade, or one with no verdict, has none', () => {
 
 test('a fix that no longer fits changes nothing', () => {
   const [fix] = suggestFixes({ give: [owl], get: [crow] }, catalogue)
-  const changed = { give: [owl], get: [lineOf('ride-a-pet-potion', 'NP', 9)] }
+  const changed = { give: [owl], get: Array(9).fill(lineOf('ride-a-pet-potion', 'NP', 9)) }
   expect(applyFix(changed, fix)).toBe(changed)
 })
 
