@@ -46,6 +46,26 @@ const boundaries = [
   forbid(['packages/core/src/**'], ['^(node:|react|@/|#)', 'Core is pure TypeScript, for the server and the app alike.']),
 ]
 
+const PALETTE =
+  'slate|gray|zinc|neutral|stone|red|orange|amber|yellow|lime|green|emerald|teal|cyan|sky|blue|indigo|violet|purple|fuchsia|pink|rose'
+const RAW_COLOR = `/#[0-9a-f]{3,8}\\b|\\b(rgba?|hsla?|oklch)\\(|-(${PALETTE})-\\d{2,3}\\b|\\b(bg|text|border|outline|shadow)-(white|black)\\b/i`
+const TOKENS_ONLY = {
+  selector: `Literal[value=${RAW_COLOR}], TemplateElement[value.raw=${RAW_COLOR}]`,
+  message: 'Take colours from the tokens in styles/.',
+}
+const KIT_PRESSABLE = {
+  selector: 'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/^(Pressable|Button|Touchable.*)$/]',
+  message: "Use the kit's Pressable, which guards against a stray second tap.",
+}
+const refuse = (files, ...rules) => ({ files, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...rules] } })
+
+const kitRules = [
+  refuse([`${APP}/**`], TOKENS_ONLY, KIT_PRESSABLE),
+  refuse([`${APP}/components/Pressable.tsx`], TOKENS_ONLY),
+  // The tints of item pictures and players' banners are data.
+  refuse([`${APP}/features/items/{art/**,components/ItemTile.tsx}`, `${APP}/**/BannerField.tsx`], KIT_PRESSABLE),
+]
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -93,5 +113,6 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   boundaries,
+  kitRules,
   prettier
 )

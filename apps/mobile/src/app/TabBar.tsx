@@ -2,8 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
+import CountBadge from '@/components/CountBadge'
 import Icon from '@/components/Icon'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { AdSlot } from '@/features/ads'
 import { useUnreadCount } from '@/features/chat'
@@ -46,28 +48,18 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                   navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
                   navigation.navigate(tab)
                 }}
-                className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+                className="min-h-14 flex-1 items-center justify-center gap-0.5"
               >
-                <View className={cn('h-7 w-12 items-center justify-center rounded-full', isOpen && 'bg-tint-strong')}>
-                  <Icon name={isOpen ? ICONS[tab] : `${ICONS[tab]}-outline`} size={21} color={isOpen ? 'brand' : 'muted'} />
-                </View>
+                <Icon name={isOpen ? ICONS[tab] : `${ICONS[tab]}-outline`} size={24} color={isOpen ? 'brand' : 'subtle'} />
                 {/* Five labels cannot grow on a narrow phone. The system tab bars do not grow theirs either. */}
                 <Text
                   variant="label"
                   allowFontScaling={false}
-                  className={cn('text-[11px] leading-[14px]', isOpen ? 'text-brand' : 'text-muted')}
+                  className={cn('text-[12px] leading-[16px]', isOpen ? 'text-brand' : 'text-subtle font-body')}
                 >
                   {label}
                 </Text>
-                {unread > 0 && (
-                  <Text
-                    allowFontScaling={false}
-                    className="bg-ride-fill text-on-fill font-strong absolute top-0.5 left-1/2 ml-1 min-w-4.5 overflow-hidden rounded-full px-1 text-center text-[11px] leading-[18px]"
-                    numberOfLines={1}
-                  >
-                    {unread > 99 ? '99+' : unread}
-                  </Text>
-                )}
+                <CountBadge count={unread} className="top-1 left-1/2 ml-1" />
               </Pressable>
             )
           })}

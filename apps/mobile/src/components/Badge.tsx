@@ -14,8 +14,8 @@ interface BadgeProps {
 
 export default function Badge({ label, tone = 'neutral', icon, className }: BadgeProps): ReactElement {
   return (
-    <View className={cn('max-w-full flex-row items-center gap-1 rounded-md px-2 py-0.5', TONES[tone].ground, className)}>
-      {icon && <Icon name={icon} size={13} color={TONES[tone].icon} />}
+    <View className={cn('max-w-full flex-row items-center gap-1 rounded-full px-2 py-0.5', TONES[tone].ground, className)}>
+      {icon && <Icon name={icon} size={12} color={TONES[tone].icon} />}
       <Text variant="label" className={cn('shrink text-xs', TONES[tone].text)}>
         {label}
       </Text>

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
-import { Pressable, type PressableProps } from 'react-native'
 import { cn } from '@/lib/cn'
 import type { ColorToken } from '@/styles/palette'
 import Icon, { type IconName } from './Icon'
+import Pressable, { type PressableProps } from './Pressable'
 import Spinner from './Spinner'
 import Text from './Text'
 
 const LOOKS = {
   primary: { box: 'bg-fill', text: 'text-on-fill', icon: 'on-fill' },
   secondary: { box: 'border border-line-strong bg-surface', text: 'text-ink', icon: 'ink' },
-  soft: { box: 'bg-tint', text: 'text-brand', icon: 'brand' },
+  soft: { box: 'border border-tint-strong bg-tint', text: 'text-brand', icon: 'brand' },
   ghost: { box: '', text: 'text-brand', icon: 'brand' },
   danger: { box: 'bg-lose-soft', text: 'text-lose', icon: 'lose' },
 } satisfies Record<string, { box: string; text: string; icon: ColorToken }>
@@ -40,7 +40,7 @@ export default function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       className={cn(
-        'flex-row items-center justify-center gap-2 rounded-lg py-2 active:opacity-70',
+        'flex-row items-center justify-center gap-2 rounded-lg py-2',
         size === 'md' ? 'min-h-12 px-4' : 'min-h-11 min-w-11 px-3',
         look.box,
         disabled && 'opacity-50',

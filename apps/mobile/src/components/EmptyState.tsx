@@ -13,11 +13,11 @@ interface EmptyStateProps {
 
 export default function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
   return (
-    <View className="border-tint-strong bg-sunken items-center gap-3 rounded-xl border-2 border-dashed px-6 py-8">
-      <View className="bg-tint size-20 items-center justify-center rounded-full">
-        <Icon name={icon} size={38} color="brand-soft" />
+    <View className="items-center gap-2 px-6 py-10">
+      <View className="bg-tint border-tint-strong mb-1 size-18 items-center justify-center rounded-full border">
+        <Icon name={icon} size={34} color="brand" />
       </View>
-      <Text variant="heading" className="text-center text-lg">
+      <Text variant="heading" className="text-center">
         {title}
       </Text>
       {hint ? (
@@ -25,7 +25,7 @@ export default function EmptyState({ icon, title, hint, children }: EmptyStatePr
           {hint}
         </Text>
       ) : null}
-      {children}
+      {children ? <View className="mt-2 max-w-full gap-2">{children}</View> : null}
     </View>
   )
 }

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
-import type { ReactElement, Ref } from 'react'
+import { use, type ReactElement, type Ref } from 'react'
 import { View } from 'react-native'
 import { ListCell } from '@/lib/platform/listCell'
+import { HasFloatingButton } from './FloatingButton'
 
-const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 24 }
 /** FlashList otherwise holds the first visible row in place, which scrolls new rows at the top out of view. */
 const FOLLOW_TOP = { disabled: true }
 /** What phones get by default. In a browser it is twice as far, and the rows out of view delay those in it. */
@@ -22,7 +22,7 @@ export default function List<Row>(props: ListProps<Row>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={ListCell}
-      contentContainerStyle={PADDING}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: use(HasFloatingButton) ? 88 : 24 }}
       drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
+import { cn } from '@/lib/cn'
 import Icon, { type IconName } from './Icon'
+import Pressable from './Pressable'
 import Text from './Text'
 
 interface MenuRowProps {
@@ -9,21 +11,20 @@ interface MenuRowProps {
   hint?: string
   /** Shown before the chevron: a badge or a count. */
   aside?: ReactNode
+  isDestructive?: boolean
   onPress: () => void
 }
 
-export default function MenuRow({ icon, label, hint, aside, onPress }: MenuRowProps): ReactElement {
+export default function MenuRow({ icon, label, hint, aside, isDestructive, onPress }: MenuRowProps): ReactElement {
   return (
-    <Pressable role="button" onPress={onPress} className="min-h-13 flex-row items-center gap-3 py-1.5 active:opacity-60">
-      <View className="bg-tint size-9 items-center justify-center rounded-full">
-        <Icon name={icon} color="brand" />
-      </View>
+    <Pressable role="button" onPress={onPress} className="min-h-13 flex-row items-center gap-3 py-1.5">
+      <Icon name={icon} size={22} color={isDestructive ? 'lose' : 'ink'} />
       <View className="flex-1">
-        <Text>{label}</Text>
-        {hint ? <Text variant="meta">{hint}</Text> : null}
+        <Text className={cn(isDestructive && 'text-lose')}>{label}</Text>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
       {aside}
-      <Icon name="chevron-forward" size={18} />
+      <Icon name="chevron-forward" size={18} color="subtle" />
     </Pressable>
   )
 }

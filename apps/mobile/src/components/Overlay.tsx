@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react'
-import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native'
+import { BackHandler, Keyboard, Platform, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/cn'
@@ -10,6 +10,7 @@ import { Rising } from '@/lib/platform/motion'
 import { Pullable } from '@/lib/platform/pullDown'
 import KeyboardSpace from './KeyboardSpace'
 import { coveredProps, useOverlays } from './overlays'
+import Pressable from './Pressable'
 
 const FILL = { flex: 1 }
 
@@ -60,7 +61,7 @@ function Layer({ label, onClose, placement, className, children }: OverlayProps)
               aria-label={label}
               tabIndex={-1}
               onAccessibilityEscape={onClose}
-              className={cn('bg-page web:outline-none w-full shrink overflow-hidden', className)}
+              className={cn('bg-surface web:outline-none w-full shrink overflow-hidden', className)}
             >
               {children}
             </View>

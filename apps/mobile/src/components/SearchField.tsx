@@ -16,13 +16,15 @@ interface SearchFieldProps extends TextInputProps {
 export default function SearchField({ label, className, ...input }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <View className={cn('border-tint-strong bg-surface flex-row items-center rounded-full border pl-3.5', className)}>
+    <View
+      className={cn('bg-sunken web:outline-fill web:focus-within:outline-2 flex-row items-center rounded-xl pl-3', className)}
+    >
       <Icon name="search-outline" size={18} />
       <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={usePalette().muted}
+        placeholderTextColor={usePalette().subtle}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -21,7 +21,7 @@ const Header = memo(function Header({ title, onClose }: Pick<SheetProps, 'title'
   const { t } = useTranslation()
   return (
     <PullHandle>
-      <View className="bg-tint-strong mt-1.5 h-1 w-9 self-center rounded-full" />
+      <View className="bg-line-strong mt-1.5 h-1 w-9 self-center rounded-full" />
       <View className="flex-row items-center pr-1.5 pb-0.5 pl-4">
         {/* It grows as little as a screen's title does, to leave large text its room below. */}
         <Text

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import { cn } from '@/lib/cn'
+import Pressable from './Pressable'
 import Text from './Text'
 
 interface SwitchRowProps {
@@ -19,7 +20,7 @@ export default function SwitchRow({ label, hint, aside, isOn, onChange }: Switch
       aria-label={label}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
+      className="min-h-12 flex-row items-center gap-3 py-1"
     >
       <View className="flex-1">
         <Text>{label}</Text>

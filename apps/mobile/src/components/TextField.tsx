@@ -25,10 +25,10 @@ export default function TextField({ label, hint, error, limit, className, ...inp
       </View>
       <TextInput
         aria-label={label}
-        placeholderTextColor={usePalette().muted}
+        placeholderTextColor={usePalette().subtle}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={cn(
-          'bg-surface text-ink font-body min-h-12 rounded-lg border px-3 py-2 text-[1rem]',
+          'bg-sunken text-ink font-body min-h-12 rounded-lg border px-3 py-2 text-[1rem]',
           error ? 'border-lose' : 'border-line-strong focus:border-fill web:outline-fill',
           input.multiline && 'web:resize-none min-h-24',
           className

@@ -5,12 +5,12 @@
   --radius-md: 6px;
   --radius-lg: 8px;
   --radius-xl: 12px;
-  --radius-2xl: 20px;
+  --radius-2xl: 16px;
 
   --container-page: 640px;
   --container-dialog: 400px;
 
-  --shadow-card: 0 1px 4px #1c3a7814;
+  --shadow-floating: 0 2px 6px #00000033;
 
   --font-body: 'Pretendard';
   --font-strong: 'PretendardStrong';

@@ -66,7 +66,7 @@ export default function EditProfileScreen(): ReactElement {
           <BannerField control={control} />
         </>
       ) : (
-        <Notice tone="cream" icon="star-outline" message={t('account.edit.proHint')}>
+        <Notice tone="brand" icon="star-outline" message={t('account.edit.proHint')}>
           <Button variant="secondary" size="sm" label={t('common.seePro')} onPress={() => goTo('Paywall')} />
         </Notice>
       )}

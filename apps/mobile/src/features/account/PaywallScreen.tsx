@@ -39,16 +39,16 @@ export default function PaywallScreen(): ReactElement {
 
   return (
     <Screen title={t('account.pro.title')}>
-      <Card className="border-cream-line bg-cream gap-3 p-4">
+      <Card className="border-tint-strong bg-tint gap-3 p-4">
         <View>
-          <Text variant="display" role="heading" aria-level={2} className="text-on-cream">
+          <Text variant="display" role="heading" aria-level={2} className="text-brand">
             {t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')}
           </Text>
           <Text variant="meta">{planText(me)}</Text>
         </View>
         {BENEFITS.map(([name, icon]) => (
           <View key={name} className="flex-row items-center gap-3">
-            <Icon name={icon} color="on-cream" />
+            <Icon name={icon} color="brand" />
             <Text className="flex-1">{t(`account.pro.benefits.${name}`, DAILY_POSTS)}</Text>
           </View>
         ))}

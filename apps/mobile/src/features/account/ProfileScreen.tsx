@@ -1,13 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import IconButton from '@/components/IconButton'
+import MenuCard from '@/components/MenuCard'
 import MenuRow from '@/components/MenuRow'
 import Screen from '@/components/Screen'
-import Section from '@/components/Section'
 import { ProBadge } from '@/features/players'
 import { queryClient } from '@/lib/api/queryClient'
 import { openSignIn } from '@/lib/gates'
@@ -65,9 +64,7 @@ export default function ProfileScreen(): ReactElement {
   const me = useMe()
   useFocusEffect(refreshMe)
 
-  const settings = (
-    <IconButton icon="settings-outline" color="on-band" label={t('account.settings.title')} onPress={() => goTo('Settings')} />
-  )
+  const settings = <IconButton icon="settings-outline" label={t('account.settings.title')} onPress={() => goTo('Settings')} />
   return (
     <Screen title={t('common.tabs.Profile')} isTab actions={settings}>
       {me?.hasProfile ? (
@@ -83,19 +80,15 @@ export default function ProfileScreen(): ReactElement {
       ) : (
         <GuestCard hasSession={me !== null} />
       )}
-      <Section title={t('account.hub.tools')}>
-        <View>
-          {TOOLS.map((name) => (
-            <PlaceRow key={name} name={name} />
-          ))}
-        </View>
-      </Section>
-      <Section title={t('account.hub.account')}>
-        <View>
-          <PlanRow />
-          {me?.role === 'moderator' && <PlaceRow name="Moderation" />}
-        </View>
-      </Section>
+      <MenuCard title={t('account.hub.tools')}>
+        {TOOLS.map((name) => (
+          <PlaceRow key={name} name={name} />
+        ))}
+      </MenuCard>
+      <MenuCard title={t('account.hub.account')}>
+        <PlanRow />
+        {me?.role === 'moderator' && <PlaceRow name="Moderation" />}
+      </MenuCard>
     </Screen>
   )
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import Icon from '@/components/Icon'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { goTo } from '@/lib/navigation'
 import { useIsPro } from '@/lib/session'
@@ -15,20 +16,20 @@ export default function AdSlot(): ReactElement | null {
       role="button"
       aria-label={`${t('account.ad.mark')}: ${t('account.ad.text')}`}
       onPress={() => goTo('Paywall')}
-      className="border-cream-line bg-cream h-[44px] border-t active:opacity-70"
+      className="border-tint-strong bg-tint h-[44px] border-t"
     >
       <View className="max-w-page w-full flex-1 flex-row items-center gap-[8px] self-center px-[16px]">
         <Text
           variant="label"
           allowFontScaling={false}
-          className="border-on-cream text-on-cream rounded-sm border px-[4px] text-[11px] leading-[16px]"
+          className="border-brand text-brand rounded-sm border px-[4px] text-[11px] leading-[16px]"
         >
           {t('account.ad.mark')}
         </Text>
-        <Text allowFontScaling={false} numberOfLines={1} className="text-on-cream flex-1 text-[14px] leading-[20px]">
+        <Text allowFontScaling={false} numberOfLines={1} className="text-brand flex-1 text-[14px] leading-[20px]">
           {t('account.ad.text')}
         </Text>
-        <Icon name="chevron-forward" size={16} color="on-cream" />
+        <Icon name="chevron-forward" size={16} color="brand" />
       </View>
     </Pressable>
   )

@@ -5,7 +5,7 @@ import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import Screen from '@/components/Screen'
 import { useCatalogue } from '@/features/items'
 import { goToTab, type ScreenProps } from '@/lib/navigation'
@@ -48,7 +48,7 @@ export default function SharedCheckScreen({ route }: ScreenProps<'SharedCheck'>)
       footer={<Button icon="calculator-outline" label={t('calculator.link.open')} onPress={open} />}
     >
       <OfflineNotice message={t('common.savedValues')} />
-      <PillGroup
+      <ChipGroup
         fills
         label={t('calculator.link.side')}
         options={VIEWPOINTS}

@@ -7,9 +7,7 @@ import ConversationList from './components/ConversationList'
 
 export default function ChatScreen(): ReactElement {
   const { t } = useTranslation()
-  const actions = (
-    <IconButton icon="ban-outline" color="on-band" label={t('chat.blockedPlayers')} onPress={() => goTo('BlockedPlayers')} />
-  )
+  const actions = <IconButton icon="ban-outline" label={t('chat.blockedPlayers')} onPress={() => goTo('BlockedPlayers')} />
   return (
     <Screen title={t('chat.title')} isTab scrolls={false} actions={actions}>
       <ConversationList />

@@ -1,10 +1,9 @@
 import type { Item } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import OfflineNotice from '@/components/OfflineNotice'
-import PillGroup from '@/components/PillGroup'
 import Screen from '@/components/Screen'
+import UnderlineTabs from '@/components/UnderlineTabs'
 import Mine from './components/Mine'
 import OpenTrades from './components/OpenTrades'
 import PostButton from './components/PostButton'
@@ -28,21 +27,19 @@ export default function TradesScreen(): ReactElement {
       title={t('common.tabs.Trades')}
       isTab
       scrolls={false}
-      bandContent={<WantedFilter item={wanted} onChange={(item) => show({ view: 'all', wanted: item })} />}
+      search={<WantedFilter item={wanted} onChange={(item) => show({ view: 'all', wanted: item })} />}
+      tabs={
+        <UnderlineTabs
+          label={t('feed.views.label')}
+          options={VIEWS}
+          value={view}
+          labelOf={(option) => t(`feed.views.${option}`)}
+          onChange={(option) => show({ view: option })}
+        />
+      }
+      floating={<PostButton />}
     >
-      <View className="gap-1 px-4 pt-2 pb-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <PillGroup
-            label={t('feed.views.label')}
-            options={VIEWS}
-            value={view}
-            labelOf={(option) => t(`feed.views.${option}`)}
-            onChange={(option) => show({ view: option })}
-          />
-          <PostButton />
-        </View>
-        <OfflineNotice message={t('feed.offline')} />
-      </View>
+      <OfflineNotice message={t('feed.offline')} className="mx-4 mt-2" />
       {view === 'mine' ? <Mine /> : <OpenTrades key={wanted?.id} wanted={wanted} />}
     </Screen>
   )

@@ -1,7 +1,8 @@
 import { FORMS, partsOf, VARIANTS, type Form, type FormValues } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { valueText } from '@/features/items'
 import { cn } from '@/lib/cn'
@@ -26,10 +27,7 @@ function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
         aria-checked={chosen && isOn}
         aria-label={`${form}, ${valueText(values[form])}`}
         onPress={() => onChoose(form)}
-        className={cn(
-          'min-h-12 min-w-[22%] grow items-center justify-center rounded-lg p-1 active:opacity-70',
-          isOn ? 'bg-fill' : 'bg-tint'
-        )}
+        className={cn('min-h-12 min-w-[22%] grow items-center justify-center rounded-lg p-1', isOn ? 'bg-fill' : 'bg-tint')}
       >
         <Text variant="caption" className={cn(isOn && 'text-on-fill')}>
           {form}

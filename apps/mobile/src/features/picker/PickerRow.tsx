@@ -1,8 +1,9 @@
 import type { Form, Item, ValueSet } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import IconButton from '@/components/IconButton'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { formedName, ItemTile, kindText, valueText } from '@/features/items'
 import AddedCount from './AddedCount'
@@ -27,11 +28,7 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
   return (
     <View className="border-line bg-surface rounded-xl border">
       <View className="flex-row items-center">
-        <Pressable
-          role="button"
-          onPress={() => onPick(item, form)}
-          className="flex-1 flex-row items-center gap-3 py-2 pl-2 active:opacity-60"
-        >
+        <Pressable role="button" onPress={() => onPick(item, form)} className="flex-1 flex-row items-center gap-3 py-2 pl-2">
           <View className="relative">
             <ItemTile item={item} form={valueSet ? form : 'NP'} size={44} />
             <AddedCount itemId={item.id} form={form} />
@@ -56,7 +53,7 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
           role="checkbox"
           aria-checked={isFavourite}
           icon={isFavourite ? 'star' : 'star-outline'}
-          color={isFavourite ? 'on-cream' : 'line-strong'}
+          color={isFavourite ? 'brand' : 'subtle'}
           label={t('picker.favourite', { name: item.name })}
           onPress={() => toggleFavourite(item.id)}
         />

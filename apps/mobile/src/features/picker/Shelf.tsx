@@ -1,6 +1,7 @@
 import type { Form, Item, ValueSet } from '@pet-trade/core'
 import type { ReactElement } from 'react'
-import { Pressable, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { formedName, ItemTile, valueText } from '@/features/items'
 import AddedCount from './AddedCount'
@@ -34,7 +35,7 @@ export default function Shelf({ title, choices, valueSet, onPick }: ShelfProps):
               role="button"
               aria-label={value ? `${formedName(item, form)}, ${value}` : item.name}
               onPress={() => onPick(item, form)}
-              className="w-[4.25rem] items-center px-0.5 pt-1.5 active:opacity-60"
+              className="w-[4.25rem] items-center px-0.5 pt-1.5"
             >
               <View className="relative mb-1.5">
                 <ItemTile item={item} form={form} size={52} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import Section from '@/components/Section'
 import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
@@ -55,7 +55,7 @@ export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProp
       <OfflineNotice message={t('scams.flag.offline')} />
       {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
       <Section title={t('scams.flag.why')}>
-        <PillGroup
+        <ChipGroup
           label={t('scams.flag.why')}
           options={FLAG_REASONS}
           value={reason}

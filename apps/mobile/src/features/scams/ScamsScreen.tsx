@@ -20,7 +20,7 @@ export default function ScamsScreen({ route }: ScreenProps<'Scams'>): ReactEleme
     <Screen
       title={t('scams.title')}
       scrolls={!username}
-      bandContent={<SearchField label={t('scams.search')} value={text} onChangeText={setText} />}
+      search={<SearchField label={t('scams.search')} value={text} onChangeText={setText} />}
       footer={<Button icon="flag-outline" label={t('scams.report')} onPress={() => whenSignedIn(report)} />}
     >
       {username ? <SearchResults username={username} /> : <CommonScams />}

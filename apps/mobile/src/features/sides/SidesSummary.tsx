@@ -36,7 +36,7 @@ export default function SidesSummary({ sides }: { sides: TradeSides }): ReactEle
     <View className="flex-row gap-1.5">
       {column('give')}
       <View className="pt-10">
-        <Icon name="swap-horizontal" size={18} color="brand-soft" />
+        <Icon name="swap-horizontal" size={18} color="subtle" />
       </View>
       {column('get')}
     </View>

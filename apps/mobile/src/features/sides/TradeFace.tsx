@@ -32,7 +32,7 @@ export default function TradeFace({ trade, viewerId, boostBadge, ...card }: Trad
   const isOver = trade.status !== 'open' && trade.status !== 'pending'
 
   return (
-    <Card {...card} className={cn('gap-2', isBoosted && 'border-cream-line bg-cream', isOver && 'bg-neutral-soft')}>
+    <Card {...card} className={cn('gap-2', isBoosted && 'border-boost-line bg-boost-soft', isOver && 'bg-sunken')}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <UserLine user={trade.owner} detail={timeAgo(trade.createdAt)} />
         {/* Two badges stack beside the name, and share a line when they drop below it. */}

@@ -45,7 +45,7 @@ export default function PetScreen({ route }: ScreenProps<'Pet'>): ReactElement {
   return (
     <Screen
       title={name}
-      actions={<IconButton icon="list-outline" color="on-band" label={t('tracker.pet.all')} onPress={showAllPets} />}
+      actions={<IconButton icon="list-outline" label={t('tracker.pet.all')} onPress={showAllPets} />}
       footer={
         canEdit && (
           <View className="flex-row flex-wrap gap-3">

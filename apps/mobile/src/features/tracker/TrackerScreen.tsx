@@ -2,11 +2,11 @@ import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
-import IconButton from '@/components/IconButton'
-import PillGroup from '@/components/PillGroup'
+import FloatingButton from '@/components/FloatingButton'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import SearchField from '@/components/SearchField'
+import UnderlineTabs from '@/components/UnderlineTabs'
 import { goTo } from '@/lib/navigation'
 import { useIsPro, useMe } from '@/lib/session'
 import PetList from './components/PetList'
@@ -47,18 +47,18 @@ function Collection(): ReactElement {
     <Screen
       title={t('tracker.title')}
       scrolls={false}
-      actions={canEdit && <IconButton icon="add-circle-outline" color="on-band" label={t('tracker.add')} onPress={addPet} />}
-      bandContent={<SearchField label={t('tracker.search')} value={typed} onChangeText={setTyped} />}
+      search={<SearchField label={t('tracker.search')} value={typed} onChangeText={setTyped} />}
+      tabs={
+        <UnderlineTabs
+          label={t('tracker.show')}
+          options={TABS}
+          value={tab}
+          labelOf={(name) => t(`tracker.tabs.${name}`)}
+          onChange={setTab}
+        />
+      }
+      floating={canEdit && <FloatingButton icon="add" label={t('tracker.add')} onPress={addPet} />}
     >
-      <PillGroup
-        fills
-        label={t('tracker.show')}
-        options={TABS}
-        value={tab}
-        labelOf={(name) => t(`tracker.tabs.${name}`)}
-        onChange={setTab}
-        className="px-4 pt-1"
-      />
       {tab === 'pets' ? <PetList query={query} /> : <ProjectList query={query} />}
     </Screen>
   )

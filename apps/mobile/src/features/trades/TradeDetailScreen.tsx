@@ -32,7 +32,7 @@ function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolea
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <PlayerLink user={trade.owner} since={trade.createdAt} />
         <View testID="trade-status" className="flex-row flex-wrap gap-1">
-          {isBoosted && <Badge tone="cream" icon="rocket" label={t('boosts.boosted')} />}
+          {isBoosted && <Badge tone="boost" icon="rocket" label={t('boosts.boosted')} />}
           <StatusBadge status={trade.status} />
         </View>
       </View>

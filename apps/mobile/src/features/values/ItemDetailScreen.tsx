@@ -38,12 +38,7 @@ function ItemDetail({ item, firstForm }: { item: Item; firstForm: Form }): React
       title={item.name}
       actions={
         isModerator && (
-          <IconButton
-            icon="create-outline"
-            color="on-band"
-            label={t('values.edit')}
-            onPress={() => goTo('EditItem', { itemId: item.id })}
-          />
+          <IconButton icon="create-outline" label={t('values.edit')} onPress={() => goTo('EditItem', { itemId: item.id })} />
         )
       }
       footer={

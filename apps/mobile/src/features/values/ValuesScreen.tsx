@@ -22,13 +22,8 @@ function HeaderActions(): ReactElement {
   const isRefreshing = useIsFetching({ queryKey: itemKeys.all }) > 0
   return (
     <>
-      {isRefreshing && <Spinner color="on-band" />}
-      <IconButton
-        icon="shield-checkmark-outline"
-        color="on-band"
-        label={t('values.scamDatabase')}
-        onPress={() => goTo('Scams')}
-      />
+      {isRefreshing && <Spinner />}
+      <IconButton icon="shield-checkmark-outline" label={t('values.scamDatabase')} onPress={() => goTo('Scams')} />
     </>
   )
 }
@@ -67,7 +62,7 @@ export default function ValuesScreen(): ReactElement {
       scrolls={false}
       title={t('common.appName')}
       actions={HEADER_ACTIONS}
-      bandContent={
+      search={
         <SearchField
           label={t('item.search')}
           placeholder={t('values.searchHint')}

@@ -2,8 +2,9 @@ import type { ProfileEdit } from '@pet-trade/core/api/accounts'
 import type { ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import Icon from '@/components/Icon'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 
 /** These are stored with the profile, so they are the same in both themes. No text is drawn on them. */
@@ -31,7 +32,7 @@ export default function BannerField({ control }: { control: Control<ProfileEdit>
             aria-label={t(`account.edit.banners.${name}`)}
             aria-checked={color === value}
             onPress={() => onChange(color)}
-            className="border-line-strong bg-tint size-[44px] items-center justify-center rounded-full border active:opacity-70"
+            className="border-line-strong bg-tint size-[44px] items-center justify-center rounded-full border"
             style={color && { backgroundColor: color }}
           >
             {color === value && (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import QueryState from '@/components/QueryState'
 import Text from '@/components/Text'
 import { billing } from '@/features/account/billing'
@@ -37,7 +37,7 @@ export default function Offer(): ReactElement {
   const planOf = (id: ProductId): string => t(`account.pro.plans.${id}`, { price: byId.get(id)!.price })
   return (
     <View className="gap-2">
-      <PillGroup
+      <ChipGroup
         fills
         label={t('account.pro.plan')}
         options={[...byId.keys()]}

@@ -1,6 +1,7 @@
 import type { Form } from '@pet-trade/core'
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { formedName, ItemTile, shownItem, useCatalogue } from '@/features/items'
 import { goTo } from '@/lib/navigation'
@@ -19,7 +20,7 @@ export default function ItemLink({ itemId, form, hint, children }: ItemLinkProps
     <Pressable
       role="button"
       onPress={() => goTo('ItemDetail', { itemId, form })}
-      className="min-h-11 flex-row items-center gap-3 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-3"
     >
       <ItemTile item={item} form={form} size={44} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">

@@ -74,7 +74,7 @@ export default function BoostAction({ trade, shortLength, onDone }: BoostActionP
   if (runningUntil && isRunning && !boost.isPending)
     return (
       <>
-        <Notice tone="cream" icon="rocket" message={t('boosts.sheet.running', { time: dayAndClockText(runningUntil) })} />
+        <Notice tone="boost" icon="rocket" message={t('boosts.sheet.running', { time: dayAndClockText(runningUntil) })} />
         <Button label={t('common.done')} onPress={onDone} />
       </>
     )

@@ -21,10 +21,10 @@ export default function BoostInvite({ isProminent, isRepeat, onPress }: BoostInv
   const isUrged = isProminent && !isUsed
 
   return (
-    <Card className="border-cream-line bg-cream gap-3">
+    <Card className="border-boost-line bg-boost-soft gap-3">
       <View className="gap-0.5">
         {isUrged && (
-          <Text variant="heading" className="text-on-cream">
+          <Text variant="heading" className="text-boost">
             {t('boosts.justPosted')}
           </Text>
         )}

@@ -28,12 +28,12 @@ export default function BoostResults({ boost, subject, hasChart = true, children
   const wasShort = Date.parse(boost.endsAt) - Date.parse(boost.startedAt) < BOOST_MS
 
   return (
-    <Card testID="boost-results" className={cn('gap-3', isRunning && 'border-cream-line bg-cream')}>
+    <Card testID="boost-results" className={cn('gap-3', isRunning && 'border-boost-line bg-boost-soft')}>
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <View className="shrink flex-row items-center gap-1.5">
-            <Icon name={isRunning ? 'rocket' : 'rocket-outline'} size={18} color={isRunning ? 'on-cream' : 'muted'} />
-            <Text variant="heading" role="heading" aria-level={2} className={cn('shrink', isRunning && 'text-on-cream')}>
+            <Icon name={isRunning ? 'rocket' : 'rocket-outline'} size={18} color={isRunning ? 'boost' : 'muted'} />
+            <Text variant="heading" role="heading" aria-level={2} className={cn('shrink', isRunning && 'text-boost')}>
               {t(`boosts.results.${isRunning ? 'running' : wasShort ? 'endedEarly' : 'ended'}`)}
             </Text>
           </View>

@@ -4,5 +4,5 @@ import Badge from '@/components/Badge'
 
 export default function BoostedBadge(): ReactElement {
   const { t } = useTranslation()
-  return <Badge tone="cream" icon="rocket" label={t('boosts.boosted')} />
+  return <Badge tone="boost" icon="rocket" label={t('boosts.boosted')} />
 }

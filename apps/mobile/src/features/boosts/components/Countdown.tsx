@@ -10,7 +10,7 @@ export default function Countdown({ endsAt, className }: { endsAt: string; class
   const { t } = useTranslation()
   const time = countdownText(Date.parse(endsAt) - useNow(SECOND_MS))
   return (
-    <Text role="timer" variant="figure" className={cn('text-on-cream', className)}>
+    <Text role="timer" variant="figure" className={cn('text-boost', className)}>
       {t('boosts.results.timeLeft', { time })}
     </Text>
   )

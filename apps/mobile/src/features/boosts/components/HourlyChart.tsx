@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Line, Rect } from 'react-native-svg'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import Text from '@/components/Text'
 import { clockText } from '@/lib/dates'
 import { usePalette } from '@/styles/palette'
@@ -41,7 +41,7 @@ export default function HourlyChart({ boost, isRunning }: { boost: Boost; isRunn
 
   return (
     <View className="gap-1">
-      <PillGroup
+      <ChipGroup
         label={t('boosts.results.chartOf')}
         options={MEASURES}
         value={measure}

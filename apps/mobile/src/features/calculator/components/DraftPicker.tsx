@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import { addToDraft } from '@/features/calculator/draft'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/verdictText'
@@ -32,7 +32,7 @@ export default function DraftPicker({ trade, firstSide, onClose }: DraftPickerPr
       onClose={onClose}
       footer={
         <View className="-mt-2 gap-1">
-          <PillGroup
+          <ChipGroup
             fills
             label={t('trade.side.chooser')}
             options={SIDES}

@@ -22,15 +22,9 @@ export default function HeaderActions(): ReactElement {
 
   return (
     <>
-      <IconButton icon="help-circle-outline" color="on-band" label={t('calculator.help.title')} onPress={() => setOpen('help')} />
-      <IconButton icon="time-outline" color="on-band" label={t('calculator.checks.title')} onPress={openChecks} />
-      <IconButton
-        icon="share-outline"
-        color="on-band"
-        label={t('common.share')}
-        disabled={isEmpty}
-        onPress={() => setOpen('share')}
-      />
+      <IconButton icon="help-circle-outline" label={t('calculator.help.title')} onPress={() => setOpen('help')} />
+      <IconButton icon="time-outline" label={t('calculator.checks.title')} onPress={openChecks} />
+      <IconButton icon="share-outline" label={t('common.share')} disabled={isEmpty} onPress={() => setOpen('share')} />
       {open === 'help' && <HelpSheet onClose={close} />}
       {open === 'checks' && <ChecksSheet onClose={close} />}
       {open === 'share' && <ShareSheet sides={currentDraft()} onClose={close} />}

@@ -2,8 +2,8 @@ import { tradeUnitsOf } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Pill from '@/components/Pill'
-import PillGroup from '@/components/PillGroup'
+import Chip from '@/components/Chip'
+import ChipGroup from '@/components/ChipGroup'
 import { useReadingChoice, type Reading } from '@/features/calculator/reading'
 import { whenPro } from '@/lib/gates'
 import { useIsPro } from '@/lib/session'
@@ -15,7 +15,7 @@ function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: 
   const isExternal = valueSet === 'externalValues'
   return (
     <View className="flex-row flex-wrap justify-between gap-x-1.5">
-      <PillGroup
+      <ChipGroup
         label={t('calculator.units.label')}
         options={tradeUnitsOf(catalogue, valueSet)}
         value={unit}
@@ -23,7 +23,7 @@ function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: 
         onChange={(chosen) => useReadingChoice.setState({ unit: chosen })}
         className="shrink"
       />
-      <Pill
+      <Chip
         role="checkbox"
         icon={!isPro ? 'lock-closed-outline' : isExternal ? 'checkmark-circle' : 'ellipse-outline'}
         label={t('calculator.external.name')}

@@ -29,5 +29,5 @@ export default function RepricedNotice({ trade: { sides, reading, explanation } 
     before && now && before !== now
       ? t('calculator.repricedFrom', { before: t(`trade.verdicts.${before}`), now: t(`trade.verdicts.${now}`) })
       : t('calculator.repriced')
-  return <Notice tone="cream" icon="refresh" message={message} />
+  return <Notice tone="brand" icon="refresh" message={message} />
 }

@@ -8,7 +8,7 @@ import Button from '@/components/Button'
 import FormField from '@/components/FormField'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import Screen from '@/components/Screen'
 import Section from '@/components/Section'
 import SwitchRow from '@/components/SwitchRow'
@@ -75,7 +75,7 @@ export default function ItemEditor({ item }: { item?: EditableItem }): ReactElem
       />
       <FormField control={control} name="name" label={t('catalogueAdmin.name')} autoCapitalize="words" autoCorrect={false} />
       <Section title={t('item.category')}>
-        <PillGroup
+        <ChipGroup
           label={t('item.category')}
           options={CATEGORIES}
           value={category}
@@ -84,7 +84,7 @@ export default function ItemEditor({ item }: { item?: EditableItem }): ReactElem
         />
       </Section>
       <Section title={t('item.rarity')}>
-        <PillGroup
+        <ChipGroup
           label={t('item.rarity')}
           options={RARITY_CHOICES}
           value={rarity ?? 'none'}

@@ -12,11 +12,10 @@ export default function PeerActions({ peer, canBlock }: { peer: UserSummary; can
     <>
       <IconButton
         icon="person-circle-outline"
-        color="on-band"
         label={t('chat.viewProfile')}
         onPress={() => goTo('Player', { userId: peer.id })}
       />
-      {canBlock && <IconButton icon="ban-outline" color="on-band" label={t('chat.block')} disabled={isBusy} onPress={block} />}
+      {canBlock && <IconButton icon="ban-outline" label={t('chat.block')} disabled={isBusy} onPress={block} />}
     </>
   )
 }

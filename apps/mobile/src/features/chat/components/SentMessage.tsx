@@ -26,7 +26,7 @@ export default function SentMessage({ message, isMine, newDay, onReport }: SentM
   return (
     <View className="gap-0.5">
       {newDay && (
-        <Text variant="caption" className="bg-neutral-soft my-2 self-center overflow-hidden rounded-full px-3 py-1">
+        <Text variant="caption" className="bg-sunken my-2 self-center overflow-hidden rounded-full px-3 py-1">
           {newDay}
         </Text>
       )}
@@ -34,7 +34,7 @@ export default function SentMessage({ message, isMine, newDay, onReport }: SentM
         {hasContent ? (
           <Bubble text={text} trade={trade} isMine={isMine} />
         ) : (
-          <View className="bg-neutral-soft shrink rounded-2xl px-3 py-2">
+          <View className="bg-sunken shrink rounded-2xl px-3 py-2">
             <Text variant="meta">{t(isHidden ? 'chat.hidden' : 'chat.tradeGone')}</Text>
           </View>
         )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import { Gate } from '@/features/players'
 import { MyOffersList } from '@/features/trades'
 import OwnTrades from './OwnTrades'
@@ -12,14 +12,13 @@ export default function Mine(): ReactElement {
   const [list, setList] = useState<(typeof LISTS)[number]>('trades')
   return (
     <Gate access="player" why={t('feed.signInHint')}>
-      <PillGroup
-        fills
+      <ChipGroup
         label={t('feed.mine.label')}
         options={LISTS}
         value={list}
         labelOf={(option) => t(`feed.mine.${option}`)}
         onChange={setList}
-        className="px-4"
+        className="px-4 pt-1"
       />
       {list === 'trades' ? <OwnTrades /> : <MyOffersList />}
     </Gate>

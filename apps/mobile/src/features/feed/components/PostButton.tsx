@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/Button'
+import FloatingButton from '@/components/FloatingButton'
 import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
@@ -8,13 +8,11 @@ import { goTo } from '@/lib/navigation'
 export default function PostButton(): ReactElement {
   const { t } = useTranslation()
   return (
-    <Button
-      size="sm"
+    <FloatingButton
       icon="add"
       label={t('feed.post')}
       disabled={useIsOffline()}
       onPress={() => whenSignedIn(() => goTo('CreateTrade'))}
-      className="shrink"
     />
   )
 }

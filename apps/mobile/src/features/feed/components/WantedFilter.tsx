@@ -1,9 +1,10 @@
 import type { Item } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { ItemTile } from '@/features/items'
 import { ItemPicker } from '@/features/picker'
@@ -25,12 +26,12 @@ export default function WantedFilter({ item, onChange }: WantedFilterProps): Rea
   }
 
   return (
-    <View className="border-tint-strong bg-surface flex-row items-center rounded-full border">
+    <View className="bg-sunken flex-row items-center rounded-xl">
       <Pressable
         role="button"
         aria-label={label}
         onPress={() => setIsPicking(true)}
-        className="min-h-11 flex-1 flex-row items-center gap-2 px-3.5 active:opacity-70"
+        className="min-h-11 flex-1 flex-row items-center gap-2 px-3.5"
       >
         {item ? <ItemTile item={item} size={28} /> : <Icon name="funnel-outline" size={18} />}
         <Text variant={item ? 'heading' : 'body'} numberOfLines={1} className={item ? 'flex-1' : 'text-muted flex-1'}>

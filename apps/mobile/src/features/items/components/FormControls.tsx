@@ -2,8 +2,8 @@ import { formOf, partsOf, VARIANTS, type Form, type FormParts } from '@pet-trade
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Pill from '@/components/Pill'
-import PillGroup from '@/components/PillGroup'
+import Chip from '@/components/Chip'
+import ChipGroup from '@/components/ChipGroup'
 
 /** Normal, Neon or Mega, with the Fly and Ride toggles. */
 export default function FormControls({ form, onChange }: { form: Form; onChange: (form: Form) => void }): ReactElement {
@@ -12,7 +12,7 @@ export default function FormControls({ form, onChange }: { form: Form; onChange:
   const change = (changed: Partial<FormParts>): void => onChange(formOf({ ...parts, ...changed }))
   return (
     <View className="flex-row flex-wrap justify-between gap-x-1.5">
-      <PillGroup
+      <ChipGroup
         label={t('item.variant')}
         options={VARIANTS}
         value={parts.variant}
@@ -21,8 +21,8 @@ export default function FormControls({ form, onChange }: { form: Form; onChange:
         className="max-w-full"
       />
       <View className="flex-row gap-1.5">
-        <Pill role="checkbox" label={t('item.fly')} isOn={parts.fly} onPress={() => change({ fly: !parts.fly })} />
-        <Pill role="checkbox" label={t('item.ride')} isOn={parts.ride} onPress={() => change({ ride: !parts.ride })} />
+        <Chip role="checkbox" label={t('item.fly')} isOn={parts.fly} onPress={() => change({ fly: !parts.fly })} />
+        <Chip role="checkbox" label={t('item.ride')} isOn={parts.ride} onPress={() => change({ ride: !parts.ride })} />
       </View>
     </View>
   )

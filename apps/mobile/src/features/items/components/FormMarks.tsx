@@ -12,7 +12,7 @@ function FormMarks({ form }: { form: Exclude<Form, 'NP'> }): ReactElement {
         <Text
           key={letter}
           allowFontScaling={false}
-          className={`text-on-fill font-strong w-3.5 text-center text-[10px] leading-[14px] ${GROUNDS[letter]}`}
+          className={`text-on-mark font-strong w-3.5 text-center text-[10px] leading-[14px] ${GROUNDS[letter]}`}
         >
           {letter}
         </Text>

@@ -40,7 +40,7 @@ function ItemTile({ item, form = 'NP', size = 56 }: ItemTileProps): ReactElement
   return (
     <View
       aria-hidden
-      className={cn('relative items-center justify-center rounded-xl', item.rarity ? GROUNDS[item.rarity] : 'bg-neutral-soft')}
+      className={cn('relative items-center justify-center rounded-xl', item.rarity ? GROUNDS[item.rarity] : 'bg-sunken')}
       style={[square(1), RINGS[partsOf(form).variant]]}
     >
       {!item.imageUrl && <View className="absolute rounded-full" style={[square(0.82), { backgroundColor: disc }]} />}

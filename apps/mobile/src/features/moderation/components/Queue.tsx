@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import OfflineNotice from '@/components/OfflineNotice'
-import PillGroup from '@/components/PillGroup'
 import QueryList from '@/components/QueryList'
+import UnderlineTabs from '@/components/UnderlineTabs'
 
 interface QueueProps<Status extends string, Row> extends Pick<ComponentProps<typeof QueryList<Row>>, 'query' | 'rows'> {
   statuses: readonly Status[]
@@ -14,7 +14,7 @@ interface QueueProps<Status extends string, Row> extends Pick<ComponentProps<typ
   cardOf: (row: Row) => ReactElement
 }
 
-/** Reports in one status, under the pills that choose it. */
+/** Reports in one status, under the tabs that choose it. */
 export default function Queue<Status extends string, Row extends { id: string }>(props: QueueProps<Status, Row>): ReactElement {
   const { t } = useTranslation()
   const { statuses, status, labelOf, onStatus, cardOf, query, rows } = props
@@ -26,7 +26,7 @@ export default function Queue<Status extends string, Row extends { id: string }>
       renderItem={({ item }) => <View key={item.id}>{cardOf(item)}</View>}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
-          <PillGroup fills label={t('moderation.show')} options={statuses} value={status} labelOf={labelOf} onChange={onStatus} />
+          <UnderlineTabs label={t('moderation.show')} options={statuses} value={status} labelOf={labelOf} onChange={onStatus} />
           <OfflineNotice message={t('moderation.offline')} />
         </View>
       }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
+import Pressable from '@/components/Pressable'
 import EvidenceImage from './EvidenceImage'
 import EvidenceViewer from './EvidenceViewer'
 
@@ -18,7 +19,7 @@ export default function EvidenceStrip({ urls }: { urls: string[] }): ReactElemen
           role="button"
           aria-label={t('scams.evidence.picture', { number: index + 1, total: urls.length })}
           onPress={() => setOpenUrl(url)}
-          className="border-line bg-sunken size-18 overflow-hidden rounded-lg border active:opacity-70"
+          className="border-line bg-sunken size-18 overflow-hidden rounded-lg border"
         >
           <EvidenceImage url={url} alt="" fit="cover" />
         </Pressable>

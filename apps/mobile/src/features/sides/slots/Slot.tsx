@@ -1,7 +1,8 @@
 import { lineValueOf, type TradeLine, type ValueSet } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { Text, View } from 'react-native'
 import Icon from '@/components/Icon'
+import Pressable from '@/components/Pressable'
 import { lineText, shownItem, useCatalogue, valueText } from '@/features/items'
 import LineTile from '@/features/sides/LineTile'
 
@@ -28,7 +29,6 @@ function Slot({ line, addLabel, valueSet, size, onPress }: SlotProps): ReactElem
     <Pressable
       {...(label ? { role: 'button', 'aria-label': label } : { 'aria-hidden': true, tabIndex: -1 })}
       onPress={() => onPress(line)}
-      className="active:opacity-60"
       style={{ width: size, height: size + NAME_HEIGHT, padding: MARGIN }}
     >
       {line ? (

@@ -14,8 +14,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Badge from '@/components/Badge'
 import Button from '@/components/Button'
-import IconButton from '@/components/IconButton'
 import Sheet from '@/components/Sheet'
+import Stepper from '@/components/Stepper'
 import Text from '@/components/Text'
 import { shownItem, useCatalogue, valueText } from '@/features/items'
 import { FormTable } from '@/features/picker'
@@ -81,23 +81,14 @@ export default function SlotEditor({
           </Text>
           {valueSet === 'values' && item?.estimatedForms.includes(formOf(line)) && <Badge label={t('item.estimate')} />}
         </View>
-        <View role="group" aria-label={t('trade.side.quantity')} className="bg-tint flex-row items-center rounded-full">
-          <IconButton
-            icon="remove"
-            label={t('trade.side.fewer')}
-            disabled={line.qty === 1}
-            onPress={() => change({ qty: line.qty - 1 })}
-          />
-          <Text variant="figure" aria-live="polite" className="min-w-5 text-center">
-            {line.qty}
-          </Text>
-          <IconButton
-            icon="add"
-            label={t('trade.side.more')}
-            disabled={line.qty === MAX_QUANTITY}
-            onPress={() => change({ qty: line.qty + 1 })}
-          />
-        </View>
+        <Stepper
+          label={t('trade.side.quantity')}
+          fewerLabel={t('trade.side.fewer')}
+          moreLabel={t('trade.side.more')}
+          value={line.qty}
+          max={MAX_QUANTITY}
+          onChange={(qty) => change({ qty })}
+        />
       </View>
       {item?.category === 'pet' && <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={chooseForm} />}
       {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(slot)} />}

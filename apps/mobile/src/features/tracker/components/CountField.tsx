@@ -2,7 +2,7 @@ import { MAX_PETS_AT_ONCE } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import IconButton from '@/components/IconButton'
+import Stepper from '@/components/Stepper'
 import Text from '@/components/Text'
 
 export default function CountField({ value, onChange }: { value: number; onChange: (count: number) => void }): ReactElement {
@@ -12,22 +12,13 @@ export default function CountField({ value, onChange }: { value: number; onChang
       <Text variant="label" className="flex-1">
         {t('tracker.form.howMany')}
       </Text>
-      <IconButton
-        icon="remove"
-        label={t('tracker.form.fewer')}
-        disabled={value <= 1}
-        onPress={() => onChange(value - 1)}
-        className="bg-tint"
-      />
-      <Text variant="figure" aria-live="polite" className="min-w-8 text-center">
-        {value}
-      </Text>
-      <IconButton
-        icon="add"
-        label={t('tracker.form.more')}
-        disabled={value >= MAX_PETS_AT_ONCE}
-        onPress={() => onChange(value + 1)}
-        className="bg-tint"
+      <Stepper
+        label={t('tracker.form.howMany')}
+        fewerLabel={t('tracker.form.fewer')}
+        moreLabel={t('tracker.form.more')}
+        value={value}
+        max={MAX_PETS_AT_ONCE}
+        onChange={onChange}
       />
     </View>
   )

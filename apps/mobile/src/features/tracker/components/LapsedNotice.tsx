@@ -9,7 +9,7 @@ export default function LapsedNotice(): ReactElement | null {
   const { t } = useTranslation()
   if (useIsPro()) return null
   return (
-    <Notice tone="cream" icon="lock-closed-outline" message={t('tracker.lapsed')}>
+    <Notice tone="brand" icon="lock-closed-outline" message={t('tracker.lapsed')}>
       <Button size="sm" label={t('tracker.renew')} onPress={() => goTo('Paywall')} />
     </Notice>
   )

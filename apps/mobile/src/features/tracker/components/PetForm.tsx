@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import FormField from '@/components/FormField'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { petFormSchema, type PetFormValues } from '@/features/tracker/petFormValues'
@@ -77,7 +77,7 @@ export default function PetForm({ initial, onSave, onSaved }: PetFormProps): Rea
       {variantOf({ form }) !== 'mega' && (
         <View>
           <Text variant="label">{t('tracker.form.stage')}</Text>
-          <PillGroup
+          <ChipGroup
             label={t('tracker.form.stage')}
             options={STAGES}
             value={stage}

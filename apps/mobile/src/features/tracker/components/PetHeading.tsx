@@ -1,8 +1,9 @@
 import { petValue, type Catalogue, type Pet } from '@pet-trade/core'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import IconButton from '@/components/IconButton'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { ItemTile, shownItem, valueText } from '@/features/items'
 import { speciesName } from '@/features/tracker/petText'
@@ -40,7 +41,7 @@ function PetHeading({ catalogue, onOpen, onRemind, ...pet }: PetHeadingProps): R
   return (
     <View className="flex-row items-start">
       {onOpen ? (
-        <Pressable role="button" onPress={() => onOpen(pet.id)} className="flex-1 flex-row items-center gap-3 active:opacity-70">
+        <Pressable role="button" onPress={() => onOpen(pet.id)} className="flex-1 flex-row items-center gap-3">
           {content}
         </Pressable>
       ) : (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import { useDueClock, usePetIds, type PetOrder } from '@/features/tracker/usePetList'
 import { goTo } from '@/lib/navigation'
 import { createSavedStore } from '@/lib/storage/savedStore'
@@ -43,7 +43,7 @@ export default function PetList({ query }: { query: string }): ReactElement {
         ListHeaderComponent={
           <View className="gap-1 pb-1">
             <CollectionSummary isSearching={query !== ''} />
-            <PillGroup
+            <ChipGroup
               label={t('tracker.sortBy')}
               options={PET_SORTS}
               value={order.sort}

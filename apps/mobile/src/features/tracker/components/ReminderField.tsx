@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import Text from '@/components/Text'
 import { timeOfChoice, type ReminderChoice } from '@/features/tracker/reminderChoice'
 import { dayAndClockText } from '@/lib/dates'
-import PresetPills, { type ReminderOption } from './PresetPills'
+import PresetChips, { type ReminderOption } from './PresetChips'
 import TimePicker from './TimePicker'
 
 interface ReminderFieldProps {
@@ -25,7 +25,7 @@ export default function ReminderField({ value, error, offersNone = false, onChan
   }
   return (
     <View className="gap-1">
-      <PresetPills value={isPicking ? 'pick' : (value ?? 'none')} offersNone={offersNone} onChange={choose} />
+      <PresetChips value={isPicking ? 'pick' : (value ?? 'none')} offersNone={offersNone} onChange={choose} />
       {isPicking && (
         <TimePicker
           label={t('tracker.reminder.dateAndTime')}

@@ -50,7 +50,7 @@ export default function TrackerPreview(): ReactElement {
       title={t('tracker.title')}
       footer={<Button icon="star-outline" label={t('common.seePro')} onPress={() => goTo('Paywall')} />}
     >
-      <Badge tone="cream" icon="star" label={t('common.proTitle')} className="self-start" />
+      <Badge tone="brand" icon="star" label={t('common.proTitle')} className="self-start" />
       <Text variant="title" role="heading" aria-level={2}>
         {t('tracker.preview.title')}
       </Text>

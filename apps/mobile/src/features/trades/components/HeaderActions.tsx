@@ -33,22 +33,14 @@ export default function HeaderActions({
 
   return (
     <>
-      <IconButton icon="share-social-outline" color="on-band" label={t('common.share')} onPress={share} />
+      <IconButton icon="share-social-outline" label={t('common.share')} onPress={share} />
       <IconButton
         icon={trade.isSaved ? 'bookmark' : 'bookmark-outline'}
-        color="on-band"
         label={t(trade.isSaved ? 'trades.detail.unsave' : 'common.save')}
         disabled={saving.disabled || saving.isBusy}
         onPress={() => whenPro(saving.onPress)}
       />
-      {!isOwner && (
-        <IconButton
-          icon="flag-outline"
-          color="on-band"
-          label={t('trades.detail.report')}
-          onPress={() => whenSignedIn(onReport)}
-        />
-      )}
+      {!isOwner && <IconButton icon="flag-outline" label={t('trades.detail.report')} onPress={() => whenSignedIn(onReport)} />}
     </>
   )
 }

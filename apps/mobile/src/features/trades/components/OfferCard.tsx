@@ -58,7 +58,7 @@ export default function OfferCard({ offer, view }: OfferCardProps): ReactElement
   const totals = { give: valueText(give), get: valueText(get) }
 
   return (
-    <Card testID="offer" className={cn('gap-2', !isWaiting && offer !== view.deal && 'bg-neutral-soft')}>
+    <Card testID="offer" className={cn('gap-2', !isWaiting && offer !== view.deal && 'bg-sunken')}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <PlayerLink user={offer.from} since={offer.createdAt} />
         <StatusBadge status={offer.status} />

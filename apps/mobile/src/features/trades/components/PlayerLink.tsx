@@ -1,7 +1,7 @@
 import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
+import Pressable from '@/components/Pressable'
 import { UserLine } from '@/features/players'
 import { timeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
@@ -13,7 +13,7 @@ export default function PlayerLink({ user, since }: { user: UserSummary; since: 
       role="button"
       accessibilityHint={t('trades.detail.profileOf', { name: user.displayName })}
       onPress={() => goTo('Player', { userId: user.id })}
-      className="min-h-11 shrink justify-center active:opacity-60"
+      className="min-h-11 shrink justify-center"
     >
       <UserLine user={user} detail={`@${user.gameUsername} · ${timeAgo(since)}`} />
     </Pressable>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import Button from '@/components/Button'
 import OfflineNotice from '@/components/OfflineNotice'
-import Pill from '@/components/Pill'
-import PillGroup from '@/components/PillGroup'
+import Chip from '@/components/Chip'
+import ChipGroup from '@/components/ChipGroup'
 import Section from '@/components/Section'
 import Sheet from '@/components/Sheet'
 import { FormStrip } from '@/features/items'
@@ -35,13 +35,13 @@ function FilterBar({ filters, onFilter, form, onForm }: FilterBarProps): ReactEl
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-1.5 px-4"
       >
-        <Pill
+        <Chip
           icon="options-outline"
           label={applied.join(' · ') || t('values.filter')}
           isOn={applied.length > 0}
           onPress={() => setIsSheetOpen(true)}
         />
-        <PillGroup
+        <ChipGroup
           label={t('item.category')}
           options={['all', ...CATEGORIES]}
           value={category}
@@ -58,7 +58,7 @@ function FilterBar({ filters, onFilter, form, onForm }: FilterBarProps): ReactEl
           footer={<Button label={t('common.done')} onPress={() => setIsSheetOpen(false)} />}
         >
           <Section title={t('item.rarity')}>
-            <PillGroup
+            <ChipGroup
               label={t('item.rarity')}
               options={['all', ...RARITIES]}
               value={rarity}
@@ -67,7 +67,7 @@ function FilterBar({ filters, onFilter, form, onForm }: FilterBarProps): ReactEl
             />
           </Section>
           <Section title={t('values.sort')}>
-            <PillGroup
+            <ChipGroup
               label={t('values.sort')}
               options={SORTS}
               value={sort}

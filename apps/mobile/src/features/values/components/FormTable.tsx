@@ -1,7 +1,8 @@
 import { formOf, partsOf, VARIANTS, type Form, type Item } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
+import Pressable from '@/components/Pressable'
 import Section from '@/components/Section'
 import Text from '@/components/Text'
 import { valueText } from '@/features/items'
@@ -38,10 +39,7 @@ export default function FormTable({ item, form, onChoose }: FormTableProps): Rea
                   aria-checked={isChosen}
                   aria-label={`${t(`item.variants.${variant}`)}, ${t(`values.potions.${potions}`)}, ${value}`}
                   onPress={() => onChoose(cell)}
-                  className={cn(
-                    'min-h-11 items-center justify-center rounded-lg p-1 active:opacity-70',
-                    isChosen ? 'bg-fill' : 'bg-tint'
-                  )}
+                  className={cn('min-h-11 items-center justify-center rounded-lg p-1', isChosen ? 'bg-fill' : 'bg-tint')}
                 >
                   <Text variant="caption" className={cn(isChosen && 'text-on-fill')}>
                     {t(`values.potions.${potions}`)}

@@ -2,7 +2,7 @@ import { HISTORY_RANGES, type Form, type HistoryRange } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import EmptyState from '@/components/EmptyState'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 import QueryState from '@/components/QueryState'
 import Section from '@/components/Section'
 import { useHistory } from '@/features/values/useHistory'
@@ -18,7 +18,7 @@ export default function HistoryPanel({ itemId, form }: { itemId: string; form: F
     <Section
       title={t('values.history')}
       aside={
-        <PillGroup
+        <ChipGroup
           label={t('values.range')}
           options={HISTORY_RANGES}
           value={range}

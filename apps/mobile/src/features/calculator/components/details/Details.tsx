@@ -25,7 +25,7 @@ function Details({ trade, onFixed }: { trade: PricedTrade; onFixed: () => void }
     <View className="gap-4">
       {isPro && disagree && (
         <Notice
-          tone="cream"
+          tone="brand"
           icon="git-compare-outline"
           message={t('calculator.external.disagree', {
             ours: t(`trade.verdicts.${ours!}`),

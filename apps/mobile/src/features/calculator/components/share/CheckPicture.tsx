@@ -19,12 +19,12 @@ export default function CheckPicture({ trade, ref }: { trade: PricedTrade; ref: 
   const notes = [dayText(serverNow()), usesEstimates(sides, reading) && t('calculator.verdict.estimated')]
 
   return (
-    <View ref={ref} testID="check-picture" collapsable={false} className="bg-band gap-2 p-3">
+    <View ref={ref} testID="check-picture" collapsable={false} className="bg-tint-strong gap-2 p-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="display" className="text-on-band text-xl">
+        <Text variant="display" className="text-brand text-xl">
           {t('common.appName')}
         </Text>
-        <Text variant="caption" className="text-on-band shrink">
+        <Text variant="caption" className="text-brand shrink">
           {notes.filter(Boolean).join(' · ')}
         </Text>
       </View>

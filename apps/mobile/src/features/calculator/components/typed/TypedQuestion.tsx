@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Notice from '@/components/Notice'
-import Pill from '@/components/Pill'
+import Chip from '@/components/Chip'
 import { useCatalogue } from '@/features/items'
 import { ItemPicker } from '@/features/picker'
 
@@ -26,7 +26,7 @@ export default function TypedQuestion({ entry, onAnswer }: TypedQuestionProps): 
     <Notice tone="warn" icon="help-circle-outline" message={t(`calculator.typed.questions.${reason}`, { text })}>
       <View className="-my-1 flex-row flex-wrap gap-x-1.5">
         {options.map((line) => (
-          <Pill
+          <Chip
             isOn
             key={lineKeyOf(line) + line.qty}
             label={lineTextOf(line, catalogue)}
@@ -35,9 +35,9 @@ export default function TypedQuestion({ entry, onAnswer }: TypedQuestionProps): 
           />
         ))}
         {SEARCHABLE.includes(reason) && (
-          <Pill icon="search-outline" label={t('calculator.typed.find')} onPress={() => setIsPicking(true)} />
+          <Chip icon="search-outline" label={t('calculator.typed.find')} onPress={() => setIsPicking(true)} />
         )}
-        <Pill
+        <Chip
           icon="close"
           label={t(reason === 'noSides' ? 'calculator.typed.leaveEmpty' : 'calculator.typed.leaveOut')}
           onPress={() => onAnswer(null)}

@@ -1,21 +1,21 @@
 import { presetsAt, type ReminderPreset } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import PillGroup from '@/components/PillGroup'
+import ChipGroup from '@/components/ChipGroup'
 
 export type ReminderOption = ReminderPreset | 'none' | 'pick'
 
-interface PresetPillsProps {
+interface PresetChipsProps {
   value: ReminderOption | null
   offersNone: boolean
   onChange: (option: ReminderOption) => void
 }
 
-export default function PresetPills({ value, offersNone, onChange }: PresetPillsProps): ReactElement {
+export default function PresetChips({ value, offersNone, onChange }: PresetChipsProps): ReactElement {
   const { t } = useTranslation()
   const [presets] = useState(() => presetsAt(new Date()))
   return (
-    <PillGroup<ReminderOption>
+    <ChipGroup<ReminderOption>
       label={t('tracker.reminder.title')}
       options={[...(offersNone ? (['none'] as const) : []), ...presets, 'pick']}
       value={value}

@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/lib/cn'
-import Pill from './Pill'
+import Chip from './Chip'
 
-interface PillGroupProps<Value extends string> {
+export interface ChoiceProps<Value extends string> {
   label: string
   options: readonly Value[]
   value: Value | null
   labelOf: (value: Value) => string
   onChange: (value: Value) => void
-  /** Shares out the width, as tabs do. */
-  fills?: boolean
   className?: string
 }
 
-/** One choice among pills: tabs, filters and options. */
-export default function PillGroup<Value extends string>({
+interface ChipGroupProps<Value extends string> extends ChoiceProps<Value> {
+  /** Shares out the width. */
+  fills?: boolean
+}
+
+/** One choice among chips: a filter or an option. */
+export default function ChipGroup<Value extends string>({
   label,
   options,
   value,
@@ -23,11 +26,11 @@ export default function PillGroup<Value extends string>({
   onChange,
   fills,
   className,
-}: PillGroupProps<Value>): ReactElement {
+}: ChipGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className={cn('flex-row flex-wrap gap-x-1.5', className)}>
       {options.map((option) => (
-        <Pill
+        <Chip
           key={option}
           role="radio"
           label={labelOf(option)}
