@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { MAX_ITEM_NAME_LENGTH } from '../catalogue/editing'
-import { CATEGORIES, RARITIES } from '../catalogue/item'
+import { CATEGORIES, DEMANDS, ITEM_KINDS, RARITIES } from '../catalogue/item'
 import { nameKeyOf } from '../catalogue/names'
 import { FORMS } from '../values/forms'
 import { MAX_UNITS } from '../values/units'
@@ -20,7 +20,11 @@ const valueEditsSchema = z.partialRecord(z.enum(FORMS), unitsSchema.nullable())
 export const itemDetailsSchema = z.object({
   name: itemNameSchema,
   category: z.enum(CATEGORIES),
+  /** Counts only within the category `other`. */
+  kind: z.enum(ITEM_KINDS).nullable(),
   rarity: z.enum(RARITIES).nullable(),
+  demand: z.enum(DEMANDS).nullable(),
+  isRetired: z.boolean(),
 })
 
 export const editableItemSchema = itemDetailsSchema.extend({
@@ -34,7 +38,7 @@ export type EditableItem = z.infer<typeof editableItemSchema>
 
 const valueFields = { values: valueEditsSchema.optional(), externalValues: valueEditsSchema.optional() }
 
-export const newItemSchema = itemDetailsSchema.extend(valueFields)
+export const newItemSchema = itemDetailsSchema.omit({ isRetired: true }).partial({ kind: true, demand: true }).extend(valueFields)
 export type NewItem = z.infer<typeof newItemSchema>
 
 /** Only what is sent changes, so two moderators can work on one item. */

@@ -3,6 +3,13 @@ import { FORMS, type Form } from '../values/forms'
 export const CATEGORIES = ['pet', 'vehicle', 'toy', 'food', 'other'] as const
 export type Category = (typeof CATEGORIES)[number]
 
+/** What an item of the category `other` is. */
+export const ITEM_KINDS = ['egg', 'pet_wear', 'stroller', 'gift', 'sticker', 'house'] as const
+export type ItemKind = (typeof ITEM_KINDS)[number]
+
+export const DEMANDS = ['high', 'medium', 'low'] as const
+export type Demand = (typeof DEMANDS)[number]
+
 export const RARITIES = ['common', 'uncommon', 'rare', 'ultra_rare', 'legendary'] as const
 export type Rarity = (typeof RARITIES)[number]
 
@@ -13,7 +20,12 @@ export interface Item {
   id: string
   name: string
   category: Category
+  kind: ItemKind | null
   rarity: Rarity | null
+  /** How readily traders take it, in any form. */
+  demand: Demand | null
+  /** Taken out of use. What already holds it still opens. */
+  isRetired: boolean
   /** A moderator's upload, as a path on the server. Without one the app draws a tile. */
   imageUrl: string | null
   /** When a value last changed, in epoch milliseconds. */
@@ -31,11 +43,16 @@ export interface Item {
 export type ValueSet = 'values' | 'weekAgoValues' | 'externalValues'
 
 export interface Catalogue {
+  /** The items in use: what lists, search and pickers offer. */
   items: Item[]
+  /** Every item, retired ones too. */
   byId: ReadonlyMap<string, Item>
 }
 
-export const catalogueOf = (items: Item[]): Catalogue => ({ items, byId: new Map(items.map((item) => [item.id, item])) })
+export const catalogueOf = (items: Item[]): Catalogue => ({
+  items: items.filter(({ isRetired }) => !isRetired),
+  byId: new Map(items.map((item) => [item.id, item])),
+})
 
 const SINGLE_FORM: readonly Form[] = ['NP']
 

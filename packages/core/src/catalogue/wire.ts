@@ -1,7 +1,10 @@
-import { catalogueOf, CATEGORIES, RARITIES, type Catalogue, type Item } from './item'
+import { catalogueOf, CATEGORIES, DEMANDS, ITEM_KINDS, RARITIES, type Catalogue, type Item } from './item'
 import { formsInMask, maskOf, packValues, valueReader, type PackedValues } from './wireValues'
 
-/** Phones store the catalogue in this form, so any change to its meaning, or to the order of an enum, needs a new number. */
+/**
+ * Phones store the catalogue in this form, so any change to its meaning, or to the order of an enum, needs a new number.
+ * An optional column does not: older apps pass over it, and older copies open without it.
+ */
 const FORMAT = 1
 
 /** One entry per item in each list. Like stands beside like, which is what makes it compress. */
@@ -13,6 +16,10 @@ interface Columns {
   categories: number[]
   /** -1 where there is none. */
   rarities: number[]
+  kinds?: number[]
+  demands?: number[]
+  /** 1 where it is retired. */
+  retired?: number[]
   /** The step from the item before. */
   updatedAt: number[]
   estimatedForms: number[]
@@ -38,6 +45,7 @@ const checksumOf = (columns: Columns): number => {
   return hash >>> 0
 }
 
+/** To keep a catalogue whole, pass every item of its `byId`. */
 export const encodeCatalogue = (items: Item[], { external }: { external: boolean }): WireCatalogue => {
   const values = items.map((item) => item.values)
   const weekAgoValues = items.map((item) => item.weekAgoValues)
@@ -47,6 +55,9 @@ export const encodeCatalogue = (items: Item[], { external }: { external: boolean
     images: items.map(({ imageUrl }) => imageUrl ?? ''),
     categories: items.map(({ category }) => CATEGORIES.indexOf(category)),
     rarities: items.map(({ rarity }) => (rarity ? RARITIES.indexOf(rarity) : -1)),
+    kinds: items.map(({ kind }) => (kind ? ITEM_KINDS.indexOf(kind) : -1)),
+    demands: items.map(({ demand }) => (demand ? DEMANDS.indexOf(demand) : -1)),
+    retired: items.map(({ isRetired }) => (isRetired ? 1 : 0)),
     updatedAt: items.map(({ updatedAt }, index) => updatedAt - (items[index - 1]?.updatedAt ?? 0)),
     estimatedForms: items.map(({ estimatedForms }) => maskOf((form) => estimatedForms.includes(form))),
     values: packValues(values),
@@ -75,6 +86,9 @@ export const decodeCatalogue = (wire: unknown): Catalogue => {
         name,
         category: CATEGORIES[columns.categories[index]!]!,
         rarity: RARITIES[columns.rarities[index]!] ?? null,
+        kind: ITEM_KINDS[columns.kinds?.[index] ?? -1] ?? null,
+        demand: DEMANDS[columns.demands?.[index] ?? -1] ?? null,
+        isRetired: columns.retired?.[index] === 1,
         imageUrl: columns.images[index] || null,
         updatedAt,
         values,

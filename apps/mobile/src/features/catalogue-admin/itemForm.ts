@@ -1,4 +1,4 @@
-import { formatValue, FORMS, formsOf, isBigChange, parseValue, type Form, type FormValues } from '@pet-trade/core'
+import { formatValue, FORMS, formsOf, isBigChange, ITEM_DETAILS, parseValue, type Form, type FormValues } from '@pet-trade/core'
 import { itemDetailsSchema, type EditableItem, type ItemEdit } from '@pet-trade/core/api/catalogueAdmin'
 import * as z from 'zod'
 
@@ -37,7 +37,10 @@ const textsOf = (values: FormValues = {}): Record<Form, string> =>
 export const fieldsOf = (item?: EditableItem): ItemFields => ({
   name: item?.name ?? '',
   category: item?.category ?? 'pet',
+  kind: item?.kind ?? null,
   rarity: item?.rarity ?? null,
+  demand: item?.demand ?? null,
+  isRetired: item?.isRetired ?? false,
   values: textsOf(item?.values),
   externalValues: textsOf(item?.externalValues),
   confirmsEstimates: false,
@@ -64,7 +67,7 @@ const changesOf = (fields: CheckedFields, item?: EditableItem): FieldChange[] =>
 /** Only what the moderator changed, so that it cannot undo what another has saved meanwhile. */
 export const editOf = (fields: CheckedFields, item?: EditableItem): { edit: ItemEdit; bigChanges: FieldChange[] } => {
   const changes = changesOf(fields, item)
-  const details = (['name', 'category', 'rarity'] as const).filter((key) => fields[key] !== item?.[key])
+  const details = ITEM_DETAILS.filter((key) => fields[key] !== item?.[key])
   const valuesIn = (set: EditedSet): ItemEdit['values'] =>
     Object.fromEntries(changes.filter((change) => change.set === set).map(({ form, to }) => [form, to]))
   return {

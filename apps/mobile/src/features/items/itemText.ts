@@ -16,16 +16,19 @@ export const formedName = (item: Pick<Item, 'name'>, form: Form): string => (for
 const kinds: Record<string, string> = {}
 
 /** "Legendary · Pet". Looked up once, since every row shows it on every keystroke. */
-export const kindText = ({ rarity, category }: Pick<Item, 'rarity' | 'category'>): string =>
-  (kinds[`${rarity}:${category}`] ??= [rarity && i18n.t(`item.rarities.${rarity}`), i18n.t(`item.categories.${category}`)]
+export const kindText = ({ rarity, category, kind }: Pick<Item, 'rarity' | 'category' | 'kind'>): string =>
+  (kinds[`${rarity}:${kind ?? category}`] ??= [
+    rarity && i18n.t(`item.rarities.${rarity}`),
+    i18n.t(`item.categories.${kind ?? category}`),
+  ]
     .filter(Boolean)
     .join(' · '))
 
-type Shown = Pick<Item, 'name' | 'category' | 'rarity' | 'imageUrl'>
+type Shown = Pick<Item, 'name' | 'category' | 'kind' | 'rarity' | 'imageUrl'>
 
 /** An item to show for an id. One newer than the saved catalogue is named from its id. */
 export const shownItem = (itemId: string, catalogue: Catalogue): Shown =>
-  catalogue.byId.get(itemId) ?? { name: itemId.replaceAll('-', ' '), category: 'other', rarity: null, imageUrl: null }
+  catalogue.byId.get(itemId) ?? { name: itemId.replaceAll('-', ' '), category: 'other', kind: null, rarity: null, imageUrl: null }
 
 /** "FR Frost Dragon ×2". */
 export const lineText = (line: TradeLine, catalogue: Catalogue): string =>

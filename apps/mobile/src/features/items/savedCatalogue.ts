@@ -34,5 +34,9 @@ export const keepCatalogue = (saved: SavedCatalogue): void => {
 export const dropExternalValues = (): void => {
   const { catalogue, hasExternalValues } = useCatalogueStore.getState()
   if (hasExternalValues)
-    keepCatalogue({ wire: encodeCatalogue(catalogue.items, { external: false }), etag: null, hasExternalValues: false })
+    keepCatalogue({
+      wire: encodeCatalogue([...catalogue.byId.values()], { external: false }),
+      etag: null,
+      hasExternalValues: false,
+    })
 }

@@ -1,6 +1,6 @@
-import { CATEGORIES, FORMS, RARITIES } from '@pet-trade/core'
+import { CATEGORIES, DEMANDS, FORMS, ITEM_KINDS, RARITIES } from '@pet-trade/core'
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { time, units } from './columns'
+import { bytes, time, units } from './columns'
 
 export const items = pgTable('items', {
   id: text().primaryKey(),
@@ -9,6 +9,11 @@ export const items = pgTable('items', {
   rarity: text({ enum: RARITIES }),
   imageId: uuid(),
   updatedAt: time().notNull(),
+  kind: text({ enum: ITEM_KINDS }),
+  demand: text({ enum: DEMANDS }),
+  isRetired: boolean().notNull().default(false),
+  /** Retired only because the import that added it was undone, so another sheet may add it again. */
+  isUndone: boolean().notNull().default(false),
 })
 
 export const itemRef = () =>
@@ -33,9 +38,28 @@ export const itemValues = pgTable(
 
 export const valuePoints = pgTable(
   'value_points',
-  { itemId: itemRef(), form: text({ enum: FORMS }).notNull(), recordedAt: time().notNull(), value: units().notNull() },
+  {
+    itemId: itemRef(),
+    form: text({ enum: FORMS }).notNull(),
+    recordedAt: time().notNull(),
+    value: units().notNull(),
+    /** The import that wrote it last, and what it was before: null where that import made it. */
+    importNumber: integer(),
+    valueBefore: units(),
+  },
   (table) => [primaryKey({ columns: [table.itemId, table.form, table.recordedAt] }), index().on(table.recordedAt)]
 )
+
+/** One row: the latest import that changed anything. */
+export const lastImport = pgTable('last_import', {
+  id: integer().primaryKey().default(1),
+  /** The revision that it made. */
+  number: integer().notNull(),
+  importedAt: time().notNull(),
+  detail: text().notNull(),
+  /** What undoing it takes, as gzipped JSON. Null once it is undone. */
+  undo: bytes(),
+})
 
 /** One row. Every change to the catalogue raises the revision, which tells each process to reload. */
 export const catalogueState = pgTable('catalogue_state', {
@@ -43,4 +67,6 @@ export const catalogueState = pgTable('catalogue_state', {
   revision: integer().notNull(),
   /** The last revision that open apps were told of. */
   announcedRevision: integer().notNull().default(1),
+  /** Which starter catalogue has been taken in. */
+  starterHash: text(),
 })

@@ -18,11 +18,12 @@ export interface CatalogueCache {
 
 type FormRow = [form: Form, value: number | null, externalValue: number | null, isEstimate: boolean, weekAgo: number | null]
 type ItemRow = [
-  item: [id: string, name: string, Item['category'], Item['rarity'], imageId: string | null, updatedAt: number],
+  item: [id: string, name: string, imageId: string | null, updatedAt: number, isRetired: boolean],
+  classes: [Item['category'], Item['kind'], Item['rarity'], Item['demand']],
   forms: FormRow[] | null,
 ]
 
-const itemOf = ([[id, name, category, rarity, imageId, updatedAt], forms]: ItemRow): Item => {
+const itemOf = ([[id, name, imageId, updatedAt, isRetired], [category, kind, rarity, demand], forms]: ItemRow): Item => {
   const sets: Pick<Item, 'values' | 'weekAgoValues' | 'externalValues'> = { values: {}, weekAgoValues: {}, externalValues: {} }
   const estimated = new Set<Form>()
   for (const [form, value, externalValue, isEstimate, weekAgo] of forms ?? []) {
@@ -32,7 +33,19 @@ const itemOf = ([[id, name, category, rarity, imageId, updatedAt], forms]: ItemR
     if (isEstimate) estimated.add(form)
   }
   const estimatedForms = FORMS.filter((form) => estimated.has(form))
-  return { id, name, category, rarity, imageUrl: imageUrlOf(imageId), updatedAt, ...sets, estimatedForms }
+  return {
+    id,
+    name,
+    category,
+    kind,
+    rarity,
+    demand,
+    isRetired,
+    imageUrl: imageUrlOf(imageId),
+    updatedAt,
+    ...sets,
+    estimatedForms,
+  }
 }
 
 const compareNames = new Intl.Collator('en').compare
@@ -41,7 +54,8 @@ const compareNames = new Intl.Collator('en').compare
 const readCatalogue = async (db: Db, weekAgo: Date): Promise<Catalogue> => {
   const { rows } = await db.execute<{ items: ItemRow[] | null }>(sql`
     select json_agg(json_build_array(
-      json_build_array(id, name, category, rarity, image_id, (extract(epoch from updated_at) * 1000)::bigint), forms
+      json_build_array(id, name, image_id, (extract(epoch from updated_at) * 1000)::bigint, is_retired),
+      json_build_array(category, kind, rarity, demand), forms
     )) as items
     from items left join (
       select item_id, json_agg(json_build_array(form, value, external_value, is_estimate,

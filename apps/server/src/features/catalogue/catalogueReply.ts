@@ -28,7 +28,7 @@ const editions = { free: new WeakMap<Catalogue, Edition>(), pro: new WeakMap<Cat
 const editionOf = (catalogue: Catalogue, external: boolean): Edition => {
   const made = external ? editions.pro : editions.free
   if (!made.has(catalogue)) {
-    const json = Buffer.from(JSON.stringify(encodeCatalogue(catalogue.items, { external })))
+    const json = Buffer.from(JSON.stringify(encodeCatalogue([...catalogue.byId.values()], { external })))
     made.set(catalogue, { json, tag: `"${hashOf(json).slice(0, 22)}"`, compressed: {} })
   }
   return made.get(catalogue)!

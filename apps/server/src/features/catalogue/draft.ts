@@ -1,4 +1,4 @@
-import { BIG_CHANGE_PERCENT, FORMS, formsOf, wordsOf, type Category, type Form, type Rarity } from '@pet-trade/core'
+import { BIG_CHANGE_PERCENT, FORMS, formsOf, wordsOf, type Form, type Item } from '@pet-trade/core'
 import { Refusal } from '#server/http/errors'
 
 const MAX_ITEMS = 50_000
@@ -16,14 +16,12 @@ export interface DraftForm extends Record<SetName, Stated> {
   isEstimate: boolean
 }
 
-export interface ItemDetails {
-  name: string
-  category: Category
-  rarity: Rarity | null
-}
+export type ItemDetails = Pick<Item, 'name' | 'category' | 'rarity'> & Partial<Pick<Item, 'kind' | 'demand'>>
 
-export interface DraftItem extends ItemDetails {
+export interface DraftItem extends Required<ItemDetails> {
   id: string
+  isRetired: boolean
+  isUndone: boolean
   imageId: string | null
   updatedAt: number
   forms: Partial<Record<Form, DraftForm>>
@@ -49,7 +47,7 @@ export const strayFormOf = (item: DraftItem): Form | undefined =>
 export const unconfirmedBigChange = (): Refusal =>
   new Refusal(409, 'big_change', `That changes a value by more than ${BIG_CHANGE_PERCENT}%. Confirm the change to save it.`)
 
-const slugOf = (text: string): string =>
+export const slugOf = (text: string): string =>
   wordsOf(text)
     .join('-')
     .replace(/[^a-z0-9]+/g, '-')
@@ -70,11 +68,12 @@ export class CatalogueDraft {
     readonly now: number
   ) {}
 
-  add({ name, category, rarity }: ItemDetails): DraftItem {
+  add({ name, category, rarity, kind = null, demand = null }: ItemDetails): DraftItem {
     if (this.items.size >= MAX_ITEMS) {
       throw new Refusal(409, 'catalogue_full', `The catalogue holds at most ${MAX_ITEMS.toLocaleString('en')} items.`)
     }
-    const item = { id: this.freeIdFor(name), name, category, rarity, imageId: null, updatedAt: this.now, forms: {} }
+    const details = { name, category, kind, rarity, demand, isRetired: false, isUndone: false }
+    const item = { id: this.freeIdFor(name), ...details, imageId: null, updatedAt: this.now, forms: {} }
     this.items.set(item.id, item)
     this.update(item, {})
     return item
@@ -82,6 +81,8 @@ export class CatalogueDraft {
 
   update(item: DraftItem, changes: Partial<Omit<DraftItem, 'id' | 'forms'>>): void {
     this.changedItems.add(Object.assign(item, changes))
+    if (item.category !== 'other') item.kind = null
+    item.isUndone &&= item.isRetired
     this.isChanged = true
   }
 

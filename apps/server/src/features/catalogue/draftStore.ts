@@ -20,7 +20,8 @@ export const openDraft = async (tx: Db, { clock }: Pick<Context, 'clock'>, value
   const { rows } = await tx.execute<{ items: DraftItem[] | null; forms: FormRow[] | null }>(sql`
     select (
       select json_agg(json_build_object(
-        'id', id, 'name', name, 'category', category, 'rarity', rarity, 'imageId', image_id, 'updatedAt', ${epochOf('updated_at')}
+        'id', id, 'name', name, 'category', category, 'kind', kind, 'rarity', rarity, 'demand', demand,
+        'isRetired', is_retired, 'isUndone', is_undone, 'imageId', image_id, 'updatedAt', ${epochOf('updated_at')}
       )) from items
     ) as items, (
       select json_agg(json_build_array(
@@ -54,11 +55,13 @@ export const saveDraft = async (tx: Db, draft: CatalogueDraft): Promise<number> 
     tx,
     [...draft.changedItems].map(({ forms, ...item }) => item),
     (source) => sql`
-      insert into items (id, name, category, rarity, image_id, updated_at)
-      select id, name, category, rarity, "imageId", ${timeOf('"updatedAt"')}
-      from ${source} as (id text, name text, category text, rarity text, "imageId" uuid, "updatedAt" bigint)
-      on conflict (id) do update set (name, category, rarity, image_id, updated_at) =
-        (excluded.name, excluded.category, excluded.rarity, excluded.image_id, excluded.updated_at)`
+      insert into items (id, name, category, kind, rarity, demand, is_retired, is_undone, image_id, updated_at)
+      select id, name, category, kind, rarity, demand, "isRetired", "isUndone", "imageId", ${timeOf('"updatedAt"')}
+      from ${source} as (id text, name text, category text, kind text, rarity text, demand text,
+        "isRetired" boolean, "isUndone" boolean, "imageId" uuid, "updatedAt" bigint)
+      on conflict (id) do update set (name, category, kind, rarity, demand, is_retired, is_undone, image_id, updated_at) =
+        (excluded.name, excluded.category, excluded.kind, excluded.rarity, excluded.demand,
+        excluded.is_retired, excluded.is_undone, excluded.image_id, excluded.updated_at)`
   )
   await writeAll(
     tx,

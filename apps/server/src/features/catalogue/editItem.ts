@@ -1,4 +1,4 @@
-import { displayValue, FORMS, isBigChange, nameKeyOf, type Form } from '@pet-trade/core'
+import { displayValue, FORMS, isBigChange, ITEM_DETAILS, nameKeyOf, type Form } from '@pet-trade/core'
 import type { ItemEdit, NewItem } from '@pet-trade/core/api/catalogueAdmin'
 import { eq } from 'drizzle-orm'
 import { logModeration } from '#features/players'
@@ -88,7 +88,7 @@ export const addItem = (context: Context, moderatorId: string, details: NewItem)
 export const editItem = (context: Context, moderatorId: string, itemId: string, edit: ItemEdit): Promise<string> =>
   moderate(context, moderatorId, itemId, (draft) => {
     const item = itemIn(draft, itemId)
-    const fields = (['name', 'category', 'rarity'] as const).filter((key) => edit[key] !== undefined && edit[key] !== item[key])
+    const fields = ITEM_DETAILS.filter((key) => edit[key] !== undefined && edit[key] !== item[key])
     const changes = fields.map((key) => `${key} from ${item[key] ?? 'none'} to ${edit[key] ?? 'none'}`)
     if (fields.length > 0) {
       draft.update(item, Object.fromEntries(fields.map((key) => [key, edit[key]])))

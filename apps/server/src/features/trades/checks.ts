@@ -7,6 +7,7 @@ export const requireRealItems = (field: string, lines: TradeLine[], catalogue: C
   lines.forEach((line, index) => {
     const item = catalogue.byId.get(line.itemId)
     if (!item) throw invalid(`${field}.${index}.itemId`, `There is no item "${line.itemId}".`)
+    if (item.isRetired) throw new Refusal(409, 'item_retired', `${item.name} is no longer listed. Take it out and try again.`)
     if (!formsOf(item).includes(formOf(line)))
       throw invalid(`${field}.${index}`, `${item.name} is not a pet, so it cannot be Neon, Mega, Fly or Ride.`)
   })

@@ -1,11 +1,15 @@
 import {
   CATEGORIES,
+  DEMANDS,
   FORMS,
+  ITEM_KINDS,
   nameKeyOf,
   RARITIES,
   wordsOf,
   type Category,
+  type Demand,
   type Form,
+  type ItemKind,
   type FormValues,
   type Rarity,
 } from '@pet-trade/core'
@@ -22,6 +26,8 @@ export interface SheetRow {
   name: string
   nameKey: string
   category?: Category
+  kind?: ItemKind
+  demand?: Demand
   /** Null where the sheet says `none`. */
   rarity?: Rarity | null
   at?: number
@@ -35,11 +41,13 @@ export interface Sheet {
   ignoredColumns: string[]
 }
 
-const OTHER_KINDS = ['egg', 'petwear', 'stroller', 'gift', 'sticker', 'house', 'misc']
-const CATEGORY_WORDS = new Map<string, Category>([
-  ...CATEGORIES.map((category) => [category, category] as const),
-  ...OTHER_KINDS.map((kind) => [kind, 'other'] as const),
-  ['potion', 'food'],
+type Class = Pick<SheetRow, 'category' | 'kind'>
+
+const CATEGORY_WORDS = new Map<string, Class>([
+  ...CATEGORIES.map((category): [string, Class] => [category, { category }]),
+  ...ITEM_KINDS.map((kind): [string, Class] => [nameKeyOf(kind), { category: 'other', kind }]),
+  ['misc', { category: 'other' }],
+  ['potion', { category: 'food' }],
 ])
 const RARITY_WORDS = new Map<string, Rarity | null>([
   ...RARITIES.map((rarity) => [nameKeyOf(rarity), rarity] as const),
@@ -56,7 +64,7 @@ const readName = (text: string): Pick<SheetRow, 'name' | 'nameKey'> => {
   return { name, nameKey: nameKeyOf(name) }
 }
 
-const readCategory = (text: string): Category => {
+const readCategory = (text: string): Class => {
   const category = CATEGORY_WORDS.get(nameKeyOf(text).replace(/s$/, ''))
   if (!category) throw new RowProblem(`${quoted(text)} is not a category. Use ${CATEGORIES.join(', ')}.`)
   return category
@@ -67,6 +75,8 @@ const readRarity = (text: string): Rarity | null => {
   if (rarity === undefined) throw new RowProblem(`${quoted(text)} is not a rarity. Use ${RARITIES.join(', ')} or none.`)
   return rarity
 }
+
+const readDemand = (text: string): Demand | undefined => DEMANDS.find((demand) => demand === nameKeyOf(text))
 
 const readEstimates = (text: string): readonly Form[] => {
   const words = wordsOf(text)
@@ -98,6 +108,7 @@ export const readSheet = async (text: string): Promise<Sheet> => {
     name: remembering(readName),
     category: optional(readCategory),
     rarity: optional(readRarity),
+    demand: optional(readDemand),
     date: optional(dateReader(dateTexts)),
     number: optional(numberReader(numberTexts, table.delimiter)),
     estimates: optional(readEstimates),
@@ -113,7 +124,8 @@ export const readSheet = async (text: string): Promise<Sheet> => {
     rows.push({
       number: row.number,
       ...read.name(cell(row, 'name')),
-      category: read.category(cell(row, 'category')),
+      ...read.category(cell(row, 'category')),
+      demand: read.demand(cell(row, 'demand')),
       rarity: read.rarity(cell(row, 'rarity')),
       at: read.date(cell(row, 'date')),
       values,

@@ -4,7 +4,7 @@ import { parse, type CsvError } from 'csv-parse'
 import { inTurns } from '#server/features/catalogue/inTurns'
 import { badSheet, checkRows, quoted, RowProblem } from './problems'
 
-export type Column = 'name' | 'category' | 'rarity' | 'date' | 'estimates' | Form
+export type Column = 'name' | 'category' | 'rarity' | 'demand' | 'date' | 'estimates' | Form
 
 export interface TableRow {
   /** As a spreadsheet shows it. */
@@ -26,7 +26,9 @@ const MAX_ROW_CHARACTERS = 10_000
 const CHUNK_BYTES = 16_384
 
 const COLUMNS = new Map<string, Column>([
-  ...(['name', 'category', 'rarity', 'date', 'estimates', ...FORMS] as const).map((name) => [name.toLowerCase(), name] as const),
+  ...(['name', 'category', 'rarity', 'demand', 'date', 'estimates', ...FORMS] as const).map(
+    (name) => [name.toLowerCase(), name] as const
+  ),
   ...['item', 'itemname', 'petname'].map((alias) => [alias, 'name'] as const),
 ])
 const columnOf = (title: string): Column | undefined => COLUMNS.get(nameKeyOf(title.normalize('NFKC')))
