@@ -71,7 +71,7 @@ export const planCast = ({ call, at }: Stage): Cast => {
       player.token = await signInAs(call, email)
       if (isPro) await call(player, 'POST /billing/verify', { store: 'local', productId: 'pro_yearly' })
       const bio = isPro ? 'A made-up trader who collects dragons.' : undefined
-      player.id = (await call(player, 'PUT /me', { displayName, gameUsername, bio })).id
+      player.id = (await call(player, 'PUT /me', { displayName, gameUsername, bio, birthMonth: '2000-01' })).id
     })
     return player
   }

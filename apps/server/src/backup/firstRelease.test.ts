@@ -4,12 +4,14 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
 import { PGlite } from '@electric-sql/pglite'
+import { CHILDHOOD_OVER } from '@pet-trade/core'
 import { drizzle as overPostgres } from 'drizzle-orm/node-postgres'
 import { migrate as migratePostgres } from 'drizzle-orm/node-postgres/migrator'
 import { drizzle as overEmbedded } from 'drizzle-orm/pglite'
 import { migrate as migrateEmbedded } from 'drizzle-orm/pglite/migrator'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { readConfig } from '#server/config'
+import { users } from '#server/db/schema/accounts'
 import { openContext } from '#server/openContext'
 import { MIGRATIONS_DIR } from '#server/paths'
 import { connectChat, threadOf } from '#server/testing/chatClient'
@@ -55,6 +57,9 @@ const expectCommunityIn = async (settings) => {
   }
   const read = (path, as) => call(`GET ${path.replace('/api', '')}`, as)
 
+  // What players wrote is hidden until they give their ages.
+  expect(await read('/me')).toMatchObject({ hasAge: false, isChild: true, bio: null, avatarUrl: null })
+  await server.db.update(users).set({ childUntil: CHILDHOOD_OVER })
   const me = await read('/me')
   expect(me).toMatchObject({ displayName: 'Sample Trader 1', isPro: true, ratingCount: 2 })
   expect((await read('/pets')).pets).toContainEqual(expect.objectContaining({ nickname: 'Sample Frosty', stage: 'teen' }))

@@ -39,5 +39,6 @@ export const signUp = async ({ call }, { pro = false, email = `${randomUUID()}@e
   const { localCode } = (await call('POST /auth/email', { body: { email } })).body
   const as = (await call('POST /auth/email', { body: { email, code: localCode } })).body
   if (pro) await call('POST /billing/verify', { as, body: { store: 'local', productId: 'pro_monthly' } })
-  return { ...as, ...(await call('PUT /me', { as, body: { displayName: 'Sample Trader', gameUsername: 'sample' } })).body }
+  const body = { displayName: 'Sample Trader', gameUsername: 'sample', birthMonth: '2000-01' }
+  return { ...as, ...(await call('PUT /me', { as, body })).body }
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, lineOf, TRADE_LIFETIME_MS, usernameKeyOf } from '@pet-trade/core'
+import { CHILDHOOD_OVER, DAY_MS, lineOf, TRADE_LIFETIME_MS, usernameKeyOf } from '@pet-trade/core'
 import { readConfig } from '#server/config'
 import { usernameHistory, users } from '#server/db/schema/accounts'
 import { trades } from '#server/db/schema/trades'
@@ -31,8 +31,8 @@ export const startTestServer = async (settings = {}, { clock = testClock(), log 
 
   const call = callerAt(url)
 
-  /** A signed-in player. `pro` lasts 30 days; any other field is a column of `users`. */
-  const addPlayer = async ({ pro = false, moderator = false, ...columns } = {}) => {
+  /** A signed-in adult. `pro` lasts 30 days and `child` 1,000; any other field is a column of `users`. */
+  const addPlayer = async ({ pro = false, child = false, moderator = false, ...columns } = {}) => {
     const name = `player${++players}`
     const proExpiresAt = pro ? new Date(clock.now().getTime() + 30 * DAY_MS) : null
     const row = {
@@ -40,6 +40,8 @@ export const startTestServer = async (settings = {}, { clock = testClock(), log 
       displayName: name,
       gameUsername: name,
       proExpiresAt,
+      childUntil: child ? new Date(clock.now().getTime() + 1000 * DAY_MS) : CHILDHOOD_OVER,
+      hasModeratorMark: moderator,
       createdAt: clock.now(),
       ...columns,
     }

@@ -53,6 +53,11 @@ const namesSchema = z.object({
 
 /** A field that is left out stays as it is. */
 export const profileEditSchema = namesSchema.extend({
+  /** Only the first answer counts. */
+  birthMonth: z
+    .string()
+    .regex(/^(19|20)\d\d-(0[1-9]|1[0-2])$/, 'Give the year and month, as YYYY-MM.')
+    .optional(),
   bio: publicTextSchema(0, MAX_BIO_LENGTH).nullish(),
   bannerColor: z
     .string()

@@ -3,13 +3,14 @@ import { timeSchema } from './common'
 
 const ROLES = ['user', 'moderator'] as const
 
-/** What anyone may see of a player, wherever one is shown. Never the e-mail address. */
+/** What anyone may see of a player, wherever one is shown. Never the e-mail address or the age. */
 export const userSummarySchema = z.object({
   id: z.uuid(),
   displayName: z.string(),
   gameUsername: z.string(),
   avatarUrl: z.string().nullable(),
   isPro: z.boolean(),
+  isModerator: z.boolean(),
   rating: z.number().nullable(),
   ratingCount: z.int(),
 })
@@ -20,6 +21,9 @@ export const meSchema = userSummarySchema.extend({
   email: z.string(),
   role: z.enum(ROLES),
   hasProfile: z.boolean(),
+  /** Whether the player has said when they were born. Until then they count as a child. */
+  hasAge: z.boolean(),
+  isChild: z.boolean(),
   bio: z.string().nullable(),
   bannerColor: z.string().nullable(),
   completedTrades: z.int(),

@@ -1,5 +1,5 @@
 import { STORE_NAMES } from '@pet-trade/core/api/billing'
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { time } from './columns'
 
 export const users = pgTable('users', {
@@ -11,6 +11,10 @@ export const users = pgTable('users', {
   avatarId: uuid(),
   bio: text(),
   bannerColor: text(),
+  /** All that is kept of a player's age: see `childUntilOf`. Null until they have given it. */
+  childUntil: time(),
+  /** Follows the MODERATOR_EMAILS setting, which alone gives the role. */
+  hasModeratorMark: boolean().notNull().default(false),
   proExpiresAt: time(),
   ratingSum: integer().notNull().default(0),
   ratingCount: integer().notNull().default(0),

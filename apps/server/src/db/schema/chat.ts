@@ -1,4 +1,4 @@
-import { bigint, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { isNotNull } from 'drizzle-orm'
 import { leftBy, ownedBy } from './accounts'
 import { sequence, time } from './columns'
@@ -51,6 +51,8 @@ export const messages = pgTable(
     senderId: leftBy(),
     clientId: text(),
     text: text(),
+    /** Whether the text is a ready-made phrase, which a child may read. */
+    isPhrase: boolean().notNull().default(false),
     tradeId: shownTrade(),
     sentAt: time().notNull(),
     hiddenAt: time(),

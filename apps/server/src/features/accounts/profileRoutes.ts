@@ -33,7 +33,7 @@ export const profileRoutes = (api: Api, context: Context): void => {
     const viewer = viewerOf(request)
     if (request.body.bio || request.body.bannerColor) requireAccess(viewer, 'pro')
     await limitRate(context, EDITS, viewer.id)
-    return announce(await saveProfile(db, viewer.id, request.body))
+    return announce(await saveProfile(context, viewer.id, request.body))
   })
 
   api.delete('/me', { config: signedIn, schema: { response: { 200: doneSchema } } }, async (request) => {

@@ -1,14 +1,19 @@
-import { usernameKeyOf } from '@pet-trade/core'
+import { childUntilOf, usernameKeyOf } from '@pet-trade/core'
 import type { ProfileEdit } from '@pet-trade/core/api/accounts'
 import { eq } from 'drizzle-orm'
 import { lockAccount, updateAccount } from '#features/players'
+import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { usernameHistory, type UserRow } from '#server/db/schema/accounts'
 import { images } from '#server/db/schema/system'
+import { invalid } from '#server/http/errors'
 
-export const saveProfile = (db: Db, userId: string, edit: ProfileEdit): Promise<UserRow> =>
+export const saveProfile = ({ db, clock }: Context, userId: string, { birthMonth, ...edit }: ProfileEdit): Promise<UserRow> =>
   db.transaction(async (tx) => {
-    const user = await updateAccount(tx, userId, { ...edit, bio: edit.bio === '' ? null : edit.bio })
+    if (birthMonth && new Date(birthMonth) > clock.now()) throw invalid('birthMonth', 'That month has not come yet.')
+    const before = await lockAccount(tx, userId)
+    const childUntil = before.childUntil ?? (birthMonth ? childUntilOf(birthMonth, clock.now()) : null)
+    const user = await updateAccount(tx, userId, { ...edit, childUntil, bio: edit.bio === '' ? null : edit.bio })
     await tx
       .insert(usernameHistory)
       .values({ userId, usernameKey: usernameKeyOf(user.gameUsername) })

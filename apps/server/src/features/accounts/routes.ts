@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@pet-trade/core'
-import { lte } from 'drizzle-orm'
+import { inArray, lte, ne, sql } from 'drizzle-orm'
 import { readSettings } from '#server/config'
-import type { Feature, Job } from '#server/context'
-import { sessions, signInCodes } from '#server/db/schema/accounts'
+import type { Context, Feature, Job } from '#server/context'
+import { sessions, signInCodes, users } from '#server/db/schema/accounts'
 import { legalRoutes } from './legalPages'
 import { profileRoutes } from './profileRoutes'
 import { accountSettingsSchema } from './settings'
@@ -18,10 +18,16 @@ const dropExpiredSecrets: Job = {
   },
 }
 
+const markModerators = async ({ db, config }: Context): Promise<void> => {
+  const isListed = sql`(${inArray(users.email, config.MODERATOR_EMAILS)})`
+  await db.update(users).set({ hasModeratorMark: isListed }).where(ne(users.hasModeratorMark, isListed))
+}
+
 export const accountsFeature: Feature = {
   jobs: [dropExpiredSecrets],
   routes: async (api, context) => {
     const settings = readSettings(accountSettingsSchema, context.config.env)
+    await markModerators(context)
     await signInRoutes(api, context, settings)
     profileRoutes(api, context)
     legalRoutes(api, settings)

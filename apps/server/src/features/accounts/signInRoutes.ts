@@ -42,7 +42,7 @@ const isAtTheMachine = ({ HOST }: Config, { headers, hostname }: FastifyRequest)
 const signIn = async (context: Context, email: string): Promise<TokenReply> => {
   const [user] = await context.db
     .insert(users)
-    .values({ email, createdAt: context.clock.now() })
+    .values({ email, hasModeratorMark: context.config.MODERATOR_EMAILS.includes(email), createdAt: context.clock.now() })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning({ id: users.id })
   return { token: await createSession(context, user!.id) }

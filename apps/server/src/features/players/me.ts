@@ -1,3 +1,4 @@
+import { isChildAt } from '@pet-trade/core'
 import type { Me } from '@pet-trade/core/api/users'
 import { eq } from 'drizzle-orm'
 import type { Config } from '#server/config'
@@ -11,6 +12,8 @@ export const meOf = (user: UserRow, config: Config, now: Date): Me => ({
   email: user.email,
   role: isModerator(user, config) ? 'moderator' : 'user',
   hasProfile: hasProfile(user),
+  hasAge: user.childUntil !== null,
+  isChild: isChildAt(user, now),
   proExpiresAt: user.proExpiresAt?.toISOString() ?? null,
 })
 

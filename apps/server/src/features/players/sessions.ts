@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { DAY_MS } from '@pet-trade/core'
+import { DAY_MS, isChildAt } from '@pet-trade/core'
 import { and, eq, gt, sql } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { prepared } from '#server/db/prepared'
@@ -12,6 +12,7 @@ const SESSION_LIFETIME_MS = 180 * DAY_MS
 export interface Viewer extends UserRow {
   tokenHash: string
   isPro: boolean
+  isChild: boolean
   isModerator: boolean
   hasProfile: boolean
 }
@@ -42,5 +43,12 @@ export const findViewer = async (
   const tokenHash = hashOf(token)
   const [{ user } = {}] = await userOfSession(db).execute({ tokenHash, now: now.toISOString() })
   if (!user) return null
-  return { ...user, tokenHash, isPro: isProAt(user, now), isModerator: isModerator(user, config), hasProfile: hasProfile(user) }
+  return {
+    ...user,
+    tokenHash,
+    isPro: isProAt(user, now),
+    isChild: isChildAt(user, now),
+    isModerator: isModerator(user, config),
+    hasProfile: hasProfile(user),
+  }
 }

@@ -1,3 +1,4 @@
+import { isChildAt } from '@pet-trade/core'
 import type { Profile } from '@pet-trade/core/api/accounts'
 import type { UserSummary } from '@pet-trade/core/api/users'
 import { eq } from 'drizzle-orm'
@@ -24,18 +25,29 @@ export const requirePlayer = async (db: Db, userId: string): Promise<UserRow> =>
   return user
 }
 
-const { id, displayName, gameUsername, avatarId, proExpiresAt, ratingSum, ratingCount } = users
+const { id, displayName, gameUsername, avatarId, childUntil, hasModeratorMark, proExpiresAt, ratingSum, ratingCount } = users
 
 /** The columns to select for `userSummaryOf`. */
-export const userSummaryColumns = { id, displayName, gameUsername, avatarId, proExpiresAt, ratingSum, ratingCount }
+export const userSummaryColumns = {
+  id,
+  displayName,
+  gameUsername,
+  avatarId,
+  childUntil,
+  hasModeratorMark,
+  proExpiresAt,
+  ratingSum,
+  ratingCount,
+}
 export type UserSummaryRow = Pick<UserRow, keyof typeof userSummaryColumns>
 
 export const userSummaryOf = (user: UserSummaryRow, now: Date): UserSummary => ({
   id: user.id,
   displayName: user.displayName,
   gameUsername: user.gameUsername,
-  avatarUrl: imageUrlOf(user.avatarId),
+  avatarUrl: isChildAt(user, now) ? null : imageUrlOf(user.avatarId),
   isPro: isProAt(user, now),
+  isModerator: user.hasModeratorMark,
   rating: user.ratingCount > 0 ? user.ratingSum / user.ratingCount : null,
   ratingCount: user.ratingCount,
 })
@@ -45,7 +57,7 @@ export const profileOf = (user: UserRow, now: Date): Profile => {
   const summary = userSummaryOf(user, now)
   return {
     ...summary,
-    bio: summary.isPro ? user.bio : null,
+    bio: summary.isPro && !isChildAt(user, now) ? user.bio : null,
     bannerColor: summary.isPro ? user.bannerColor : null,
     completedTrades: user.completedTrades,
     createdAt: user.createdAt.toISOString(),
