@@ -1,18 +1,19 @@
 import { createReadStream } from 'node:fs'
-import { createInterface } from 'node:readline'
 import { pipeline } from 'node:stream'
 import { createGunzip } from 'node:zlib'
 import { sql } from 'drizzle-orm'
+import split from 'split2'
 import { OperatorError } from '#server/config'
 import type { Db } from '#server/db/database'
 import { headerSchema, type Header } from './format'
+import { rewindSchema } from './rewindSchema'
 import { columnList, migrationCountOf, tablesOf, type Table } from './tables'
 
 const BATCH_LENGTH = 2_000_000
 
 async function* linesIn(path: string): AsyncGenerator<string> {
   try {
-    yield* createInterface(pipeline(createReadStream(path), createGunzip(), () => {}))
+    yield* pipeline(createReadStream(path), createGunzip(), split('\n'), () => {})
   } catch (error) {
     throw new OperatorError(`Cannot read ${path} as a whole backup (${(error as Error).message}). Nothing was restored.`)
   }
@@ -49,12 +50,13 @@ const requireEmpty = async (tx: Db, tables: Table[]): Promise<void> => {
   }
 }
 
-/** Loads a backup into an empty database, all of it or none. Returns the number of rows. */
+/** Loads a backup into an empty database, all of it or none. An older one is migrated as its database would be. Returns the number of rows. */
 export const restoreBackup = (db: Db, path: string): Promise<number> =>
   db.transaction(async (tx) => {
     await requireEmpty(tx, await tablesOf(tx))
     const lines = linesIn(path)
-    const { sequences } = await readHeader(tx, (await lines.next()).value ?? '')
+    const { migrations, sequences } = await readHeader(tx, (await lines.next()).value ?? '')
+    const catchUp = await rewindSchema(tx, migrations)
 
     let rowCount = 0
     for await (const { table, rows } of batchesOf(lines)) {
@@ -66,6 +68,7 @@ export const restoreBackup = (db: Db, path: string): Promise<number> =>
     }
     for (const [name, value] of Object.entries(sequences))
       await tx.execute(sql`select setval(quote_ident(${name}), ${value}::bigint)`)
+    await catchUp()
     await tx.execute(sql`analyze`)
     return rowCount
   })
