@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import type { ScreenName, StackParamList } from '@/lib/navigation'
+import { useDepartures } from '@/lib/session'
 import RouteGate from './RouteGate'
 import { SCREENS } from './routes'
 import Tabs from './Tabs'
@@ -8,6 +9,7 @@ import Tabs from './Tabs'
 const Stack = createNativeStackNavigator<StackParamList>()
 
 export default function RootStack(): ReactElement {
+  const visit = String(useDepartures())
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -15,6 +17,7 @@ export default function RootStack(): ReactElement {
         <Stack.Screen
           key={name}
           name={name as ScreenName}
+          navigationKey={name === 'SignIn' ? undefined : visit}
           getComponent={screen}
           layout={({ children }) => <RouteGate gate={gate}>{children}</RouteGate>}
         />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 import type { TabName, TabParams } from '@/lib/navigation'
+import { useDepartures } from '@/lib/session'
 import RouteGate from './RouteGate'
 import { TABS } from './routes'
 import TabBar from './TabBar'
@@ -8,12 +9,14 @@ import TabBar from './TabBar'
 const Tab = createBottomTabNavigator<TabParams>()
 
 export default function Tabs(): ReactElement {
+  const visit = String(useDepartures())
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {Object.entries(TABS).map(([name, { screen, gate }]) => (
         <Tab.Screen
           key={name}
           name={name as TabName}
+          navigationKey={visit}
           getComponent={screen}
           layout={({ children }) => (
             <RouteGate gate={gate} isTab>

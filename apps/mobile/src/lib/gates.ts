@@ -1,9 +1,11 @@
 import { confirm } from './confirm'
 import { i18n } from './i18n'
 import { goTo } from './navigation'
-import { currentMe } from './session'
+import { currentMe, useDepartures } from './session'
 
 let interrupted: (() => void) | undefined
+
+useDepartures.subscribe(() => (interrupted = undefined))
 
 /** Opens Sign In. `next` runs once the player is signed in and back where they were. */
 export const openSignIn = (next?: () => void): void => {

@@ -1,13 +1,19 @@
 import type { Me } from '@pet-trade/core/api/users'
 import { create } from 'zustand'
 import { queryClient } from './api/queryClient'
-import { readToken, writeToken } from './platform/tokenStorage'
+import { readToken, TOKEN_KEY, writeToken } from './platform/tokenStorage'
+import { deviceStorage } from './storage/deviceStorage'
 import { createSavedStore, erasePlayerData } from './storage/savedStore'
 
 export const useToken = create<{ token: string | null }>(() => ({ token: null }))
 
 /** The account as the server last described it. It outlives an expired session, to tell whose data is on the device. */
 const useAccount = createSavedStore<{ me: Me | null }>('account', { me: null })
+
+/** Counts the players who have left this device. Screens are keyed by it, so that none outlasts its player. */
+export const useDepartures = create<number>(() => 0)
+
+useAccount.subscribe(({ me }, { me: before }) => before && before.id !== me?.id && useDepartures.setState((count) => count + 1))
 
 /** The signed-in player, or null for a guest. Known offline too. */
 export const useMe = (): Me | null => {
@@ -30,9 +36,16 @@ export const setMe = (me: Me): void => {
   if (me.id === currentMe()?.id) useAccount.setState({ me })
 }
 
-const setToken = async (token: string | null): Promise<void> => {
+const takeToken = (token: string | null): void => {
   useToken.setState({ token })
   void queryClient.resetQueries()
+}
+
+// A browser's tabs share one session.
+deviceStorage.watch((key) => key === TOKEN_KEY && takeToken(deviceStorage.get(key)))
+
+const setToken = async (token: string | null): Promise<void> => {
+  takeToken(token)
   await writeToken(token)
 }
 

@@ -91,6 +91,8 @@ test('a reconnect fetches what was missed', async () => {
   expect(screen.getByText('A moderator hid this message.')).toBeOnTheScreen()
 })
 
+const diskText = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join()
+
 test('a message is on disk before it is sent', async () => {
   let onDisk
   socketServer.answer = (event, payload) => {
@@ -101,7 +103,7 @@ test('a message is on disk before it is sent', async () => {
   await send(' my owl? ')
   expect(await screen.findByText(/^Sent /)).toBeOnTheScreen()
   expect(onDisk).toContain('"my owl?"')
-  expect(await AsyncStorage.getItem('chat-outbox')).not.toContain('my owl?')
+  expect(await diskText()).not.toContain('my owl?')
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
 })
 
@@ -160,7 +162,7 @@ test('signing out leaves no unsent message on the device', async () => {
   await openThread()
   await send('private')
   await act(endSession)
-  expect(await AsyncStorage.getItem('chat-outbox')).toBeNull()
+  expect(await diskText()).toBeNull()
   expect(screen.queryByText('private')).toBeNull()
 })
 

@@ -4,6 +4,7 @@ import { MESSAGE_SEND } from '@pet-trade/core/api/chatEvents'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import { randomUUID } from 'expo-crypto'
 import { socket } from '@/lib/api/socket'
+import { rowPerEntry } from '@/lib/storage/rows'
 import { createSavedStore } from '@/lib/storage/savedStore'
 
 const ACKNOWLEDGE_MS = 10 * SECOND_MS
@@ -25,7 +26,11 @@ export interface Unsent {
   reason?: string
 }
 
-export const useOutbox = createSavedStore<{ unsent: Unsent[] }>('chat-outbox', { unsent: [] })
+export const useOutbox = createSavedStore<{ unsent: Unsent[] }>(
+  'chat-outbox',
+  { unsent: [] },
+  { rows: rowPerEntry('unsent', ({ clientId }) => clientId) }
+)
 
 const change = (edit: (unsent: Unsent[]) => Unsent[]): void => useOutbox.setState(({ unsent }) => ({ unsent: edit(unsent) }))
 
@@ -38,13 +43,6 @@ export const queueMessage = (message: Pick<Unsent, 'conversationId' | 'peerName'
 export const retryMessage = (clientId: string): void => amend(clientId, { isRefused: false, reason: undefined })
 
 export const dropMessage = (clientId: string): void => change((unsent) => unsent.filter((entry) => entry.clientId !== clientId))
-
-/** Resolves once the whole queue is on disk. A full disk, which the store reports, does not hold it back. */
-const onDisk = async (): Promise<void> => {
-  const written = useOutbox.written()
-  await written.catch(() => {})
-  if (written !== useOutbox.written()) await onDisk()
-}
 
 /** Null when no answer came. The message may be stored even so, which its client id makes safe to repeat. */
 const deliver = ({ conversationId, clientId, content }: Unsent): Promise<SendAcknowledgement | null> =>
@@ -82,7 +80,8 @@ export const runOutbox = ({ onSent, onRefused }: Outcomes): (() => void) => {
     if (isSending) return
     clearTimeout(retry)
     isSending = true
-    await onDisk()
+    // A full disk, which the store reports, does not hold the queue back.
+    await useOutbox.written().catch(() => {})
     const message = socket.connected && !isStopped && useOutbox.getState().unsent.find(({ isRefused }) => !isRefused)
     if (message) {
       const answer = await deliver(message)

@@ -5,6 +5,7 @@ import { currentCatalogue, useCatalogueStore } from '@/features/items'
 import { setTrackedItems } from '@/features/picker'
 import { useToken } from '@/lib/session'
 import { PUBLIC_PREFIX } from '@/lib/storage/deviceStorage'
+import { rowPerEntry } from '@/lib/storage/rows'
 import { createSavedStore } from '@/lib/storage/savedStore'
 
 export interface PetSnapshot extends Tracked {
@@ -19,8 +20,12 @@ const NOTHING: Tracked = { pets: [], taskDays: {} }
 /** The pets as the server last described them. */
 export const usePetSnapshot = createSavedStore<PetSnapshot>('pets', { ...NOTHING, revision: undefined, settledIds: [] })
 
-/** The edits that wait for the server, oldest first. They have a row of their own, so that a tap writes little. */
-export const usePetQueue = createSavedStore<{ edits: QueuedEdit[] }>('pet-edits', { edits: [] })
+/** The edits that wait for the server, oldest first. */
+export const usePetQueue = createSavedStore<{ edits: QueuedEdit[] }>(
+  'pet-edits',
+  { edits: [] },
+  { rows: rowPerEntry('edits', ({ id }) => id) }
+)
 
 export const useGrowthTable = createSavedStore<{ table: GrowthTable }>(`${PUBLIC_PREFIX}growth-table`, {
   table: DEFAULT_GROWTH_TABLE,

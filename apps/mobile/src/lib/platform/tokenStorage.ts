@@ -1,8 +1,8 @@
 import * as SecureStore from 'expo-secure-store'
 
-const KEY = 'session'
+export const TOKEN_KEY = 'session'
 
-export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY)
+export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(TOKEN_KEY)
 
 export const writeToken = (token: string | null): Promise<void> =>
-  token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY)
+  token ? SecureStore.setItemAsync(TOKEN_KEY, token) : SecureStore.deleteItemAsync(TOKEN_KEY)

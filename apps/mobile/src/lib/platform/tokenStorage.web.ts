@@ -1,6 +1,6 @@
-const KEY = 'session'
+export const TOKEN_KEY = 'session'
 
-export const readToken = async (): Promise<string | null> => localStorage.getItem(KEY)
+export const readToken = async (): Promise<string | null> => localStorage.getItem(TOKEN_KEY)
 
 export const writeToken = async (token: string | null): Promise<void> =>
-  token ? localStorage.setItem(KEY, token) : localStorage.removeItem(KEY)
+  token ? localStorage.setItem(TOKEN_KEY, token) : localStorage.removeItem(TOKEN_KEY)

@@ -1,44 +1,53 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand'
+import { persist, type PersistOptions } from 'zustand/middleware'
 import { i18n } from '@/lib/i18n'
 import { toast } from '@/lib/toasts'
 import { deviceStorage, PUBLIC_PREFIX } from './deviceStorage'
-
-/** The version of every saved row's shape. Raising it takes a migration here, tested on the stored fixtures. */
-const FORMAT = 1
+import { oneRow, type Rows } from './rows'
 
 export type SavedStore<State> = UseBoundStore<StoreApi<State>> & {
   /** Resolves once the latest change is on disk, and rejects if it could not be written. */
   written: () => Promise<void>
 }
 
-const reloaders: (() => void)[] = []
-
-const read = (key: string): object => {
-  try {
-    return JSON.parse(deviceStorage.get(key) ?? '{}').state ?? {}
-  } catch {
-    return {}
-  }
+/** A new shape takes a higher `version` and a `migrate`, tested on the stored fixtures. */
+interface SavedStoreOptions<State> extends Pick<PersistOptions<State>, 'version' | 'migrate'> {
+  rows?: Rows<State>
 }
 
-/** A zustand store of plain data that is kept on the device. Signing out resets it, unless its key is public. */
-export const createSavedStore = <State extends object>(key: string, initial: State): SavedStore<State> => {
-  const saved = (): State => ({ ...initial, ...read(key) })
-  const store = create<State>()(saved)
-  let writing = Promise.resolve()
-  let isReloading = false
+const reloaders = new Map<string, () => unknown>()
 
-  store.subscribe((state) => {
-    if (isReloading) return
-    writing = deviceStorage.set(key, JSON.stringify({ format: FORMAT, state }))
-    writing.catch(() => toast.error(i18n.t('common.storageFull')))
-  })
-  reloaders.push(() => {
-    isReloading = true
-    store.setState(saved(), true)
-    isReloading = false
-  })
-  return Object.assign(store, { written: () => writing })
+deviceStorage.watch((changed) => reloaders.forEach((reload, key) => `${changed}/`.startsWith(`${key}/`) && reload()))
+
+/** A zustand store of plain data that is kept on the device. Signing out resets it, unless its key is public. */
+export const createSavedStore = <State extends object>(
+  key: string,
+  initial: State,
+  { rows = oneRow(), version = 1, migrate }: SavedStoreOptions<State> = {}
+): SavedStore<State> => {
+  let writing: Promise<unknown> | undefined
+  const store = create<State>()(
+    persist(() => initial, {
+      name: key,
+      version,
+      migrate,
+      merge: (saved) => ({ ...initial, ...(saved as State) }),
+      storage: {
+        getItem: rows.read,
+        setItem: (name, value) => void (writing = rows.write(name, value)).catch(() => toast.error(i18n.t('common.storageFull'))),
+        removeItem: (name) => deviceStorage.remove([name]),
+      },
+    })
+  )
+  reloaders.set(key, store.persist.rehydrate)
+
+  // Subscribers hear of a change just before its write begins, so a later write may be under way by the time one ends.
+  const written = async (): Promise<void> => {
+    const awaited = writing
+    await Promise.allSettled([awaited])
+    await (awaited === writing ? awaited : written())
+  }
+  return Object.assign(store, { written })
 }
 
 const reloadStores = (): void => reloaders.forEach((reload) => reload())

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { rowPerEntry } from './rows'
+import { createSavedStore, erasePlayerData, restoreSavedStores } from './savedStore'
+
+const queue = createSavedStore('queue', { jobs: [] }, { rows: rowPerEntry('jobs', ({ id }) => id) })
+const restartWith = async (rows = {}) => {
+  for (const [key, row] of Object.entries(rows)) await AsyncStorage.setItem(key, row)
+  await restoreSavedStores()
+}
+const formatOne = (state) => JSON.stringify({ format: 1, state })
+
+beforeEach(() => AsyncStorage.clear())
+
+test('a row of format 1 is migrated once, and gains the fields added since', async () => {
+  const migrate = ({ count }, version) => ({ count: count * 10 + version })
+  const store = createSavedStore('counter', { count: 0, label: 'new' }, { version: 2, migrate })
+  await restartWith({ counter: formatOne({ count: 4 }) })
+  await store.written()
+  await restartWith()
+  expect(store.getState()).toEqual({ count: 41, label: 'new' })
+})
+
+test('a queue of format 1 keeps its order through changes and a restart', async () => {
+  await restartWith({ queue: formatOne({ jobs: [{ id: 'z' }, { id: 'm' }, { id: 'b' }] }) })
+  queue.setState(({ jobs }) => ({ jobs: [...jobs, { id: 'a' }] }))
+  queue.setState(({ jobs: [first, _sent, ...rest] }) => ({ jobs: [{ ...first, isRefused: true }, ...rest] }))
+  await queue.written()
+  await restartWith()
+  expect(queue.getState().jobs).toEqual([{ id: 'z', isRefused: true }, { id: 'b' }, { id: 'a' }])
+})
+
+test('a damaged entry costs no other, and signing out leaves none', async () => {
+  await restartWith()
+  queue.setState({ jobs: [{ id: 'a' }, { id: 'b' }] })
+  await queue.written()
+  await restartWith({ 'queue/a': '{"pla' })
+  expect(queue.getState().jobs).toEqual([{ id: 'b' }])
+
+  await erasePlayerData()
+  expect([queue.getState().jobs, await AsyncStorage.getAllKeys()]).toEqual([[], []])
+})
