@@ -1,3 +1,4 @@
+import type { Subject } from '@pet-trade/core/api/live'
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -48,5 +49,7 @@ export interface Feature {
   routes: (api: Api, context: Context) => void | Promise<void>
   jobs?: Job[]
   on?: Listeners
+  /** How those of these subjects that it knows stand now, for an app that has just begun to watch them. */
+  newsOf?: (context: Context, subjects: Subject[]) => Promise<[Subject, unknown][]>
   onSocket?: (socket: PlayerSocket, context: Context) => void
 }

@@ -6,6 +6,7 @@ import { boostsFeature } from '#features/boosts'
 import { catalogueFeature } from '#features/catalogue'
 import { chatFeature } from '#features/chat'
 import { feedFeature } from '#features/feed'
+import { inboxFeature } from '#features/inbox'
 import { moderationFeature } from '#features/moderation'
 import { scamsFeature } from '#features/scams'
 import { systemFeature } from '#features/system'
@@ -25,4 +26,6 @@ export const features: Feature[] = [
   scamsFeature,
   moderationFeature,
   analyticsFeature,
+  // Last, so that deleting an account also takes the notices which that causes.
+  inboxFeature,
 ]

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { inspect } from 'node:util'
 import { outgoingMessageSchema, readMarkSchema } from '@pet-trade/core/api/chat'
+import { WATCH } from '@pet-trade/core/api/live'
 import { sql } from 'drizzle-orm'
 import fc from 'fast-check'
 import { beforeAll, expect, test } from 'vitest'
@@ -73,10 +74,10 @@ const EVENTS = [
   ['conversation:read', readMarkSchema, { seq: 1 }],
 ]
 
-test('the socket events below are all that the server listens for', async () => {
+test('the socket events below are all that the server answers', async () => {
   const { ann } = await chattingPair(server)
   const heard = server.context.live.io.sockets.sockets.get(ann.socket.id).eventNames()
-  expect(heard.filter((name) => name !== 'error')).toEqual(EVENTS.map(([event]) => event))
+  expect(heard.filter((name) => name !== 'error' && name !== WATCH)).toEqual(EVENTS.map(([event]) => event))
 })
 
 test.for(EVENTS)('bad input to the event %s', async ([event, schema, fields]) => {

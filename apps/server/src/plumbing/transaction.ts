@@ -8,8 +8,8 @@ export const inTransaction = async <Result>(context: Context, work: (context: Co
     (...args: Args): void =>
       void waiting.push(() => send(...args))
 
-  const { io, emit, refresh, disconnect } = context.live
-  const live = { io, emit: held(emit), refresh: held(refresh), disconnect: held(disconnect) }
+  const { io, emit, refresh, publish, disconnect } = context.live
+  const live = { io, emit: held(emit), refresh: held(refresh), publish: held(publish), disconnect: held(disconnect) }
   const result = await context.db.transaction((db) => work({ ...context, db, live }))
   for (const send of waiting) send()
   return result

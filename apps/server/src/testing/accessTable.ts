@@ -98,6 +98,7 @@ export const ACCESS_TABLE = [
   ],
   ['POST /offers/{id}/decline', OWNER, anOfferReceived],
   ['POST /offers/{id}/withdraw', OWNER, async (my) => ({ id: (await my.offerMade()).offerId })],
+  ['POST /offers/{id}/call-off', OWNER, async (my) => ({ id: (await my.offerMade('accept')).offerId })],
   ['POST /trades/{id}/complete', OWNER, async (my) => ({ id: (await my.offerReceived('accept')).tradeId })],
   [
     'POST /trades/{id}/rating',
@@ -109,6 +110,8 @@ export const ACCESS_TABLE = [
   ['GET /me/saved-trades', PRO, aSavedTrade],
   ['PUT /trades/{id}/saved', PRO, aTrade],
   ['DELETE /trades/{id}/saved', PRO, aTrade],
+  ['GET /notifications', SIGNED_IN, async (my) => ({ secret: (await my.offerReceived()).tradeId })],
+  ['POST /notifications/read', SIGNED_IN, withBody({ id: 1 })],
 
   ['POST /trades/{id}/boost', PRO_OWNER(403), aTrade],
   ['GET /boosts', SIGNED_IN, aBoost],

@@ -13,10 +13,9 @@ export const tradeLineSchema = z.object({
   qty: z.int().min(1).max(MAX_QUANTITY),
 })
 
-export const tradeSideSchema = z
-  .array(tradeLineSchema)
-  .min(1, 'Add at least one item.')
-  .max(MAX_LINES, `A side holds at most ${MAX_LINES} items.`)
+/** Empty on a post that is taking offers. */
+export const wantedSideSchema = z.array(tradeLineSchema).max(MAX_LINES, `A side holds at most ${MAX_LINES} items.`)
+export const tradeSideSchema = wantedSideSchema.min(1, 'Add at least one item.')
 
 /** A trade as its card shows it. `give` and `get` are the owner's. */
 export const tradeSummarySchema = z.object({
@@ -26,6 +25,8 @@ export const tradeSummarySchema = z.object({
   get: z.array(tradeLineSchema),
   /** The accepted offer's items, which take the place of `get`. */
   agreed: z.array(tradeLineSchema).nullable(),
+  /** The owner's totals for the accepted offer when the trade was completed. Null if an item was not listed then. */
+  completedTotals: z.object({ give: z.number(), get: z.number() }).nullable(),
   note: z.string().nullable(),
   status: z.enum(TRADE_STATUSES),
   /** Null unless a boost is running. */

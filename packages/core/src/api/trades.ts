@@ -2,12 +2,12 @@ import * as z from 'zod'
 import { MAX_NOTE_LENGTH, OFFER_STATUSES } from '../trades/limits'
 import { MAX_STARS } from '../trades/offers'
 import { publicTextSchema, timeSchema } from './common'
-import { tradeLineSchema, tradeSideSchema, tradeSummarySchema } from './tradeSummary'
+import { tradeLineSchema, tradeSideSchema, tradeSummarySchema, wantedSideSchema } from './tradeSummary'
 import { userSummarySchema } from './users'
 
 export const newTradeSchema = z.object({
   give: tradeSideSchema,
-  get: tradeSideSchema,
+  get: wantedSideSchema,
   note: publicTextSchema(0, MAX_NOTE_LENGTH).nullish(),
 })
 export type NewTrade = z.infer<typeof newTradeSchema>
@@ -28,6 +28,8 @@ const offerSchema = z.object({
   id: z.uuid(),
   items: z.array(tradeLineSchema),
   status: z.enum(OFFER_STATUSES),
+  /** It was accepted, and then the deal fell through. */
+  isCalledOff: z.boolean(),
   createdAt: timeSchema,
 })
 
@@ -38,8 +40,6 @@ export const tradeDetailSchema = tradeSummarySchema.extend({
   /** The accepted offer, the viewer's own, the waiting ones and then the rest, as far as they fit. */
   offers: z.array(tradeOfferSchema),
   offerCount: z.int(),
-  /** The owner's totals for the accepted offer when the trade was completed. Null if an item was not listed then. */
-  completedTotals: z.object({ give: z.number(), get: z.number() }).nullable(),
   completedAt: timeSchema.nullable(),
   isSaved: z.boolean(),
   /** The stars that the viewer gave the other party. */

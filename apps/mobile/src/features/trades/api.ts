@@ -31,7 +31,7 @@ export const postTrade = (trade: NewTrade): Promise<Created> => sendOnce('/trade
 
 export const makeOffer = (tradeId: string, offer: NewOffer): Promise<Created> => sendOnce(`${tradePath(tradeId)}/offers`, offer)
 
-export type OfferAnswer = 'accept' | 'decline' | 'withdraw'
+export type OfferAnswer = 'accept' | 'decline' | 'withdraw' | 'call-off'
 export const answerOffer = (offerId: string, answer: OfferAnswer): Promise<unknown> => client.post(`/offers/${offerId}/${answer}`)
 
 export type TradeEnding = 'complete' | 'close'

@@ -1,11 +1,13 @@
 import type { Decision } from '@pet-trade/core/api/scams'
 import { eq } from 'drizzle-orm'
+import { notify } from '#features/inbox'
 import { logModeration, refreshModerators } from '#features/players'
 import type { Context } from '#server/context'
 import { scamReports } from '#server/db/schema/safety'
 import { notFound, Refusal } from '#server/http/errors'
 import { announce } from '#server/plumbing/events'
 import { inTransaction } from '#server/plumbing/transaction'
+import { publishListing } from './publishListing'
 
 const VERBS = { confirmed: 'Confirmed', rejected: 'Rejected' }
 
@@ -35,6 +37,8 @@ export const decideReport = async (
       .set({ status: to, goesWithId: to === 'confirmed' ? null : report.reporterId })
       .where(eq(scamReports.id, reportId))
     await logModeration(tx, { moderatorId, at: now, ...logEntryFor(decision, report.gameUsername) })
+    if (report.reporterId) await notify(inside, [report.reporterId], { kind: `report_${to}` })
+    await publishListing(inside, report.usernameKey)
     await announce(inside, 'reportDecided', {
       reportId,
       reporterId: report.reporterId,

@@ -1,8 +1,7 @@
-import { and, eq } from 'drizzle-orm'
 import type { Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
-import { offers, type OfferRow, type TradeRow } from '#server/db/schema/trades'
+import type { TradeRow } from '#server/db/schema/trades'
 import { inTransaction } from '#server/plumbing/transaction'
 import { requireVisible } from './checks'
 import { lockTrade } from './status'
@@ -16,31 +15,19 @@ export interface TradeChange {
   tell: (...userIds: string[]) => void
 }
 
-/** Runs a player's change with the trade locked, and tells those it concerns once it is stored. */
-export const changeTrade = async <Result>(
+/** Runs a player's change in one transaction, with the trade locked. */
+export const changeTrade = <Result>(
   outer: Context,
   viewer: Viewer,
   tradeId: string,
   change: (locked: TradeChange) => Promise<Result>
-): Promise<Result> => {
-  const told = new Set([viewer.id])
-  const tell: TradeChange['tell'] = (...userIds) => userIds.forEach((id) => told.add(id))
-  const result = await inTransaction(outer, async (context) => {
-    const { db: tx, clock } = context
+): Promise<Result> =>
+  inTransaction(outer, async (context) => {
+    const { db: tx, clock, live } = context
     const now = clock.now()
     const trade = await lockTrade(tx, tradeId, now)
     requireVisible(trade.status, trade.ownerId, viewer)
-    tell(trade.ownerId)
-    return change({ context, tx, trade, now, tell })
+    return change({ context, tx, trade, now, tell: (...userIds) => live.refresh([viewer.id, ...userIds], 'trades') })
   })
-  outer.live.refresh([...told], 'trades')
-  return result
-}
 
-export const findAcceptedOffer = async (tx: Db, tradeId: string): Promise<OfferRow | undefined> => {
-  const [offer] = await tx
-    .select()
-    .from(offers)
-    .where(and(eq(offers.tradeId, tradeId), eq(offers.status, 'accepted')))
-  return offer
-}
+export { findAcceptedOffer } from './status'

@@ -11,18 +11,15 @@ import { notFound } from '#server/http/errors'
 import { requireVisible } from './checks'
 import { tradeSummaryColumns, tradeSummaryOf } from './summaries'
 
-export const offerColumns = { id: offers.id, items: offers.items, status: offers.status, createdAt: offers.createdAt }
+const { id, items, status, wasAccepted, createdAt } = offers
+export const offerColumns = { id, items, status, wasAccepted, createdAt }
 
-/** An offer left waiting on a trade that has just closed itself reads as declined, whether or not the job has run. */
-export const offerOf = (
-  { id, items, status, createdAt }: Pick<OfferRow, keyof typeof offerColumns>,
-  tradeStatus: TradeStatus
-): Omit<TradeOffer, 'from'> => ({
-  id,
-  items,
-  status: status === 'pending' && tradeStatus === 'closed' ? 'declined' : status,
-  createdAt: createdAt.toISOString(),
-})
+/** No offer stands on a closed trade, whether or not the job that records a trade's closing has run. */
+export const offerOf = (offer: Pick<OfferRow, keyof typeof offerColumns>, tradeStatus: TradeStatus): Omit<TradeOffer, 'from'> => {
+  const status = tradeStatus === 'closed' && offer.status !== 'withdrawn' ? 'declined' : offer.status
+  const isCalledOff = offer.wasAccepted && status !== 'accepted'
+  return { id: offer.id, items: offer.items, status, isCalledOff, createdAt: offer.createdAt.toISOString() }
+}
 
 const tradeId = sql.placeholder('tradeId')
 const viewerId = sql.placeholder('viewerId')
@@ -32,13 +29,11 @@ const tradeQuery = prepared((db) =>
     .select({
       ...tradeSummaryColumns,
       completedAt: trades.completedAt,
-      completedGive: trades.completedGive,
-      completedGet: trades.completedGet,
       savedAt: savedTrades.savedAt,
       myRating: ratings.stars,
     })
     .from(trades)
-    .innerJoin(users, eq(users.id, trades.ownerId))
+    .leftJoin(users, eq(users.id, trades.ownerId))
     .leftJoin(savedTrades, and(eq(savedTrades.tradeId, trades.id), eq(savedTrades.userId, viewerId)))
     .leftJoin(ratings, and(eq(ratings.tradeId, trades.id), eq(ratings.raterId, viewerId)))
     .where(eq(trades.id, tradeId))
@@ -65,17 +60,16 @@ export const tradeDetailOf = async ({ db, clock }: Context, viewer: Viewer | nul
   const now = clock.now()
   const ids = { tradeId: id, viewerId: viewer?.id ?? null }
   const [[trade], offerRows] = await Promise.all([tradeQuery(db).execute(ids), offersQuery(db).execute(ids)])
-  if (!trade) throw notFound('trade')
-  requireVisible(trade.status, trade.owner.id, viewer)
+  const isPartner = offerRows.some(({ status, from }) => status === 'accepted' && from.id === viewer?.id)
+  if (!trade || !(trade.owner || isPartner)) throw notFound('trade')
 
   const summary = tradeSummaryOf(trade, now)
-  const { completedGive: give, completedGet: get } = trade
+  requireVisible(trade.status, summary.owner.id, viewer)
   return {
     ...summary,
     note: trade.note,
     offers: offerRows.map((offer) => ({ ...offerOf(offer, summary.status), from: userSummaryOf(offer.from, now) })),
     offerCount: offerRows[0]?.total ?? 0,
-    completedTotals: give === null || get === null ? null : { give, get },
     completedAt: trade.completedAt?.toISOString() ?? null,
     isSaved: Boolean(viewer?.isPro && trade.savedAt),
     myRating: trade.myRating,

@@ -5,15 +5,17 @@ import type { Context, Job } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { trades } from '#server/db/schema/trades'
 import { inTransaction } from '#server/plumbing/transaction'
-import { changeTrade, findAcceptedOffer } from './changeTrade'
+import { changeTrade } from './changeTrade'
 import { requireOwner, requireStatus, wrongStatus } from './checks'
-import { setTradeStatus } from './status'
+import { close } from './deals'
+import { notifyAbout } from './news'
+import { findAcceptedOffer, lockTrade, setTradeStatus } from './status'
 
 const CLOSED_PER_TURN = 2000
 
 export const completeTrade = async (context: Context, viewer: Viewer, tradeId: string): Promise<void> => {
   const catalogue = await context.catalogue.current()
-  await changeTrade(context, viewer, tradeId, async ({ context, tx, trade, now, tell }) => {
+  await changeTrade(context, viewer, tradeId, async ({ context, tx, trade, now }) => {
     requireOwner(trade, viewer)
     if (trade.status === 'completed') return
     requireStatus(trade, 'pending')
@@ -32,35 +34,29 @@ export const completeTrade = async (context: Context, viewer: Viewer, tradeId: s
         .update(users)
         .set({ completedTrades: sql`${users.completedTrades} + 1` })
         .where(eq(users.id, userId))
-    tell(offer.fromUserId)
+    await notifyAbout(context, trade, 'deal_completed', [offer.fromUserId])
   })
-}
-
-/** Returns the players whose offers this ends. */
-const close = async (context: Context, tradeId: string, at: Date): Promise<string[]> => {
-  const accepted = await findAcceptedOffer(context.db, tradeId)
-  const declined = await setTradeStatus(context, tradeId, 'closed', at)
-  return accepted ? [accepted.fromUserId, ...declined] : declined
 }
 
 export const closeTrade = (context: Context, viewer: Viewer, tradeId: string): Promise<void> =>
-  changeTrade(context, viewer, tradeId, async ({ context, trade, now, tell }) => {
+  changeTrade(context, viewer, tradeId, async ({ context, trade, now }) => {
     requireOwner(trade, viewer)
     if (trade.status === 'closed') return
     requireStatus(trade, 'open', 'pending')
-    tell(...(await close(context, tradeId, now)))
+    await close(context, trade, viewer.id, now)
   })
 
-/** Returns the players to tell, or null when no trade is due. */
-const closeNextDue = async (context: Context, status: TradeStatus, now: Date): Promise<string[] | null> => {
+/** Says whether one was due. */
+const closeNextDue = async (context: Context, status: TradeStatus, now: Date): Promise<boolean> => {
   const [due] = await context.db
-    .select({ id: trades.id, ownerId: trades.ownerId, closesAt: trades.closesAt })
+    .select({ id: trades.id, closesAt: trades.closesAt })
     .from(trades)
     .where(and(eq(trades.status, status), lte(trades.closesAt, now)))
     .orderBy(trades.closesAt)
     .limit(1)
     .for('no key update', { skipLocked: true })
-  return due ? [due.ownerId!, ...(await close(context, due.id, due.closesAt))] : null
+  if (due) await close(context, await lockTrade(context.db, due.id, now), null, due.closesAt)
+  return Boolean(due)
 }
 
 /** A trade reads as closed from its closing time. This records it, and tells the players. */
@@ -70,11 +66,8 @@ export const closeOldTrades: Job = {
   run: async (context) => {
     // One status at a time: asked for both, the database walks the whole index to find that none is due.
     for (const status of ['open', 'pending'] as const) {
-      for (let closed = 0; closed < CLOSED_PER_TURN; closed++) {
-        const players = await inTransaction(context, (inside) => closeNextDue(inside, status, context.clock.now()))
-        if (!players) break
-        context.live.refresh(players, 'trades')
-      }
+      for (let closed = 0; closed < CLOSED_PER_TURN; closed++)
+        if (!(await inTransaction(context, (inside) => closeNextDue(inside, status, context.clock.now())))) break
     }
   },
 }

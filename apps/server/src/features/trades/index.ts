@@ -1,3 +1,4 @@
+export { notifyAbout, publishTrade } from './news'
 export { tradesFeature } from './routes'
 export { lockTrade, setTradeStatus } from './status'
 export { reopenStrandedTrades, tradesAwaiting } from './stranded'

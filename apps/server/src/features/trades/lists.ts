@@ -17,7 +17,7 @@ const myOffersQuery = prepared((db) =>
     .select({ ...tradeSummaryColumns, offer: offerColumns, seq: offers.seq })
     .from(offers)
     .innerJoin(trades, eq(trades.id, offers.tradeId))
-    .innerJoin(users, eq(users.id, trades.ownerId))
+    .leftJoin(users, eq(users.id, trades.ownerId))
     .where(and(eq(offers.fromUserId, userId), lt(offers.seq, cursor), ne(trades.status, 'hidden')))
     .orderBy(desc(offers.seq))
     .limit(PAGE_SIZE + 1)

@@ -1,5 +1,6 @@
-import type { TradeStatus } from '@pet-trade/core'
+import { DELETED_PLAYER_ID, isUnderWay, type TradeStatus } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
+import type { UserSummary } from '@pet-trade/core/api/users'
 import { eq, inArray } from 'drizzle-orm'
 import { userSummaryColumns, userSummaryOf, type UserSummaryRow } from '#features/players'
 import type { Db } from '#server/db/database'
@@ -8,9 +9,20 @@ import { trades, type TradeRow } from '#server/db/schema/trades'
 
 /** A trade closes itself on time, whether or not the job that records it has run. */
 export const statusAt = ({ status, closesAt }: Pick<TradeRow, 'status' | 'closesAt'>, now: Date): TradeStatus =>
-  (status === 'open' || status === 'pending') && closesAt <= now ? 'closed' : status
+  isUnderWay(status) && closesAt <= now ? 'closed' : status
 
-const { id, seq, give, get, agreed, note, status, boostedUntil, createdAt, closesAt } = trades
+const DELETED_PLAYER: UserSummary = {
+  id: DELETED_PLAYER_ID,
+  displayName: 'Deleted user',
+  gameUsername: '',
+  avatarUrl: null,
+  isPro: false,
+  isModerator: false,
+  rating: null,
+  ratingCount: 0,
+}
+
+const { id, seq, give, get, agreed, completedGive, completedGet, note, status, boostedUntil, createdAt, closesAt } = trades
 
 /** The columns to select, from `trades` joined to its owner in `users`, for `tradeSummaryOf`. */
 export const tradeSummaryColumns = {
@@ -19,6 +31,8 @@ export const tradeSummaryColumns = {
   give,
   get,
   agreed,
+  completedGive,
+  completedGet,
   note,
   status,
   boostedUntil,
@@ -26,16 +40,20 @@ export const tradeSummaryColumns = {
   closesAt,
   owner: userSummaryColumns,
 }
-export type TradeSummaryRow = Pick<TradeRow, Exclude<keyof typeof tradeSummaryColumns, 'owner'>> & { owner: UserSummaryRow }
+export type TradeSummaryRow = Pick<TradeRow, Exclude<keyof typeof tradeSummaryColumns, 'owner'>> & {
+  owner: UserSummaryRow | null
+}
 
 export const tradeSummaryOf = (trade: TradeSummaryRow, now: Date): TradeSummary => {
   const status = statusAt(trade, now)
+  const { completedGive: give, completedGet: get } = trade
   return {
     id: trade.id,
-    owner: userSummaryOf(trade.owner, now),
+    owner: trade.owner ? userSummaryOf(trade.owner, now) : DELETED_PLAYER,
     give: trade.give,
     get: trade.get,
     agreed: status === 'closed' ? null : trade.agreed,
+    completedTotals: give === null || get === null ? null : { give, get },
     note: status === 'hidden' ? null : trade.note,
     status,
     boostedUntil: status === 'open' && trade.boostedUntil && trade.boostedUntil > now ? trade.boostedUntil.toISOString() : null,

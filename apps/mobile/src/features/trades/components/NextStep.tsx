@@ -32,7 +32,7 @@ export default function NextStep({ view: { trade, isOwner, deal, partner } }: { 
           label={action}
           done={t('trades.callOff.done')}
           question={{ title: t('trades.callOff.title'), message: t('trades.callOff.message'), action, isDestructive: true }}
-          send={() => answerOffer(deal.id, isOwner ? 'decline' : 'withdraw')}
+          send={() => answerOffer(deal.id, 'call-off')}
         />
       </Section>
     </Card>

@@ -1,0 +1,9 @@
+import { eq } from 'drizzle-orm'
+import type { Context } from '#server/context'
+import { usernameHistory } from '#server/db/schema/accounts'
+
+/** Brings up to date the warnings on screen about every account that has had this username. */
+export const publishListing = async ({ db, live }: Context, usernameKey: string): Promise<void> => {
+  const holders = await db.select().from(usernameHistory).where(eq(usernameHistory.usernameKey, usernameKey))
+  for (const { userId } of holders) live.publish(`player:${userId}`)
+}
