@@ -25,6 +25,10 @@ import { writeBackup } from './writeBackup'
 const FIXTURE = fileURLToPath(new URL('fixtures/first-release.gz', import.meta.url))
 const PRO = { token: 'sample-session' }
 
+/** Now kept by person, which moderation/migration.test.ts checks. */
+const MIGRATED = `blocks.blocked_id daily_counters.user_id flags.reporter_id scam_reports.goes_with_id username_history.user_id
+  users.rating_sum users.rating_count`.split(/\s+/)
+
 const folder = mkdtempSync(join(tmpdir(), 'pet-trade-release-'))
 afterAll(() => rmSync(folder, { recursive: true }))
 
@@ -108,7 +112,8 @@ test('a backup from the first release restores to the same rows, and serves them
   expect(after.sequences).toMatchObject(before.sequences)
   for (const [table, rows] of Object.entries(before.tables)) {
     // A later release may have added columns.
-    const textsOf = (some) => some.map((row) => JSON.stringify(Object.keys(rows[0]).map((column) => row[column]))).sort()
+    const columns = Object.keys(rows[0]).filter((column) => !MIGRATED.includes(`${table}.${column}`))
+    const textsOf = (some) => some.map((row) => JSON.stringify(columns.map((column) => row[column]))).sort()
     expect(textsOf(after.tables[table]), table).toEqual(textsOf(rows))
   }
   await expectCommunityIn(settings)

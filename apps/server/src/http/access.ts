@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify'
-import { findViewer, type Viewer } from '#features/players'
+import { findViewer, requireUnsuspended, type Viewer } from '#features/players'
 import type { Api, Context } from '#server/context'
 import { Refusal, signInFirst } from './errors'
 
@@ -12,6 +12,8 @@ export type Access = 'anonymous' | 'guest' | 'signedIn' | 'trader' | 'pro' | 'mo
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access
+    /** A suspended player can only read, but for changes marked with this, which reach no other player. */
+    whileSuspended?: boolean
   }
   interface FastifyRequest {
     viewer: Viewer | null
@@ -42,10 +44,11 @@ export const enforceAccess = (api: Api, context: Context): void => {
   })
 
   api.addHook('onRequest', async (request) => {
-    const { access = 'anonymous' } = request.routeOptions.config
+    const { access = 'anonymous', whileSuspended = request.method === 'GET' } = request.routeOptions.config
     if (access === 'anonymous') return
     const header = request.headers.authorization
     if (header) request.viewer = await findViewer(context, header.replace(/^Bearer /i, ''))
     if (header || access !== 'guest') requireAccess(request.viewer, access === 'guest' ? 'signedIn' : access)
+    if (request.viewer && !whileSuspended) requireUnsuspended(request.viewer)
   })
 }

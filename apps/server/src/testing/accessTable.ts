@@ -60,6 +60,7 @@ export const ACCESS_TABLE = [
   ['DELETE /me/avatar', SIGNED_IN],
   ['GET /users/{id}', ANYONE, thePeer],
   ['POST /users/{id}/clear', MODERATORS, thePeer],
+  ['POST /users/{id}/reset-name', MODERATORS, thePeer],
   ['GET /billing/stores', ANYONE],
   ['POST /billing/verify', SIGNED_IN, withBody({ store: 'local', productId: 'pro_monthly' })],
   ['POST /billing/restore', SIGNED_IN],
@@ -143,6 +144,7 @@ export const ACCESS_TABLE = [
   ['GET /conversations/{id}/messages', MEMBERS, aConversation],
   ['GET /conversations/{id}/trades', MEMBERS, aConversation],
   ['GET /blocks', TRADERS, aBlock],
+  ['GET /blocks/{id}', TRADERS, async (my) => ({ id: (await aBlock(my)).secret, secret: 'true' })],
   ['PUT /blocks/{id}', TRADERS, thePeer],
   ['DELETE /blocks/{id}', TRADERS, thePeer],
 
@@ -166,6 +168,10 @@ export const ACCESS_TABLE = [
     MODERATORS,
     async (my) => ({ id: (await my.report()).id, body: { to: 'rejected' } }),
   ],
+  ['GET /moderation/suspensions', MODERATORS],
+  ['GET /moderation/players/{id}', MODERATORS, thePeer],
+  ['POST /moderation/players/{id}/suspend', MODERATORS, (my) => ({ ...thePeer(my), body: { reason: 'Spam', days: 7 } })],
+  ['POST /moderation/players/{id}/lift', MODERATORS, thePeer],
   ['GET /moderation/cases', MODERATORS],
   [
     'POST /moderation/cases/{id}/{action}',

@@ -2,7 +2,7 @@ import { CHILDHOOD_OVER, DAY_MS, lineOf, TRADE_LIFETIME_MS, usernameKeyOf } from
 import { readConfig } from '#server/config'
 import { usernameHistory, users } from '#server/db/schema/accounts'
 import { trades } from '#server/db/schema/trades'
-import { createSession } from '#server/features/players/sessions'
+import { createSession, personOf } from '#features/players'
 import { runDueJobs } from '#server/plumbing/jobs'
 import { jobs, startServer } from '#server/server'
 import { callerAt } from './caller'
@@ -45,8 +45,14 @@ export const startTestServer = async (settings = {}, { clock = testClock(), log 
       createdAt: clock.now(),
       ...columns,
     }
-    const [user] = await db.insert(users).values(row).returning()
-    await db.insert(usernameHistory).values({ userId: user.id, usernameKey: usernameKeyOf(user.gameUsername) })
+    const [user] = await db
+      .insert(users)
+      .values({ ...row, personId: personOf(row.email) })
+      .returning()
+    await db
+      .insert(usernameHistory)
+      .values({ personId: user.personId, usernameKey: usernameKeyOf(user.gameUsername) })
+      .onConflictDoNothing()
     if (moderator) config.MODERATOR_EMAILS.push(user.email)
     return { ...user, token: await createSession(context, user.id) }
   }
@@ -55,7 +61,13 @@ export const startTestServer = async (settings = {}, { clock = testClock(), log 
   const addTrade = async (owner, columns = {}) => {
     const times = { createdAt: clock.now(), closesAt: new Date(clock.now().getTime() + TRADE_LIFETIME_MS) }
     const row = { ownerId: owner.id, give: [lineOf('frost-dragon', 'FR')], get: [lineOf('owl', 'FR')], ...times, ...columns }
-    return (await db.insert(trades).values(row).returning())[0]
+    const agreed = ['pending', 'completed'].includes(row.status) ? row.get : null
+    return (
+      await db
+        .insert(trades)
+        .values({ agreed, ...row })
+        .returning()
+    )[0]
   }
 
   return { url, app, context, config, db, clock, stop, call, addPlayer, addTrade, runJobs: () => runDueJobs(context, jobs) }

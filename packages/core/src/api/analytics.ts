@@ -24,7 +24,7 @@ export type Activity = z.infer<typeof activitySchema>
 export const analyticsSchema = activitySchema.extend({ risers: z.array(moverSchema), fallers: z.array(moverSchema) })
 export type Analytics = z.infer<typeof analyticsSchema>
 
-/** Trades and offers that hold an item, in any form. `offeredBefore` is for the 24 hours before the last 24. */
+/** People who offer or want an item, in any form. `offeredBefore` is for the 24 hours before the last 24. */
 const itemActivitySchema = z.object({ offered: z.number(), offeredBefore: z.number(), wanted: z.number() })
 export type ItemActivity = z.infer<typeof itemActivitySchema>
 

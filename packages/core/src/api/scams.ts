@@ -3,6 +3,7 @@ import { REPORT_LENGTH } from '../safety/reports'
 import { REPORT_STATUSES, SCAM_STATUSES } from '../safety/scamStatus'
 import { cleanUsername, isReportableUsername } from '../safety/usernames'
 import { cursorQuerySchema, nextCursorSchema, textSchema, timeSchema } from './common'
+import { userSummarySchema } from './users'
 
 /** The text of a scam report. Only moderators read the description, so it may quote a scammer's link. */
 export const scamReportFormSchema = z.object({
@@ -33,6 +34,19 @@ export type ScamReport = z.infer<typeof scamReportSchema>
 
 export const scamReportPageSchema = z.object({ reports: z.array(scamReportSchema), nextCursor: nextCursorSchema })
 export type ScamReportPage = z.infer<typeof scamReportPageSchema>
+
+const queuedReportSchema = scamReportSchema.extend({
+  /** Its reporter had reported this name before, so it does not count towards Suspected. */
+  isRepeat: z.boolean(),
+  /** Their account's age (null once deleted), and how their other reports stand. */
+  reporter: z.object({ accountDays: z.int().nullable(), pending: z.int(), confirmed: z.int(), rejected: z.int() }),
+  /** Those who have had the username. `player` is null for a deleted account. */
+  named: z.array(z.object({ personId: z.uuid(), player: userSummarySchema.nullable() })),
+})
+export type QueuedReport = z.infer<typeof queuedReportSchema>
+
+export const reportQueueSchema = scamReportPageSchema.extend({ reports: z.array(queuedReportSchema) })
+export type ReportQueue = z.infer<typeof reportQueueSchema>
 
 export const reportQueueQuerySchema = cursorQuerySchema.extend({ status: z.enum(REPORT_STATUSES).default('pending') })
 

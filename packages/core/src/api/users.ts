@@ -11,10 +11,15 @@ export const userSummarySchema = z.object({
   avatarUrl: z.string().nullable(),
   isPro: z.boolean(),
   isModerator: z.boolean(),
+  /** The mean of each partner's latest, and the number of those partners. */
   rating: z.number().nullable(),
   ratingCount: z.int(),
 })
 export type UserSummary = z.infer<typeof userSummarySchema>
+
+/** `endsAt` is null when it is for good. */
+export const suspensionSchema = z.object({ reason: z.string(), endsAt: timeSchema.nullable() })
+export type Suspension = z.infer<typeof suspensionSchema>
 
 /** One's own account. The names are empty until the first sign-in is finished. */
 export const meSchema = userSummarySchema.extend({
@@ -24,6 +29,7 @@ export const meSchema = userSummarySchema.extend({
   /** Whether the player has said when they were born. Until then they count as a child. */
   hasAge: z.boolean(),
   isChild: z.boolean(),
+  suspension: suspensionSchema.nullable(),
   bio: z.string().nullable(),
   bannerColor: z.string().nullable(),
   completedTrades: z.int(),

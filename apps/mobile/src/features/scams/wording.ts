@@ -77,7 +77,7 @@ export const scams = {
   },
 
   flag: {
-    titles: { trade: 'Report this trade', message: 'Report this message' },
+    titles: { trade: 'Report this trade', message: 'Report this message', player: 'Report this player' },
     why: 'What is wrong with it?',
     reasons: { scam: 'Scam', mean: 'Mean or rude', personal: 'Personal info', spam: 'Spam', other: 'Something else' },
     note: 'A moderator will look at it. Nobody is told who reported it. If anything scares you, tell an adult you trust.',

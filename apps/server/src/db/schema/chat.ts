@@ -1,16 +1,24 @@
-import { bigint, boolean, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
-import { isNotNull } from 'drizzle-orm'
+import { bigint, boolean, index, integer, pgTable, pgView, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { isNotNull, sql } from 'drizzle-orm'
 import { leftBy, ownedBy } from './accounts'
 import { sequence, time } from './columns'
+import { person } from './people'
 import { trades } from './trades'
 
 const shownTrade = () => uuid().references(() => trades.id, { onDelete: 'set null' })
 
 export const blocks = pgTable(
   'blocks',
-  { blockerId: ownedBy(), blockedId: ownedBy(), seq: sequence(), createdAt: time().notNull() },
-  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)]
+  { blockerId: ownedBy(), personId: person().notNull(), seq: sequence(), createdAt: time().notNull() },
+  (table) => [primaryKey({ columns: [table.blockerId, table.personId] }), index().on(table.personId)]
 )
+
+/** A row for each account of a blocked person. */
+export const accountBlocks = pgView('account_blocks', {
+  blockerId: uuid('blocker_id').notNull(),
+  blockedId: uuid('blocked_id').notNull(),
+  seq: bigint('seq', { mode: 'number' }).notNull(),
+}).as(sql`select blocker_id, users.id as blocked_id, seq from blocks join users using (person_id)`)
 
 export const conversations = pgTable(
   'conversations',

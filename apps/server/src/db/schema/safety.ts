@@ -1,9 +1,10 @@
-import { CASE_STATUSES, FLAG_REASONS, REPORT_STATUSES, TRADE_STATUSES } from '@pet-trade/core'
-import { sql } from 'drizzle-orm'
-import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
-import { leftBy, ownedBy, users } from './accounts'
+import { CASE_KINDS, CASE_STATUSES, FLAG_REASONS, REPORT_STATUSES, TRADE_STATUSES } from '@pet-trade/core'
+import type { CaseLine } from '@pet-trade/core/api/moderation'
+import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { leftBy, ownedBy } from './accounts'
 import { messages } from './chat'
 import { sequence, time } from './columns'
+import { person } from './people'
 import { images } from './system'
 import { trades } from './trades'
 
@@ -13,22 +14,27 @@ export const scamReports = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     seq: sequence(),
     reporterId: leftBy(),
-    /** The reporter, unless the report is confirmed. Others go with the account, or one person could sign up thrice and count as three. */
-    goesWithId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** The reporter, until they are forgotten. */
+    personId: person(),
     gameUsername: text().notNull(),
     usernameKey: text().notNull(),
     status: text({ enum: REPORT_STATUSES }).notNull().default('pending'),
+    /** The same person had reported the name before. */
+    isRepeat: boolean().notNull().default(false),
     createdAt: time().notNull(),
   },
   (table) => [
     // In byte order, whatever the database's locale, so that the names with one prefix lie together.
-    index('scam_reports_search').using('btree', table.usernameKey.op('text_pattern_ops'), table.status, table.gameUsername),
-    uniqueIndex('scam_reports_one_pending')
-      .on(table.reporterId, table.usernameKey)
-      .where(sql`status = 'pending'`),
+    index('scam_reports_search').using(
+      'btree',
+      table.usernameKey.op('text_pattern_ops'),
+      table.status,
+      table.isRepeat,
+      table.gameUsername
+    ),
     index().on(table.status, table.seq),
     index().on(table.reporterId, table.seq),
-    index().on(table.goesWithId),
+    index().on(table.personId, table.usernameKey),
   ]
 )
 
@@ -62,20 +68,31 @@ export const scamEvidence = pgTable(
   (table) => [index().on(table.reportId)]
 )
 
-/** One reported trade or one reported message, however many players flag it. */
+/** One reported trade, message or player, however many players flag it. */
 export const cases = pgTable(
   'moderation_cases',
   {
     id: uuid().primaryKey().defaultRandom(),
     seq: sequence(),
-    tradeId: uuid().references(() => trades.id, { onDelete: 'cascade' }),
-    messageId: uuid().references(() => messages.id, { onDelete: 'cascade' }),
+    kind: text({ enum: CASE_KINDS }).notNull(),
+    authorId: leftBy(),
+    /** The author. Null for a message that was reported after its sender's account was deleted. */
+    personId: person(),
+    lines: jsonb().$type<CaseLine[]>().notNull(),
+    tradeId: uuid().references(() => trades.id, { onDelete: 'set null' }),
+    messageId: uuid().references(() => messages.id, { onDelete: 'set null' }),
     status: text({ enum: CASE_STATUSES }).notNull().default('open'),
     /** The status that a hidden trade goes back to. */
     tradeStatusBefore: text({ enum: TRADE_STATUSES }),
     openedAt: time().notNull(),
   },
-  (table) => [uniqueIndex().on(table.tradeId), uniqueIndex().on(table.messageId), index().on(table.status, table.seq)]
+  (table) => [
+    uniqueIndex().on(table.tradeId),
+    uniqueIndex().on(table.messageId),
+    index().on(table.status, table.seq),
+    index().on(table.personId, table.seq),
+    index().on(table.authorId),
+  ]
 )
 export type CaseRow = typeof cases.$inferSelect
 
@@ -85,10 +102,11 @@ export const flags = pgTable(
     caseId: uuid()
       .notNull()
       .references(() => cases.id, { onDelete: 'cascade' }),
-    reporterId: ownedBy(),
+    /** The reporter. */
+    personId: person().notNull(),
     reason: text({ enum: FLAG_REASONS }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.caseId, table.reporterId] }), index().on(table.reporterId)]
+  (table) => [primaryKey({ columns: [table.caseId, table.personId] })]
 )
 
 export const moderationLog = pgTable(
@@ -96,9 +114,10 @@ export const moderationLog = pgTable(
   {
     seq: sequence().primaryKey(),
     moderatorId: leftBy(),
+    playerId: leftBy(),
     action: text().notNull(),
     detail: text().notNull(),
     at: time().notNull(),
   },
-  (table) => [index().on(table.moderatorId)]
+  (table) => [index().on(table.moderatorId), index().on(table.playerId)]
 )

@@ -1,6 +1,7 @@
 import { index, pgTable, primaryKey, smallint } from 'drizzle-orm/pg-core'
 import { ownedBy } from './accounts'
 import { sequence, time } from './columns'
+import { person } from './people'
 import { tradeRef } from './trades'
 
 export const savedTrades = pgTable(
@@ -13,9 +14,16 @@ export const savedTrades = pgTable(
   ]
 )
 
-/** Who has rated on which trade. The totals are in `users`, so a rating outlives its trade and the player who gave it. */
+/** Who has rated on which trade. */
 export const ratings = pgTable(
   'ratings',
   { raterId: ownedBy(), tradeId: tradeRef(), stars: smallint().notNull(), createdAt: time().notNull() },
   (table) => [primaryKey({ columns: [table.raterId, table.tradeId] }), index().on(table.tradeId)]
+)
+
+/** Each person's latest rating of a player, which outlives its trade and their account. The totals are in `users`. */
+export const partnerRatings = pgTable(
+  'partner_ratings',
+  { ratedId: ownedBy(), personId: person().notNull(), stars: smallint().notNull() },
+  (table) => [primaryKey({ columns: [table.ratedId, table.personId] })]
 )

@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm'
 import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { ownedBy, users } from './accounts'
 import { sequence, time, units } from './columns'
+import { person } from './people'
 
 const lines = () => jsonb().$type<TradeLine[]>().notNull()
 
@@ -93,10 +94,10 @@ export type OfferRow = typeof offers.$inferSelect
 export const dailyCounters = pgTable(
   'daily_counters',
   {
-    userId: ownedBy(),
+    personId: person().notNull(),
     day: date().notNull(),
     tradesPosted: integer().notNull().default(0),
     boostsUsed: integer().notNull().default(0),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.day] })]
+  (table) => [primaryKey({ columns: [table.personId, table.day] })]
 )

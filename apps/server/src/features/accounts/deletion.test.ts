@@ -11,13 +11,15 @@ const server = serverForTests()
 
 /** What a deletion does to each table's rows. A table that is missing here fails the test. */
 const FATES = {
-  deleted: `blocks boosts conversation_members daily_counters flags images moderation_cases offers pet_edit_receipts pet_trackers pets
-    ratings saved_trades scam_evidence scam_statements sessions subscriptions trades username_history users`,
-  anonymised: 'conversations messages moderation_log scam_reports',
+  deleted: `blocks boosts conversation_members images notices offers pet_edit_receipts pet_trackers pets
+    partner_ratings ratings saved_trades scam_evidence scam_statements sessions subscriptions trades username_history users`,
+  anonymised: 'conversations messages moderation_cases moderation_log scam_reports',
   // These hold hashes alone, and are dropped when their time is up.
-  expiring: 'rate_windows sign_in_codes viewer_marks',
-  impersonal:
-    'activity_snapshot catalogue_state growth_rows hourly_activity item_values items job_runs socket_io_attachments value_points',
+  expiring: 'daily_counters rate_windows sign_in_codes viewer_marks',
+  // These are kept by person for as long as they apply: see moderation/returning.test.ts.
+  outlasting: 'departed_children flags refused_texts suspensions',
+  impersonal: `activity_snapshot catalogue_state growth_rows hourly_activity item_values items job_runs last_import person_key
+    socket_io_attachments value_points`,
 }
 const tablesThatAre = (...fates) => fates.flatMap((fate) => FATES[fate].split(/\s+/)).sort()
 
@@ -50,6 +52,7 @@ const liveALife = async (my) => {
   const agreed = await my.offerMade('accept')
   const completed = await my.offerMade('accept', 'complete')
   await call(player, `POST /trades/${completed.tradeId}/rating`, { stars: 4 })
+  await call(peer, `POST /trades/${completed.tradeId}/rating`, { stars: 5 })
 
   const pet = await my.pet({ nickname: WORDS.nickname })
   await call(player, 'POST /pets/edits', { edits: [{ id: randomUUID(), edit: { type: 'remove', petId: pet.id } }] })

@@ -1,1 +1,2 @@
+export { replaceAvatar } from './profiles'
 export { accountsFeature } from './routes'

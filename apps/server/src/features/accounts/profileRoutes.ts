@@ -2,15 +2,14 @@ import { HOUR_MS, MAX_IMAGE_BYTES } from '@pet-trade/core'
 import { AVATAR_SIDE, profileEditSchema, profileSchema } from '@pet-trade/core/api/accounts'
 import { doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
 import { meSchema, type Me } from '@pet-trade/core/api/users'
-import { eq } from 'drizzle-orm'
-import { logModeration, meOf, profileOf, requirePlayer, updateAccount } from '#features/players'
-import { reopenStrandedTrades, tradesAwaiting } from '#features/trades'
+import { meOf, profileOf, requirePlayer } from '#features/players'
 import type { Api, Context } from '#server/context'
-import { users, type UserRow } from '#server/db/schema/accounts'
+import type { UserRow } from '#server/db/schema/accounts'
 import { requireAccess, viewerOf } from '#server/http/access'
 import { reencodeImage } from '#server/plumbing/images'
 import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 import { uploadOf } from '#server/plumbing/uploads'
+import { deleteAccount } from './deletion'
 import { replaceAvatar, saveProfile } from './profiles'
 
 const EDITS: Rate = { name: 'profile-edits', max: 60, windowMs: HOUR_MS }
@@ -27,30 +26,32 @@ export const profileRoutes = (api: Api, context: Context): void => {
     return meOf(user, config, clock.now())
   }
 
-  api.get('/me', { config: signedIn, schema: repliesMe }, (request) => meOf(viewerOf(request), config, clock.now()))
+  api.get('/me', { config: signedIn, schema: repliesMe }, (request) =>
+    meOf(viewerOf(request), config, clock.now(), viewerOf(request).suspension)
+  )
 
   api.put('/me', { config: signedIn, schema: { body: profileEditSchema, ...repliesMe } }, async (request) => {
     const viewer = viewerOf(request)
     if (request.body.bio || request.body.bannerColor) requireAccess(viewer, 'pro')
-    await limitRate(context, EDITS, viewer.id)
+    await limitRate(context, EDITS, viewer.personId)
     return announce(await saveProfile(context, viewer.id, request.body))
   })
 
-  api.delete('/me', { config: signedIn, schema: { response: { 200: doneSchema } } }, async (request) => {
-    const { id } = viewerOf(request)
-    const awaiting = await tradesAwaiting(db, id)
-    await db.delete(users).where(eq(users.id, id))
-    live.disconnect(id)
-    await reopenStrandedTrades(context, awaiting)
-    return { ok: true } as const
-  })
+  api.delete(
+    '/me',
+    { config: { ...signedIn, whileSuspended: true }, schema: { summary: 'Delete one’s account', response: { 200: doneSchema } } },
+    async (request) => {
+      await deleteAccount(context, viewerOf(request))
+      return { ok: true } as const
+    }
+  )
 
   api.put(
     '/me/avatar',
     { config: { access: 'trader' }, schema: { consumes: ['multipart/form-data'], ...repliesMe } },
     async (request) => {
-      const { id } = viewerOf(request)
-      await limitRate(context, EDITS, id)
+      const { id, personId } = viewerOf(request)
+      await limitRate(context, EDITS, personId)
       const picture = await reencodeImage(await uploadOf(request, 'image', MAX_IMAGE_BYTES), AVATAR_SIDE)
       return announce(await db.transaction((tx) => replaceAvatar(tx, id, picture)))
     }
@@ -65,17 +66,4 @@ export const profileRoutes = (api: Api, context: Context): void => {
   api.get('/users/:id', { config: { access: 'anonymous' }, schema: ofPlayer }, async ({ params }) =>
     profileOf(await requirePlayer(db, params.id), clock.now())
   )
-
-  api.post('/users/:id/clear', { config: { access: 'moderator' }, schema: ofPlayer }, async (request) => {
-    const { id } = await requirePlayer(db, request.params.id)
-    // The log outlives accounts, so it does not name the player.
-    const detail = 'Removed a player’s picture and bio'
-    const cleared = await db.transaction(async (tx) => {
-      await replaceAvatar(tx, id, null)
-      await logModeration(tx, { moderatorId: viewerOf(request).id, action: 'profile.clear', detail, at: clock.now() })
-      return updateAccount(tx, id, { bio: null })
-    })
-    live.refresh([id], 'me')
-    return profileOf(cleared, clock.now())
-  })
 }

@@ -61,7 +61,7 @@ test('a player cannot write their own Pro, role, rating or address', async () =>
 test('every game username an account has had is remembered', async () => {
   const player = await server.addPlayer({ gameUsername: 'first' })
   for (const gameUsername of ['Second', 'FIRST', 'third']) await edit(player, { gameUsername })
-  const rows = await server.db.select().from(usernameHistory).where(eq(usernameHistory.userId, player.id))
+  const rows = await server.db.select().from(usernameHistory).where(eq(usernameHistory.personId, player.personId))
   expect(rows.map(({ usernameKey }) => usernameKey).sort()).toEqual(['first', 'second', 'third'])
 })
 

@@ -16,7 +16,7 @@ export const saveProfile = ({ db, clock }: Context, userId: string, { birthMonth
     const user = await updateAccount(tx, userId, { ...edit, childUntil, bio: edit.bio === '' ? null : edit.bio })
     await tx
       .insert(usernameHistory)
-      .values({ userId, usernameKey: usernameKeyOf(user.gameUsername) })
+      .values({ personId: user.personId, usernameKey: usernameKeyOf(user.gameUsername) })
       .onConflictDoNothing()
     return user
   })

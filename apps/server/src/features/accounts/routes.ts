@@ -1,8 +1,10 @@
 import { HOUR_MS } from '@pet-trade/core'
 import { inArray, lte, ne, sql } from 'drizzle-orm'
+import { forgetPeople } from '#features/players'
 import { readSettings } from '#server/config'
 import type { Context, Feature, Job } from '#server/context'
 import { sessions, signInCodes, users } from '#server/db/schema/accounts'
+import { forgetPastDays } from './deletion'
 import { legalRoutes } from './legalPages'
 import { profileRoutes } from './profileRoutes'
 import { accountSettingsSchema } from './settings'
@@ -24,7 +26,8 @@ const markModerators = async ({ db, config }: Context): Promise<void> => {
 }
 
 export const accountsFeature: Feature = {
-  jobs: [dropExpiredSecrets],
+  jobs: [dropExpiredSecrets, forgetPeople],
+  on: { forgetting: forgetPastDays },
   routes: async (api, context) => {
     const settings = readSettings(accountSettingsSchema, context.config.env)
     await markModerators(context)

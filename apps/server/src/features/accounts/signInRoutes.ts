@@ -12,7 +12,7 @@ import {
 import { doneSchema } from '@pet-trade/core/api/common'
 import { eq } from 'drizzle-orm'
 import type { FastifyRequest } from 'fastify'
-import { createSession } from '#features/players'
+import { createSession, personOf } from '#features/players'
 import { isLoopback, type Config } from '#server/config'
 import type { Api, Context } from '#server/context'
 import { sessions, users } from '#server/db/schema/accounts'
@@ -20,6 +20,7 @@ import { viewerOf } from '#server/http/access'
 import { Refusal } from '#server/http/errors'
 import { limitRate, resetRate, type Rate } from '#server/plumbing/rateLimit'
 import { issueCode, redeemCode } from './codes'
+import { rememberedChildUntil } from './deletion'
 import { createGoogleSignIn } from './google'
 import { createCodeMailer } from './mail'
 import type { AccountSettings } from './settings'
@@ -42,7 +43,13 @@ const isAtTheMachine = ({ HOST }: Config, { headers, hostname }: FastifyRequest)
 const signIn = async (context: Context, email: string): Promise<TokenReply> => {
   const [user] = await context.db
     .insert(users)
-    .values({ email, hasModeratorMark: context.config.MODERATOR_EMAILS.includes(email), createdAt: context.clock.now() })
+    .values({
+      email,
+      personId: personOf(email),
+      childUntil: rememberedChildUntil(email),
+      hasModeratorMark: context.config.MODERATOR_EMAILS.includes(email),
+      createdAt: context.clock.now(),
+    })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning({ id: users.id })
   return { token: await createSession(context, user!.id) }
@@ -98,10 +105,14 @@ export const signInRoutes = async (api: Api, context: Context, settings: Account
     }
   )
 
-  api.post('/auth/sign-out', { config: { access: 'signedIn' }, schema: { response: { 200: doneSchema } } }, async (request) => {
-    const { tokenHash } = viewerOf(request)
-    await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash))
-    live.disconnect(tokenHash)
-    return { ok: true } as const
-  })
+  api.post(
+    '/auth/sign-out',
+    { config: { access: 'signedIn', whileSuspended: true }, schema: { response: { 200: doneSchema } } },
+    async (request) => {
+      const { tokenHash } = viewerOf(request)
+      await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash))
+      live.disconnect(tokenHash)
+      return { ok: true } as const
+    }
+  )
 }

@@ -13,27 +13,29 @@ export interface Counts {
 
 const iso = (time: number): string => new Date(time).toISOString()
 
-/** An item counts once for each trade or offer that holds it, however many of it there are. */
+/** An item counts once for each person who offers or wants it, in however many trades and offers. */
 export const countItems = async (db: Db, now: number): Promise<Counts['items']> => {
   const [dayAgo, twoDaysAgo] = [iso(now - DAY_MS), iso(now - 2 * DAY_MS)]
   const { rows } = await db.execute<{ items: Counts['items'] | null }>(sql`
     with sides as (
-      select give as lines, case when created_at > ${dayAgo} then 'offered' else 'before' end as kind
+      select owner_id as user_id, give as lines, case when created_at > ${dayAgo} then 'offered' else 'before' end as kind
       from trades where created_at > ${twoDaysAgo} and status <> 'hidden'
       union all
-      select get, 'wanted' from trades where created_at > ${dayAgo} and status <> 'hidden'
+      select owner_id, get, 'wanted' from trades where created_at > ${dayAgo} and status <> 'hidden'
       union all
-      select items, case when created_at > ${dayAgo} then 'offered' else 'before' end
+      select from_user_id, items, case when created_at > ${dayAgo} then 'offered' else 'before' end
       from offers where created_at > ${twoDaysAgo} and status <> 'withdrawn'
         and not exists (select from trades where trades.id = trade_id and trades.status = 'hidden')
+    ), held as (
+      select distinct line ->> 'itemId' as item_id, kind, person_id
+      from sides join users on users.id = user_id, jsonb_array_elements(lines) line
     ), counted as (
       select item_id, json_build_object(
         'offered', count(*) filter (where kind = 'offered'),
         'offeredBefore', count(*) filter (where kind = 'before'),
         'wanted', count(*) filter (where kind = 'wanted')
       ) as counts
-      from sides, lateral (select distinct line ->> 'itemId' as item_id from jsonb_array_elements(lines) line) held
-      group by item_id
+      from held group by item_id
     )
     select json_object_agg(item_id, counts) as items from counted`)
   return rows[0]!.items ?? {}

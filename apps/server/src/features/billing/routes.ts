@@ -25,10 +25,10 @@ export const billingFeature: Feature = {
     const remote = await storesOf(context)
     const stores = STORE_NAMES.filter((name) => (name === 'local' ? config.LOCAL_MODE : name in remote))
 
-    const meAfter = async ({ id }: Viewer, work: () => Promise<void>): Promise<Me> => {
-      await limitRate(context, STORE_CALLS, id)
+    const meAfter = async ({ id, personId, suspension }: Viewer, work: () => Promise<void>): Promise<Me> => {
+      await limitRate(context, STORE_CALLS, personId)
       await work()
-      return meOf(await lockAccount(db, id), config, clock.now())
+      return meOf(await lockAccount(db, id), config, clock.now(), suspension)
     }
 
     api.get('/billing/stores', { config: { access: 'anonymous' }, schema: { response: { 200: storesSchema } } }, () => ({
@@ -37,12 +37,14 @@ export const billingFeature: Feature = {
 
     api.post(
       '/billing/verify',
-      { config: { access: 'signedIn' }, schema: { body: receiptSchema, response: { 200: meSchema } } },
+      { config: { access: 'signedIn', whileSuspended: true }, schema: { body: receiptSchema, response: { 200: meSchema } } },
       (request) => meAfter(viewerOf(request), () => takeReceipt(context, viewerOf(request), request.body))
     )
 
-    api.post('/billing/restore', { config: { access: 'signedIn' }, schema: { response: { 200: meSchema } } }, (request) =>
-      meAfter(viewerOf(request), () => recheckAccount(context, viewerOf(request).id))
+    api.post(
+      '/billing/restore',
+      { config: { access: 'signedIn', whileSuspended: true }, schema: { response: { 200: meSchema } } },
+      (request) => meAfter(viewerOf(request), () => recheckAccount(context, viewerOf(request).id))
     )
   },
 }

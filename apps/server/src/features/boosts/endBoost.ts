@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
-import { usernameHistory } from '#server/db/schema/accounts'
+import { usernameHistory, users } from '#server/db/schema/accounts'
 import { boosts } from '#server/db/schema/boosts'
 import { trades } from '#server/db/schema/trades'
 import { forgetViewers, settleBoosts } from './tallies'
@@ -18,11 +18,12 @@ export const endBoost = async (tx: Db, tradeId: string, now: Date): Promise<void
   await forgetViewers(tx, tradeId)
 }
 
-/** Ends the running boosts of every account that has had this game username. Returns those accounts. */
+/** Ends the running boosts of everyone who has had this game username. Returns their accounts. */
 export const endBoostsOfUsername = async (tx: Db, usernameKey: string, now: Date): Promise<string[]> => {
   const holders = tx
-    .select({ id: usernameHistory.userId })
+    .select({ id: users.id })
     .from(usernameHistory)
+    .innerJoin(users, eq(users.personId, usernameHistory.personId))
     .where(eq(usernameHistory.usernameKey, usernameKey))
   const boosted = await tx
     .select({ id: trades.id, ownerId: trades.ownerId })

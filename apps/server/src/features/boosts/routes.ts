@@ -58,7 +58,7 @@ export const boostsFeature: Feature = {
 
     api.post(
       '/boosts/views',
-      { config: { access: 'guest' }, schema: { body: viewBatchSchema, response: { 200: doneSchema } } },
+      { config: { access: 'guest', whileSuspended: true }, schema: { body: viewBatchSchema, response: { 200: doneSchema } } },
       async ({ viewer, ip, body }) => {
         await countViews(context, { userId: viewer?.id ?? null, address: ip }, body)
         return { ok: true } as const

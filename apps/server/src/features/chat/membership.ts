@@ -3,15 +3,15 @@ import { and, eq, ne, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { Db } from '#server/db/database'
 import { prepared } from '#server/db/prepared'
-import { blocks, conversationMembers, conversations } from '#server/db/schema/chat'
+import { accountBlocks, conversationMembers, conversations } from '#server/db/schema/chat'
 import { notFound } from '#server/http/errors'
 
 export const mine = alias(conversationMembers, 'mine')
 export const theirs = alias(conversationMembers, 'theirs')
 export const isOtherMember = and(eq(theirs.conversationId, mine.conversationId), ne(theirs.userId, mine.userId))
 
-const myBlock = alias(blocks, 'my_block')
-const theirBlock = alias(blocks, 'their_block')
+const myBlock = alias(accountBlocks, 'my_block')
+const theirBlock = alias(accountBlocks, 'their_block')
 
 export interface Membership extends Pick<Conversation, 'blockedBy'> {
   /** Null once the other player's account is deleted. */

@@ -1,5 +1,4 @@
 import {
-  blockedPageSchema,
   conversationPageSchema,
   conversationSchema,
   messagePageSchema,
@@ -7,10 +6,9 @@ import {
   sendableTradesSchema,
   unreadSchema,
 } from '@pet-trade/core/api/chat'
-import { cursorQuerySchema as querystring, doneSchema, idParamsSchema as params } from '@pet-trade/core/api/common'
+import { cursorQuerySchema as querystring, idParamsSchema as params } from '@pet-trade/core/api/common'
 import type { Api, Context, Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
-import { listBlocked, setBlocked } from './blocking'
 import { findConversation, openConversation } from './conversations'
 import { countUnread, listConversations } from './inbox'
 import { requireMembership } from './membership'
@@ -59,22 +57,7 @@ const conversationRoutes = (api: Api, context: Context): void => {
   )
 }
 
-const blockRoutes = (api: Api, context: Context): void => {
-  api.get('/blocks', { config, schema: { querystring, response: { 200: blockedPageSchema } } }, (request) =>
-    listBlocked(context, viewerOf(request).id, request.query.cursor)
-  )
-
-  for (const method of ['put', 'delete'] as const)
-    api[method]('/blocks/:id', { config, schema: { params, response: { 200: doneSchema } } }, async (request) => {
-      await setBlocked(context, viewerOf(request).id, request.params.id, method === 'put')
-      return { ok: true } as const
-    })
-}
-
 export const chatFeature: Feature = {
-  routes: (api, context) => {
-    conversationRoutes(api, context)
-    blockRoutes(api, context)
-  },
+  routes: conversationRoutes,
   onSocket: answerChatEvents,
 }

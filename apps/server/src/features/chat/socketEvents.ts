@@ -1,6 +1,6 @@
 import { outgoingMessageSchema, readMarkSchema, type Acknowledgement, type OutgoingMessage } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ, MESSAGE_SEND } from '@pet-trade/core/api/chatEvents'
-import { findViewer } from '#features/players'
+import { findViewer, requireUnsuspended, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { Refusal, replyFor } from '#server/http/errors'
@@ -10,7 +10,7 @@ import { sendMessage } from './sending'
 
 const MAX_WAITING_EVENTS = 100
 
-type Handler = (viewerId: string, payload: unknown) => Promise<object | void>
+type Handler = (viewer: Viewer, payload: unknown) => Promise<object | void>
 
 const TEXT_REFUSALS: Record<string, string> = { too_big: 'too_long', custom: 'contact_details' }
 
@@ -31,7 +31,7 @@ export const answerChatEvents = (socket: PlayerSocket, context: Context): void =
     waiting++
     // The session may have ended since the socket connected.
     const result = turn.then(async () =>
-      handle(viewerOf({ viewer: await findViewer(context, socket.handshake.auth.token) }).id, payload)
+      handle(viewerOf({ viewer: await findViewer(context, socket.handshake.auth.token) }), payload)
     )
     turn = result.catch(() => {}).then(() => waiting--)
     return result
@@ -51,6 +51,9 @@ export const answerChatEvents = (socket: PlayerSocket, context: Context): void =
       }
     })
 
-  answer(MESSAGE_SEND, async (viewerId, payload) => ({ message: await sendMessage(context, viewerId, readOutgoing(payload)) }))
-  answer(CONVERSATION_READ, (viewerId, payload) => markRead(context, viewerId, readMarkSchema.parse(payload)))
+  answer(MESSAGE_SEND, async (viewer, payload) => {
+    requireUnsuspended(viewer)
+    return { message: await sendMessage(context, viewer.id, readOutgoing(payload)) }
+  })
+  answer(CONVERSATION_READ, (viewer, payload) => markRead(context, viewer.id, readMarkSchema.parse(payload)))
 }

@@ -59,8 +59,8 @@ test('a block hides trades in both directions, boosted or not', async () => {
   const [viewer, blocked, blocker] = await Promise.all([server.addPlayer(), server.addPlayer(), server.addPlayer()])
   const createdAt = server.clock.now()
   await server.db.insert(blocks).values([
-    { blockerId: viewer.id, blockedId: blocked.id, createdAt },
-    { blockerId: blocker.id, blockedId: viewer.id, createdAt },
+    { blockerId: viewer.id, personId: blocked.personId, createdAt },
+    { blockerId: blocker.id, personId: viewer.personId, createdAt },
   ])
   const shown = await server.addTrade(owner, boostedAt(0))
   for (const player of [blocked, blocker]) for (const columns of [{}, boostedAt(1)]) await server.addTrade(player, columns)

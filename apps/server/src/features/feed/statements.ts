@@ -35,8 +35,8 @@ const ASKED = sql`asked as materialized (
   select ${argument('now', 'timestamptz')} as now, ${argument('wants', 'text')} as wants,
     ${argument('until', 'timestamptz')} as until, ${argument('seq', 'bigint')} as seq, ${argument('skipped', 'bigint[]')} as skipped,
     array(
-      select blocked_id from blocks where blocker_id = ${argument('viewerId', 'uuid')}
-      union all select blocker_id from blocks where blocked_id = ${argument('viewerId', 'uuid')}
+      select blocked_id from account_blocks where blocker_id = ${argument('viewerId', 'uuid')}
+      union all select blocker_id from account_blocks where blocked_id = ${argument('viewerId', 'uuid')}
     ) as blocked
 )`
 

@@ -1,36 +1,46 @@
-import { CASE_STEPS, caseNumberOf, type CaseAction } from '@pet-trade/core'
-import { eq } from 'drizzle-orm'
-import { logModeration, refreshModerators } from '#features/players'
+import { CASE_STEPS, caseNumberOf, type CaseAction, type CaseKind } from '@pet-trade/core'
+import { and, eq, inArray, ne } from 'drizzle-orm'
+import { notify } from '#features/inbox'
+import { lockPerson, logModeration, refreshModerators } from '#features/players'
 import { lockTrade, setTradeStatus } from '#features/trades'
 import type { Context } from '#server/context'
+import { users } from '#server/db/schema/accounts'
 import { conversationMembers, messages } from '#server/db/schema/chat'
 import { cases, flags, type CaseRow } from '#server/db/schema/safety'
-import { offers } from '#server/db/schema/trades'
-import { notFound, Refusal } from '#server/http/errors'
+import { invalid, notFound, Refusal } from '#server/http/errors'
+import type { Events } from '#server/plumbing/events'
 import { inTransaction } from '#server/plumbing/transaction'
 
-const VERBS: Record<CaseAction, string> = { hide: 'Hid', unhide: 'Unhid', dismiss: 'Dismissed the reports on' }
-
-/** These two return the players whose screens show the target. */
-const setTradeHidden = async (context: Context, found: CaseRow, isHidden: boolean, now: Date): Promise<string[]> => {
-  const tx = context.db
-  const trade = await lockTrade(tx, found.tradeId!, now)
-  if (isHidden !== (trade.status === 'hidden')) {
-    await setTradeStatus(context, trade.id, isHidden ? 'hidden' : (found.tradeStatusBefore ?? 'closed'), now)
-    await tx
-      .update(cases)
-      .set({ tradeStatusBefore: isHidden ? trade.status : null })
-      .where(eq(cases.id, found.id))
-  }
-  const watchers = await tx
-    .select({ id: offers.fromUserId })
-    .from(offers)
-    .where(eq(offers.tradeId, trade.id))
-    .union(tx.select({ id: flags.reporterId }).from(flags).where(eq(flags.caseId, found.id)))
-  return [trade.ownerId, ...watchers.map(({ id }) => id)]
+const VERBS: Record<CaseAction, string> = {
+  hide: 'Hid',
+  unhide: 'Unhid',
+  uphold: 'Upheld the reports on',
+  dismiss: 'Dismissed the reports on',
+}
+const SUBJECTS: Record<CaseKind, string> = {
+  trade: 'a trade',
+  message: 'a message',
+  player: 'a player',
+  attempts: 'refused texts',
 }
 
-const setMessageHidden = async ({ db: tx }: Context, found: CaseRow, isHidden: boolean, now: Date): Promise<string[]> => {
+const setTradeHidden = async (context: Context, found: CaseRow, isHidden: boolean, now: Date): Promise<void> => {
+  const trade = await lockTrade(context.db, found.tradeId!, now)
+  if (isHidden === (trade.status === 'hidden')) return
+  await setTradeStatus(context, trade.id, isHidden ? 'hidden' : (found.tradeStatusBefore ?? 'closed'), now)
+  await context.db
+    .update(cases)
+    .set({ tradeStatusBefore: isHidden ? trade.status : null })
+    .where(eq(cases.id, found.id))
+}
+
+/** Or unhiding one would put a suspended player's trade back in the feed. */
+export const closeHiddenTrades = async ({ db }: Context, { userId }: Events['playerSuspended']): Promise<void> => {
+  const wasLive = and(eq(cases.authorId, userId), inArray(cases.tradeStatusBefore, ['open', 'pending']))
+  await db.update(cases).set({ tradeStatusBefore: 'closed' }).where(wasLive)
+}
+
+const setMessageHidden = async ({ db: tx, live }: Context, found: CaseRow, isHidden: boolean, now: Date): Promise<void> => {
   const [message] = await tx
     .update(messages)
     .set({ hiddenAt: isHidden ? now : null })
@@ -40,32 +50,41 @@ const setMessageHidden = async ({ db: tx }: Context, found: CaseRow, isHidden: b
     .select()
     .from(conversationMembers)
     .where(eq(conversationMembers.conversationId, message!.conversationId))
-  return members.map(({ userId }) => userId)
+  live.refresh(
+    members.map(({ userId }) => userId),
+    'chat'
+  )
 }
 
-/** Hides, unhides or dismisses. Asking again for the status a case already has changes nothing. */
-export const settleCase = async (context: Context, moderatorId: string, caseId: string, action: CaseAction): Promise<void> => {
-  const { clock, live } = context
-  const { from, to } = CASE_STEPS[action]
-  const now = clock.now()
-  const { kind, concerned } = await inTransaction(context, async (inside) => {
-    const tx = inside.db
+/** Asking again for the status a case already has changes nothing. */
+export const settleCase = (outer: Context, moderatorId: string, caseId: string, action: CaseAction): Promise<void> =>
+  inTransaction(outer, async (context) => {
+    const { db: tx, clock } = context
+    const now = clock.now()
+    const [seen] = await tx.select().from(cases).where(eq(cases.id, caseId))
+    if (seen?.personId) await lockPerson(tx, seen.personId)
     const [found] = await tx.select().from(cases).where(eq(cases.id, caseId)).for('no key update')
     if (!found) throw notFound('report')
-    const kind = found.tradeId ? 'trade' : 'message'
-    if (found.status === to) return { kind, concerned: [] }
-    if (!from.includes(found.status))
+    const step = CASE_STEPS[found.kind][action]
+    if (!step) throw invalid('action', `That cannot be done with a case about ${SUBJECTS[found.kind]}.`)
+    if (found.status === step.to) return
+    if (!step.from.includes(found.status))
       throw new Refusal(409, 'already_decided', `That report is now ${found.status}. Look at it again.`)
 
-    await tx.update(cases).set({ status: to }).where(eq(cases.id, caseId))
-    // The log outlives accounts, so it names the case and not the player.
-    const detail = `${VERBS[action]} a ${kind} (case ${caseNumberOf(caseId)})`
-    await logModeration(tx, { moderatorId, at: now, action: `${kind}.${action}`, detail })
-    const setHidden = kind === 'trade' ? setTradeHidden : setMessageHidden
-    return { kind, concerned: action === 'dismiss' ? [] : await setHidden(inside, found, action === 'hide', now) }
+    await tx.update(cases).set({ status: step.to }).where(eq(cases.id, caseId))
+    const detail = `${VERBS[action]} ${SUBJECTS[found.kind]} (case ${caseNumberOf(caseId)})`
+    await logModeration(tx, { moderatorId, playerId: found.authorId, at: now, action: `${found.kind}.${action}`, detail })
+    await refreshModerators(context)
+    const reporters = tx
+      .select({ id: users.id })
+      .from(flags)
+      .innerJoin(users, eq(users.personId, flags.personId))
+      .where(and(eq(flags.caseId, caseId), ne(users.id, moderatorId)))
+    if (found.status === 'open')
+      await notify(context, reporters, { kind: action === 'dismiss' ? 'flag_dismissed' : 'flag_upheld' })
+
+    if (action !== 'hide' && action !== 'unhide') return
+    if (found.messageId) await setMessageHidden(context, found, action === 'hide', now)
+    // Without its author a trade is gone, or has lost its note.
+    if (found.tradeId && found.authorId) await setTradeHidden(context, found, action === 'hide', now)
   })
-  if (kind === 'trade') live.refresh(concerned, 'trades')
-  // A chat shows trades too, as cards.
-  live.refresh(concerned, 'chat')
-  await refreshModerators(context)
-}

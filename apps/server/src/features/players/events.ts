@@ -1,3 +1,5 @@
+import type { PersonId } from '#server/db/schema/people'
+
 declare module '#server/plumbing/events' {
   interface Events {
     /** Once for each account of the suspended person. */
@@ -6,7 +8,7 @@ declare module '#server/plumbing/events' {
     playerBlocked: { blockerId: string; blockedId: string }
     /** Just before the account's row goes, and all that goes with it. */
     accountDeleting: { userId: string }
+    /** Time to drop what no longer applies: about one person, whose account has just gone, or about everyone. */
+    forgetting: { personId?: PersonId }
   }
 }
-
-export {}

@@ -1,5 +1,5 @@
 import { isChildAt } from '@pet-trade/core'
-import type { Me } from '@pet-trade/core/api/users'
+import type { Me, Suspension } from '@pet-trade/core/api/users'
 import { eq } from 'drizzle-orm'
 import type { Config } from '#server/config'
 import type { Db } from '#server/db/database'
@@ -7,13 +7,14 @@ import { users, type UserRow } from '#server/db/schema/accounts'
 import { signInFirst } from '#server/http/errors'
 import { profileOf, hasProfile, isModerator } from './users'
 
-export const meOf = (user: UserRow, config: Config, now: Date): Me => ({
+export const meOf = (user: UserRow, config: Config, now: Date, suspension: Suspension | null = null): Me => ({
   ...profileOf(user, now),
   email: user.email,
   role: isModerator(user, config) ? 'moderator' : 'user',
   hasProfile: hasProfile(user),
   hasAge: user.childUntil !== null,
   isChild: isChildAt(user, now),
+  suspension,
   proExpiresAt: user.proExpiresAt?.toISOString() ?? null,
 })
 

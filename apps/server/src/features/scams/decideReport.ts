@@ -32,10 +32,7 @@ export const decideReport = async (
     if (report.status === to) return report
     if (report.status !== from)
       throw new Refusal(409, 'already_decided', `That report is now ${report.status}. Look at it again.`)
-    await tx
-      .update(scamReports)
-      .set({ status: to, goesWithId: to === 'confirmed' ? null : report.reporterId })
-      .where(eq(scamReports.id, reportId))
+    await tx.update(scamReports).set({ status: to }).where(eq(scamReports.id, reportId))
     await logModeration(tx, { moderatorId, at: now, ...logEntryFor(decision, report.gameUsername) })
     if (report.reporterId) await notify(inside, [report.reporterId], { kind: `report_${to}` })
     await publishListing(inside, report.usernameKey)

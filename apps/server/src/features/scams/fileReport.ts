@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { EVIDENCE_SIDE, usernameKeyOf } from '@pet-trade/core'
 import type { ReportReceipt } from '@pet-trade/core/api/scams'
 import { and, eq } from 'drizzle-orm'
-import { lockAccount } from '#features/players'
+import { lockAccount, lockPerson, refreshModerators, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { scamEvidence, scamReports, scamStatements } from '#server/db/schema/safety'
@@ -10,6 +10,8 @@ import { images } from '#server/db/schema/system'
 import { Refusal } from '#server/http/errors'
 import { hashOf } from '#server/plumbing/hash'
 import { reencodeImage } from '#server/plumbing/images'
+import { inTransaction } from '#server/plumbing/transaction'
+import { publishListing } from './publishListing'
 import type { SentReport } from './readReportForm'
 
 const receiptColumns = { id: scamReports.id, status: scamReports.status }
@@ -30,28 +32,41 @@ const storeEvidence = async (tx: Db, reportId: string, ownerId: string, pictures
   await tx.insert(scamEvidence).values(rows.map(({ id }) => ({ imageId: id, reportId })))
 }
 
-/** Stores the report with all its pictures, or nothing. The same report sent again gets the first one's receipt. */
-export const fileReport = async ({ db, clock }: Context, reporterId: string, sent: SentReport): Promise<ReportReceipt> => {
+/** Stores the report with all its pictures, or nothing. The same report sent again gets the first one's receipt, unless that was rejected. */
+export const fileReport = async (outer: Context, reporter: Viewer, sent: SentReport): Promise<ReportReceipt> => {
+  const { id: reporterId, personId } = reporter
   const { gameUsername, description, uploads } = sent
   const usernameKey = usernameKeyOf(gameUsername)
   const fingerprint = hashOf(JSON.stringify([usernameKey, description, uploads.map(hashOf)]))
   const pictures = await Promise.all(uploads.map((upload) => reencodeImage(upload, EVIDENCE_SIDE)))
 
-  return db.transaction(async (tx) => {
-    // Holding the account makes one player's reports happen one at a time.
+  return inTransaction(outer, async (context) => {
+    const { db: tx, clock } = context
+    await lockPerson(tx, personId)
     await lockAccount(tx, reporterId)
-    const earlier = await findSent(tx, reporterId, fingerprint)
-    if (earlier) return earlier
+    const same = await findSent(tx, reporterId, fingerprint)
+    if (same?.status === 'rejected')
+      throw new Refusal(
+        409,
+        'already_rejected',
+        'A moderator has read this report and could not confirm it. Add new details or pictures.'
+      )
+    if (same) return same
 
+    const earlier = await tx
+      .select(receiptColumns)
+      .from(scamReports)
+      .where(and(eq(scamReports.personId, personId), eq(scamReports.usernameKey, usernameKey)))
+    if (earlier.some(({ status }) => status === 'pending'))
+      throw new Refusal(409, 'already_reported', `You have already reported ${gameUsername}. A moderator will look at it soon.`)
     const [report] = await tx
       .insert(scamReports)
-      .values({ reporterId, goesWithId: reporterId, gameUsername, usernameKey, createdAt: clock.now() })
-      .onConflictDoNothing()
+      .values({ reporterId, personId, gameUsername, usernameKey, isRepeat: earlier.length > 0, createdAt: clock.now() })
       .returning(receiptColumns)
-    if (!report)
-      throw new Refusal(409, 'already_reported', `You have already reported ${gameUsername}. A moderator will look at it soon.`)
-    await tx.insert(scamStatements).values({ reportId: report.id, authorId: reporterId, description, fingerprint })
-    await storeEvidence(tx, report.id, reporterId, pictures)
-    return report
+    await tx.insert(scamStatements).values({ reportId: report!.id, authorId: reporterId, description, fingerprint })
+    await storeEvidence(tx, report!.id, reporterId, pictures)
+    await publishListing(context, usernameKey)
+    await refreshModerators(context)
+    return report!
   })
 }

@@ -69,7 +69,7 @@ test('Pro is warned of a new account for three days, and of a listing under an e
   await Promise.all([1, 2, 3].map(() => sendReport(server, 'freshStart')))
   expect(await warnings()).toEqual({ listing: { gameUsername: 'freshStart', status: 'suspected' }, isNewAccount: false })
 
-  await server.db.insert(usernameHistory).values({ userId: player.id, usernameKey: 'sly_fox' })
+  await server.db.insert(usernameHistory).values({ personId: player.personId, usernameKey: 'sly_fox' })
   expect((await warnings()).listing).toEqual({ gameUsername: 'Sly_Fox', status: 'confirmed' })
   expect((await server.call(`GET /players/${as.id}/warnings`, { as: player })).status).toBe(403)
 })

@@ -4,13 +4,13 @@ import {
   decisionSchema,
   playerWarningsSchema,
   reportQueueQuerySchema,
+  reportQueueSchema,
   reportReceiptSchema,
   scammerQuerySchema,
   scammerResultsSchema,
   scamReportPageSchema,
 } from '@pet-trade/core/api/scams'
 import { eq } from 'drizzle-orm'
-import { refreshModerators } from '#features/players'
 import type { Api, Context, Feature } from '#server/context'
 import { scamReports } from '#server/db/schema/safety'
 import { viewerOf } from '#server/http/access'
@@ -20,7 +20,8 @@ import { limitReads } from '#server/plumbing/readLimit'
 import { decideReport } from './decideReport'
 import { readEvidence } from './evidence'
 import { fileReport } from './fileReport'
-import { listReports } from './listReports'
+import { dropPendingReports, forgetNamesAndReporters } from './forgetting'
+import { listReportQueue, listReports } from './listReports'
 import { playerWarnings } from './playerWarnings'
 import { readReportForm } from './readReportForm'
 import { searchScammers } from './searchScammers'
@@ -33,20 +34,31 @@ const lookupRoutes = (api: Api, context: Context): void => {
     {
       config: { access: 'anonymous' },
       onRequest: limitReads(context, 'scam-search'),
-      schema: { querystring: scammerQuerySchema, response: { 200: scammerResultsSchema } },
+      schema: {
+        summary: 'Search the scam database by the start of a username',
+        querystring: scammerQuerySchema,
+        response: { 200: scammerResultsSchema },
+      },
     },
     ({ query }) => searchScammers(context.db, query.username)
   )
 
   // No cache may keep evidence: a reversal takes it back at once.
-  api.get('/evidence/:id', { config: { access: 'guest' }, schema: { params: idParamsSchema } }, async (request, reply) => {
-    const picture = await readEvidence(context.db, request.params.id, request.viewer)
-    return reply.type(IMAGE_TYPE).send(picture)
-  })
+  api.get(
+    '/evidence/:id',
+    { config: { access: 'guest' }, schema: { summary: 'Fetch a picture from a scam report', params: idParamsSchema } },
+    async (request, reply) => {
+      const picture = await readEvidence(context.db, request.params.id, request.viewer)
+      return reply.type(IMAGE_TYPE).send(picture)
+    }
+  )
 
   api.get(
     '/players/:id/warnings',
-    { config: { access: 'pro' }, schema: { params: idParamsSchema, response: { 200: playerWarningsSchema } } },
+    {
+      config: { access: 'pro' },
+      schema: { summary: 'Read Pro’s warnings about a player', params: idParamsSchema, response: { 200: playerWarningsSchema } },
+    },
     ({ params }) => playerWarnings(context, params.id)
   )
 }
@@ -55,19 +67,23 @@ const reporterRoutes = (api: Api, context: Context): void => {
   const description = 'A multipart form with `gameUsername`, `description` and up to four files in `images`.'
   api.post(
     '/reports',
-    { config: { access: 'trader' }, schema: { description, response: { 200: reportReceiptSchema } } },
+    {
+      config: { access: 'trader' },
+      schema: { summary: 'Report a scammer', description, response: { 200: reportReceiptSchema } },
+    },
     async (request) => {
-      const { id } = viewerOf(request)
-      await limitRate(context, REPORT_RATE, id)
-      const receipt = await fileReport(context, id, await readReportForm(request))
-      await refreshModerators(context)
-      return receipt
+      const viewer = viewerOf(request)
+      await limitRate(context, REPORT_RATE, viewer.personId)
+      return fileReport(context, viewer, await readReportForm(request))
     }
   )
 
   api.get(
     '/reports',
-    { config: { access: 'signedIn' }, schema: { querystring: cursorQuerySchema, response: { 200: scamReportPageSchema } } },
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'List one’s own scam reports', querystring: cursorQuerySchema, response: { 200: scamReportPageSchema } },
+    },
     (request) => listReports(context.db, eq(scamReports.reporterId, viewerOf(request).id), 'newest', request.query.cursor)
   )
 }
@@ -76,14 +92,28 @@ const moderatorRoutes = (api: Api, context: Context): void => {
   const config = { access: 'moderator' } as const
   api.get(
     '/moderation/reports',
-    { config, schema: { querystring: reportQueueQuerySchema, response: { 200: scamReportPageSchema } } },
-    ({ query: { status, cursor } }) =>
-      listReports(context.db, eq(scamReports.status, status), status === 'pending' ? 'oldest' : 'newest', cursor)
+    {
+      config,
+      schema: {
+        summary: 'List the scam reports with one status',
+        querystring: reportQueueQuerySchema,
+        response: { 200: reportQueueSchema },
+      },
+    },
+    ({ query }) => listReportQueue(context, query.status, query.cursor)
   )
 
   api.post(
     '/moderation/reports/:id/decision',
-    { config, schema: { params: idParamsSchema, body: decisionSchema, response: { 200: doneSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'Confirm or reject a scam report, or reverse that',
+        params: idParamsSchema,
+        body: decisionSchema,
+        response: { 200: doneSchema },
+      },
+    },
     async (request) => {
       await decideReport(context, viewerOf(request).id, request.params.id, request.body)
       return { ok: true } as const
@@ -92,5 +122,6 @@ const moderatorRoutes = (api: Api, context: Context): void => {
 }
 
 export const scamsFeature: Feature = {
+  on: { accountDeleting: dropPendingReports, forgetting: forgetNamesAndReporters },
   routes: (api, context) => [lookupRoutes, reporterRoutes, moderatorRoutes].forEach((register) => register(api, context)),
 }

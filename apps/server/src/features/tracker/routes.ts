@@ -53,7 +53,7 @@ const petRoutes = (api: Api, context: Context): void => {
 
   api.put(
     '/pets',
-    { config: { access: 'pro' }, schema: { body: putPetSchema, response: { 200: petSchema } } },
+    { config: { access: 'pro', whileSuspended: true }, schema: { body: putPetSchema, response: { 200: petSchema } } },
     async (request) => {
       const { id } = viewerOf(request)
       await limitRate(context, PUTS, id)
@@ -65,7 +65,7 @@ const petRoutes = (api: Api, context: Context): void => {
 
   api.post(
     '/pets/edits',
-    { config: { access: 'pro' }, bodyLimit: MAX_SYNC_BYTES, schema: { body: petEditsSchema, response } },
+    { config: { access: 'pro', whileSuspended: true }, bodyLimit: MAX_SYNC_BYTES, schema: { body: petEditsSchema, response } },
     async (request) => {
       const { id } = viewerOf(request)
       await limitRate(context, SYNCS, id)

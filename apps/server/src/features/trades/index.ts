@@ -1,5 +1,4 @@
 export { notifyAbout, publishTrade } from './news'
 export { tradesFeature } from './routes'
 export { lockTrade, setTradeStatus } from './status'
-export { reopenStrandedTrades, tradesAwaiting } from './stranded'
 export { findTradeSummaries, tradeSummaryColumns, tradeSummaryOf, type TradeSummaryRow } from './summaries'

@@ -11,7 +11,7 @@ const { offer, answer, read, statusesOf, offered, accepted } = tradingOn(server)
 const DOG = { items: [lineOf('dog')] }
 const codeOf = async (reply) => (await reply).body.code
 const block = (blocker, blocked) =>
-  server.db.insert(blocks).values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: server.clock.now() })
+  server.db.insert(blocks).values({ blockerId: blocker.id, personId: blocked.personId, createdAt: server.clock.now() })
 
 describe('making an offer', () => {
   test('shows it with its maker', async () => {

@@ -27,7 +27,7 @@ export const makeOffer = async (
   idempotencyKey?: string
 ): Promise<Created> => {
   requireRealItems('items', items, await context.catalogue.current())
-  await limitRate(context, OFFER_RATE, viewer.id)
+  await limitRate(context, OFFER_RATE, viewer.personId)
 
   return changeTrade(context, viewer, tradeId, async ({ context, tx, trade, now }) => {
     const earlier = await tx

@@ -1,10 +1,27 @@
-import { and, eq, sql } from 'drizzle-orm'
-import type { Viewer } from '#features/players'
+import { and, count, eq, sum } from 'drizzle-orm'
+import { hasBlocked, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
+import type { Db } from '#server/db/database'
 import { users } from '#server/db/schema/accounts'
-import { ratings } from '#server/db/schema/tradeMarks'
+import type { PersonId } from '#server/db/schema/people'
+import { partnerRatings, ratings } from '#server/db/schema/tradeMarks'
 import { Refusal } from '#server/http/errors'
 import { changeTrade, findAcceptedOffer } from './changeTrade'
+
+/** A profile's rating is the mean of each partner's latest. A player's own other accounts are not partners. */
+const countRating = async (tx: Db, ratedId: string, personId: PersonId, stars: number): Promise<void> => {
+  const [rated] = await tx.select().from(users).where(eq(users.id, ratedId)).for('no key update')
+  if (!rated || rated.personId === personId) return
+  await tx
+    .insert(partnerRatings)
+    .values({ ratedId, personId, stars })
+    .onConflictDoUpdate({ target: [partnerRatings.ratedId, partnerRatings.personId], set: { stars } })
+  const [totals] = await tx
+    .select({ ratingSum: sum(partnerRatings.stars).mapWith(Number), ratingCount: count() })
+    .from(partnerRatings)
+    .where(eq(partnerRatings.ratedId, ratedId))
+  await tx.update(users).set(totals!).where(eq(users.id, ratedId))
+}
 
 /** Each party to a completed trade rates the other once. Sending the same stars again changes nothing. */
 export const rateTrade = async (context: Context, viewer: Viewer, tradeId: string, stars: number): Promise<void> => {
@@ -23,11 +40,9 @@ export const rateTrade = async (context: Context, viewer: Viewer, tradeId: strin
     if (earlier) throw new Refusal(409, 'already_rated', 'You have already rated this trade.')
 
     const ratedId = viewer.id === partnerId ? trade.ownerId : partnerId
+    if (await hasBlocked(tx, ratedId, viewer.id)) throw new Refusal(403, 'blocked', 'You cannot rate this player.')
     await tx.insert(ratings).values({ raterId: viewer.id, tradeId, stars, createdAt: now })
-    await tx
-      .update(users)
-      .set({ ratingSum: sql`${users.ratingSum} + ${stars}`, ratingCount: sql`${users.ratingCount} + 1` })
-      .where(eq(users.id, ratedId))
+    await countRating(tx, ratedId, viewer.personId, stars)
     tell(ratedId)
     return [ratedId]
   })

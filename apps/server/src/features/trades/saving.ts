@@ -10,7 +10,7 @@ import { lockTrade } from './status'
 const SAVE_RATE: Rate = { name: 'save-trade', max: 300, windowMs: HOUR_MS }
 
 export const saveTrade = async (context: Context, viewer: Viewer, tradeId: string): Promise<void> => {
-  await limitRate(context, SAVE_RATE, viewer.id)
+  await limitRate(context, SAVE_RATE, viewer.personId)
   const savedAt = context.clock.now()
   await context.db.transaction(async (tx) => {
     const { status, ownerId } = await lockTrade(tx, tradeId, savedAt)

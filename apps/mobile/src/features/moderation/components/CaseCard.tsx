@@ -34,7 +34,7 @@ export default function CaseCard({ reported }: { reported: Case }): ReactElement
       </View>
       {trade && <SidesSummary sides={sidesFor(trade, undefined)} />}
       <View className="bg-sunken rounded-lg px-3 py-2">
-        <Text variant={text ? 'body' : 'meta'}>{text || t(`moderation.noText.${kind}`)}</Text>
+        <Text variant={text ? 'body' : 'meta'}>{text || t('moderation.noText')}</Text>
       </View>
       <View className="flex-row flex-wrap items-center gap-1">
         {reasons.map(({ reason, count }) => (
@@ -47,7 +47,7 @@ export default function CaseCard({ reported }: { reported: Case }): ReactElement
       </View>
       <Text variant="caption">{t('moderation.caseLine', { time: timeAgo(openedAt), id: caseNumberOf(id) })}</Text>
       <View className="flex-row flex-wrap gap-2">
-        {CASE_ACTIONS.filter((action) => CASE_STEPS[action].from.includes(status)).map((action) => (
+        {CASE_ACTIONS.filter((action) => CASE_STEPS[kind][action]?.from.includes(status)).map((action) => (
           <ActionButton
             key={action}
             label={t(`moderation.actions.${action}`)}

@@ -1,0 +1,17 @@
+import type { Suspension } from '@pet-trade/core/api/users'
+import { and, eq, gt, isNull, or, type Column, type Placeholder, type SQL } from 'drizzle-orm'
+import { suspensions, type PersonId } from '#server/db/schema/people'
+import { Refusal } from '#server/http/errors'
+
+/** The person's suspension, if it is running. One ends on time, whether or not the job that drops it has run. */
+export const isSuspensionOf = (person: Column | PersonId, now: Date | Placeholder): SQL =>
+  and(eq(suspensions.personId, person), or(isNull(suspensions.endsAt), gt(suspensions.endsAt, now)))!
+
+export const suspensionOf = ({ reason, endsAt }: typeof suspensions.$inferSelect): Suspension => ({
+  reason,
+  endsAt: endsAt?.toISOString() ?? null,
+})
+
+export const requireUnsuspended = ({ suspension }: { suspension: Suspension | null }): void => {
+  if (suspension) throw new Refusal(403, 'suspended', `Your account is suspended: ${suspension.reason}`)
+}
