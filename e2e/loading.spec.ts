@@ -13,8 +13,8 @@ const keepForOffline = async (page) => {
 }
 
 for (const [colorScheme, band] of [
-  ['light', 'rgb(167, 197, 235)'],
-  ['dark', 'rgb(34, 55, 90)'],
+  ['light', 'rgb(255, 255, 255)'],
+  ['dark', 'rgb(34, 28, 22)'],
 ])
   test(`a splash stands in until the script arrives: ${colorScheme}`, async ({ device }) => {
     const page = await device(null, 'about:blank', { colorScheme })

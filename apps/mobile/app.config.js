@@ -1,4 +1,4 @@
-const BAND = '#a7c5eb'
+const [BROWN, WHITE, DARK] = ['#825500', '#ffffff', '#221c16']
 const APP_ID = process.env.APP_ID ?? 'app.pettrade'
 
 module.exports = {
@@ -12,21 +12,33 @@ module.exports = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BAND },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BROWN,
+    },
     // Google sign-in comes back to the app by its id.
     intentFilters: [{ action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: APP_ID }] }],
     permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { favicon: './assets/favicon.png', output: 'single', themeColor: BAND, lang: 'en' },
+  web: { favicon: './assets/favicon.png', output: 'single', lang: 'en' },
   plugins: [
     './build/withIosSourceMap',
     'expo-font',
     'expo-secure-store',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BAND }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#3d6ba8' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: WHITE,
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BROWN }],
     [
       'expo-image-picker',
       {

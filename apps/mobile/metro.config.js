@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withUniwindConfig } = require('uniwind/metro')
-const { writeDragons } = require('./build/dragons')
 const { writeFonts } = require('./build/fonts')
+const { writeItemArt } = require('./build/itemArt')
 
 const config = getDefaultConfig(__dirname)
 
@@ -12,6 +12,6 @@ config.resolver.resolveRequest = (context, name, platform) =>
 // React Native's own defaults. Expo's add a function for every export, and run every imported module at launch.
 config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: false, inlineRequires: true } })
 
-module.exports = Promise.all([writeFonts(), writeDragons()]).then(() =>
+module.exports = Promise.all([writeFonts(), writeItemArt()]).then(() =>
   withUniwindConfig(config, { cssEntryFile: './src/styles/global.css', dtsFile: './generated/uniwind.d.ts' })
 )

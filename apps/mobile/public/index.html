@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#221c16" media="(prefers-color-scheme: dark)" />
     <meta name="description" content="Adopt Me item values, a Win/Fair/Lose calculator and a trading centre." />
     <title>%WEB_TITLE%</title>
     <style>
@@ -32,65 +34,24 @@
       input {
         text-overflow: ellipsis;
       }
-      /* React Native's defaults, for the elements of src/lib/platform/bare. In a layer, so that any utility class wins. */
-      @layer plain {
-        .plain-view {
-          position: relative;
-          z-index: 0;
-          display: flex;
-          flex-direction: column;
-          flex-shrink: 0;
-          align-content: flex-start;
-          min-width: 0;
-          min-height: 0;
-        }
-        button.plain-view {
-          align-items: stretch;
-          touch-action: manipulation;
-        }
-        button.plain-view:enabled {
-          cursor: pointer;
-        }
-        .plain-text {
-          position: relative;
-          text-align: start;
-          white-space: pre-wrap;
-          overflow-wrap: break-word;
-          unicode-bidi: plaintext;
-        }
-        .plain-line,
-        .plain-line .plain-text {
-          max-width: 100%;
-          overflow: hidden;
-          text-overflow: ellipsis;
-          white-space: nowrap;
-        }
-        /* Each positioned element is a layer to paint. Inside what changes on every tap or key, a view says `relative` if it must be. */
-        .unlayered :is(.plain-view, .plain-text) {
-          position: static;
-          z-index: auto;
-        }
-      }
-    </style>
-    <style>
-      /* Shown until the script arrives, in the header band's colours. */
+      /* Shown until the script arrives, in the header's colours. */
       #splash {
         flex: 1;
         display: grid;
         place-content: center;
+        justify-items: center;
         gap: 8px;
-        text-align: center;
         font-family: ui-rounded, system-ui, sans-serif;
-        background: #a7c5eb;
-        color: #1c3a78;
+        background: #ffffff;
+        color: #825500;
       }
       #splash b {
         font-size: 2rem;
       }
       @media (prefers-color-scheme: dark) {
         #splash {
-          background: #22375a;
-          color: #e6eefb;
+          background: #221c16;
+          color: #ecc88e;
         }
       }
     </style>
@@ -98,7 +59,7 @@
   <body>
     <noscript>Pet Trade needs JavaScript.</noscript>
     <div id="root">
-      <div id="splash" role="status"><b>Pet Trade</b>Loading…</div>
+      <div id="splash" role="status"><img src="/splash.png" alt="" width="88" height="88" /><b>Pet Trade</b>Loading…</div>
     </div>
   </body>
 </html>

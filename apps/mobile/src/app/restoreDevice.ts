@@ -1,4 +1,5 @@
 import { restoreCatalogue } from '@/features/items'
+import { migrateSavedCharts } from '@/features/values'
 import { restoreSession } from '@/lib/session'
 import { restoreSavedStores } from '@/lib/storage/savedStore'
 
@@ -6,4 +7,5 @@ import { restoreSavedStores } from '@/lib/storage/savedStore'
 export const restoreDevice = async (): Promise<void> => {
   await restoreSavedStores().finally(restoreCatalogue)
   await restoreSession()
+  await migrateSavedCharts()
 }

@@ -29,6 +29,8 @@ jest.mock('uniwind', () => {
   return { useCSSVariable: () => colors, withUniwind: (component) => component }
 })
 
+jest.mock('@/features/items/art/sourceOf', () => ({ sourceOf: (uri) => ({ uri }) }))
+
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height })
   return {

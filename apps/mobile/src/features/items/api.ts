@@ -1,12 +1,9 @@
-import type { HistoryRange } from '@pet-trade/core'
-import type { ItemHistory } from '@pet-trade/core/api/history'
-import { client, dataOf } from '@/lib/api/client'
+import { client } from '@/lib/api/client'
 import { keyOf } from '@/lib/api/queries'
 
 export const itemKeys = {
   all: ['catalogue'] as const,
   catalogue: (isPro: boolean) => keyOf('catalogue', '/items', { isPro }),
-  history: (itemId: string, range: HistoryRange) => keyOf('catalogue', `/items/${itemId}/history`, { range }),
 }
 
 /** Resolves to null when the catalogue with this tag is still current. */
@@ -21,6 +18,3 @@ export const fetchCatalogue = async (
   })
   return status === 304 ? null : { wire: data, etag: headers.etag ?? null }
 }
-
-export const fetchHistory = (itemId: string, range: HistoryRange): Promise<ItemHistory> =>
-  dataOf(client.get<ItemHistory>(`/items/${encodeURIComponent(itemId)}/history`, { params: { range } }))

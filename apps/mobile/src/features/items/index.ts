@@ -1,4 +1,4 @@
-export { fetchHistory, itemKeys } from './api'
+export { itemKeys } from './api'
 export { default as CatalogueService } from './CatalogueService'
 export { default as ChangeArrow } from './components/ChangeArrow'
 export { default as FormControls } from './components/FormControls'

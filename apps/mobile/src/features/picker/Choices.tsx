@@ -58,7 +58,6 @@ function Choices({ onPick, valueSet, firstForm, petsOnly, isOwn }: ChoicesProps)
       {valueSet && <FormStrip form={form} onChange={(chosen) => setTapped({ form: chosen, overrules: typed })} />}
       <ItemList
         items={items}
-        rowHeight={62}
         listing={query}
         header={query ? null : <Shelves {...{ form, valueSet, petsOnly, isOwn, onPick }} />}
         empty={<EmptyState icon="search-outline" title={t('item.noMatch')} hint={t('item.noMatchHint')} />}

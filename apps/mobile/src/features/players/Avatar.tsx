@@ -15,7 +15,7 @@ export default function Avatar({ user, size = 36 }: AvatarProps): ReactElement {
   return (
     <View aria-hidden className="bg-tint-strong items-center justify-center overflow-hidden rounded-full" style={square}>
       {user.avatarUrl ? (
-        <Image source={urlOf(user.avatarUrl)} alt="" style={square} />
+        <Image source={urlOf(user.avatarUrl)} recyclingKey={user.avatarUrl} alt="" style={square} />
       ) : (
         <Text
           variant="heading"

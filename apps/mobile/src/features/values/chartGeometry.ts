@@ -13,11 +13,12 @@ export interface Plot {
   high: number
 }
 
-/** Lays history out from the start of the range until now. A point from before the range sits at its left edge. */
-export const plotOf = (points: Point[], range: HistoryRange, now: number): Plot => {
+/** Lays history out from the start of the range until now. Of the points before the range, the last sits at its left edge. */
+export const plotOf = (history: Point[], range: HistoryRange, now: number): Plot => {
   const days = HISTORY_RANGE_DAYS[range]
-  const first = Math.min(points[0]?.at ?? now, now - DAY_MS)
+  const first = Math.min(history[0]?.at ?? now, now - DAY_MS)
   const start = days === null ? first : Math.max(first, now - days * DAY_MS)
+  const points = history.filter((_, index) => (history[index + 1]?.at ?? Infinity) > start)
   const low = points.reduce((least, { value }) => Math.min(least, value), Infinity)
   const high = points.reduce((most, { value }) => Math.max(most, value), 0)
   const place = (point: Point): Plot['points'][number] => ({

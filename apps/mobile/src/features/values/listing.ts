@@ -1,15 +1,31 @@
-import { formFor, weekChangeOf, type Category, type Form, type Item, type Rarity } from '@pet-trade/core'
+import { formFor, weekChangeOf, type Form, type Item, type Rarity } from '@pet-trade/core'
 
 export const SORTS = ['best', 'cheapest', 'name', 'rising', 'falling'] as const
 export type Sort = (typeof SORTS)[number]
 
+/** The categories, with the kinds taken out of `other`, most traded first. */
+export const GROUPS = [
+  'all',
+  'pet',
+  'egg',
+  'food',
+  'pet_wear',
+  'vehicle',
+  'toy',
+  'stroller',
+  'gift',
+  'sticker',
+  'house',
+  'other',
+] as const
+
 export interface Filters {
-  category: Category | 'all'
+  group: (typeof GROUPS)[number]
   rarity: Rarity | 'all'
   sort: Sort
 }
 
-export const NO_FILTERS: Filters = { category: 'all', rarity: 'all', sort: 'best' }
+export const NO_FILTERS: Filters = { group: 'all', rarity: 'all', sort: 'best' }
 
 type Rank = (item: Item, form: Form) => number | string | undefined
 
@@ -25,9 +41,9 @@ const RANKS: Record<Sort, Rank> = {
 }
 
 /** Filters and sorts search results. While searching, `best` keeps the search's own order. */
-export const listingOf = (found: Item[], { category, rarity, sort }: Filters, form: Form, isSearching: boolean): Item[] => {
+export const listingOf = (found: Item[], { group, rarity, sort }: Filters, form: Form, isSearching: boolean): Item[] => {
   const kept = found.filter(
-    (item) => (category === 'all' || item.category === category) && (rarity === 'all' || item.rarity === rarity)
+    (item) => (group === 'all' || (item.kind ?? item.category) === group) && (rarity === 'all' || item.rarity === rarity)
   )
   if (isSearching && sort === 'best') return kept
   return kept

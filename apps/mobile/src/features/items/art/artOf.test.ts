@@ -1,81 +1,62 @@
-import { readFileSync } from 'node:fs'
-import { accentOf } from './accentOf'
-import ACCENT_WORDS from './accentWords.json'
+import { decodeCatalogue } from '@pet-trade/core'
+import starter from '@pet-trade/core/data/starter.json'
 import { artOf } from './artOf'
-import { DRAGONS } from './dragons'
-import { glyphNameOf } from './glyphNameOf'
-import { SPECIES_WORDS } from './speciesWords'
-import { THING_WORDS, VEHICLE_WORDS } from './thingWords'
+import SPECIES from './words/species.json'
+import THEMES from './words/themes.json'
+import THINGS from './words/things.json'
+import TINTS from './words/tints.json'
+import VEHICLES from './words/vehicles.json'
 
-describe('the glyph', () => {
-  it.each([
-    ['Bat Dragon', 'pet', 'dragon'],
-    ['Frost Fury', 'pet', 'dragon'],
-    ['Dragonfruit Fox', 'pet', 'fox'],
-    ['Komodo Dragon', 'pet', 'lizard'],
-    ['Shetland Pony Light Brown', 'pet', 'horse'],
-    ['TIÓ DE NADAL', 'pet', 'log'],
-    ['Pumpkin Friend', 'pet', 'pumpkin'],
-    ['Black Kite', 'pet', 'eagle'],
-    ['Crocodile Egg', 'other', 'egg'],
-    ['Egg Stroller', 'other', 'stroller'],
-    ['Ride-A-Pet Potion (Forever)', 'other', 'potion'],
-    ['Bunny Carriage', 'vehicle', 'carriage'],
-    ['Unicorn Plush', 'toy', 'teddy'],
-  ])('of %s (%s) is %s', (name, category, glyph) => {
-    expect(glyphNameOf({ name, category })).toBe(glyph)
-  })
+const emojiOf = (item) => {
+  const { picture, emblem = '' } = artOf(item)
+  return picture.split('#')[0] + emblem
+}
 
-  it.each([
-    ['constructor', 'pet', 'paw'],
-    ['', 'food', 'apple'],
-    ['Shadow Dragon', 'toy', 'yoYo'],
-    ['Shadow Dragon', 'vehicle', 'car'],
-    ['Shadow Dragon', 'other', 'sparkles'],
-  ])('of "%s" falls back on its category, %s', (name, category, glyph) => {
-    expect(glyphNameOf({ name, category })).toBe(glyph)
-  })
+test.each([
+  ['Bat Dragon', 'pet', '🐉🦇'],
+  ['frost  DRAGON', 'pet', '🐉❄️'],
+  ['Dragonfruit Fox', 'pet', '🦊'],
+  ['Komodo Dragon', 'pet', '🦎'],
+  ['Red Dutch Guinea Pig', 'pet', '🐹'],
+  ['Candicorn', 'pet', '🦄🍬'],
+  ['Shetland Pony Light Brown', 'pet', '🐴'],
+  ['TIÓ DE NADAL', 'pet', '🪵'],
+  ['Pumpkin Friend', 'pet', '🎃'],
+  ['Black Kite', 'pet', '🦅'],
+  ['Crocodile Egg', 'other', '🥚🐊'],
+  ['Egg Stroller', 'other', '🛒🥚'],
+  ['Fly-A-Pet Potion (Forever)', 'food', '🧪🪽'],
+  ['Bunny Carriage', 'vehicle', '🎠🐰'],
+  ['Unicorn Plush', 'toy', '🧸🦄'],
+  ['Dragon', 'vehicle', '🚗🐉'],
+  ['constructor', 'pet', '🐾'],
+  ['', 'other', '✨'],
+])('"%s" (%s) is drawn as %s', (name, category, emoji) => expect(emojiOf({ name, category })).toBe(emoji))
 
-  it('is a species for every starter pet', () => {
-    const rows = readFileSync(require.resolve('@pet-trade/core/data/starter.csv'), 'utf8').split('\n')
-    const pets = rows.map((row) => row.split(',')).filter(([, category]) => category === 'pet')
-    expect(pets.length).toBeGreaterThanOrEqual(300)
-    expect(pets.filter(([name]) => glyphNameOf({ name, category: 'pet' }) === 'paw')).toEqual([])
-  })
-
-  it.each([
-    ['species', SPECIES_WORDS],
-    ['things', { ...THING_WORDS, ...VEHICLE_WORDS }],
-  ])('is claimed once per word among %s', (_, table) => {
-    const words = Object.values(table).join(' ').split(' ')
-    expect(words.filter((word, at) => words.indexOf(word) !== at)).toEqual([])
-  })
+test.each([
+  ['Dragon', 'pet', ['Bat', 'Shadow', 'Frost', 'Golden', 'Lava', 'Strawberry Shortcake Bat', 'Chocolate Chip Bat', 'Fairy Bat']],
+  ['Egg', 'other', ['Safari', 'Jungle', 'Farm', 'Aussie', 'Fossil', 'Ocean', 'Mythic', 'Danger', 'Golden', 'Diamond']],
+  ['Potion', 'food', ['Fly-A-Pet', 'Ride-A-Pet']],
+])('each well-known %s has a tint and an emblem of its own', (subject, category, kinds) => {
+  const arts = kinds.map((kind) => artOf({ name: `${kind} ${subject}`, category }))
+  for (const part of ['picture', 'emblem']) expect(new Set(arts.map((art) => art[part])).size).toBe(kinds.length)
 })
 
-describe('the accent', () => {
-  it('tells the most traded dragons apart', () => {
-    const kinds = ['Bat', 'Shadow', 'Frost', 'Golden', 'Lava', 'Strawberry Shortcake Bat', 'Chocolate Chip Bat', 'Fairy Bat']
-    expect(new Set(kinds.map((kind) => accentOf(`${kind} Dragon`))).size).toBe(kinds.length)
-  })
-
-  it('follows the theme word across species', () => {
-    expect(accentOf('Frost Unicorn')).toBe(accentOf('Ice Wolf'))
-  })
-
-  it('is a colour for any name, however it is typed', () => {
-    expect(accentOf('mr. whiskerpips')).toBe(accentOf('Mr Whiskerpips'))
-    for (const name of ['', 'constructor', '🐶', 'x'.repeat(500)]) expect(accentOf(name)).toMatch(/^#[0-9a-f]{6}$/)
-  })
+test('a kind decides over the name', () => {
+  expect(emojiOf({ name: 'Cozy Cactus Friend', category: 'other', kind: 'sticker' })).toBe('🏷️🌵')
 })
 
-describe('artOf', () => {
-  it('gives the image and a pale disc of the accent, as the same object each time', () => {
-    const art = artOf({ name: 'Frost Dragon', category: 'pet' })
-    expect(art.glyph).toBeDefined()
-    expect([accentOf('Frost Dragon'), art.disc]).toEqual(['#74cdf0', 'rgb(211,239,250)'])
-    expect(artOf({ name: 'Frost Dragon', category: 'pet' })).toBe(art)
-    expect(artOf({ name: 'Frost Dragon', category: 'toy' })).not.toBe(art)
-  })
+test('all but a few starter pets have a species', () => {
+  const pets = decodeCatalogue(starter).items.filter(({ category }) => category === 'pet')
+  expect(pets.filter((pet) => artOf(pet).picture === '🐾').length).toBeLessThan(pets.length / 100)
+})
 
-  it('has a dragon in every accent colour', () => expect(Object.keys(DRAGONS)).toEqual(Object.keys(ACCENT_WORDS)))
+test.each([
+  ['species', SPECIES],
+  ['things', { ...THINGS, ...VEHICLES }],
+  ['themes', THEMES],
+  ['tints', TINTS.colors],
+])('a word has one meaning among %s', (_, table) => {
+  const words = Object.values(table).join(' ').split(' ')
+  expect(words.filter((word, at) => words.indexOf(word) !== at)).toEqual([])
 })

@@ -3,11 +3,12 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import List from '@/components/List'
 
-export interface ItemListProps {
+/** Every row that is drawn beyond the screen is drawn again on each keystroke. */
+const DRAW_DISTANCE = 100
+
+interface ItemListProps {
   items: Item[]
   renderRow: (item: Item) => ReactElement
-  /** The least height of a row. */
-  rowHeight: number
   /** The list returns to its top when this changes: the search text and the filters. */
   listing: string
   header?: ReactElement | null
@@ -23,6 +24,7 @@ export default function ItemList({ items, renderRow, listing, header, empty, foo
     <List
       ref={list}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => renderRow(item)}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

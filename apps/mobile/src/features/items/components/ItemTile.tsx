@@ -1,11 +1,10 @@
 import { partsOf, type Form, type Item, type Rarity } from '@pet-trade/core'
 import { Image } from 'expo-image'
-import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
-import { artOf } from '@/features/items/art/artOf'
-import { cn } from '@/lib/cn'
+import type { ReactElement } from 'react'
+import { Text, View } from 'react-native'
+import { artOf, type Drawn } from '@/features/items/art/artOf'
+import { sourceOf } from '@/features/items/art/sourceOf'
 import { urlOf } from '@/lib/serverUrl'
-import FormMarks from './FormMarks'
 
 const GROUNDS: Record<Rarity, string> = {
   common: 'bg-common',
@@ -15,44 +14,54 @@ const GROUNDS: Record<Rarity, string> = {
   legendary: 'bg-legendary',
 }
 
-const RINGS = {
-  normal: undefined,
-  neon: { borderWidth: 2, borderColor: '#3fcf5a', boxShadow: '0 0 7px #3fcf5ab3' },
-  mega: {
-    borderWidth: 3,
-    borderTopColor: '#ff5d73',
-    borderRightColor: '#ffc233',
-    borderBottomColor: '#35c98b',
-    borderLeftColor: '#7d6bff',
-  },
-}
+const MARKS: Record<string, string> = { N: 'bg-neon-fill', M: 'bg-mega-fill', F: 'bg-fly-fill', R: 'bg-ride-fill' }
 
 interface ItemTileProps {
-  item: Pick<Item, 'name' | 'category' | 'rarity' | 'imageUrl'>
+  item: Drawn & Pick<Item, 'rarity' | 'imageUrl'>
   form?: Form
   size?: number
+  /** For a Card's `picture`: square corners, and as tall as the card. */
+  isFlush?: boolean
 }
 
 /** An item's picture, with its form. Decorative: the text beside it names the item. */
-function ItemTile({ item, form = 'NP', size = 56 }: ItemTileProps): ReactElement {
-  const { glyph, disc } = artOf(item)
-  const square = (share: number) => ({ width: size * share, height: size * share })
+export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: ItemTileProps): ReactElement {
+  const { picture, emblem } = artOf(item)
+  const { variant } = partsOf(form)
+  const ground = item.rarity ? GROUNDS[item.rarity] : 'bg-sunken'
+  const layer = (name: string, share: number, place?: object): ReactElement => (
+    <Image
+      source={name === item.imageUrl ? urlOf(name) : sourceOf(name)}
+      recyclingKey={name}
+      alt=""
+      contentFit="contain"
+      style={{ position: 'absolute', width: size * share, height: size * share, ...place }}
+    />
+  )
   return (
     <View
       aria-hidden
-      className={cn('relative items-center justify-center rounded-xl', item.rarity ? GROUNDS[item.rarity] : 'bg-sunken')}
-      style={[square(1), RINGS[partsOf(form).variant]]}
+      className={`items-center justify-center ${ground} ${isFlush ? 'grow' : 'rounded-xl'}`}
+      style={{ width: size, height: size }}
     >
-      {!item.imageUrl && <View className="absolute rounded-full" style={[square(0.82), { backgroundColor: disc }]} />}
-      <Image
-        source={item.imageUrl ? urlOf(item.imageUrl) : glyph}
-        alt=""
-        contentFit="contain"
-        style={square(item.imageUrl ? 0.88 : 0.74)}
-      />
-      {form !== 'NP' && <FormMarks form={form} />}
+      {variant !== 'normal' && layer(variant, 1)}
+      {item.imageUrl ? layer(item.imageUrl, 0.88) : layer(picture, variant === 'normal' ? 0.8 : 0.7)}
+      {emblem && !item.imageUrl ? layer(emblem, 0.4, { top: 1, right: 1 }) : null}
+      {form !== 'NP' && (
+        <View
+          className={`absolute flex-row overflow-hidden ${isFlush ? 'right-0 bottom-0 rounded-tl-md' : '-bottom-1 rounded-full'}`}
+        >
+          {[...form].map((letter) => (
+            <Text
+              key={letter}
+              allowFontScaling={false}
+              className={`text-on-mark font-strong w-3.5 text-center text-[10px] leading-[14px] ${MARKS[letter]}`}
+            >
+              {letter}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   )
 }
-
-export default memo(ItemTile)

@@ -39,7 +39,10 @@ export default function FormTable({ item, form, onChoose }: FormTableProps): Rea
                   aria-checked={isChosen}
                   aria-label={`${t(`item.variants.${variant}`)}, ${t(`values.potions.${potions}`)}, ${value}`}
                   onPress={() => onChoose(cell)}
-                  className={cn('min-h-11 items-center justify-center rounded-lg p-1', isChosen ? 'bg-fill' : 'bg-tint')}
+                  className={cn(
+                    'min-h-11 items-center justify-center rounded-lg border px-1 py-0.5',
+                    isChosen ? 'border-fill bg-fill' : 'border-line bg-surface'
+                  )}
                 >
                   <Text variant="caption" className={cn(isChosen && 'text-on-fill')}>
                     {t(`values.potions.${potions}`)}

@@ -22,7 +22,7 @@ export default function HistoryChart({ points, range }: { points: Point[]; range
   const [width, setWidth] = useState(0)
   const [touched, setTouched] = useState(Infinity)
   const plot = useMemo(() => plotOf(points, range, serverNow()), [points, range])
-  const index = Math.max(Math.min(touched, points.length - 1), 0)
+  const index = Math.max(Math.min(touched, plot.points.length - 1), 0)
   const shown = plot.points[index]!
 
   const left = (x: number): number => INSET + x * (width - 2 * INSET)
@@ -43,7 +43,7 @@ export default function HistoryChart({ points, range }: { points: Point[]; range
         role="slider"
         aria-label={t('values.chart', { extremes })}
         aria-valuemin={0}
-        aria-valuemax={points.length - 1}
+        aria-valuemax={plot.points.length - 1}
         aria-valuenow={index}
         aria-valuetext={`${displayValue(shown.value)}, ${utcDayText(shown.at)}`}
         accessibilityActions={STEPS}

@@ -1,17 +1,18 @@
 import { HISTORY_RANGES, type Form, type HistoryRange } from '@pet-trade/core'
+import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import EmptyState from '@/components/EmptyState'
 import ChipGroup from '@/components/ChipGroup'
 import QueryState from '@/components/QueryState'
 import Section from '@/components/Section'
-import { useHistory } from '@/features/values/useHistory'
+import { historyQuery } from '@/features/values/savedCharts'
 import HistoryChart from './HistoryChart'
 
 export default function HistoryPanel({ itemId, form }: { itemId: string; form: Form }): ReactElement {
   const { t } = useTranslation()
   const [range, setRange] = useState<HistoryRange>('30d')
-  const query = useHistory(itemId, range)
+  const query = useQuery(historyQuery(itemId, range))
   const points = query.data?.series[form] ?? []
 
   return (

@@ -2,8 +2,10 @@ import { weekChangeOf, type Form, type Item } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import Badge from '@/components/Badge'
+import Card from '@/components/Card'
 import Text from '@/components/Text'
-import { ChangeArrow, ItemTile, kindText, valueText } from '@/features/items'
+import { ChangeArrow, formedName, ItemTile, kindText, valueText } from '@/features/items'
 import { timeAgo } from '@/lib/dates'
 import { roomForText } from '@/lib/roomForText'
 
@@ -11,13 +13,16 @@ export default function ItemHeadline({ item, form }: { item: Item; form: Form })
   const { t } = useTranslation()
   const change = weekChangeOf(item, form)
   return (
-    <View className="flex-row flex-wrap items-center gap-4">
+    <Card className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
       <ItemTile item={item} form={form} size={96} />
       <View className="shrink grow" style={roomForText(140)}>
-        <Text variant="heading">{item.name}</Text>
-        <Text variant="meta">{kindText(item)}</Text>
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text testID="item-value" variant="figure" className="text-3xl">
+        <View className="flex-row flex-wrap gap-1 pb-1">
+          <Badge tone="brand" label={kindText(item)} />
+          {item.demand && <Badge label={t('values.demand', { level: t(`item.demands.${item.demand}`) })} />}
+        </View>
+        <Text variant="heading">{formedName(item, form)}</Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text testID="item-value" variant="figure" className="max-w-full text-3xl">
             {valueText(item.values[form])}
           </Text>
           {change ? <ChangeArrow change={change} /> : null}
@@ -25,6 +30,6 @@ export default function ItemHeadline({ item, form }: { item: Item; form: Form })
         </View>
         <Text variant="caption">{t('values.updated', { when: timeAgo(item.updatedAt) })}</Text>
       </View>
-    </View>
+    </Card>
   )
 }

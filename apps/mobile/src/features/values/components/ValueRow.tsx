@@ -1,5 +1,5 @@
 import { weekChangeOf, type Form, type Item } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
@@ -8,31 +8,29 @@ import { i18n } from '@/lib/i18n'
 import { goTo } from '@/lib/navigation'
 import { roomForText } from '@/lib/roomForText'
 
-const NAME_ROOM = roomForText(96)
-
-function ValueRow({ item, form }: { item: Item; form: Form }): ReactElement {
+export default function ValueRow({ item, form }: { item: Item; form: Form }): ReactElement {
   const value = item.values[form]
   const change = weekChangeOf(item, form)
   return (
     <Card
       testID="value-row"
+      picture={<ItemTile isFlush item={item} form={form} />}
       onPress={() => goTo('ItemDetail', { itemId: item.id, form })}
-      className="flex-row items-center gap-3 py-2.5"
+      className="flex-row flex-wrap content-center items-center justify-start gap-x-3 gap-y-0 py-1"
     >
-      <ItemTile item={item} form={form} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="shrink grow" style={NAME_ROOM}>
-          <Text variant="heading">{item.name}</Text>
-          <Text variant="meta">{kindText(item)}</Text>
-        </View>
-        <View className="max-w-full items-end">
-          <Text variant={value === undefined ? 'meta' : 'figure'}>{valueText(value)}</Text>
-          {item.estimatedForms.includes(form) && <Text variant="caption">{i18n.t('item.estimate')}</Text>}
-          {change ? <ChangeArrow change={change} /> : null}
-        </View>
+      <View className="shrink grow gap-0.5" style={roomForText(96)}>
+        <Text variant="heading" className="leading-tight">
+          {item.name}
+        </Text>
+        <Text variant="caption">{kindText(item)}</Text>
+      </View>
+      <View className="max-w-full items-end">
+        <Text variant={value === undefined ? 'meta' : 'figure'} className="leading-tight">
+          {valueText(value)}
+        </Text>
+        {item.estimatedForms.includes(form) && <Text variant="caption">{i18n.t('item.estimate')}</Text>}
+        {change ? <ChangeArrow change={change} /> : null}
       </View>
     </Card>
   )
 }
-
-export default memo(ValueRow)

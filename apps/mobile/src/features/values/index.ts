@@ -1,0 +1,1 @@
+export { migrateSavedCharts } from './savedCharts'
