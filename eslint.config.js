@@ -60,6 +60,12 @@ const KIT_PRESSABLE = {
 const refuse = (files, ...rules) => ({ files, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...rules] } })
 
 const kitRules = [
+  // React Compiler silently skips a component that breaks one of these.
+  {
+    files: [`${APP}/**`],
+    ignores: TESTS,
+    rules: { 'react-hooks/todo': 'error', 'react-hooks/hooks': 'error', 'react-hooks/invariant': 'error' },
+  },
   refuse([`${APP}/**`], TOKENS_ONLY, KIT_PRESSABLE),
   refuse([`${APP}/components/Pressable.tsx`], TOKENS_ONLY),
   // The tints of item pictures and players' banners are data.

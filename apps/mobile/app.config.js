@@ -23,6 +23,7 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { favicon: './assets/favicon.png', output: 'single', lang: 'en' },
+  experiments: { reactCompiler: true },
   plugins: [
     './build/withIosSourceMap',
     'expo-font',

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
-import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { type ReactElement, type ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
 // Paper's Babel plugin cannot trim an import of MD3LightTheme or MD3DarkTheme, which would bundle the whole library.
 import { View } from 'react-native'
@@ -31,18 +31,16 @@ function Page({ children }: { children: ReactNode }): ReactElement {
 export default function Providers({ children }: { children: ReactNode }): ReactElement {
   const palette = useThemeColors()
   const isDark = useColorScheme() === 'dark'
-  const themes = useMemo(() => {
-    const navigation = isDark ? DarkTheme : DefaultTheme
-    const shared = { primary: palette.brand, background: palette.page }
-    return {
-      paper: {
-        ...PaperTheme,
-        dark: isDark,
-        colors: { ...PaperTheme.colors, ...shared, surface: palette.surface, onSurface: palette.ink },
-      },
-      navigation: { ...navigation, colors: { ...navigation.colors, ...shared, card: palette.surface, border: palette.line } },
-    }
-  }, [isDark, palette])
+  const navigation = isDark ? DarkTheme : DefaultTheme
+  const shared = { primary: palette.brand, background: palette.page }
+  const themes = {
+    paper: {
+      ...PaperTheme,
+      dark: isDark,
+      colors: { ...PaperTheme.colors, ...shared, surface: palette.surface, onSurface: palette.ink },
+    },
+    navigation: { ...navigation, colors: { ...navigation.colors, ...shared, card: palette.surface, border: palette.line } },
+  }
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

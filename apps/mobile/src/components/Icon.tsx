@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons'
-import { memo, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { usePalette, type ColorToken } from '@/styles/palette'
 
 export type IconName = keyof typeof Ionicons.glyphMap
@@ -11,8 +11,6 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the name. */
-function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
+export default function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />
 }
-
-export default memo(Icon)

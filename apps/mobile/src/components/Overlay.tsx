@@ -4,7 +4,6 @@ import { BackHandler, Keyboard, Platform, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/lib/cn'
-import { useStableCallback } from '@/lib/hooks/useStableCallback'
 import { useModalFocus } from '@/lib/platform/modalFocus'
 import { Rising } from '@/lib/platform/motion'
 import { Pullable } from '@/lib/platform/pullDown'
@@ -43,7 +42,7 @@ function Layer({ label, onClose, placement, className, children }: OverlayProps)
     return () => subscription.remove()
   }, [onClose, isOnTop])
 
-  const release = useStableCallback((distance: number, speed: number) => isDismissal(distance, speed) && onClose())
+  const release = (distance: number, speed: number) => isDismissal(distance, speed) && onClose()
   const pressBackdrop = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())
 
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react'
+import { type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -17,7 +17,7 @@ interface SheetProps {
   children: ReactNode
 }
 
-const Header = memo(function Header({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
+function Header({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
   const { t } = useTranslation()
   return (
     <PullHandle>
@@ -37,7 +37,7 @@ const Header = memo(function Header({ title, onClose }: Pick<SheetProps, 'title'
       </View>
     </PullHandle>
   )
-})
+}
 
 /**
  * A bottom sheet, shown while mounted. Its content renders in a portal one step late,

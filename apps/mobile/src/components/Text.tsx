@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority'
-import { memo, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { cn } from '@/lib/cn'
 
@@ -21,8 +21,6 @@ const textClasses = cva('text-ink', {
 
 interface TextProps extends NativeTextProps, VariantProps<typeof textClasses> {}
 
-function Text({ variant, className, ...rest }: TextProps): ReactElement {
+export default function Text({ variant, className, ...rest }: TextProps): ReactElement {
   return <NativeText className={cn(textClasses({ variant }), className)} {...rest} />
 }
-
-export default memo(Text)

@@ -1,16 +1,16 @@
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { MINUTE_MS, utcDayOf } from '@pet-trade/core'
+import { useNow } from './hooks/useNow'
 import { i18n } from './i18n'
-import { serverNow } from './serverClock'
 
 type Time = string | number | Date
 
-export const timeAgo = (time: Time): string => {
-  const now = serverNow()
-  return now - new Date(time).getTime() < MINUTE_MS
-    ? i18n.t('common.justNow')
-    : formatDistanceStrict(time, now, { addSuffix: true })
+/** Writes how long ago a time was, and draws the component again as that changes. */
+export const useTimeAgo = (): ((time: Time) => string) => {
+  const now = useNow(MINUTE_MS)
+  return (time) =>
+    now - new Date(time).getTime() < MINUTE_MS ? i18n.t('common.justNow') : formatDistanceStrict(time, now, { addSuffix: true })
 }
 
 /** These three are in the device's time zone. */

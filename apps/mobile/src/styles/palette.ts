@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react'
+import { createContext, useContext } from 'react'
 import { useCSSVariable } from 'uniwind'
 
 const TOKENS = [
@@ -44,7 +44,7 @@ const VARIABLES = TOKENS.map((token) => `--color-${token}`)
 /** Reads the current theme's colour tokens. Only the theme provider calls this. */
 export const useThemeColors = (): Palette => {
   const colors = useCSSVariable(VARIABLES)
-  return useMemo(() => Object.fromEntries(TOKENS.map((token, index) => [token, colors[index]])) as Palette, [colors])
+  return Object.fromEntries(TOKENS.map((token, index) => [token, colors[index]])) as Palette
 }
 
 export const PaletteContext = createContext({} as Palette)

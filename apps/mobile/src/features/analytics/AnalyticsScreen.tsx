@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import { analyticsQuery } from './api'
 import HourHeatmap from './components/HourHeatmap'
 import Movers from './components/Movers'
@@ -13,6 +13,7 @@ import VerdictShares from './components/VerdictShares'
 
 function Figures(): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   const query = useQuery(analyticsQuery)
   if (!query.data) return <QueryState query={query} />
   const { countedAt, mostOffered, mostWanted, verdicts, posts, risers, fallers } = query.data

@@ -2,7 +2,7 @@ import type { MessagePage } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ } from '@pet-trade/core/api/chatEvents'
 import { useIsFocused } from '@react-navigation/native'
 import { focusManager, useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useEffect, useMemo, useSyncExternalStore } from 'react'
+import { useEffect, useSyncExternalStore } from 'react'
 import { socket } from '@/lib/api/socket'
 import { useMe } from '@/lib/session'
 import { messagesQuery } from './api'
@@ -43,14 +43,9 @@ export const useThread = (conversationId: string): Thread => {
   const arrivals = useLiveChat((state) => state.arrivals[conversationId])
   const { unsent } = useOutbox()
 
-  const messages = useMemo(
-    () => mergeMessages(query.data?.pages.flatMap((page) => page.messages) ?? [], arrivals ?? []),
-    [query.data, arrivals]
-  )
-  const rows = useMemo(() => {
-    const unsentHere = unsent.filter((entry) => entry.conversationId === conversationId)
-    return threadRowsOf(messages, unsentHere, myId)
-  }, [messages, unsent, conversationId, myId])
+  const messages = mergeMessages(query.data?.pages.flatMap((page) => page.messages) ?? [], arrivals ?? [])
+  const unsentHere = unsent.filter((entry) => entry.conversationId === conversationId)
+  const rows = threadRowsOf(messages, unsentHere, myId)
 
   // Until a fetch has caught up, the player has not seen what came before the newest arrival.
   const isCaughtUp = query.data && !query.isRefetching && !query.isRefetchError

@@ -3,7 +3,6 @@ import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import type { ListProps } from '@/components/List'
 import { noteView } from '@/features/boosts'
-import { useStableCallback } from '@/lib/hooks/useStableCallback'
 
 /** A card is seen once half of it has stayed on screen for a moment. */
 const SEEN = { itemVisiblePercentThreshold: 50, minimumViewTime: 400 }
@@ -15,19 +14,19 @@ export const useSeenTrades = (trades: TradeSummary[] | undefined): ViewProps => 
   const isFocused = useIsFocused()
   const inView = useRef<(number | null)[]>([])
 
-  const note = useStableCallback(() => {
+  const note = (): void => {
     if (!isFocused) return
     for (const index of inView.current) {
       const trade = trades?.[index ?? -1]
       if (trade) noteView(trade, false)
     }
-  })
+  }
   // The list reports places, and says nothing when a refresh puts other trades in them.
-  useEffect(note, [note, trades, isFocused])
+  useEffect(note, [trades, isFocused])
 
-  const onViewableItemsChanged = useStableCallback<[{ viewableItems: { index: number | null }[] }]>(({ viewableItems }) => {
+  const onViewableItemsChanged: ViewProps['onViewableItemsChanged'] = ({ viewableItems }) => {
     inView.current = viewableItems.map(({ index }) => index)
     note()
-  })
+  }
   return { viewabilityConfig: SEEN, onViewableItemsChanged }
 }

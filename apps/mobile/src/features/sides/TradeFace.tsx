@@ -7,7 +7,7 @@ import Text from '@/components/Text'
 import { useCatalogue } from '@/features/items'
 import { UserLine } from '@/features/players'
 import { cn } from '@/lib/cn'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import { roomForText } from '@/lib/roomForText'
 import SidesSummary from './SidesSummary'
 import StatusBadge from './StatusBadge'
@@ -26,6 +26,7 @@ interface TradeFaceProps {
 
 /** A trade's card as a given viewer sees it: the feed's cards, and the preview of a boost. */
 export default function TradeFace({ trade, viewerId, boostBadge, ...card }: TradeFaceProps): ReactElement {
+  const timeAgo = useTimeAgo()
   const sides = sidesFor(trade, viewerId)
   const { verdict } = appraise(sides, useCatalogue())
   const isBoosted = Boolean(boostBadge)

@@ -1,4 +1,4 @@
-import { createPetFilter, nextReminderTime, SECOND_MS, sortPets, type Pet, type PetSort } from '@pet-trade/core'
+import { createPetFilter, nextReminderTime, SECOND_MS, sortPets, type GrowthRules, type Pet, type PetSort } from '@pet-trade/core'
 import { useEffect, useMemo, useState } from 'react'
 import { msUntilThumbRests } from './logGrowth'
 import { useTracked } from './store'
@@ -33,12 +33,15 @@ export interface PetOrder {
   sort: PetSort
 }
 
+const sortedAsTheyAre = ({ sort }: PetOrder, rules: GrowthRules, now: number): Pet[] =>
+  sortPets(useTracked.getState().pets, sort, rules, now)
+
 /** The ids of the cards. Logging never moves one: a new `order` object sorts them again. */
 export const usePetIds = (order: PetOrder, query: string, now: number): string[] => {
   const roster = useRoster()
   const rules = useTracked((state) => state.rules)
   const filter = useMemo(
-    () => createPetFilter(roster.length > 0 ? sortPets(useTracked.getState().pets, order.sort, rules, now) : roster, rules),
+    () => createPetFilter(roster.length > 0 ? sortedAsTheyAre(order, rules, now) : roster, rules),
     [roster, order, rules, now]
   )
   return useMemo(() => filter(query).map(({ id }) => id), [filter, query])

@@ -11,10 +11,11 @@ import { MAX_CHECKS, useChecks, type Check } from '@/features/calculator/checks'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
 import { useCatalogue } from '@/features/items'
 import { SidesSummary, VerdictBadge } from '@/features/sides'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 
 export default function ChecksSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   const catalogue = useCatalogue()
   const { checks } = useChecks()
 

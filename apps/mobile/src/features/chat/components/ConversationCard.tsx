@@ -7,11 +7,12 @@ import Text from '@/components/Text'
 import type { InboxEntry } from '@/features/chat/inboxEntries'
 import { Avatar } from '@/features/players'
 import { cn } from '@/lib/cn'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
 
 export default function ConversationCard({ entry }: { entry: InboxEntry }): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   const { conversationId, peer, preview, sentAt, unreadCount, mark } = entry
   const markText = mark && t(`chat.${mark}`)
   const time = sentAt && timeAgo(sentAt)

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
-import { memo, useMemo, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
 import QueryList from '@/components/QueryList'
@@ -8,13 +8,11 @@ import { useSeenTrades } from '@/features/feed/useSeenTrades'
 import { TradeCard } from '@/features/trades'
 import { goTo } from '@/lib/navigation'
 
-const Row = memo(TradeCard)
-
 /** Other players' open trades. Those that come into view are counted for their owners. */
 export default function FeedList({ filter, empty }: { filter: FeedFilter; empty: ReactElement }): ReactElement {
   const { t } = useTranslation()
   const query = useInfiniteQuery(feedQuery(filter))
-  const trades = useMemo(() => query.data?.pages.flatMap((page) => page.trades), [query.data])
+  const trades = query.data?.pages.flatMap((page) => page.trades)
   const first = query.data?.pages[0]
 
   return (
@@ -26,7 +24,7 @@ export default function FeedList({ filter, empty }: { filter: FeedFilter; empty:
       keyExtractor={(trade) => trade.id}
       renderItem={({ item, index }) => (
         <>
-          <Row trade={item} />
+          <TradeCard trade={item} />
           {first?.hasMoreBoosted && index === first.pinnedCount - 1 && (
             <Button
               variant="soft"

@@ -9,11 +9,12 @@ import Text from '@/components/Text'
 import { UserLine } from '@/features/players'
 import { settleCase } from '@/features/reporting'
 import { sidesFor, SidesSummary } from '@/features/sides'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import ActionButton from './ActionButton'
 
 export default function CaseCard({ reported }: { reported: Case }): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   const { id, kind, status, author, text, trade, reasons, openedAt } = reported
   const hideTrade = {
     title: t('moderation.hideTrade.title'),

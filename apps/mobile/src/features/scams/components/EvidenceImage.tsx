@@ -1,5 +1,5 @@
 import { Image, type ImageContentFit } from 'expo-image'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Icon from '@/components/Icon'
@@ -21,10 +21,7 @@ export default function EvidenceImage({ url, alt, fit }: EvidenceImageProps): Re
   const { t } = useTranslation()
   const [failedUrl, setFailedUrl] = useState<string>()
   const authorization = bearer(useToken(({ token }) => token))
-  const source = useMemo(
-    () => ({ uri: urlOf(url), headers: authorization ? { authorization } : undefined }),
-    [url, authorization]
-  )
+  const source = { uri: urlOf(url), headers: authorization ? { authorization } : undefined }
 
   return failedUrl === url ? (
     <View role="img" aria-label={t('scams.evidence.notLoaded')} className="flex-1 items-center justify-center">

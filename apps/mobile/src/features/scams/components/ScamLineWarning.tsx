@@ -1,5 +1,5 @@
 import { findScamLine } from '@pet-trade/core'
-import { useMemo, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Notice from '@/components/Notice'
 import { useIsPro } from '@/lib/session'
@@ -8,7 +8,7 @@ import { useIsPro } from '@/lib/session'
 export default function ScamLineWarning({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation()
   const isPro = useIsPro()
-  const kind = useMemo(() => (isPro ? findScamLine(text) : null), [isPro, text])
+  const kind = isPro ? findScamLine(text) : null
   if (!kind) return null
   const scam = { name: t(`scams.kinds.${kind}.name`), advice: t(`scams.kinds.${kind}.advice`) }
   return <Notice tone="warn" icon="warning-outline" message={t('scams.warnings.line', scam)} />

@@ -7,7 +7,7 @@ import Badge from '@/components/Badge'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
 import type { Tone } from '@/components/tones'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import EvidenceStrip from './EvidenceStrip'
 
 const STATUS_TONES: Record<ReportStatus, Tone> = { pending: 'warn', confirmed: 'brand', rejected: 'neutral' }
@@ -15,6 +15,7 @@ const STATUS_TONES: Record<ReportStatus, Tone> = { pending: 'warn', confirmed: '
 /** A report as its reporter or a moderator sees it. The children go at the bottom. */
 export default function ScamReportCard({ report, children }: { report: ScamReport; children: ReactNode }): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-start justify-between gap-x-2">

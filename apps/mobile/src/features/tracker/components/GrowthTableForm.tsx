@@ -26,7 +26,7 @@ const asText = (table: GrowthTable): Record<Rarity, string[]> =>
 export default function GrowthTableForm(): ReactElement {
   const { t } = useTranslation()
   const { control, handleSubmit, reset, formState } = useForm({
-    defaultValues: asText(useGrowthTable.getState().table),
+    defaultValues: asText(useGrowthTable(({ table }) => table)),
     resolver: zodResolver(schema),
   })
   const typed = useWatch({ control })

@@ -12,11 +12,12 @@ import { useCatalogue } from '@/features/items'
 import { UserLine } from '@/features/players'
 import { SidesSummary, StatusBadge, VerdictBadge } from '@/features/sides'
 import { myOffersQuery } from '@/features/trades/api'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
 
 function MyOfferCard({ offer: { items, status, createdAt, trade } }: { offer: MyOffer }): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   const sides = { give: items, get: trade.give }
   const { verdict } = appraise(sides, useCatalogue())
   const isLive = status === 'pending' || (status === 'accepted' && trade.status === 'pending')

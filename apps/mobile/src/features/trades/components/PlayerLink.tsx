@@ -3,11 +3,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Pressable from '@/components/Pressable'
 import { UserLine } from '@/features/players'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
 
 export default function PlayerLink({ user, since }: { user: UserSummary; since: string }): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   return (
     <Pressable
       role="button"

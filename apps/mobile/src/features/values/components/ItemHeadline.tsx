@@ -6,11 +6,12 @@ import Badge from '@/components/Badge'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
 import { ChangeArrow, formedName, ItemTile, kindText, valueText } from '@/features/items'
-import { timeAgo } from '@/lib/dates'
+import { useTimeAgo } from '@/lib/dates'
 import { roomForText } from '@/lib/roomForText'
 
 export default function ItemHeadline({ item, form }: { item: Item; form: Form }): ReactElement {
   const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
   const change = weekChangeOf(item, form)
   return (
     <Card className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
