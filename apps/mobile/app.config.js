@@ -26,6 +26,7 @@ module.exports = {
   experiments: { reactCompiler: true },
   plugins: [
     './build/withIosSourceMap',
+    'expo-background-task',
     'expo-font',
     'expo-secure-store',
     'expo-web-browser',

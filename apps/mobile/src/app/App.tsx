@@ -1,5 +1,6 @@
 import '@/styles/global.css'
 import './wording'
+import './backgroundWork'
 import { useFonts } from 'expo-font'
 import { useEffect, useState, type ReactElement } from 'react'
 import { Platform } from 'react-native'

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react'
 import { AccountService } from '@/features/account'
 import { BoostService } from '@/features/boosts'
 import { ChatService } from '@/features/chat'
+import { InboxService } from '@/features/inbox'
 import { CatalogueService } from '@/features/items'
 import { TrackerService } from '@/features/tracker'
 import { prepareOfflineStart } from '@/lib/platform/offlineStart'
@@ -22,6 +23,7 @@ export default function Services(): ReactElement {
       <TrackerService />
       <BoostService />
       <ChatService />
+      <InboxService />
     </>
   )
 }

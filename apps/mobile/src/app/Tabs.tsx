@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
+import { TabAction } from '@/components/Header'
+import { Bell } from '@/features/inbox'
 import type { TabName, TabParams } from '@/lib/navigation'
 import { useDepartures } from '@/lib/session'
 import RouteGate from './RouteGate'
@@ -19,9 +21,11 @@ export default function Tabs(): ReactElement {
           navigationKey={visit}
           getComponent={screen}
           layout={({ children }) => (
-            <RouteGate gate={gate} isTab>
-              {children}
-            </RouteGate>
+            <TabAction value={<Bell />}>
+              <RouteGate gate={gate} isTab>
+                {children}
+              </RouteGate>
+            </TabAction>
           )}
         />
       ))}

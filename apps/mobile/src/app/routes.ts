@@ -49,6 +49,7 @@ export const SCREENS = {
   Settings: route('settings', () => require('@/features/account/SettingsScreen').default),
   Paywall: route('pro', () => require('@/features/account/PaywallScreen').default),
   Player: route<{ userId: string }>('players/:userId', () => require('@/features/account/PlayerScreen').default),
+  Inbox: route('inbox', later('Inbox'), only('player', 'inbox.title', 'inbox.signInHint')),
   Analytics: route('analytics', later('Analytics'), only('pro', 'analytics.title', 'analytics.proHint')),
 
   CreateTrade: route<{ from?: 'calculator' } | undefined>('post', later('CreateTrade')),

@@ -3,6 +3,7 @@ import { DATA_CHANGED, type Topic } from '@pet-trade/core/api/live'
 import { useEffect } from 'react'
 import { queryClient } from '@/lib/api/queryClient'
 import { socket } from '@/lib/api/socket'
+import { useHasWatched } from '@/lib/api/watch'
 import { useToken } from '@/lib/session'
 
 const RETRY_MS = 3 * SECOND_MS
@@ -10,12 +11,13 @@ const RETRY_MS = 3 * SECOND_MS
 const refetchTopic = (topic: Topic): void => void queryClient.invalidateQueries({ queryKey: [topic] })
 const refetchAll = (): void => void queryClient.invalidateQueries()
 
-/** Keeps the socket connected while a player is signed in, and refetches what the server says has changed. */
+/** Keeps the socket connected for a player, or a guest who has looked at trades, and refetches what the server says has changed. */
 export const useLiveUpdates = (): void => {
   const token = useToken((state) => state.token)
+  const isWanted = useHasWatched() || token !== null
 
   useEffect(() => {
-    if (!token) return
+    if (!isWanted) return
     let retry: ReturnType<typeof setTimeout>
     // Socket.IO gives up when the server turns it away. Either the session is over, which a request will show, or the fault will pass.
     const recover = (): void => {
@@ -35,5 +37,5 @@ export const useLiveUpdates = (): void => {
         .off('connect', refetchAll)
         .disconnect()
     }
-  }, [token])
+  }, [token, isWanted])
 }

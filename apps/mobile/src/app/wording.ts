@@ -6,6 +6,7 @@ import { calculator } from '@/features/calculator/wording'
 import { catalogueAdmin } from '@/features/catalogue-admin/wording'
 import { chat } from '@/features/chat/wording'
 import { feed } from '@/features/feed/wording'
+import { inbox } from '@/features/inbox/wording'
 import { item } from '@/features/items/wording'
 import { moderation } from '@/features/moderation/wording'
 import { picker } from '@/features/picker/wording'
@@ -25,6 +26,7 @@ const en = {
   chat,
   common,
   feed,
+  inbox,
   item,
   moderation,
   picker,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { createContext, use, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -6,6 +6,9 @@ import { cn } from '@/lib/cn'
 import { goBack } from '@/lib/navigation'
 import IconButton from './IconButton'
 import Text from './Text'
+
+/** The button that ends every tab's header. */
+export const TabAction = createContext<ReactNode>(null)
 
 export interface HeaderProps {
   title: string
@@ -40,6 +43,7 @@ export default function Header({ title, isTab, isWordmark, actions, search, tabs
             {title}
           </Text>
           {actions}
+          {isTab && use(TabAction)}
         </View>
         {search && <View className={cn('px-4', !tabs && 'pb-2')}>{search}</View>}
         {tabs}

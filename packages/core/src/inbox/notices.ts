@@ -14,7 +14,8 @@ export const NOTICE_KINDS = [
 ] as const
 export type NoticeKind = (typeof NOTICE_KINDS)[number]
 
-/** What a notice's wording is filled in with. Item ids and numbers only: never words that a player wrote. */
+/** What a notice's wording is filled in with. Ids and numbers only: never words that a player wrote. */
 export interface NoticeFacts {
   itemId?: string
+  conversationId?: string
 }

@@ -8,6 +8,7 @@ export { default as ImportSheet } from '@/features/catalogue-admin/ImportSheetSc
 export { default as BlockedPlayers } from '@/features/chat/BlockedPlayersScreen'
 export { default as Thread } from '@/features/chat/ThreadScreen'
 export { default as MyTrades } from '@/features/feed/MyTradesScreen'
+export { default as Inbox } from '@/features/inbox/InboxScreen'
 export { default as CaseQueue } from '@/features/moderation/CaseQueueScreen'
 export { default as ModerationLog } from '@/features/moderation/ModerationLogScreen'
 export { default as Moderation } from '@/features/moderation/ModerationScreen'

@@ -118,7 +118,7 @@ export const account = {
   settings: {
     title: 'Settings',
     notifications: 'Notifications',
-    kinds: { reminders: 'Pet reminders', boosts: 'Boost updates', chat: 'New messages' },
+    kinds: { inbox: 'Offers and deals', reminders: 'Pet reminders', boosts: 'Boost updates', chat: 'New messages' },
     allow: 'Allow notifications',
     unsupported: 'This browser cannot show notifications.',
     notAllowed: 'This device does not allow notifications from Pet Trade. You can change that in its settings.',

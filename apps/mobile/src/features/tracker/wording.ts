@@ -1,7 +1,7 @@
 export const tracker = {
   title: 'Pet Tracker',
   open: 'Open',
-  channels: { reminders: 'Pet reminders', boosts: 'Boosts', chat: 'Chat' },
+  channels: { inbox: 'Offers and deals', reminders: 'Pet reminders', boosts: 'Boosts', chat: 'Chat' },
   show: 'Show',
   tabs: { pets: 'Pets', projects: 'Projects' },
   search: 'Search your pets',

@@ -2,9 +2,12 @@ import { io, type Socket } from 'socket.io-client'
 import { SERVER_URL } from '@/lib/serverUrl'
 import { useToken } from '@/lib/session'
 
-/** The one socket. It is connected for as long as a player is signed in. */
+/** The one socket. A guest's can only watch. */
 export const socket: Socket = io(SERVER_URL, {
   transports: ['websocket'],
   autoConnect: false,
-  auth: (send) => send({ token: useToken.getState().token }),
+  auth: (send) => {
+    const { token } = useToken.getState()
+    send({ token, isGuest: !token })
+  },
 })

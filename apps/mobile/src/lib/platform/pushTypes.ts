@@ -1,4 +1,4 @@
-export const NOTIFICATION_KINDS = ['reminders', 'boosts', 'chat'] as const
+export const NOTIFICATION_KINDS = ['inbox', 'reminders', 'boosts', 'chat'] as const
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
 
 /** `askable` is not granted, but the system would still show its prompt. */

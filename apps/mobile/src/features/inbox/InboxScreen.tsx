@@ -1,0 +1,66 @@
+import type { InboxRow } from '@pet-trade/core/api/inbox'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import EmptyState from '@/components/EmptyState'
+import Icon from '@/components/Icon'
+import QueryList from '@/components/QueryList'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
+import { TONES } from '@/components/tones'
+import { useCatalogue } from '@/features/items'
+import { cn } from '@/lib/cn'
+import { useTimeAgo } from '@/lib/dates'
+import { goToTab } from '@/lib/navigation'
+import { useInbox } from './api'
+import { noticeOf } from './notices'
+import { useReading } from './useReading'
+
+function Row({ row, onPress }: { row: InboxRow; onPress: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const timeAgo = useTimeAgo()
+  const { icon, tone, title, body } = noticeOf(row, useCatalogue())
+  return (
+    <Card testID="notice" onPress={onPress} className={cn('flex-row gap-3', !row.isRead && 'border-tint-strong bg-tint')}>
+      <View className={cn('size-9 items-center justify-center rounded-full', row.isRead ? TONES[tone].ground : 'bg-surface')}>
+        <Icon name={icon} color={TONES[tone].icon} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{title}</Text>
+        <Text variant="meta">{body}</Text>
+        <Text variant="caption" className={cn(!row.isRead && 'text-brand')}>
+          {row.isRead ? timeAgo(row.createdAt) : `${t('inbox.isNew')} · ${timeAgo(row.createdAt)}`}
+        </Text>
+      </View>
+      {!row.isRead && <View className="bg-fill mt-1.5 size-2 rounded-full" />}
+    </Card>
+  )
+}
+
+export default function InboxScreen(): ReactElement {
+  const { t } = useTranslation()
+  const query = useInbox()
+  const { mark, open } = useReading()
+  const newest = query.data?.find(({ isRead }) => !isRead)
+  const readAll = newest && (
+    <Button variant="ghost" size="sm" label={t('inbox.readAll')} onPress={() => mark({ id: newest.id, andAllBefore: true })} />
+  )
+
+  return (
+    <Screen title={t('inbox.title')} scrolls={false} actions={readAll}>
+      <QueryList
+        query={query}
+        rows={query.data}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => <Row row={item} onPress={() => open(item)} />}
+        empty={
+          <EmptyState icon="notifications-outline" title={t('inbox.none')} hint={t('inbox.noneHint')}>
+            <Button variant="secondary" label={t('inbox.browse')} onPress={() => goToTab('Trades')} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,3 @@
+export { askToAnnounce, checkInbox } from './announce'
+export { default as Bell } from './Bell'
+export { default as InboxService } from './InboxService'

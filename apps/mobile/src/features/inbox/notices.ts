@@ -1,0 +1,45 @@
+import type { NoticeKind } from '@pet-trade/core'
+import type { InboxRow } from '@pet-trade/core/api/inbox'
+import type { IconName } from '@/components/Icon'
+import type { Tone } from '@/components/tones'
+import { currentCatalogue, shownItem } from '@/features/items'
+import { i18n } from '@/lib/i18n'
+
+interface Look {
+  icon: IconName
+  tone: Tone
+  /** The link that it opens. A notice about a trade or a chat opens that. */
+  path?: string
+}
+
+const LOOKS: Record<NoticeKind, Look> = {
+  offer_received: { icon: 'hand-left-outline', tone: 'fair' },
+  offer_accepted: { icon: 'checkmark', tone: 'win' },
+  offer_declined: { icon: 'close', tone: 'neutral' },
+  deal_called_off: { icon: 'arrow-undo-outline', tone: 'lose' },
+  deal_expired: { icon: 'time-outline', tone: 'warn' },
+  deal_completed: { icon: 'star-outline', tone: 'win' },
+  trade_hidden: { icon: 'eye-off-outline', tone: 'lose' },
+  trade_unhidden: { icon: 'eye-outline', tone: 'neutral' },
+  report_confirmed: { icon: 'shield-checkmark-outline', tone: 'win', path: '/scams/mine' },
+  report_rejected: { icon: 'shield-outline', tone: 'neutral', path: '/scams/mine' },
+  flag_upheld: { icon: 'flag-outline', tone: 'win' },
+  flag_dismissed: { icon: 'flag-outline', tone: 'neutral' },
+}
+
+/** A newer server may send kinds that this app has no words for. */
+export const isKnown = ({ kind }: InboxRow): boolean => kind in LOOKS
+
+export const noticeOf = (
+  { kind, tradeId, facts, count }: InboxRow,
+  catalogue = currentCatalogue()
+): Look & Record<'title' | 'body', string> => {
+  const title = i18n.t(`inbox.kinds.${kind}.title`)
+  const chatPath = facts.conversationId && `/chat/thread?conversationId=${facts.conversationId}`
+  return {
+    path: tradeId ? `/trades/${tradeId}` : chatPath,
+    ...LOOKS[kind],
+    title: count > 1 ? i18n.t('inbox.repeated', { title, total: count }) : title,
+    body: i18n.t(`inbox.kinds.${kind}.body`, { ...facts, item: shownItem(facts.itemId ?? '', catalogue).name }),
+  }
+}
