@@ -48,7 +48,7 @@ export const enforceAccess = (api: Api, context: Context): void => {
     if (access === 'anonymous') return
     const header = request.headers.authorization
     if (header) request.viewer = await findViewer(context, header.replace(/^Bearer /i, ''))
-    if (header || access !== 'guest') requireAccess(request.viewer, access === 'guest' ? 'signedIn' : access)
     if (request.viewer && !whileSuspended) requireUnsuspended(request.viewer)
+    if (header || access !== 'guest') requireAccess(request.viewer, access === 'guest' ? 'signedIn' : access)
   })
 }

@@ -11,13 +11,13 @@ const server = serverForTests()
 
 /** What a deletion does to each table's rows. A table that is missing here fails the test. */
 const FATES = {
-  deleted: `blocks boosts conversation_members images notices offers pet_edit_receipts pet_trackers pets
+  deleted: `blocks boosts conversation_members flags images moderation_cases notices offers pet_edit_receipts pet_trackers pets
     partner_ratings ratings saved_trades scam_evidence scam_statements sessions subscriptions trades username_history users`,
-  anonymised: 'conversations messages moderation_cases moderation_log scam_reports',
+  anonymised: 'conversations messages moderation_log scam_reports',
   // These hold hashes alone, and are dropped when their time is up.
   expiring: 'daily_counters rate_windows sign_in_codes viewer_marks',
   // These are kept by person for as long as they apply: see moderation/returning.test.ts.
-  outlasting: 'departed_children flags refused_texts suspensions',
+  outlasting: 'departed_children refused_texts suspensions',
   impersonal: `activity_snapshot catalogue_state growth_rows hourly_activity item_values items job_runs last_import person_key
     socket_io_attachments value_points`,
 }
@@ -60,7 +60,7 @@ const liveALife = async (my) => {
   await my.messageSent({ tradeId })
   const { conversationId } = await my.messageSent({ text: 'See you in the game' })
   await my.flag('message', (await my.messageReceived({ text: 'Bye' })).messageId)
-  await my.flag('trade', tradeId, peer)
+  await call(player, `POST /moderation/cases/${await my.flag('trade', tradeId, peer)}/dismiss`)
   await call(player, `PUT /blocks/${peer.id}`)
 
   const [confirmed, pending] = [await my.report('cheat', WORDS.story), await my.report('suspect', WORDS.story)]

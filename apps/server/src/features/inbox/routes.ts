@@ -4,7 +4,7 @@ import type { Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { dropOldNotices, emptyInbox, inboxOf, markRead } from './rows'
 
-const config = { access: 'signedIn' } as const
+const config = { access: 'signedIn', whileSuspended: true } as const
 
 export const inboxFeature: Feature = {
   jobs: [dropOldNotices],

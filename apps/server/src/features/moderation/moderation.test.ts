@@ -81,7 +81,8 @@ test('hiding a trade declines its offers and tells the players concerned', async
   const refresh = vi.spyOn(server.context.live, 'refresh')
   await settle(caseId, 'hide')
   expect((await rowOf(offers, offer)).status).toBe('declined')
-  expect(refresh).toHaveBeenCalledWith(expect.arrayContaining([owner.id, visitor.id, reporter.id]), 'trades')
+  expect(refresh).toHaveBeenCalledWith(expect.arrayContaining([owner.id, visitor.id]), 'trades')
+  expect(refresh).toHaveBeenCalledWith([reporter.id], 'inbox')
   expect(refresh).toHaveBeenCalledWith([moderator.id], 'moderation')
 })
 

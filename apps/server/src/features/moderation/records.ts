@@ -1,7 +1,7 @@
 import type { PlayerRecord, SuspendedPage } from '@pet-trade/core/api/moderation'
 import type { UserSummary } from '@pet-trade/core/api/users'
 import { and, desc, eq, inArray, sql } from 'drizzle-orm'
-import { accountsOf, hasProfile, isSuspensionOf, suspensionOf, userSummaryOf } from '#features/players'
+import { accountsOf, findSuspension, hasProfile, isSuspensionOf, suspensionOf, userSummaryOf } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { users, type UserRow } from '#server/db/schema/accounts'
@@ -30,12 +30,11 @@ const summariesOf = (accounts: UserRow[], now: Date): UserSummary[] =>
 
 export const readRecord = async ({ db, clock }: Context, id: string): Promise<PlayerRecord> => {
   const personId = await requirePerson(db, id)
-  const [suspension] = await db.select().from(suspensions).where(isSuspensionOf(personId, clock.now()))
   const found = await db.select().from(cases).where(eq(cases.personId, personId)).orderBy(desc(cases.seq)).limit(RECORD_CASES)
   return {
     personId,
     accounts: summariesOf(await accountsOf(db, personId), clock.now()),
-    suspension: suspension ? suspensionOf(suspension) : null,
+    suspension: await findSuspension({ db, clock }, personId),
     cases: found.map(caseBriefOf),
   }
 }

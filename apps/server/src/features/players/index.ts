@@ -5,7 +5,7 @@ export { logModeration } from './moderationLog'
 export { refreshModerators } from './moderators'
 export { accountsOf, forgetPeople, hasLeft, lockPerson, personOf } from './people'
 export { createSession, findViewer, type Viewer } from './sessions'
-export { isSuspensionOf, requireUnsuspended, suspensionOf } from './suspensions'
+export { findSuspension, holdStanding, isSuspensionOf, requireUnsuspended, suspensionOf } from './suspensions'
 export {
   findPlayer,
   hasProfile,

@@ -1,4 +1,4 @@
-import type { Viewer } from '#features/players'
+import { holdStanding, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import type { TradeRow } from '#server/db/schema/trades'
@@ -11,8 +11,6 @@ export interface TradeChange {
   tx: Db
   trade: TradeRow
   now: Date
-  /** Adds players whose open apps should hear of the change. The owner always does. */
-  tell: (...userIds: string[]) => void
 }
 
 /** Runs a player's change in one transaction, with the trade locked. */
@@ -23,11 +21,10 @@ export const changeTrade = <Result>(
   change: (locked: TradeChange) => Promise<Result>
 ): Promise<Result> =>
   inTransaction(outer, async (context) => {
-    const { db: tx, clock, live } = context
+    const { db: tx, clock } = context
+    await holdStanding(context, viewer.personId)
     const now = clock.now()
     const trade = await lockTrade(tx, tradeId, now)
     requireVisible(trade.status, trade.ownerId, viewer)
-    return change({ context, tx, trade, now, tell: (...userIds) => live.refresh([viewer.id, ...userIds], 'trades') })
+    return change({ context, tx, trade, now })
   })
-
-export { findAcceptedOffer } from './status'

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { dailyPostLimit, nextUtcMidnight, SIDES, TRADE_LIFETIME_MS } from '@pet-trade/core'
 import type { Created, NewTrade, PostAllowance } from '@pet-trade/core/api/trades'
 import { and, eq } from 'drizzle-orm'
-import { spendToday, usedToday, type Viewer } from '#features/players'
+import { holdStanding, spendToday, usedToday, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { trades } from '#server/db/schema/trades'
 import { Refusal } from '#server/http/errors'
@@ -26,6 +26,7 @@ export const postTrade = async (
   const content = { give: posted.give, get: posted.get, note: posted.note || null }
 
   const created = await context.db.transaction(async (tx) => {
+    await holdStanding({ ...context, db: tx }, viewer.personId)
     const now = context.clock.now()
     const closesAt = new Date(now.getTime() + TRADE_LIFETIME_MS)
     // The insert comes first: a racing retry waits on the key here, and so never spends a post.

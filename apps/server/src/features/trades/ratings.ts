@@ -6,7 +6,8 @@ import { users } from '#server/db/schema/accounts'
 import type { PersonId } from '#server/db/schema/people'
 import { partnerRatings, ratings } from '#server/db/schema/tradeMarks'
 import { Refusal } from '#server/http/errors'
-import { changeTrade, findAcceptedOffer } from './changeTrade'
+import { changeTrade } from './changeTrade'
+import { findAcceptedOffer } from './status'
 
 /** A profile's rating is the mean of each partner's latest. A player's own other accounts are not partners. */
 const countRating = async (tx: Db, ratedId: string, personId: PersonId, stars: number): Promise<void> => {
@@ -24,8 +25,8 @@ const countRating = async (tx: Db, ratedId: string, personId: PersonId, stars: n
 }
 
 /** Each party to a completed trade rates the other once. Sending the same stars again changes nothing. */
-export const rateTrade = async (context: Context, viewer: Viewer, tradeId: string, stars: number): Promise<void> => {
-  const rated = await changeTrade(context, viewer, tradeId, async ({ tx, trade, now, tell }) => {
+export const rateTrade = (outer: Context, viewer: Viewer, tradeId: string, stars: number): Promise<void> =>
+  changeTrade(outer, viewer, tradeId, async ({ context, tx, trade, now }) => {
     const partnerId = (await findAcceptedOffer(tx, tradeId))?.fromUserId
     if (viewer.id !== trade.ownerId && viewer.id !== partnerId)
       throw new Refusal(403, 'not_yours', 'Only the two players in a trade can rate it.')
@@ -36,15 +37,13 @@ export const rateTrade = async (context: Context, viewer: Viewer, tradeId: strin
       .select()
       .from(ratings)
       .where(and(eq(ratings.raterId, viewer.id), eq(ratings.tradeId, tradeId)))
-    if (earlier?.stars === stars) return []
+    if (earlier?.stars === stars) return
     if (earlier) throw new Refusal(409, 'already_rated', 'You have already rated this trade.')
 
     const ratedId = viewer.id === partnerId ? trade.ownerId : partnerId
     if (await hasBlocked(tx, ratedId, viewer.id)) throw new Refusal(403, 'blocked', 'You cannot rate this player.')
     await tx.insert(ratings).values({ raterId: viewer.id, tradeId, stars, createdAt: now })
     await countRating(tx, ratedId, viewer.personId, stars)
-    tell(ratedId)
-    return [ratedId]
+    for (const topic of ['trades', 'me'] as const) context.live.refresh([viewer.id, ratedId], topic)
+    context.live.publish(`player:${ratedId}`)
   })
-  context.live.refresh(rated, 'me')
-}
