@@ -14,13 +14,18 @@ const cli = (...args) =>
     encoding: 'utf8',
   })
 
-const importText = (text) => {
+const importText = (text, ...options) => {
   writeFileSync(join(folder, 'sheet.csv'), text)
-  return cli('import', join(folder, 'sheet.csv'))
+  return cli('import', join(folder, 'sheet.csv'), ...options)
 }
 
-test('import prints what changed, and export prints the sheet', () => {
-  expect(importText('name,FR\nOwl,1.2k')).toMatchObject({ status: 0, stdout: expect.stringMatching(/Owl FR: .* -> 1,200/) })
+test('import spells out the option for a question and then prints what changed, and export prints the sheet', () => {
+  const sheet = 'name,regular\nOwl,1.2k'
+  expect(importText(sheet, '--dry-run')).toMatchObject({ status: 1, stderr: expect.stringContaining('--answer potions=FR ') })
+  expect(importText(sheet, '--answer', 'potions=FR')).toMatchObject({
+    status: 0,
+    stdout: expect.stringMatching(/Owl FR: .* -> 1,200/),
+  })
   expect(cli('export').stdout).toMatch(/^Owl,pet,legendary,([\d.]+,){3}1200,/m)
 })
 

@@ -1,9 +1,15 @@
 import { createReadStream } from 'node:fs'
 import { buffer } from 'node:stream/consumers'
 import { displayValue, MAX_SHEET_BYTES } from '@pet-trade/core'
-import type { ImportOptions, ImportSummary, SomeNames, ValueChange } from '@pet-trade/core/api/catalogueAdmin'
-import type { Command } from 'commander'
-import { exportSheet, importSheet, sheetTextOf } from '#features/catalogue'
+import {
+  answersSchema,
+  type ImportOptions,
+  type ImportSummary,
+  type SomeNames,
+  type ValueChange,
+} from '@pet-trade/core/api/sheets'
+import { InvalidArgumentError, type Command } from 'commander'
+import { exportSheet, importSheet, OpenQuestions, undoImport } from '#features/catalogue'
 import { OperatorError } from '#server/config'
 import { Refusal } from '#server/http/errors'
 import { withContext } from './withContext'
@@ -27,7 +33,8 @@ const describe = (summary: ImportSummary, { dryRun, external }: ImportOptions): 
   [
     `Rows read: ${summary.rows}`,
     namesLine('Items added', summary.added),
-    namesLine('Items with a new category or rarity', summary.reclassified),
+    namesLine('Items with a new category, rarity or demand', summary.reclassified),
+    countLine("Values converted to the sheet's scale", summary.valuesRescaled),
     `${external ? 'External values' : 'Values'} changed: ${summary.valuesChanged}`,
     countLine('Values no longer listed', summary.valuesUnlisted),
     ...summary.changes.slice(0, NAMES_SHOWN).map(changeLine),
@@ -37,6 +44,8 @@ const describe = (summary: ImportSummary, { dryRun, external }: ImportOptions): 
     `Estimates left: ${summary.estimatesLeft}`,
     namesLine('Names not placed', summary.unplaced, Infinity),
     namesLine('Columns ignored', summary.ignoredColumns),
+    countLine('Set aside', summary.setAside.count),
+    ...summary.setAside.names.map((line) => `  ${line}`),
     summary.changesAnything ? '' : 'Nothing changed.',
     dryRun ? 'Dry run: nothing was saved.' : '',
   ]
@@ -49,13 +58,34 @@ const readUpToLimit = (path: string): Promise<Buffer> =>
     throw new OperatorError(`Cannot read ${path} (${error.message}).`)
   })
 
-const importFile = async (path: string, options: ImportOptions): Promise<void> => {
+const addAnswers = (text: string, before: ImportOptions['answers']): ImportOptions['answers'] => {
+  const { data, error } = answersSchema.safeParse(text)
+  if (error) throw new InvalidArgumentError(error.issues[0]!.message)
+  return { ...before, ...data }
+}
+
+const importFile = async (
+  path: string,
+  { answer: answers, ...options }: ImportOptions & { answer?: ImportOptions['answers'] }
+): Promise<void> => {
   try {
-    const text = sheetTextOf(await readUpToLimit(path))
-    console.log(describe(await withContext((context) => importSheet(context, text, options)), options))
+    const file = await readUpToLimit(path)
+    const summary = await withContext((context) => importSheet(context, file, { ...options, answers }))
+    OpenQuestions.refuseAny(summary.questions)
+    console.log(describe(summary, options))
   } catch (error) {
-    throw error instanceof Refusal ? new OperatorError(`${error.message}\nNothing was imported.`) : error
+    if (!(error instanceof Refusal)) throw error
+    throw new OperatorError(
+      `${error instanceof OpenQuestions ? error.spelledWith('--answer ') : error.message}\nNothing was imported.`
+    )
   }
+}
+
+const undo = async (): Promise<void> => {
+  const undone = await withContext((context) => undoImport(context)).catch((error: unknown) => {
+    throw error instanceof Refusal ? new OperatorError(error.message) : error
+  })
+  console.log(undone)
 }
 
 const printSheet = async (options: { external?: boolean }): Promise<void> => {
@@ -67,11 +97,13 @@ export const addSheetCommands = (program: Command): void => {
   program
     .command('import')
     .description('import a value sheet and print what changed')
-    .argument('<file>', 'a CSV file')
+    .argument('<file>', 'a CSV or .xlsx file')
     .option('--external', 'import into the external value set')
     .option('--replace', 'the sheet is the whole set: values that it lacks become Not listed')
     .option('--dry-run', 'print what would change and save nothing')
+    .option('--answer <question=choice>', 'answer a question that the import asked; may be repeated', addAnswers)
     .action(importFile)
+  program.command('undo-import').description('undo the last import').action(undo)
   program
     .command('export')
     .description('print the value sheet, sorted by name')

@@ -27,6 +27,11 @@ const aConversation = async (my) => ({ id: (await my.messageReceived()).conversa
 const anOfferReceived = async (my) => ({ id: (await my.offerReceived()).offerId })
 const thePeer = (my) => ({ id: my.peer.id })
 const theOwl = () => ({ id: 'owl' })
+const anImport = async (my, moderator) => {
+  const last = async () => (await my.call(moderator, 'GET /moderation/sheets/last')).lastImport
+  if (!(await last())) await my.call(moderator, 'POST /moderation/sheets', fileForm('sheet', 'name,NP\nTest Kite,2'))
+  return { body: { number: (await last()).number } }
+}
 
 /** Makes a call as the player, and takes the id in it as the secret. */
 const secretAfter = async (my, route, id) => {
@@ -75,6 +80,9 @@ export const ACCESS_TABLE = [
   ['PUT /moderation/items/{id}/picture', MODERATORS, async () => ({ id: 'owl', body: await pictureForm() })],
   ['DELETE /moderation/items/{id}/picture', MODERATORS, theOwl],
   ['POST /moderation/sheets', MODERATORS, () => ({ body: fileForm('sheet', 'name,NP\nTest Gnu,2') })],
+  ['GET /moderation/sheets', MODERATORS],
+  ['GET /moderation/sheets/last', MODERATORS],
+  ['POST /moderation/sheets/undo', MODERATORS, anImport],
 
   ['GET /trades', ANYONE],
   ['GET /trades (mine)', SIGNED_IN, async (my) => ({ query: 'mine=true', secret: await my.trade() })],

@@ -11,8 +11,8 @@ const SUFFIX_EXPONENT: Record<string, number> = { k: 3, m: 6 }
 
 export class ValueError extends Error {}
 
-/** Reads points ("0.5", "1,250", "1.2k", "4E-05") as units. Works on the digits, never on a float. */
-export const parseValue = (text: string): number => {
+/** Works on the digits, never on a float. */
+const readUnits = (text: string, mayRound: boolean): number => {
   const shown = `"${text.trim().slice(0, 30)}"`
   const { whole = '', fraction = '', exponent = '0', suffix = '' } = VALUE.exec(text.trim())?.groups ?? {}
   if (!whole && !fraction) throw new ValueError(`${shown} is not a value. Write a number such as 12.5, 1,250 or 1.2k.`)
@@ -21,13 +21,20 @@ export const parseValue = (text: string): number => {
   const cut = wholeDigits.length + DECIMALS + Number(exponent) + (SUFFIX_EXPONENT[suffix.toLowerCase()] ?? 0)
   const digits = '0'.repeat(Math.max(-cut, 0)) + (wholeDigits + fraction).padEnd(cut, '0')
   const rest = digits.slice(Math.max(cut, 0))
-  const units = Number(digits.slice(0, Math.max(cut, 0))) + (rest.startsWith('9') ? 1 : 0)
+  const units = Number(digits.slice(0, Math.max(cut, 0))) + (rest >= '5' ? 1 : 0)
 
   const vanishes = units === 0 && /[1-9]/.test(rest)
-  if (vanishes || (rest && !FLOAT_NOISE.test(rest))) throw new ValueError(`${shown} has more than ${DECIMALS} decimal places.`)
+  if (vanishes || (rest && !mayRound && !FLOAT_NOISE.test(rest)))
+    throw new ValueError(`${shown} has more than ${DECIMALS} decimal places.`)
   if (units > MAX_UNITS) throw new ValueError(`${shown} is above the limit of ${displayValue(MAX_UNITS)} points.`)
   return units
 }
+
+/** Reads points ("0.5", "1,250", "1.2k", "4E-05") as units. */
+export const parseValue = (text: string): number => readUnits(text, false)
+
+/** As `parseValue`, but the result of a formula, such as 0.3333333333, is rounded to the nearest unit. */
+export const parseRoundedValue = (text: string): number => readUnits(text, true)
 
 /** Points with the digits they need and no grouping: the form for sheets and fields. */
 export const formatValue = (units: number): string => {

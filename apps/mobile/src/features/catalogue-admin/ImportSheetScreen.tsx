@@ -13,6 +13,8 @@ import SwitchRow from '@/components/SwitchRow'
 import Text from '@/components/Text'
 import { ApiError } from '@/lib/api/errors'
 import ImportPreview from './components/ImportPreview'
+import SheetQuestions from './components/SheetQuestions'
+import SheetTools from './components/SheetTools'
 import { useSheetImport } from './useSheetImport'
 
 export default function ImportSheetScreen(): ReactElement {
@@ -20,14 +22,19 @@ export default function ImportSheetScreen(): ReactElement {
   const [file, setFile] = useState<DocumentPickerAsset>()
   const [external, setExternal] = useState(false)
   const [replace, setReplace] = useState(false)
-  const { preview, apply } = useSheetImport(file, { external, replace })
+  const [answers, setAnswers] = useState<Record<string, string>>({})
+  const { questions, preview, apply } = useSheetImport(file, { external, replace, answers })
   // Phones disagree on the type of a CSV file, so any file can be chosen and the server judges it.
   const choose = useMutation({
     mutationFn: () => getDocumentAsync({ base64: false }),
-    onSuccess: ({ assets }) => setFile((before) => assets?.[0] ?? before),
+    onSuccess: ({ assets }) => {
+      if (!assets) return
+      setFile(assets[0])
+      setAnswers({})
+    },
   })
 
-  const summary = preview.error ? undefined : preview.data
+  const summary = preview.error || questions.some(({ answer }) => answer === null) ? undefined : preview.data
   const refusal = preview.error instanceof ApiError && !preview.error.isPassing ? preview.error.message : null
   const footer = summary?.changesAnything && (
     <Button label={t('catalogueAdmin.apply')} isBusy={apply.isPending} onPress={() => apply.mutate(summary)} />
@@ -46,21 +53,33 @@ export default function ImportSheetScreen(): ReactElement {
           <Button label={t('catalogueAdmin.chooseFile')} onPress={() => choose.mutate()} />
         </EmptyState>
       )}
-      <SwitchRow
-        label={t('catalogueAdmin.external')}
-        hint={t('catalogueAdmin.externalHint')}
-        isOn={external}
-        onChange={setExternal}
-      />
-      <SwitchRow
-        label={t('catalogueAdmin.replace')}
-        hint={t('catalogueAdmin.replaceHint')}
-        isOn={replace}
-        onChange={setReplace}
-      />
+      {file && (
+        <>
+          <SwitchRow
+            label={t('catalogueAdmin.external')}
+            hint={t('catalogueAdmin.externalHint')}
+            isOn={external}
+            onChange={setExternal}
+          />
+          <SwitchRow
+            label={t('catalogueAdmin.replace')}
+            hint={t('catalogueAdmin.replaceHint')}
+            isOn={replace}
+            onChange={setReplace}
+          />
+        </>
+      )}
+      {questions.length > 0 && (
+        <SheetQuestions
+          questions={questions}
+          answers={answers}
+          onAnswer={(id, value) => setAnswers({ ...answers, [id]: value })}
+        />
+      )}
       {summary && <ImportPreview summary={summary} />}
       {refusal && <Notice tone="lose" icon="alert-circle-outline" message={refusal} />}
-      {file && !summary && !refusal && <QueryState query={preview} rows={2} />}
+      {file && !preview.isSuccess && !refusal && <QueryState query={preview} rows={2} />}
+      {!file && <SheetTools />}
     </Screen>
   )
 }

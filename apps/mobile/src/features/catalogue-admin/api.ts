@@ -1,8 +1,11 @@
 import { MINUTE_MS } from '@pet-trade/core'
-import type { EditableItem, ImportOptions, ImportSummary, ItemEdit, NewItem } from '@pet-trade/core/api/catalogueAdmin'
+import type { EditableItem, ItemEdit, NewItem } from '@pet-trade/core/api/catalogueAdmin'
+import type { ImportOptions, ImportSummary, LastImport } from '@pet-trade/core/api/sheets'
 import { client, dataOf } from '@/lib/api/client'
 import { refresh, serverQuery } from '@/lib/api/queries'
 import { appendFile, type LocalFile } from '@/lib/platform/appendFile'
+
+const SLOW = { timeout: 5 * MINUTE_MS }
 
 const pathOf = (itemId: string): string => `/moderation/items/${encodeURIComponent(itemId)}`
 
@@ -26,9 +29,25 @@ export const setItemPicture = async (itemId: string, uri: string | null): Promis
   )
 }
 
-export const importSheet = async (uri: string, params: ImportOptions): Promise<ImportSummary> => {
+export const importSheet = async (uri: string, { answers = {}, ...options }: ImportOptions): Promise<ImportSummary> => {
   const form = await formWith('sheet', { uri, name: 'sheet.csv', type: 'text/csv' })
-  return dataOf(client.post('/moderation/sheets', form, { params, timeout: 5 * MINUTE_MS }))
+  const params = {
+    ...options,
+    answers: Object.entries(answers)
+      .map((pair) => pair.join('='))
+      .join(),
+  }
+  return dataOf(client.post('/moderation/sheets', form, { params, ...SLOW }))
 }
+
+export const exportSheet = (external: boolean): Promise<string> =>
+  dataOf(client.get('/moderation/sheets', { params: { external } }))
+
+export const lastImportQuery = {
+  ...serverQuery<{ lastImport: LastImport | null }>('catalogue', '/moderation/sheets/last'),
+  gcTime: 0,
+}
+
+export const undoImport = (number: number): Promise<unknown> => client.post('/moderation/sheets/undo', { number }, SLOW)
 
 export const refreshAfterEdit = (): void => void refresh('catalogue', 'moderation')

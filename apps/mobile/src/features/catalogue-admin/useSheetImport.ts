@@ -1,7 +1,8 @@
 import { BIG_CHANGE_PERCENT, MAX_SHEET_BYTES, MAX_SHEET_MEGABYTES } from '@pet-trade/core'
-import type { ImportOptions, ImportSummary } from '@pet-trade/core/api/catalogueAdmin'
+import type { ImportOptions, ImportSummary, SheetQuestion } from '@pet-trade/core/api/sheets'
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query'
 import type { DocumentPickerAsset } from 'expo-document-picker'
+import { useState } from 'react'
 import { ApiError } from '@/lib/api/errors'
 import { keyOf } from '@/lib/api/queries'
 import { i18n } from '@/lib/i18n'
@@ -11,6 +12,8 @@ import { importSheet, refreshAfterEdit } from './api'
 import { confirmBigChange } from './confirmBigChange'
 
 interface SheetImport {
+  /** The latest that were asked of this file. They outlast an answer that has it refused, so that it can be changed. */
+  questions: SheetQuestion[]
   preview: UseQueryResult<ImportSummary>
   apply: UseMutationResult<void, Error, ImportSummary>
 }
@@ -25,11 +28,14 @@ export const useSheetImport = (file: DocumentPickerAsset | undefined, options: I
     queryKey: keyOf('quiet', '/moderation/sheets', { uri: file?.uri, ...options }),
     queryFn: () => send({ dryRun: true }),
     enabled: file !== undefined,
-    // Each preview uploads the file, so it is made once for each choice of file and switches.
+    // Each preview uploads the file, so it is made once for each choice of file, switches and answers.
     staleTime: Infinity,
     refetchOnWindowFocus: false,
     gcTime: 0,
   })
+
+  const [asked, setAsked] = useState<{ file: typeof file; questions: SheetQuestion[] }>()
+  if (preview.data && preview.data.questions !== asked?.questions) setAsked({ file, questions: preview.data.questions })
 
   const apply = useMutation({
     mutationFn: async ({ bigChanges: count }: ImportSummary) => {
@@ -42,5 +48,5 @@ export const useSheetImport = (file: DocumentPickerAsset | undefined, options: I
     },
     onError: () => void preview.refetch(),
   })
-  return { preview, apply }
+  return { questions: asked && asked.file === file ? asked.questions : [], preview, apply }
 }

@@ -1,4 +1,4 @@
-import { BIG_CHANGE_PERCENT, FORMS, formsOf, wordsOf, type Form, type Item } from '@pet-trade/core'
+import { BIG_CHANGE_PERCENT, FORMS, formsOf, rescaled, wordsOf, type Form, type Item } from '@pet-trade/core'
 import { Refusal } from '#server/http/errors'
 
 const MAX_ITEMS = 50_000
@@ -27,9 +27,16 @@ export interface DraftItem extends Required<ItemDetails> {
   forms: Partial<Record<Form, DraftForm>>
 }
 
-export interface Point {
+export type ItemFields = Omit<DraftItem, 'forms'>
+
+export interface FormKey {
   itemId: string
   form: Form
+}
+
+export const keyOf = ({ itemId, form }: FormKey): string => `${itemId} ${form}`
+
+export interface Point extends FormKey {
   at: number
   value: number
 }
@@ -56,17 +63,26 @@ export const slugOf = (text: string): string =>
 
 /** The catalogue while one import or edit changes it. It notes what to write back. */
 export class CatalogueDraft {
-  readonly changedItems = new Set<DraftItem>()
-  readonly changedForms = new Map<DraftForm, { itemId: string; form: Form }>()
-  readonly points: Point[] = []
-  /** False while nothing that a player can see has changed, history aside. */
-  isChanged = false
+  /** Each with what it was before, or null if it is new. */
+  readonly changedItems = new Map<DraftItem, ItemFields | null>()
+  readonly changedForms = new Map<DraftForm, FormKey & { before: DraftForm }>()
+  points: Point[] = []
+  /** What the stored history of a form is to be multiplied by. */
+  readonly historyFactors = new Map<string, FormKey & { factor: number }>()
+  private isChanged = false
   private readonly lastSuffixes = new Map<string, number>()
 
   constructor(
     readonly items: Map<string, DraftItem>,
-    readonly now: number
+    readonly now: number,
+    /** The revision that it was read at. */
+    readonly revision: number
   ) {}
+
+  /** False while nothing that a player can see has changed. */
+  get changesAnything(): boolean {
+    return this.isChanged || this.points.length > 0
+  }
 
   add({ name, category, rarity, kind = null, demand = null }: ItemDetails): DraftItem {
     if (this.items.size >= MAX_ITEMS) {
@@ -75,12 +91,14 @@ export class CatalogueDraft {
     const details = { name, category, kind, rarity, demand, isRetired: false, isUndone: false }
     const item = { id: this.freeIdFor(name), ...details, imageId: null, updatedAt: this.now, forms: {} }
     this.items.set(item.id, item)
+    this.changedItems.set(item, null)
     this.update(item, {})
     return item
   }
 
-  update(item: DraftItem, changes: Partial<Omit<DraftItem, 'id' | 'forms'>>): void {
-    this.changedItems.add(Object.assign(item, changes))
+  update(item: DraftItem, changes: Partial<Omit<ItemFields, 'id'>>): void {
+    if (!this.changedItems.has(item)) this.changedItems.set(item, { ...item })
+    Object.assign(item, changes)
     if (item.category !== 'other') item.kind = null
     item.isUndone &&= item.isRetired
     this.isChanged = true
@@ -95,10 +113,18 @@ export class CatalogueDraft {
     })
     const differs = entry[set].value !== stated.value || (set === 'own' && entry.isEstimate !== isEstimate)
     if (!differs && entry[set].at === stated.at) return
+    if (!this.changedForms.has(entry)) this.changedForms.set(entry, { itemId: item.id, form, before: { ...entry } })
     entry[set] = stated
     if (set === 'own') entry.isEstimate = isEstimate
-    this.changedForms.set(entry, { itemId: item.id, form })
     this.isChanged ||= differs
+  }
+
+  /** Moves a value and its history to another scale, which is no change of price. */
+  rescale(item: DraftItem, form: Form, set: SetName, factor: number): void {
+    const { value, at } = statedOf(item, form, set)
+    if (value !== null) this.state(item, form, set, { value: rescaled(value, factor), at }, item.forms[form]!.isEstimate)
+    const key = { itemId: item.id, form }
+    if (set === 'own' && at !== null) this.historyFactors.set(keyOf(key), { ...key, factor })
   }
 
   private freeIdFor(name: string): string {

@@ -1,59 +1,64 @@
-import { setImmediate } from 'node:timers/promises'
-import { MINUTE_MS, type Form } from '@pet-trade/core'
-import { inArray, lt, sql, type SQL } from 'drizzle-orm'
+import { MAX_UNITS, MINUTE_MS, type Form } from '@pet-trade/core'
+import { lt, sql, type SQL } from 'drizzle-orm'
 import type { Context, Job } from '#server/context'
 import type { Db } from '#server/db/database'
-import { catalogueState, itemValues } from '#server/db/schema/catalogue'
+import { catalogueState } from '#server/db/schema/catalogue'
 import { CatalogueDraft, type DraftItem } from './draft'
+import { inBatches } from './inTurns'
 
-/** The embedded database runs on the server's own thread, so each statement is kept short. */
-const BATCH_ROWS = 5000
+const ITEMS_PER_READ = 400
 
-const epochOf = (column: string): SQL => sql.raw(`(extract(epoch from ${column}) * 1000)::bigint`)
-const timeOf = (field: string): SQL => sql.raw(`to_timestamp(${field} / 1000.0)`)
+export const epochOf = (column: string): SQL => sql.raw(`(date_part('epoch', ${column}) * 1000)::bigint`)
+export const timeOf = (field: string): SQL => sql.raw(`to_timestamp(${field} / 1000.0)`)
 
 type FormRow = [itemId: string, Form, number | null, number | null, number | null, number | null, isEstimate: boolean]
 
-/** Waits for any other change to the catalogue, in whichever process, and then reads it: every item, with the values of those in `valuesOf` or of all. */
-export const openDraft = async (tx: Db, { clock }: Pick<Context, 'clock'>, valuesOf?: string[]): Promise<CatalogueDraft> => {
-  await tx.select().from(catalogueState).for('update')
-  const { rows } = await tx.execute<{ items: DraftItem[] | null; forms: FormRow[] | null }>(sql`
-    select (
-      select json_agg(json_build_object(
-        'id', id, 'name', name, 'category', category, 'kind', kind, 'rarity', rarity, 'demand', demand,
-        'isRetired', is_retired, 'isUndone', is_undone, 'imageId', image_id, 'updatedAt', ${epochOf('updated_at')}
-      )) from items
-    ) as items, (
+/**
+ * Reads every item, with the values of those in `valuesOf` or of all. It takes no lock and several statements,
+ * so the draft may be saved only if the revision is still the same.
+ */
+export const readDraft = async (db: Db, { clock }: Pick<Context, 'clock'>, valuesOf?: string[]): Promise<CatalogueDraft> => {
+  const { rows } = await db.execute<{ revision: number; items: DraftItem[] | null }>(sql`
+    select (select revision from catalogue_state), json_agg(json_build_object(
+      'id', id, 'name', name, 'category', category, 'kind', kind, 'rarity', rarity, 'demand', demand,
+      'isRetired', is_retired, 'isUndone', is_undone, 'imageId', image_id, 'updatedAt', ${epochOf('updated_at')}
+    )) as items from items`)
+  const items = new Map(rows[0]!.items?.map((item): [string, DraftItem] => [item.id, { ...item, forms: {} }]))
+  await inBatches(
+    valuesOf ?? [...items.keys()],
+    async (ids) => {
+      const found = await db.execute<{ forms: FormRow[] | null }>(sql`
       select json_agg(json_build_array(
         item_id, form, value, ${epochOf('value_at')}, external_value, ${epochOf('external_at')}, is_estimate
-      )) from item_values where ${valuesOf ? inArray(itemValues.itemId, valuesOf) : sql`true`}
-    ) as forms`)
-  const items = new Map(rows[0]!.items?.map((item): [string, DraftItem] => [item.id, { ...item, forms: {} }]))
-  for (const [itemId, form, value, at, externalValue, externalAt, isEstimate] of rows[0]!.forms ?? []) {
-    items.get(itemId)!.forms[form] = { own: { value, at }, external: { value: externalValue, at: externalAt }, isEstimate }
-  }
-  return new CatalogueDraft(items, clock.now().getTime())
+      )) as forms from item_values where item_id in (select json_array_elements_text(${ids}))`)
+      for (const [itemId, form, value, at, externalValue, externalAt, isEstimate] of found.rows[0]!.forms ?? []) {
+        items.get(itemId)!.forms[form] = { own: { value, at }, external: { value: externalValue, at: externalAt }, isEstimate }
+      }
+    },
+    ITEMS_PER_READ
+  )
+  return new CatalogueDraft(items, clock.now().getTime(), rows[0]!.revision)
 }
 
-/** Runs an insert on each batch of `records`, which it reads through the given source. Returns how many rows it wrote. */
-const writeAll = async (tx: Db, records: object[], insert: (source: SQL) => SQL): Promise<number> => {
-  let written = 0
-  for (let start = 0; start < records.length; start += BATCH_ROWS) {
-    const source = sql`json_to_recordset(${JSON.stringify(records.slice(start, start + BATCH_ROWS))}::text::json)`
-    const { rows } = await tx.execute<{ count: number }>(
-      sql`with written as (${insert(source)} returning 1) select count(*)::int from written`
-    )
-    written += rows[0]!.count
-    await setImmediate()
-  }
-  return written
+/** Waits for any other change to the catalogue, in whichever process. Returns the revision. */
+export const lockCatalogue = async (tx: Db): Promise<number | undefined> =>
+  (await tx.select().from(catalogueState).for('update'))[0]?.revision
+
+/** Reads a draft that nothing else can outdate before the transaction ends. */
+export const openDraft: typeof readDraft = async (tx, context, valuesOf) => {
+  await lockCatalogue(tx)
+  return readDraft(tx, context, valuesOf)
 }
 
-/** Writes a draft back. Returns how many points of history were new or corrected. */
-export const saveDraft = async (tx: Db, draft: CatalogueDraft): Promise<number> => {
+/** Runs a statement on each batch of `records`, which it reads through the given source. */
+const writeAll = (tx: Db, records: object[], statement: (source: SQL) => SQL): Promise<void> =>
+  inBatches(records, (json) => tx.execute(statement(sql`json_to_recordset(${json})`)))
+
+/** Writes a draft back. History is marked with the number of the import that writes it, so that it can be undone. */
+export const saveDraft = async (tx: Db, draft: CatalogueDraft, importNumber: number | null = null): Promise<void> => {
   await writeAll(
     tx,
-    [...draft.changedItems].map(({ forms, ...item }) => item),
+    [...draft.changedItems.keys()].map(({ forms, ...item }) => item),
     (source) => sql`
       insert into items (id, name, category, kind, rarity, demand, is_retired, is_undone, image_id, updated_at)
       select id, name, category, kind, rarity, demand, "isRetired", "isUndone", "imageId", ${timeOf('"updatedAt"')}
@@ -65,8 +70,9 @@ export const saveDraft = async (tx: Db, draft: CatalogueDraft): Promise<number> 
   )
   await writeAll(
     tx,
-    [...draft.changedForms].map(([{ own, external, isEstimate }, key]) => ({
-      ...key,
+    [...draft.changedForms].map(([{ own, external, isEstimate }, { itemId, form }]) => ({
+      itemId,
+      form,
       ...own,
       externalValue: external.value,
       externalAt: external.at,
@@ -80,16 +86,26 @@ export const saveDraft = async (tx: Db, draft: CatalogueDraft): Promise<number> 
       on conflict (item_id, form) do update set (value, value_at, external_value, external_at, is_estimate) =
         (excluded.value, excluded.value_at, excluded.external_value, excluded.external_at, excluded.is_estimate)`
   )
-  const points = await writeAll(
+  await writeAll(
+    tx,
+    [...draft.historyFactors.values()],
+    // It rounds as `rescaled` does, so that a chart still ends at the current value.
+    (source) => sql`
+      update value_points p set ${importNumber === null ? sql`` : sql`import_number = ${importNumber}, value_before = value,`}
+        value = least(greatest(floor(value * factor + 0.5), sign(value)), ${MAX_UNITS})
+      from ${source} as f ("itemId" text, form text, factor float8) where p.item_id = f."itemId" and p.form = f.form`
+  )
+  await writeAll(
     tx,
     draft.points,
     (source) => sql`
-      insert into value_points (item_id, form, recorded_at, value)
-      select "itemId", form, ${timeOf('at')}, value from ${source} as ("itemId" text, form text, at bigint, value bigint)
-      on conflict (item_id, form, recorded_at) do update set value = excluded.value where value_points.value <> excluded.value`
+      insert into value_points as p (item_id, form, recorded_at, value, import_number)
+      select "itemId", form, ${timeOf('at')}, value, ${importNumber}::int
+      from ${source} as ("itemId" text, form text, at bigint, value bigint)
+      on conflict (item_id, form, recorded_at) do update set value = excluded.value, import_number = excluded.import_number,
+        value_before = case when p.import_number = excluded.import_number then p.value_before else p.value end`
   )
-  if (draft.isChanged || points > 0) await tx.update(catalogueState).set({ revision: sql`${catalogueState.revision} + 1` })
-  return points
+  if (draft.changesAnything) await tx.update(catalogueState).set({ revision: sql`${catalogueState.revision} + 1` })
 }
 
 /** Tells open apps to fetch the catalogue, if it has changed since they were last told. */

@@ -45,8 +45,12 @@ const itemIn = ({ items }: CatalogueDraft, itemId: string): DraftItem => {
 const refuseTwin = ({ items }: CatalogueDraft, item: DraftItem): void => {
   const nameKey = nameKeyOf(item.name)
   const isTwin = (other: DraftItem): boolean =>
-    other !== item && other.category === item.category && other.rarity === item.rarity && nameKeyOf(other.name) === nameKey
-  if ([...items.values()].some(isTwin)) {
+    other !== item &&
+    !other.isRetired &&
+    (other.kind ?? other.category) === (item.kind ?? item.category) &&
+    other.rarity === item.rarity &&
+    nameKeyOf(other.name) === nameKey
+  if (!item.isRetired && [...items.values()].some(isTwin)) {
     throw new Refusal(409, 'item_exists', 'There is already an item with that name, category and rarity.')
   }
 }
@@ -89,7 +93,13 @@ export const editItem = (context: Context, moderatorId: string, itemId: string, 
   moderate(context, moderatorId, itemId, (draft) => {
     const item = itemIn(draft, itemId)
     const fields = ITEM_DETAILS.filter((key) => edit[key] !== undefined && edit[key] !== item[key])
-    const changes = fields.map((key) => `${key} from ${item[key] ?? 'none'} to ${edit[key] ?? 'none'}`)
+    const changes = fields.map((key) =>
+      key === 'isRetired'
+        ? edit.isRetired
+          ? 'retired'
+          : 'brought back'
+        : `${key} from ${item[key] ?? 'none'} to ${edit[key] ?? 'none'}`
+    )
     if (fields.length > 0) {
       draft.update(item, Object.fromEntries(fields.map((key) => [key, edit[key]])))
       refuseTwin(draft, item)

@@ -11,6 +11,7 @@ export const exportSheet = async (context: Context, { external = false } = {}): 
   await seedCatalogue(context)
   const { items } = await context.catalogue.current()
   const marksEstimates = !external && items.some(({ estimatedForms }) => estimatedForms.length > 0)
+  const hasDemand = items.some(({ demand }) => demand)
   const namesakes = new Map<string, number>()
   for (const key of items.map(({ name }) => nameKeyOf(name))) namesakes.set(key, (namesakes.get(key) ?? 0) + 1)
 
@@ -18,14 +19,22 @@ export const exportSheet = async (context: Context, { external = false } = {}): 
     const values = external ? item.externalValues : item.values
     return [
       item.name,
-      item.category,
+      item.kind?.replace('_', ' ') ?? item.category,
       // A blank would leave open which item of that name is meant.
       item.rarity ?? (namesakes.get(nameKeyOf(item.name))! > 1 ? 'none' : ''),
       ...FORMS.map((form) => (values[form] === undefined ? '' : formatValue(values[form]))),
+      ...(hasDemand ? [item.demand?.replace(/./, (first) => first.toUpperCase()) ?? ''] : []),
       ...(marksEstimates ? [estimatesOf(item)] : []),
     ]
   }
-  const header = ['name', 'category', 'rarity', ...FORMS, ...(marksEstimates ? ['estimates'] : [])]
+  const header = [
+    'name',
+    'category',
+    'rarity',
+    ...FORMS,
+    ...(hasDemand ? ['demand'] : []),
+    ...(marksEstimates ? ['estimates'] : []),
+  ]
   // Where spreadsheets split at semicolons, a bare one could start a new cell with a formula.
   return stringify([header, ...items.map(rowOf)], { escape_formulas: true, quoted_match: /;/ })
 }

@@ -1,4 +1,6 @@
 export { createCatalogueCache, type CatalogueCache } from './cache'
 export { exportSheet } from './exportSheet'
-export { importSheet, sheetTextOf } from './importSheet'
+export { importSheet } from './importSheet'
 export { catalogueFeature } from './routes'
+export { OpenQuestions } from './sheet/questions'
+export { undoImport } from './undoImport'

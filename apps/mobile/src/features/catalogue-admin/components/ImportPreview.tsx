@@ -1,5 +1,5 @@
 import { BIG_CHANGE_PERCENT } from '@pet-trade/core'
-import type { ImportSummary, SomeNames } from '@pet-trade/core/api/catalogueAdmin'
+import type { ImportSummary, SomeNames } from '@pet-trade/core/api/sheets'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,12 +10,20 @@ import Text from '@/components/Text'
 import { formedName, valueText } from '@/features/items'
 import { i18n } from '@/lib/i18n'
 
-const COUNTS = ['rows', 'valuesChanged', 'valuesUnlisted', 'newerValuesKept', 'historyPoints', 'estimatesReplaced'] as const
+const COUNTS = [
+  'rows',
+  'valuesRescaled',
+  'valuesChanged',
+  'valuesUnlisted',
+  'newerValuesKept',
+  'historyPoints',
+  'estimatesReplaced',
+] as const
 const NAME_LISTS = ['added', 'reclassified', 'unplaced', 'ignoredColumns'] as const
 const NAMES_SHOWN = 30
 
-const namesText = ({ count, names }: SomeNames): string => {
-  const shown = names.slice(0, NAMES_SHOWN).join(', ')
+const namesText = ({ count, names }: SomeNames, separator = ', '): string => {
+  const shown = names.slice(0, NAMES_SHOWN).join(separator)
   return count > NAMES_SHOWN ? i18n.t('catalogueAdmin.andMore', { names: shown, more: count - NAMES_SHOWN }) : shown
 }
 
@@ -55,6 +63,11 @@ export default function ImportPreview({ summary }: { summary: ImportSummary }): 
           ))}
         </Card>
       </Section>
+      {summary.setAside.count > 0 && (
+        <Section title={t('catalogueAdmin.setAside')}>
+          <Notice tone="warn" icon="warning-outline" message={namesText(summary.setAside, '\n')} />
+        </Section>
+      )}
       {summary.changes.length > 0 && (
         <Section title={t('catalogueAdmin.largest')}>
           <Card className="gap-2">

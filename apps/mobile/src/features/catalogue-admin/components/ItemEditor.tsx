@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { CATEGORIES, FORMS, formsOf, RARITIES } from '@pet-trade/core'
+import { CATEGORIES, DEMANDS, FORMS, formsOf, ITEM_KINDS, RARITIES } from '@pet-trade/core'
 import type { EditableItem } from '@pet-trade/core/api/catalogueAdmin'
 import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
@@ -19,10 +19,11 @@ import { messageOf } from '@/lib/api/errors'
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
 import { goBack, replaceWith } from '@/lib/navigation'
 import { toast } from '@/lib/toasts'
+import ChoiceField from './ChoiceField'
 import PictureField from './PictureField'
+import RetiredItems from './RetiredItems'
 import ValueFields from './ValueFields'
 
-const RARITY_CHOICES = [...RARITIES, 'none'] as const
 const BY_USER = { shouldDirty: true }
 
 /** Edits an item or, without one, adds it. */
@@ -34,11 +35,12 @@ export default function ItemEditor({ item }: { item?: EditableItem }): ReactElem
     resolver: zodResolver(itemFormSchema),
     defaultValues,
   })
-  const [name, category, rarity, pictureUri, confirmsEstimates] = useWatch({
+  const [name, category, kind, rarity, demand, isRetired, pictureUri, confirmsEstimates] = useWatch({
     control,
-    name: ['name', 'category', 'rarity', 'pictureUri', 'confirmsEstimates'],
+    name: ['name', 'category', 'kind', 'rarity', 'demand', 'isRetired', 'pictureUri', 'confirmsEstimates'],
   })
-  const allowLeaving = useDiscardGuard(formState.isDirty)
+  const { isDirty, dirtyFields } = formState
+  const allowLeaving = useDiscardGuard(isDirty)
   const save = useSaveItem(item)
   const forms = formsOf({ category })
 
@@ -47,6 +49,13 @@ export default function ItemEditor({ item }: { item?: EditableItem }): ReactElem
     toast.success(t('catalogueAdmin.saved', { name: saved.name }))
     allowLeaving()
     goBack()
+  }
+
+  const open = (itemId: string): void => {
+    setIsPicking(false)
+    // A name alone was typed only to find the item.
+    if (Object.keys(dirtyFields).join() === 'name') allowLeaving()
+    replaceWith('EditItem', { itemId })
   }
 
   const submit = (): Promise<void> => {
@@ -74,6 +83,7 @@ export default function ItemEditor({ item }: { item?: EditableItem }): ReactElem
         onChange={(uri) => setValue('pictureUri', uri, BY_USER)}
       />
       <FormField control={control} name="name" label={t('catalogueAdmin.name')} autoCapitalize="words" autoCorrect={false} />
+      {!item && <RetiredItems name={name} onPick={open} />}
       <Section title={t('item.category')}>
         <ChipGroup
           label={t('item.category')}
@@ -83,15 +93,29 @@ export default function ItemEditor({ item }: { item?: EditableItem }): ReactElem
           onChange={(option) => setValue('category', option, BY_USER)}
         />
       </Section>
-      <Section title={t('item.rarity')}>
-        <ChipGroup
-          label={t('item.rarity')}
-          options={RARITY_CHOICES}
-          value={rarity ?? 'none'}
-          labelOf={(option) => (option === 'none' ? t('catalogueAdmin.noRarity') : t(`item.rarities.${option}`))}
-          onChange={(option) => setValue('rarity', option === 'none' ? null : option, BY_USER)}
+      {category === 'other' && (
+        <ChoiceField
+          label={t('catalogueAdmin.kind')}
+          options={ITEM_KINDS}
+          value={kind}
+          labelOf={(option) => t(`item.categories.${option}`)}
+          onChange={(option) => setValue('kind', option, BY_USER)}
         />
-      </Section>
+      )}
+      <ChoiceField
+        label={t('item.rarity')}
+        options={RARITIES}
+        value={rarity}
+        labelOf={(option) => t(`item.rarities.${option}`)}
+        onChange={(option) => setValue('rarity', option, BY_USER)}
+      />
+      <ChoiceField
+        label={t('item.demand')}
+        options={DEMANDS}
+        value={demand}
+        labelOf={(option) => t(`item.demands.${option}`)}
+        onChange={(option) => setValue('demand', option, BY_USER)}
+      />
       <ValueFields control={control} set="values" forms={forms} estimatedForms={item?.estimatedForms} />
       {item?.estimatedForms.length ? (
         <SwitchRow
@@ -102,15 +126,20 @@ export default function ItemEditor({ item }: { item?: EditableItem }): ReactElem
         />
       ) : null}
       <ValueFields control={control} set="externalValues" forms={forms} />
+      {item && (
+        <SwitchRow
+          label={t('catalogueAdmin.retired')}
+          hint={t('catalogueAdmin.retiredHint')}
+          isOn={isRetired}
+          onChange={(isOn) => setValue('isRetired', isOn, BY_USER)}
+        />
+      )}
       {isPicking && (
         <ItemPicker
           title={t('catalogueAdmin.chooseItem')}
           withForm={false}
           onClose={() => setIsPicking(false)}
-          onPick={({ id }) => {
-            setIsPicking(false)
-            replaceWith('EditItem', { itemId: id })
-          }}
+          onPick={({ id }) => open(id)}
         />
       )}
     </Screen>

@@ -1,11 +1,7 @@
-import { DAY_MS, formatValue, FORMS, HOUR_MS, utcDayOf, type Form } from '@pet-trade/core'
-import type { ImportOptions, ValueChange } from '@pet-trade/core/api/catalogueAdmin'
+import { DAY_MS, FORMS, type Form } from '@pet-trade/core'
+import type { ValueChange } from '@pet-trade/core/api/sheets'
 import { statedOf, type CatalogueDraft, type DraftItem, type SetName } from '#server/features/catalogue/draft'
-import { quoted, RowProblem } from './problems'
 import type { SheetRow } from './readSheet'
-
-/** How far the earliest time zone is ahead of UTC: its "today" is no mistake. */
-const ZONE_LEAD_MS = 14 * HOUR_MS
 
 export interface ValueTally {
   changes: ValueChange[]
@@ -15,7 +11,9 @@ export interface ValueTally {
 
 export interface Application {
   draft: CatalogueDraft
-  options: ImportOptions
+  set: SetName
+  /** Whether the rows are all there is: what they lack is unlisted, and what they say holds even if it is old. */
+  replace: boolean
   tally: ValueTally
 }
 
@@ -28,33 +26,25 @@ interface Quote {
 /** When a row counts from. A day has no hours, so a row for today is as new as anything else that was said today. */
 const timeOf = (row: SheetRow, lastStatedAt: number, now: number): number => {
   if (row.at === undefined) return now
-  if (row.at > now + ZONE_LEAD_MS) throw new RowProblem(`The date ${utcDayOf(new Date(row.at))} is in the future.`, row.number)
   const isToday = row.at === now - (now % DAY_MS)
   return row.at > now || (isToday && lastStatedAt > row.at) ? now : row.at
 }
 
 /** What the rows say of one form, oldest first, one quote to a moment. */
 const quotesOf = (rows: SheetRow[], form: Form, lastStatedAt: number, now: number): Quote[] => {
-  const rowsByDate = new Map<number, SheetRow>()
-  for (const row of rows) {
-    if (row.values[form] === undefined) continue
-    const twin = rowsByDate.get(row.at ?? Infinity)
-    if (twin && twin.values[form] !== row.values[form]) {
-      const [first, second] = [twin, row].map(({ values }) => formatValue(values[form]!))
-      const cause = `${quoted(row.name)} has the ${form} value ${second}, but row ${twin.number} says ${first}.`
-      throw new RowProblem(`${cause} Remove one, or give them different dates or rarities.`, row.number)
-    }
-    rowsByDate.set(row.at ?? Infinity, row)
-  }
-  const quotes = [...rowsByDate]
-    .sort(([a], [b]) => a - b)
-    .map(([, row]) => ({ at: timeOf(row, lastStatedAt, now), value: row.values[form]!, row }))
+  const quotes = rows
+    .filter(({ values }) => values[form] !== undefined)
+    .map((row) => ({ at: timeOf(row, lastStatedAt, now), value: row.values[form]!, row }))
   return [...new Map(quotes.map((quote) => [quote.at, quote])).values()].sort((a, b) => a.at - b.at)
 }
 
 /** Returns when the form's value changed, if it did. */
-const applyForm = ({ draft, options, tally }: Application, item: DraftItem, form: Form, rows: SheetRow[]): number | undefined => {
-  const set: SetName = options.external ? 'external' : 'own'
+const applyForm = (
+  { draft, set, replace, tally }: Application,
+  item: DraftItem,
+  form: Form,
+  rows: SheetRow[]
+): number | undefined => {
   const before = statedOf(item, form, set)
   const wasEstimate = set === 'own' && Boolean(item.forms[form]?.isEstimate)
   const lastStatedAt = before.at ?? -Infinity
@@ -64,7 +54,7 @@ const applyForm = ({ draft, options, tally }: Application, item: DraftItem, form
     void tally.changes.push({ name: item.name, form, isPet: item.category === 'pet', from: before.value, to })
 
   if (!newest) {
-    if (!options.replace || before.value === null) return undefined
+    if (!replace || before.value === null) return undefined
     draft.state(item, form, set, { value: null, at: before.at })
     noteChange(null)
     return draft.now
@@ -73,7 +63,7 @@ const applyForm = ({ draft, options, tally }: Application, item: DraftItem, form
   if (wasEstimate && newest.value === before.value && newest.row.estimates?.includes(form)) return undefined
 
   const isOlder = newest.at < lastStatedAt
-  const value = isOlder && !options.replace ? before.value : newest.value
+  const value = isOlder && !replace ? before.value : newest.value
   const isChange = wasEstimate || value !== before.value
   const at = isOlder && isChange ? draft.now : Math.max(newest.at, lastStatedAt)
   draft.state(item, form, set, { value, at })
@@ -91,10 +81,10 @@ const applyForm = ({ draft, options, tally }: Application, item: DraftItem, form
   return isChange ? at : undefined
 }
 
-/** Brings one item's values and history in line with its rows, of which it may have none. */
+/** Brings one item's values and history in line with its rows, oldest first, of which it may have none. */
 export const applyValues = (application: Application, item: DraftItem, rows: SheetRow[]): void => {
   const hadRealValues = Object.values(item.forms).some(({ own }) => own.at !== null)
   const changedAt = FORMS.flatMap((form) => applyForm(application, item, form, rows) ?? [])
-  if (changedAt.length === 0 || application.options.external) return
+  if (changedAt.length === 0 || application.set === 'external') return
   application.draft.update(item, { updatedAt: Math.max(...changedAt, hadRealValues ? item.updatedAt : 0) })
 }

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@pet-trade/core'
 import { parse } from 'date-fns/parse'
 import { quoted, RowProblem } from './problems'
+import type { Questions } from './questions'
 
 const TIME = /(?:T|,? )(\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]m)?) ?(Z|UTC|[+-]\d\d:?\d\d)?$/i
 const YEAR_LAST = /^(\d{1,2})([/.-]) ?(\d{1,2})\2 ?(\d\d|\d{4})$/
@@ -18,7 +19,7 @@ const dayIn = (text: string, formats: string[]): number => {
 }
 
 /** Reads the dates of one sheet as epoch milliseconds, in UTC unless they name a zone. 01/02/2027 follows the other dates. */
-export const dateReader = (texts: Iterable<string>): ((text: string) => number) => {
+export const dateReader = (texts: Iterable<string>, questions: Questions): ((text: string) => number) => {
   const orders = new Set<string>()
   for (const text of texts) {
     const [, first, , second] = YEAR_LAST.exec(text.replace(TIME, '')) ?? []
@@ -26,15 +27,19 @@ export const dateReader = (texts: Iterable<string>): ((text: string) => number) 
     if (Number(second) > 12) orders.add('M d')
   }
 
+  const askOrder = (text: string): string =>
+    questions.ask('dates', `Which comes first in ${quoted(text)}?`, { 'day-first': 'The day', 'month-first': 'The month' }) ===
+    'day-first'
+      ? 'd M'
+      : 'M d'
+
   const dayOf = (text: string): number => {
     if (SERIAL.test(text)) return (Number(text) - SERIAL_EPOCH) * DAY_MS
     const [, first, separator, second] = YEAR_LAST.exec(text) ?? []
     if (!separator) return dayIn(text, PLAIN_FORMATS)
     // Only countries that put the day first write dots.
     const isDayFirst = orders.size === 0 && (separator === '.' || Number(first) === Number(second))
-    const [order] = isDayFirst ? ['d M'] : orders
-    if (!order || orders.size > 1)
-      throw new RowProblem(`${quoted(text)} could be day first or month first. Write it as YYYY-MM-DD.`)
+    const [order = askOrder(text)] = isDayFirst ? ['d M'] : orders.size === 1 ? orders : []
     return dayIn(text, [`${order} yy`, `${order} yyyy`])
   }
 

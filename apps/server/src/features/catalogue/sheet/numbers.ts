@@ -1,5 +1,6 @@
-import { parseValue } from '@pet-trade/core'
-import { quoted, RowProblem } from './problems'
+import { parseRoundedValue } from '@pet-trade/core'
+import { quoted } from './problems'
+import type { Questions } from './questions'
 
 type DecimalMark = '.' | ','
 
@@ -19,7 +20,7 @@ const markOf = (text: string): DecimalMark | undefined => {
 }
 
 /** Reads the numbers of one sheet. One that could be read either way follows the sheet's other numbers. */
-export const numberReader = (texts: Iterable<string>, delimiter: string): ((text: string) => number) => {
+export const numberReader = (texts: Iterable<string>, delimiter: string, questions: Questions): ((text: string) => number) => {
   const marks = new Set<DecimalMark | undefined>()
   for (const text of texts) marks.add(markOf(ungrouped(text)))
 
@@ -28,14 +29,16 @@ export const numberReader = (texts: Iterable<string>, delimiter: string): ((text
     if (marks.has(',') && !marks.has('.') && (delimiter !== ',' || mark === ',')) return ','
     // Spreadsheets separate with commas only where the decimal mark is a point.
     if (!marks.has(',') && (delimiter === ',' || (delimiter !== ';' && mark === '.'))) return '.'
-    const [whole, decimal] = [text.replace(mark, ''), text.replace(/[.,]\d{3}/, (decimals) => `${decimals}0`)]
-    throw new RowProblem(`${quoted(text)} could be thousands or a decimal. Write it as ${whole} or as ${decimal}.`)
+    const question = `${quoted(text)} could be thousands or a decimal. Which mark does this sheet put before decimals?`
+    return questions.ask('decimals', question, { point: 'A point, as in 1.5', comma: 'A comma, as in 1,5' }) === 'point'
+      ? '.'
+      : ','
   }
 
   return (written) => {
     const text = ungrouped(written)
     const eitherWay = EITHER_WAY.exec(text)
     const mark = eitherWay ? settle(text, eitherWay[1]!) : markOf(text)
-    return parseValue(mark === ',' ? text.replaceAll('.', '').replace(',', '.') : text)
+    return parseRoundedValue(mark === ',' ? text.replaceAll('.', '').replace(',', '.') : text)
   }
 }

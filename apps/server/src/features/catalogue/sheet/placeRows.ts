@@ -1,4 +1,4 @@
-import { nameKeyOf, type Category, type Rarity } from '@pet-trade/core'
+import { nameKeyOf, type Category, type ItemKind, type Rarity } from '@pet-trade/core'
 import type { DraftItem } from '#server/features/catalogue/draft'
 import { inTurns } from '#server/features/catalogue/inTurns'
 import { knownKeyOf } from './otherNames'
@@ -10,6 +10,7 @@ export interface Entry {
   number: number
   name: string
   category?: Category
+  kind?: ItemKind | null
   rarity?: Rarity | null
   rows: SheetRow[]
   /** The item that the catalogue has for it. */
@@ -18,16 +19,19 @@ export interface Entry {
   isAmbiguous?: boolean
 }
 
-type Kind = Pick<Entry, 'category' | 'rarity'>
+type Details = Pick<Entry, 'category' | 'kind' | 'rarity'>
 
-const detailsIn = ({ category, rarity }: Kind): number => Number(category !== undefined) + Number(rarity !== undefined)
+const detailsIn = ({ category, kind, rarity }: Details): number =>
+  [category, kind, rarity].filter((detail) => detail !== undefined).length
 
-const fits = (vaguer: Kind, fuller: Kind): boolean =>
+const fits = (vaguer: Details, fuller: Details): boolean =>
   (vaguer.category === undefined || vaguer.category === fuller.category) &&
+  (!vaguer.kind || !fuller.kind || vaguer.kind === fuller.kind) &&
   (vaguer.rarity === undefined || vaguer.rarity === fuller.rarity)
 
-const definedIn = ({ category, rarity }: Kind): Kind => ({
+const definedIn = ({ category, kind, rarity }: Details): Details => ({
   ...(category && { category }),
+  ...(kind && { kind }),
   ...(rarity !== undefined && { rarity }),
 })
 
@@ -42,11 +46,14 @@ const mergeVague = (namesakes: Entry[]): Entry[] => {
   return merged.sort((a, b) => a.number - b.number)
 }
 
+const isExact = (entry: Entry, item: DraftItem): boolean => entry.category === item.category && entry.rarity === item.rarity
+
 /** From the surest match to the loosest. A rarity that one side does not know is no difference. */
 const MATCHES: ((entry: Entry, item: DraftItem) => boolean)[] = [
-  (entry, item) => detailsIn(entry) === 2 && fits(entry, item),
+  (entry, item) => isExact(entry, item) && (entry.kind ?? null) === item.kind,
+  (entry, item) => isExact(entry, item) && fits(entry, item),
   fits,
-  (entry, item) => fits({ category: entry.category }, item) && (!entry.rarity || !item.rarity),
+  (entry, item) => fits({ category: entry.category, kind: entry.kind }, item) && (!entry.rarity || !item.rarity),
 ]
 
 const matchNamesakes = (entries: Entry[], items: DraftItem[]): void => {
@@ -61,27 +68,34 @@ const matchNamesakes = (entries: Entry[], items: DraftItem[]): void => {
   }
 }
 
-const addTo = <Value>(groups: Map<string, Value[]>, key: string, value: Value): void =>
+export const addTo = <Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void =>
   void (groups.get(key)?.push(value) ?? groups.set(key, [value]))
 
-/** Groups rows by item, and finds each item by name, then by category and rarity where names repeat. */
+/** Groups rows by item, and finds each item by name, then by category and rarity where names repeat. Items in use come before retired ones. */
 export const placeRows = async (rows: SheetRow[], items: Iterable<DraftItem>): Promise<Entry[]> => {
-  const itemsByName = new Map<string, DraftItem[]>()
-  await inTurns(items, (item) => addTo(itemsByName, nameKeyOf(item.name), item))
+  const [inUse, retired] = [new Map<string, DraftItem[]>(), new Map<string, DraftItem[]>()]
+  await inTurns(items, (item) => addTo(item.isRetired ? retired : inUse, nameKeyOf(item.name), item))
 
   const entriesByName = new Map<string, Entry[]>()
   await inTurns(rows, (row) => {
-    const { number, name, category, rarity } = row
-    const nameKey = knownKeyOf(row.nameKey, itemsByName)
-    const entry = entriesByName.get(nameKey)?.find((other) => other.category === category && other.rarity === rarity)
+    const { number, name, category, kind, rarity } = row
+    const itemKey = knownKeyOf(row.nameKey, inUse)
+    const nameKey = inUse.has(itemKey) ? itemKey : knownKeyOf(itemKey, entriesByName)
+    const entry = entriesByName
+      .get(nameKey)
+      ?.find((other) => other.category === category && other.kind === kind && other.rarity === rarity)
     if (entry) entry.rows.push(row)
-    else addTo(entriesByName, nameKey, { number, name, category, rarity, rows: [row] })
+    else addTo(entriesByName, nameKey, { number, name, category, kind, rarity, rows: [row] })
   })
 
   const entries: Entry[] = []
   await inTurns(entriesByName, ([nameKey, namesakes]) => {
     const merged = mergeVague(namesakes)
-    matchNamesakes(merged, itemsByName.get(nameKey) ?? [])
+    matchNamesakes(merged, inUse.get(nameKey) ?? [])
+    const rest = merged.filter(({ item, isAmbiguous }) => !item && !isAmbiguous)
+    matchNamesakes(rest, retired.get(knownKeyOf(nameKey, retired)) ?? [])
+    // Nobody can choose between items that no list shows.
+    for (const entry of rest) entry.isAmbiguous = false
     entries.push(...merged)
   })
   return entries

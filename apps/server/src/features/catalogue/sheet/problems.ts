@@ -1,35 +1,61 @@
 import { ValueError } from '@pet-trade/core'
-import { inTurns } from '#server/features/catalogue/inTurns'
 import { Refusal } from '#server/http/errors'
 
-const MAX_PROBLEMS = 10
+const PROBLEMS_SHOWN = 10
+/** Past both of these the fault is more likely the sheet's than its rows'. */
+const [FEW_ROWS, FEW_PERCENT] = [5, 10]
 
 export const badSheet = (message: string): Refusal => new Refusal(400, 'bad_sheet', message)
 
-/** A fault in one row. The message gives the cause, and `checkRows` adds the row's number. */
-export class RowProblem extends Error {
-  constructor(
-    message: string,
-    /** Set when the fault is in another row than the one being checked. */
-    readonly number?: number
-  ) {
-    super(message)
-  }
-}
+/** A fault in one row. The message gives the cause. */
+export class RowProblem extends Error {}
 
 export const quoted = (text: string): string => JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text)
 
-/** Runs `work` on every row, then refuses the sheet with its first problems, so that they can be mended in one go. */
-export const checkRows = async <Row extends { number: number }>(rows: Row[], work: (row: Row) => void): Promise<void> => {
-  const problems: string[] = []
-  await inTurns(rows, (row) => {
+export interface Place {
+  /** As a spreadsheet shows it. */
+  number: number
+  /** Set where a workbook has several. */
+  tab?: string
+}
+
+/** What an import leaves out, and why. */
+export class SetAside {
+  private readonly notes: (Place & { cause: string })[] = []
+  private badRows = 0
+
+  get lines(): string[] {
+    return this.notes
+      .toSorted((a, b) => a.number - b.number)
+      .map(({ number, tab, cause }) => `Row ${number}${tab ? ` of ${quoted(tab)}` : ''}: ${cause}`)
+  }
+
+  /** Something left out that is no sign of a bad sheet. */
+  note({ number, tab }: Place, cause: string): void {
+    this.notes.push({ number, tab, cause })
+  }
+
+  badRow(place: Place, cause: string): void {
+    this.note(place, cause)
+    this.badRows++
+  }
+
+  /** Runs `work`, and sets the row aside if that finds a fault in it. Returns whether the row is good. */
+  check(place: Place, work: () => void, name?: string): boolean {
     try {
-      work(row)
+      work()
+      return true
     } catch (error) {
       if (!(error instanceof RowProblem || error instanceof ValueError)) throw error
-      if (problems.length === MAX_PROBLEMS) throw badSheet([...problems, 'More rows have problems.'].join('\n'))
-      problems.push(`Row ${(error as RowProblem).number ?? row.number}: ${error.message}`)
+      this.badRow(place, name ? `${error.message} (${name})` : error.message)
+      return false
     }
-  })
-  if (problems.length > 0) throw badSheet(problems.join('\n'))
+  }
+
+  refuseIfMany(rows: number): void {
+    const isFew = this.badRows <= FEW_ROWS || this.badRows * 100 <= rows * FEW_PERCENT
+    if (isFew && this.badRows < rows) return
+    const more = this.notes.length > PROBLEMS_SHOWN ? ['More rows have problems.'] : []
+    throw badSheet([...this.lines.slice(0, PROBLEMS_SHOWN), ...more].join('\n'))
+  }
 }

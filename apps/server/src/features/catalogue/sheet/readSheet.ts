@@ -1,86 +1,51 @@
-import {
-  CATEGORIES,
-  DEMANDS,
-  FORMS,
-  ITEM_KINDS,
-  nameKeyOf,
-  RARITIES,
-  wordsOf,
-  type Category,
-  type Demand,
-  type Form,
-  type ItemKind,
-  type FormValues,
-  type Rarity,
-} from '@pet-trade/core'
-import { itemNameSchema } from '@pet-trade/core/api/catalogueAdmin'
+import { FORMS, type Demand, type Form, type FormValues, type Rarity } from '@pet-trade/core'
 import { inTurns } from '#server/features/catalogue/inTurns'
+import {
+  isBlank,
+  isFormulaError,
+  readEstimates,
+  readName,
+  WORD_HINTS,
+  WORD_READERS,
+  type ItemClass,
+  type WordField,
+} from './cells'
+import { readColumns, type ValueColumn } from './columns'
+import type { TableRow } from './csv'
 import { dateReader } from './dates'
 import { numberReader } from './numbers'
-import { badSheet, checkRows, quoted, RowProblem } from './problems'
-import { readTable, type Column, type TableRow } from './table'
+import { badSheet, quoted, RowProblem, SetAside, type Place } from './problems'
+import { Questions } from './questions'
+import { readTables, widthCheck, type Table } from './table'
+import type { Field } from './titles'
 
 /** What a row says. A field that is undefined was left blank. */
-export interface SheetRow {
-  number: number
+export interface SheetRow extends Place, ItemClass {
   name: string
   nameKey: string
-  category?: Category
-  kind?: ItemKind
-  demand?: Demand
   /** Null where the sheet says `none`. */
   rarity?: Rarity | null
+  demand?: Demand
   at?: number
+  /** Its numbers under the titles that name a form. */
   values: FormValues
+  /** Its other numbers, whose form depends on whether it is a pet. */
+  loose?: [ValueColumn, number][]
+  /** What the row itself says of its form, in the letters of the codes. */
+  marks?: string
   /** Forms that an export marked as estimates. */
   estimates?: readonly Form[]
+  /** It has a fault, and is kept only so that its item does not count as missing from the sheet. */
+  isSetAside?: boolean
 }
 
 export interface Sheet {
   rows: SheetRow[]
+  /** How many rows it has, good and bad. */
+  size: number
   ignoredColumns: string[]
-}
-
-type Class = Pick<SheetRow, 'category' | 'kind'>
-
-const CATEGORY_WORDS = new Map<string, Class>([
-  ...CATEGORIES.map((category): [string, Class] => [category, { category }]),
-  ...ITEM_KINDS.map((kind): [string, Class] => [nameKeyOf(kind), { category: 'other', kind }]),
-  ['misc', { category: 'other' }],
-  ['potion', { category: 'food' }],
-])
-const RARITY_WORDS = new Map<string, Rarity | null>([
-  ...RARITIES.map((rarity) => [nameKeyOf(rarity), rarity] as const),
-  ['none', null],
-])
-const MEANS_BLANK = /^([-–—?]+|#?n\/?a|null|nan|tb[ad]|not listed)$/i
-/** The apostrophe that keeps a spreadsheet from running a name as a formula. */
-const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/
-
-const readName = (text: string): Pick<SheetRow, 'name' | 'nameKey'> => {
-  if (!text) throw new RowProblem('It has no name.')
-  const { data: name, error } = itemNameSchema.safeParse(text.replace(FORMULA_GUARD, '').replace(/[\u200b\ufeff]/g, ''))
-  if (error) throw new RowProblem(`${quoted(text)} cannot be a name. ${error.issues[0]!.message}`)
-  return { name, nameKey: nameKeyOf(name) }
-}
-
-const readCategory = (text: string): Class => {
-  const category = CATEGORY_WORDS.get(nameKeyOf(text).replace(/s$/, ''))
-  if (!category) throw new RowProblem(`${quoted(text)} is not a category. Use ${CATEGORIES.join(', ')}.`)
-  return category
-}
-
-const readRarity = (text: string): Rarity | null => {
-  const rarity = RARITY_WORDS.get(nameKeyOf(text))
-  if (rarity === undefined) throw new RowProblem(`${quoted(text)} is not a rarity. Use ${RARITIES.join(', ')} or none.`)
-  return rarity
-}
-
-const readDemand = (text: string): Demand | undefined => DEMANDS.find((demand) => demand === nameKeyOf(text))
-
-const readEstimates = (text: string): readonly Form[] => {
-  const words = wordsOf(text)
-  return FORMS.filter((form) => words.includes('all') || words.includes(form.toLowerCase()))
+  setAside: SetAside
+  questions: Questions
 }
 
 /** A history repeats the same few names, dates and numbers on thousands of rows. */
@@ -90,47 +55,84 @@ const remembering = <Result>(read: (text: string) => Result): ((text: string) =>
 }
 
 const optional = <Result>(read: (text: string) => Result): ((text: string) => Result | undefined) =>
-  remembering((text) => (text === '' || MEANS_BLANK.test(text) ? undefined : read(text.normalize('NFKC'))))
+  remembering((text) => (isBlank(text) ? undefined : read(text.normalize('NFKC'))))
 
-/** Reads every cell of a value sheet, or refuses it with the rows and causes. */
-export const readSheet = async (text: string): Promise<Sheet> => {
-  const table = await readTable(text)
-  if (table.rows.length === 0) throw badSheet('The sheet has no rows under its header.')
-  const cell = ({ cells }: TableRow, column: Column): string => cells[table.columns.get(column) ?? cells.length] ?? ''
-  const forms = FORMS.filter((form) => table.columns.has(form))
+const word = <Name extends WordField>(field: Name): ((text: string) => ReturnType<(typeof WORD_READERS)[Name]> | undefined) =>
+  optional((text) => {
+    const found = WORD_READERS[field](text) as ReturnType<(typeof WORD_READERS)[Name]>
+    if (found === undefined) throw new RowProblem(`${quoted(text)} is not ${WORD_HINTS[field]}.`)
+    return found
+  })
+
+const readRows = async (table: Table, sheet: Sheet): Promise<void> => {
+  const { setAside, questions } = sheet
+  const { fields, values: valueColumns, ignored } = readColumns(table, questions)
+  if (valueColumns.length === 0) {
+    const where = table.header.tab ? `The tab ${quoted(table.header.tab)}` : 'The sheet'
+    throw badSheet(`${where} has no column of values, such as ${FORMS.join(', ')}.`)
+  }
+  sheet.ignoredColumns.push(...ignored)
+  const cell = ({ cells }: TableRow, field: Field): string => cells[fields.get(field) ?? cells.length] ?? ''
 
   const [numberTexts, dateTexts] = [new Set<string>(), new Set<string>()]
   await inTurns(table.rows, (row) => {
     dateTexts.add(cell(row, 'date'))
-    for (const form of forms) numberTexts.add(cell(row, form))
+    for (const { index } of valueColumns) numberTexts.add(row.cells[index] ?? '')
   })
+  const checkWidth = widthCheck(table)
   const read = {
     name: remembering(readName),
-    category: optional(readCategory),
-    rarity: optional(readRarity),
-    demand: optional(readDemand),
-    date: optional(dateReader(dateTexts)),
-    number: optional(numberReader(numberTexts, table.delimiter)),
+    category: word('category'),
+    rarity: word('rarity'),
+    variant: word('variant'),
+    potions: word('potions'),
+    demand: optional(WORD_READERS.demand),
+    date: optional(dateReader(dateTexts, questions)),
+    number: optional(numberReader(numberTexts, table.delimiter, questions)),
     estimates: optional(readEstimates),
   }
 
-  const rows: SheetRow[] = []
-  await checkRows(table.rows, (row) => {
-    const values: FormValues = {}
-    for (const form of forms) {
-      const value = read.number(cell(row, form))
-      if (value !== undefined) values[form] = value
+  const fill = (row: SheetRow, source: TableRow): void => {
+    const leaveOut = (text: string, title: string): void =>
+      setAside.note(row, `${quoted(text)} under ${quoted(title)} is left out. (${row.name})`)
+    checkWidth(source)
+    Object.assign(row, read.category(cell(source, 'category')))
+    row.rarity = read.rarity(cell(source, 'rarity'))
+    row.at = read.date(cell(source, 'date'))
+    row.estimates = read.estimates(cell(source, 'estimates'))
+    // Where a sheet has a column for potions, a blank in it means none.
+    const potions = fields.has('potions') ? `P${read.potions(cell(source, 'potions')) ?? ''}` : ''
+    row.marks = (read.variant(cell(source, 'variant')) ?? '') + potions
+    row.demand = read.demand(cell(source, 'demand'))
+    if (!row.demand && !isBlank(cell(source, 'demand'))) leaveOut(cell(source, 'demand'), 'demand')
+    for (const column of valueColumns) {
+      const text = source.cells[column.index] ?? ''
+      const value = read.number(text)
+      if (value === undefined) {
+        if (isFormulaError(text)) leaveOut(text, column.title)
+      } else if (column.isPlain) (row.loose ??= []).push([column, value])
+      else row.values[column.form!] = value
     }
-    rows.push({
-      number: row.number,
-      ...read.name(cell(row, 'name')),
-      ...read.category(cell(row, 'category')),
-      demand: read.demand(cell(row, 'demand')),
-      rarity: read.rarity(cell(row, 'rarity')),
-      at: read.date(cell(row, 'date')),
-      values,
-      estimates: read.estimates(cell(row, 'estimates')),
+  }
+
+  await inTurns(table.rows, (source) => {
+    const { number, tab } = source
+    setAside.check(source, () => {
+      const row: SheetRow = { number, tab, ...read.name(cell(source, 'name')), values: {} }
+      row.isSetAside = !setAside.check(row, () => fill(row, source), row.name)
+      sheet.rows.push(row)
     })
+    if (!questions.areOpen) setAside.refuseIfMany(sheet.size)
   })
-  return { rows, ignoredColumns: table.ignoredColumns }
+}
+
+/** Reads every cell of a value sheet, setting bad rows aside, or refuses it with the cause. */
+export const readSheet = async (file: Buffer | string, answers?: Record<string, string>): Promise<Sheet> => {
+  const { tables, otherTabs } = await readTables(file)
+  const size = tables.reduce((sum, { rows }) => sum + rows.length, 0)
+  if (size === 0) throw badSheet('The sheet has no rows under its header.')
+  const ignoredColumns = otherTabs.map((tab) => `all of the tab ${quoted(tab)}`)
+  const sheet: Sheet = { rows: [], size, ignoredColumns, setAside: new SetAside(), questions: new Questions(answers) }
+  for (const table of tables) if (table.rows.length > 0) await readRows(table, sheet)
+  return sheet
 }
