@@ -66,12 +66,12 @@ const ring = (stroke, more = '') => `<circle r="41" fill="none" stroke="${stroke
 const arc = (hue) => ring(`hsl(${hue} 95% 60%)`, `stroke-dasharray="5 300" transform="rotate(${hue})"`)
 const RAINBOW = `<g stroke-width="7">${Array.from({ length: 72 }, (_, step) => arc(step * 5)).join('')}</g>`
 const HALOS = {
-  neon: `<circle r="42" fill="#4dff7c" opacity=".85" filter="url(#glow)"/>${ring('#d9ffe2', 'stroke-width="2"')}`,
+  neon: `<g filter="url(#glow)"><circle r="41" fill="#4dff7c" opacity=".25"/>${ring('#1fe85a', 'stroke-width="9"')}</g>${ring('#eafff0', 'stroke-width="2.5"')}`,
   mega: `<g filter="url(#glow)">${RAINBOW}</g>${RAINBOW}`,
 }
 
 const writeHalo = ([name, shapes]) => {
-  const glow = '<filter id="glow"><feGaussianBlur stdDeviation="3.5"/></filter>'
+  const glow = '<filter id="glow" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="3.5"/></filter>'
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100">${glow}${shapes}</svg>`
   return save(name, name, sharp(Buffer.from(svg)).resize(MAIN_SIDE), 100)
 }

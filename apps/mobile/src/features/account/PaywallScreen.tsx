@@ -13,6 +13,7 @@ import { goBack } from '@/lib/navigation'
 import { useMe } from '@/lib/session'
 import { toast } from '@/lib/toasts'
 import { billing } from './billing'
+import Intro from './components/Intro'
 import LegalLinks from './components/LegalLinks'
 import Offer from './components/Offer'
 import { planText } from './planText'
@@ -39,13 +40,8 @@ export default function PaywallScreen(): ReactElement {
 
   return (
     <Screen title={t('account.pro.title')}>
-      <Card className="border-tint-strong bg-tint gap-3 p-4">
-        <View>
-          <Text variant="display" role="heading" aria-level={2} className="text-brand">
-            {t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')}
-          </Text>
-          <Text variant="meta">{planText(me)}</Text>
-        </View>
+      <Intro icon="star" title={t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')} text={planText(me)} />
+      <Card className="gap-3 rounded-2xl p-4">
         {BENEFITS.map(([name, icon]) => (
           <View key={name} className="flex-row items-center gap-3">
             <Icon name={icon} color="brand" />
@@ -56,7 +52,7 @@ export default function PaywallScreen(): ReactElement {
       {me?.isPro ? <Button label={t('common.done')} onPress={goBack} /> : <Offer />}
       <View>
         <Button
-          variant="soft"
+          variant="secondary"
           size="sm"
           label={t('account.pro.restore')}
           isBusy={restoring.isPending}

@@ -48,7 +48,7 @@ function PlaceRow({ name }: { name: keyof typeof PLACES }): ReactElement {
 function GuestCard({ hasSession }: { hasSession: boolean }): ReactElement {
   const { t } = useTranslation()
   return (
-    <Card className="gap-3 p-4">
+    <Card className="gap-3 rounded-2xl p-4">
       <Intro
         icon="person-outline"
         title={t(hasSession ? 'account.profile.unfinished' : 'account.profile.guest')}
@@ -80,13 +80,13 @@ export default function ProfileScreen(): ReactElement {
       ) : (
         <GuestCard hasSession={me !== null} />
       )}
+      <MenuCard>
+        <PlanRow />
+      </MenuCard>
       <MenuCard title={t('account.hub.tools')}>
         {TOOLS.map((name) => (
           <PlaceRow key={name} name={name} />
         ))}
-      </MenuCard>
-      <MenuCard title={t('account.hub.account')}>
-        <PlanRow />
         {me?.role === 'moderator' && <PlaceRow name="Moderation" />}
       </MenuCard>
     </Screen>

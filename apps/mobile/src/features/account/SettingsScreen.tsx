@@ -1,9 +1,9 @@
 import Constants from 'expo-constants'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/Button'
+import MenuCard from '@/components/MenuCard'
+import MenuRow from '@/components/MenuRow'
 import Screen from '@/components/Screen'
-import Section from '@/components/Section'
 import Text from '@/components/Text'
 import { openSignIn } from '@/lib/gates'
 import { useMe } from '@/lib/session'
@@ -18,24 +18,26 @@ export default function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('account.settings.title')}>
       {me && <NotificationsSection userId={me.id} />}
-      <Section title={t('account.settings.subscription')}>
+      <MenuCard title={t('account.settings.subscription')}>
         <PlanRow />
-      </Section>
+      </MenuCard>
       {me ? (
         <AccountSection me={me} />
       ) : (
-        <Section title={t('account.settings.account')}>
-          <Button label={t('common.signIn')} onPress={() => openSignIn()} />
-        </Section>
+        <MenuCard title={t('account.settings.account')}>
+          <MenuRow icon="log-in-outline" label={t('common.signIn')} onPress={() => openSignIn()} />
+        </MenuCard>
       )}
-      <Section title={t('account.settings.about')}>
+      <MenuCard title={t('account.settings.about')}>
         <Text variant="meta">{t('common.notAffiliated')}</Text>
-        <Text variant="meta">{t('account.settings.credits')}</Text>
-        <LegalLinks />
-        <Text variant="caption" className="text-center">
+        <Text variant="caption" className="py-2">
+          {t('account.settings.credits')}
+        </Text>
+        <Text variant="caption" className="pb-2">
           {t('account.settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
-      </Section>
+      </MenuCard>
+      <LegalLinks />
     </Screen>
   )
 }

@@ -16,13 +16,13 @@ export default function AdSlot(): ReactElement | null {
       role="button"
       aria-label={`${t('account.ad.mark')}: ${t('account.ad.text')}`}
       onPress={() => goTo('Paywall')}
-      className="border-tint-strong bg-tint h-[44px] border-t"
+      className="border-tint-strong bg-tint h-11 border-t"
     >
-      <View className="max-w-page w-full flex-1 flex-row items-center gap-[8px] self-center px-[16px]">
+      <View className="max-w-page w-full flex-1 flex-row items-center gap-2 self-center px-4">
         <Text
           variant="label"
           allowFontScaling={false}
-          className="border-brand text-brand rounded-sm border px-[4px] text-[11px] leading-[16px]"
+          className="border-brand text-brand rounded-sm border px-1 text-[11px] leading-[16px]"
         >
           {t('account.ad.mark')}
         </Text>

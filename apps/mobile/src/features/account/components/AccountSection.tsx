@@ -2,9 +2,9 @@ import type { Me } from '@pet-trade/core/api/users'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/Button'
+import MenuCard from '@/components/MenuCard'
 import MenuRow from '@/components/MenuRow'
-import Section from '@/components/Section'
+import Spinner from '@/components/Spinner'
 import Text from '@/components/Text'
 import { deleteAccount } from '@/features/account/api'
 import { forgetPlayer, signOut } from '@/features/account/leaving'
@@ -31,18 +31,15 @@ export default function AccountSection({ me }: { me: Me }): ReactElement {
   }
 
   return (
-    <Section title={t('account')}>
+    <MenuCard title={t('account')}>
       <Text variant="meta">{t('signedInAs', { email: me.email })}</Text>
       <MenuRow icon="ban-outline" label={t('blocked')} onPress={() => goTo('BlockedPlayers')} />
-      <Button variant="secondary" size="sm" icon="log-out-outline" label={t('signOut')} onPress={askToSignOut} />
-      <Button
-        variant="danger"
-        size="sm"
-        icon="trash-outline"
-        label={t('delete')}
-        isBusy={deleting.isPending}
-        onPress={askToDelete}
-      />
-    </Section>
+      <MenuRow icon="log-out-outline" label={t('signOut')} onPress={askToSignOut} />
+      {deleting.isPending ? (
+        <Spinner />
+      ) : (
+        <MenuRow isDestructive icon="trash-outline" label={t('delete')} onPress={askToDelete} />
+      )}
+    </MenuCard>
   )
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, Platform, View } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import Button from '@/components/Button'
+import MenuCard from '@/components/MenuCard'
+import MenuRow from '@/components/MenuRow'
 import Notice from '@/components/Notice'
-import Section from '@/components/Section'
 import SwitchRow from '@/components/SwitchRow'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway, usePushPermission } from '@/lib/platform/pushGateway'
@@ -20,28 +21,28 @@ export default function NotificationsSection({ userId }: { userId: string }): Re
   }
 
   return (
-    <Section title={t('account.settings.notifications')}>
-      <View>
-        {NOTIFICATION_KINDS.map((kind) => (
-          <SwitchRow
-            key={kind}
-            label={t(`account.settings.kinds.${kind}`)}
-            isOn={settings[kind]}
-            onChange={(isOn) => change(kind, isOn)}
-          />
-        ))}
-      </View>
+    <MenuCard title={t('account.settings.notifications')}>
+      {NOTIFICATION_KINDS.map((kind) => (
+        <SwitchRow
+          key={kind}
+          label={t(`account.settings.kinds.${kind}`)}
+          isOn={settings[kind]}
+          onChange={(isOn) => change(kind, isOn)}
+        />
+      ))}
       {permission === 'askable' && (
-        <Button variant="soft" size="sm" label={t('account.settings.allow')} onPress={() => pushGateway.register(userId)} />
+        <MenuRow icon="notifications-outline" label={t('account.settings.allow')} onPress={() => pushGateway.register(userId)} />
       )}
-      {permission === 'unsupported' && <Notice icon="notifications-off-outline" message={t('account.settings.unsupported')} />}
+      {permission === 'unsupported' && (
+        <Notice className="my-2" icon="notifications-off-outline" message={t('account.settings.unsupported')} />
+      )}
       {permission === 'denied' && (
-        <Notice tone="warn" icon="notifications-off-outline" message={t('account.settings.notAllowed')}>
+        <Notice className="my-2" tone="warn" icon="notifications-off-outline" message={t('account.settings.notAllowed')}>
           {Platform.OS !== 'web' && (
             <Button variant="secondary" size="sm" label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
           )}
         </Notice>
       )}
-    </Section>
+    </MenuCard>
   )
 }

@@ -27,7 +27,7 @@ export default function HourHeatmap({ posts }: Pick<Activity, 'posts'>): ReactEl
   const cells = days.flatMap((hours, day) => hours.map((count, hour) => ({ day, hour, count })))
   const total = cells.reduce((sum, { count }) => sum + count, 0)
   const peak = cells.reduce((best, cell) => (cell.count > best.count ? cell : best))
-  const label = { fill: muted, fontSize: 11, fontFamily: 'sans-serif' }
+  const label = { fill: muted, fontSize: 12, fontFamily: 'Pretendard' }
 
   return (
     <Panel

@@ -20,7 +20,7 @@ export default function Panel({ title, period, lack, children }: PanelProps): Re
       {lack ? (
         <Notice tone="neutral" icon="hourglass-outline" message={`${t('analytics.tooLittle')} ${lack}`} />
       ) : (
-        <Card className="gap-2">{children}</Card>
+        <Card className="gap-3">{children}</Card>
       )}
     </Section>
   )

@@ -10,8 +10,8 @@ export default function Ranking({ title, ranking }: { title: string; ranking: En
   return (
     <Panel title={title} period={t('analytics.lastDay')} lack={ranking.length === 0 && t('analytics.noActivity')}>
       {ranking.map(({ itemId, count }) => (
-        <ItemLink key={itemId} itemId={itemId}>
-          <Text variant="figure" className="text-base">
+        <ItemLink key={itemId} itemId={itemId} share={count / ranking[0]!.count}>
+          <Text variant="figure" className="min-w-18 text-right text-base">
             {t('analytics.times', { count })}
           </Text>
         </ItemLink>
