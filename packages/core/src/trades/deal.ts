@@ -16,6 +16,9 @@ interface Posted extends TradeSides {
 
 export const isUnderWay = (status: TradeStatus): boolean => status === 'open' || status === 'pending'
 
+/** Such a post has no verdict. Its offers do. */
+export const isTakingOffers = ({ get, agreed }: Posted): boolean => get.length === 0 && !agreed
+
 /**
  * What a viewer gives and gets: the agreed items once there is a deal, and until then the posted ones. The first release lost
  * the agreed items with the partner's account, so a completed trade may have none.

@@ -1,44 +1,75 @@
-import { appraise, displayValue, lineKeyOf, type Side, type TradeSides } from '@pet-trade/core'
+import { appraise, SIDES, type Appraisal, type TradeLine, type TradeSides } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
-import { linesText, useCatalogue } from '@/features/items'
+import { useCatalogue, valueText } from '@/features/items'
 import LineTile from './LineTile'
+import { sideText } from './sideText'
+import StatusBadge, { type Status } from './StatusBadge'
 
-/** Both sides of a trade at a glance, for whoever gives `sides.give`. */
-export default function SidesSummary({ sides }: { sides: TradeSides }): ReactElement {
-  const { t } = useTranslation()
-  const catalogue = useCatalogue()
-  const appraisal = appraise(sides, catalogue)
-
-  const column = (side: Side): ReactElement => (
-    <View className="flex-1 gap-1.5">
-      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-        <Text variant="caption">{t(`trade.sides.${side}`)}</Text>
-        <Text variant="figure" className="text-base">
-          {sides[side].some((line) => appraisal.unlisted.includes(line)) ? t('item.notListed') : displayValue(appraisal[side])}
-        </Text>
-      </View>
-      <View className="flex-row flex-wrap gap-x-1 gap-y-2">
-        {sides[side].map((line, index) => (
-          <LineTile key={`${index}:${lineKeyOf(line)}`} line={line} size={44} />
-        ))}
-      </View>
-      <Text variant="caption" numberOfLines={2} className="text-ink">
-        {linesText(sides[side], catalogue)}
-      </Text>
+function Tiles({ lines }: { lines: TradeLine[] }): ReactElement {
+  return (
+    <View className="bg-page flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 rounded-lg px-1 py-2.5">
+      {lines.map((line, slot) => (
+        <LineTile key={slot} line={line} size={lines.length > 2 ? 44 : 56} />
+      ))}
+      {lines.length === 0 && (
+        <View className="border-line-strong size-14 items-center justify-center rounded-xl border border-dashed">
+          <Icon name="help" size={24} color="subtle" />
+        </View>
+      )}
     </View>
   )
+}
+
+interface SidesSummaryProps {
+  sides: TradeSides
+  /** In place of today's values. */
+  appraisal?: Appraisal
+  /** How it ended, shown on a scrim over the pictures. */
+  finished?: Status
+}
+
+/** Both sides of a trade at a glance, for whoever gives `sides.give`. */
+export default function SidesSummary({ sides, appraisal, finished }: SidesSummaryProps): ReactElement {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const totals = appraisal ?? appraise(sides, catalogue)
 
   return (
-    <View className="flex-row gap-1.5">
-      {column('give')}
-      <View className="pt-10">
-        <Icon name="swap-horizontal" size={18} color="subtle" />
+    <View className="gap-1.5">
+      <View className="flex-row gap-2">
+        <Tiles lines={sides.give} />
+        <Tiles lines={sides.get} />
+        <View className={`absolute inset-0 items-center justify-center rounded-lg ${finished ? 'bg-backdrop' : ''}`}>
+          {finished ? (
+            <StatusBadge status={finished} />
+          ) : (
+            <View className="bg-surface rounded-full p-1">
+              <Icon name="swap-horizontal" size={14} color="brand" />
+            </View>
+          )}
+        </View>
       </View>
-      {column('get')}
+      <View className="flex-row gap-2">
+        {SIDES.map((side) => (
+          <View key={side} className="flex-1 px-1">
+            <View className="min-h-6 flex-row flex-wrap items-center gap-x-1.5">
+              <Text variant="caption">{t(`trade.sides.${side}`)}</Text>
+              {(sides[side].length > 0 || totals[side] > 0) && (
+                <Text variant="figure" className="text-base">
+                  {valueText(sides[side].some((line) => totals.unlisted.includes(line)) ? undefined : totals[side])}
+                </Text>
+              )}
+            </View>
+            <Text variant="meta" numberOfLines={2} className="text-ink">
+              {sideText(sides[side], catalogue, finished)}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   )
 }

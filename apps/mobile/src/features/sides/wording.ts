@@ -2,6 +2,9 @@ export const trade = {
   sides: { give: 'You give', get: 'You get' },
   verdicts: { win: 'Win', fair: 'Fair', lose: 'Lose' },
   noVerdict: 'No verdict',
+  takingOffers: 'Taking offers',
+  anyOffer: 'Any offer',
+  notKept: 'Items no longer known',
   statuses: {
     open: 'Open',
     pending: 'Pending',
@@ -11,6 +14,7 @@ export const trade = {
     accepted: 'Accepted',
     declined: 'Declined',
     withdrawn: 'Withdrawn',
+    calledOff: 'Called off',
   },
   side: {
     add: 'Add to {{side}}',

@@ -36,8 +36,13 @@ function OfferEditor({ trade, items, onChange }: OfferEditorProps): ReactElement
   const catalogue = useCatalogue()
   return (
     <>
-      <Notice message={t('trades.offer.wanted', { name: trade.owner.displayName, items: linesText(trade.get, catalogue) })}>
-        {items.length === 0 && (
+      <Notice
+        message={t(trade.get.length > 0 ? 'trades.offer.wanted' : 'trades.offer.anything', {
+          name: trade.owner.displayName,
+          items: linesText(trade.get, catalogue),
+        })}
+      >
+        {items.length === 0 && trade.get.length > 0 && (
           <Button variant="secondary" size="sm" label={t('trades.offer.useWanted')} onPress={() => onChange(trade.get)} />
         )}
       </Notice>

@@ -1,10 +1,10 @@
+import { isUnderWay } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Badge from '@/components/Badge'
 import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
-import { BoostPanel, useIsBoosted, useTradeOpened } from '@/features/boosts'
+import { BoostedBadge, BoostPanel, useIsBoosted, useTradeOpened } from '@/features/boosts'
 import { ReportSheet } from '@/features/reporting'
 import { PlayerWarning } from '@/features/scams'
 import { StatusBadge } from '@/features/sides'
@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/lib/navigation'
 import { useMe } from '@/lib/session'
 import EndButton from './components/EndButton'
 import HeaderActions from './components/HeaderActions'
-import MainActions, { hasMainActions } from './components/MainActions'
+import MainActions from './components/MainActions'
 import NextStep from './components/NextStep'
 import NoTrade from './components/NoTrade'
 import Offers from './components/Offers'
@@ -23,26 +23,27 @@ import { viewpointOf, type Viewpoint } from './viewpoint'
 
 function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolean }): ReactElement {
   const { t } = useTranslation()
-  const { trade, isOwner } = view
+  const { trade, isOwner, contact } = view
   const isBoosted = useIsBoosted(trade)
-  const boostPanel = isOwner && <BoostPanel trade={trade} isJustPosted={isJustPosted} />
+  const invitesBoost = isJustPosted && !isBoosted && trade.offerCount === 0
+  const boostPanel = isOwner && <BoostPanel key="boost" trade={trade} isJustPosted={invitesBoost} />
   return (
     <>
       <OfflineNotice message={t('trades.detail.offline')} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <PlayerLink user={trade.owner} since={trade.createdAt} />
         <View testID="trade-status" className="flex-row flex-wrap gap-1">
-          {isBoosted && <Badge tone="boost" icon="rocket" label={t('boosts.boosted')} />}
+          {isBoosted && <BoostedBadge />}
           <StatusBadge status={trade.status} />
         </View>
       </View>
-      {!isOwner && <PlayerWarning userId={trade.owner.id} />}
-      {isJustPosted && boostPanel}
+      {contact && <PlayerWarning userId={contact.id} />}
+      {invitesBoost && boostPanel}
       <NextStep view={view} />
       <Terms view={view} />
-      {!isJustPosted && boostPanel}
       <Offers view={view} />
-      {isOwner && (trade.status === 'open' || trade.status === 'pending') && <EndButton tradeId={trade.id} ending="close" />}
+      {!invitesBoost && boostPanel}
+      {isOwner && isUnderWay(trade.status) && <EndButton tradeId={trade.id} ending="close" />}
     </>
   )
 }
@@ -58,8 +59,12 @@ export default function TradeDetailScreen({ route: { params } }: ScreenProps<'Tr
   return (
     <Screen
       title={t('trades.detail.title')}
-      actions={view && view.trade.status !== 'hidden' && <HeaderActions view={view} onReport={() => setIsReporting(true)} />}
-      footer={view && hasMainActions(view) && <MainActions view={view} />}
+      actions={
+        view &&
+        (view.isOwner || view.contact) &&
+        trade.status !== 'hidden' && <HeaderActions view={view} onReport={() => setIsReporting(true)} />
+      }
+      footer={view?.contact && trade?.status !== 'hidden' && <MainActions view={view} contact={view.contact} />}
     >
       {view ? <Details key={params.tradeId} view={view} isJustPosted={params.just === 'posted'} /> : <NoTrade {...loading} />}
       {isReporting && <ReportSheet kind="trade" targetId={params.tradeId} onClose={() => setIsReporting(false)} />}

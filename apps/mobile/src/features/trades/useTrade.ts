@@ -2,6 +2,7 @@ import type { TradeDetail } from '@pet-trade/core/api/trades'
 import { useQuery } from '@tanstack/react-query'
 import type { QueryStatus } from '@/components/QueryState'
 import { ApiError } from '@/lib/api/errors'
+import { useRefetchOn } from '@/lib/api/watch'
 import { tradeQuery } from './api'
 
 export interface LoadedTrade {
@@ -14,6 +15,8 @@ export interface LoadedTrade {
 
 export const useTrade = (tradeId: string): LoadedTrade => {
   const query = useQuery(tradeQuery(tradeId))
+  useRefetchOn(query.data ? `trade:${query.data.id}` : null, query.refetch)
+  useRefetchOn(query.data ? `player:${query.data.owner.id}` : null, query.refetch)
   const isGone = query.error instanceof ApiError && [400, 404].includes(query.error.status)
   return { trade: isGone ? undefined : query.data, isGone, query }
 }

@@ -1,5 +1,6 @@
 import type { TradeLine } from '@pet-trade/core'
 import { useMutation } from '@tanstack/react-query'
+import { askToAnnounce } from '@/features/inbox'
 import { refresh } from '@/lib/api/queries'
 import { confirm, type Question } from '@/lib/confirm'
 import { useIsOffline } from '@/lib/connection'
@@ -33,4 +34,5 @@ export const useTradeAction = ({ send, done, question }: TradeAction): ActionCon
   return { onPress, isBusy: isPending, disabled: useIsOffline() }
 }
 
-export const sendOffer = (tradeId: string, items: TradeLine[]): Promise<unknown> => makeOffer(tradeId, { items })
+export const sendOffer = (tradeId: string, items: TradeLine[]): Promise<unknown> =>
+  makeOffer(tradeId, { items }).then(askToAnnounce)

@@ -8,6 +8,7 @@ import { conversationQuery } from '@/features/chat/api'
 import { queueMessage, useOutbox, type Content } from '@/features/chat/outbox'
 import { PlayerWarning } from '@/features/scams'
 import { ApiError } from '@/lib/api/errors'
+import { useRefetchOn } from '@/lib/api/watch'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
 import { currentMe } from '@/lib/session'
@@ -30,6 +31,7 @@ export default function OpenThread({ conversationId }: { conversationId: string 
   const { t } = useTranslation()
   const query = useQuery(conversationQuery(conversationId))
   const conversation = query.data
+  useRefetchOn(conversation?.peer ? `player:${conversation.peer.id}` : null, query.refetch)
   const queuedName = useOutbox(({ unsent }) => unsent.find((entry) => entry.conversationId === conversationId)?.peerName)
   const peerName = conversation ? (conversation.peer?.displayName ?? t('chat.deletedUser')) : (queuedName ?? t('chat.title'))
 

@@ -1,26 +1,30 @@
-import { appraise, type Side } from '@pet-trade/core'
+import { appraisalFor, sidesFor, type Side } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
-import { linesText, useCatalogue } from '@/features/items'
-import { LineTile, sidesFor, StatusBadge, VerdictBadge } from '@/features/sides'
+import { useCatalogue } from '@/features/items'
+import { LineTile, sideText, StatusBadge, TradeVerdict } from '@/features/sides'
+import { useLiveTrade } from '@/features/trades'
 import { goTo } from '@/lib/navigation'
 import { useMe } from '@/lib/session'
 
 /** The trade under discussion, slim enough to leave room for messages above a keyboard. */
-export default function PinnedTrade({ trade }: { trade: TradeSummary }): ReactElement {
+export default function PinnedTrade({ trade: pinned }: { trade: TradeSummary }): ReactElement | null {
   const { t } = useTranslation()
   const catalogue = useCatalogue()
-  const sides = sidesFor(trade, useMe()?.id)
+  const myId = useMe()?.id
+  const trade = useLiveTrade(pinned)
+  if (!trade) return null
+  const sides = sidesFor(trade, myId)
 
   const sideLine = (side: Side): ReactElement => (
     <Text variant="meta" numberOfLines={1}>
       {`${t(`trade.sides.${side}`)} `}
       <Text variant="label" className="web:whitespace-nowrap">
-        {linesText(sides[side], catalogue)}
+        {sideText(sides[side], catalogue, trade.status)}
       </Text>
     </Text>
   )
@@ -37,7 +41,7 @@ export default function PinnedTrade({ trade }: { trade: TradeSummary }): ReactEl
         {sideLine('get')}
       </View>
       {trade.status === 'open' ? (
-        <VerdictBadge verdict={appraise(sides, catalogue).verdict} />
+        <TradeVerdict trade={trade} verdict={appraisalFor(trade, myId, catalogue).verdict} />
       ) : (
         <StatusBadge status={trade.status} />
       )}

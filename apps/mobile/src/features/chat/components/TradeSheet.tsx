@@ -1,3 +1,4 @@
+import { sidesFor } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
@@ -8,7 +9,7 @@ import QueryList from '@/components/QueryList'
 import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
 import { sendableTradesQuery } from '@/features/chat/api'
-import { sidesFor, SidesSummary } from '@/features/sides'
+import { SidesSummary } from '@/features/sides'
 import { useMe } from '@/lib/session'
 
 interface TradeSheetProps {

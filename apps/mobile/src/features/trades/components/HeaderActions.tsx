@@ -1,7 +1,9 @@
+import { isTakingOffers, sidesFor } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import IconButton from '@/components/IconButton'
 import { currentCatalogue, linesText } from '@/features/items'
+import { sideText } from '@/features/sides'
 import { setTradeSaved } from '@/features/trades/api'
 import { useTradeAction } from '@/features/trades/useTradeAction'
 import type { Viewpoint } from '@/features/trades/viewpoint'
@@ -23,10 +25,10 @@ export default function HeaderActions({
   })
   const share = (): Promise<void> =>
     shareText(
-      t('trades.detail.shareText', {
+      t(isTakingOffers(trade) ? 'trades.detail.shareOffers' : 'trades.detail.shareText', {
         name: trade.owner.displayName,
         give: linesText(trade.give, currentCatalogue()),
-        get: linesText(trade.get, currentCatalogue()),
+        get: sideText(sidesFor(trade, trade.owner.id).get, currentCatalogue(), trade.status),
         link: urlOf(`/trades/${trade.id}`),
       })
     )

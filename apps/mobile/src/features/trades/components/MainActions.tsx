@@ -1,3 +1,4 @@
+import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,15 +9,18 @@ import { goTo } from '@/lib/navigation'
 import ChatButton from './ChatButton'
 import EndButton from './EndButton'
 
-export const hasMainActions = ({ trade, isOwner, partner }: Viewpoint): boolean =>
-  trade.status !== 'hidden' && (!isOwner || partner !== undefined)
-
-export default function MainActions({ view: { trade, isOwner, partner } }: { view: Viewpoint }): ReactElement {
+export default function MainActions({
+  view: { trade, isOwner },
+  contact,
+}: {
+  view: Viewpoint
+  contact: UserSummary
+}): ReactElement {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
   return (
     <View className="flex-row flex-wrap gap-2">
-      <ChatButton user={partner ?? trade.owner} tradeId={trade.id} />
+      <ChatButton user={contact} tradeId={trade.id} />
       {isOwner && trade.status === 'pending' && <EndButton tradeId={trade.id} ending="complete" />}
       {!isOwner && trade.status === 'open' && (
         <Button

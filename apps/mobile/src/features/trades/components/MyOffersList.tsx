@@ -1,39 +1,25 @@
-import { appraise } from '@pet-trade/core'
 import type { MyOffer } from '@pet-trade/core/api/trades'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
 import QueryList from '@/components/QueryList'
-import Text from '@/components/Text'
-import { useCatalogue } from '@/features/items'
-import { UserLine } from '@/features/players'
-import { SidesSummary, StatusBadge, VerdictBadge } from '@/features/sides'
+import { TradeFace } from '@/features/sides'
 import { myOffersQuery } from '@/features/trades/api'
-import { useTimeAgo } from '@/lib/dates'
+import { withOffer } from '@/features/trades/viewpoint'
 import { goTo } from '@/lib/navigation'
 
-function MyOfferCard({ offer: { items, status, createdAt, trade } }: { offer: MyOffer }): ReactElement {
-  const { t } = useTranslation()
-  const timeAgo = useTimeAgo()
-  const sides = { give: items, get: trade.give }
-  const { verdict } = appraise(sides, useCatalogue())
-  const isLive = status === 'pending' || (status === 'accepted' && trade.status === 'pending')
-
+function MyOfferCard({ offer: { items, status, isCalledOff, createdAt, trade } }: { offer: MyOffer }): ReactElement {
+  const asOffered = { ...withOffer(trade, items), status: status === 'pending' ? 'open' : 'closed' } as const
+  const shown = status === 'accepted' ? trade : asOffered
   return (
-    <Card testID="my-offer" onPress={() => goTo('TradeDetail', { tradeId: trade.id })} className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <UserLine user={trade.owner} detail={timeAgo(createdAt)} />
-        <View className="flex-row flex-wrap gap-1">
-          {isLive && <VerdictBadge verdict={verdict} />}
-          <StatusBadge status={status === 'accepted' && !isLive ? trade.status : status} />
-        </View>
-      </View>
-      <SidesSummary sides={sides} />
-      {status === 'accepted' && isLive && <Text variant="meta">{t('trades.myOffers.accepted')}</Text>}
-    </Card>
+    <TradeFace
+      testID="my-offer"
+      trade={{ ...shown, createdAt, note: null }}
+      viewerId={undefined}
+      status={isCalledOff ? 'calledOff' : shown.status === 'completed' ? 'completed' : status}
+      onPress={() => goTo('TradeDetail', { tradeId: trade.id })}
+    />
   )
 }
 

@@ -1,4 +1,4 @@
-import { appraise } from '@pet-trade/core'
+import { appraisalFor, DAY_MS, MINUTE_MS } from '@pet-trade/core'
 import type { TradeOffer } from '@pet-trade/core/api/trades'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,8 +9,10 @@ import { linesText, useCatalogue, valueText } from '@/features/items'
 import { PlayerWarning } from '@/features/scams'
 import { StatusBadge, VerdictBadge } from '@/features/sides'
 import { answerOffer } from '@/features/trades/api'
-import { sidesOfOffer, type Viewpoint } from '@/features/trades/viewpoint'
+import { withOffer, type Viewpoint } from '@/features/trades/viewpoint'
 import { cn } from '@/lib/cn'
+import { dayAndClockText } from '@/lib/dates'
+import { useNow } from '@/lib/hooks/useNow'
 import ActionButton from './ActionButton'
 import ChatButton from './ChatButton'
 import ItemRows from './ItemRows'
@@ -24,6 +26,7 @@ interface OfferCardProps {
 function Answers({ offer, view: { trade, viewerId, isOwner } }: OfferCardProps): ReactElement | null {
   const { t } = useTranslation()
   const catalogue = useCatalogue()
+  const closesSoon = Date.parse(trade.closesAt) - useNow(MINUTE_MS) < DAY_MS
   const button = (answer: 'accept' | 'decline' | 'withdraw') =>
     ({
       size: 'sm',
@@ -35,7 +38,8 @@ function Answers({ offer, view: { trade, viewerId, isOwner } }: OfferCardProps):
 
   if (offer.from.id === viewerId) return <ActionButton {...button('withdraw')} variant="secondary" />
   if (!isOwner) return null
-  const message = t('trades.accept.message', { give: linesText(trade.give, catalogue), get: linesText(offer.items, catalogue) })
+  const terms = t('trades.accept.message', { give: linesText(trade.give, catalogue), get: linesText(offer.items, catalogue) })
+  const message = closesSoon ? `${terms}\n\n${t('trades.accept.soon', { time: dayAndClockText(trade.closesAt) })}` : terms
   return (
     <View className="flex-row flex-wrap gap-2">
       <ChatButton user={offer.from} tradeId={trade.id} size="sm" />
@@ -52,7 +56,7 @@ function Answers({ offer, view: { trade, viewerId, isOwner } }: OfferCardProps):
 export default function OfferCard({ offer, view }: OfferCardProps): ReactElement {
   const { t } = useTranslation()
   const { trade, viewerId, isOwner } = view
-  const { give, get, verdict } = appraise(sidesOfOffer(trade, offer, viewerId), useCatalogue())
+  const { give, get, verdict } = appraisalFor(withOffer(trade, offer.items), viewerId, useCatalogue())
   const isWaiting = offer.status === 'pending'
   const isMine = offer.from.id === viewerId
   const totals = { give: valueText(give), get: valueText(get) }
@@ -61,7 +65,7 @@ export default function OfferCard({ offer, view }: OfferCardProps): ReactElement
     <Card testID="offer" className={cn('gap-2', !isWaiting && offer !== view.deal && 'bg-sunken')}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <PlayerLink user={offer.from} since={offer.createdAt} />
-        <StatusBadge status={offer.status} />
+        <StatusBadge status={offer.isCalledOff ? 'calledOff' : offer.status} />
       </View>
       {isWaiting && !isMine && <PlayerWarning userId={offer.from.id} />}
       <ItemRows lines={offer.items} hasValues={isWaiting} />

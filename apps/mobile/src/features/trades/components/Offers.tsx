@@ -8,16 +8,16 @@ import OfferCard from './OfferCard'
 
 const OFFERS_AT_A_TIME = 5
 
-export default function Offers({ view }: { view: Viewpoint }): ReactElement {
+export default function Offers({ view }: { view: Viewpoint }): ReactElement | null {
   const { t } = useTranslation()
   const [shown, setShown] = useState(OFFERS_AT_A_TIME)
   const { offers, offerCount: total, status } = view.trade
 
   if (total === 0) {
-    const hint = status !== 'open' ? 'noneEver' : view.isOwner ? 'noneYours' : 'none'
+    if (status !== 'open') return null
     return (
       <Section title={t('trades.offers.title')}>
-        <Text variant="meta">{t(`trades.offers.${hint}`)}</Text>
+        <Text variant="meta">{t(view.isOwner ? 'trades.offers.noneYours' : 'trades.offers.none')}</Text>
       </Section>
     )
   }

@@ -1,3 +1,4 @@
+import { DELETED_PLAYER_ID } from '@pet-trade/core'
 import type { UserSummary } from '@pet-trade/core/api/users'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,6 +10,7 @@ import { goTo } from '@/lib/navigation'
 export default function PlayerLink({ user, since }: { user: UserSummary; since: string }): ReactElement {
   const { t } = useTranslation()
   const timeAgo = useTimeAgo()
+  if (user.id === DELETED_PLAYER_ID) return <UserLine user={user} detail={timeAgo(since)} />
   return (
     <Pressable
       role="button"

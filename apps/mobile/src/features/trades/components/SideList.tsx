@@ -1,5 +1,6 @@
 import { appraise, type TradeLine } from '@pet-trade/core'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import Card from '@/components/Card'
 import Section from '@/components/Section'
 import Text from '@/components/Text'
@@ -10,16 +11,21 @@ interface SideListProps {
   title: string
   lines: TradeLine[]
   /** The total when the trade was completed. Today's values are then left out, as they may not add up to it. */
-  keptTotal?: number
+  kept?: { total: number | undefined }
 }
 
-export default function SideList({ title, lines, keptTotal }: SideListProps): ReactElement {
+export default function SideList({ title, lines, kept }: SideListProps): ReactElement {
+  const { t } = useTranslation()
   const { give, unlisted } = appraise({ give: lines, get: [] }, useCatalogue())
-  const total = keptTotal ?? (unlisted.length > 0 ? undefined : give)
+  const total = kept ? kept.total : unlisted.length > 0 ? undefined : give
   return (
     <Card role="group" aria-label={title}>
-      <Section title={title} aside={<Text variant="figure">{valueText(total)}</Text>}>
-        <ItemRows lines={lines} hasValues={keptTotal === undefined} />
+      <Section title={title} aside={total !== 0 && <Text variant="figure">{valueText(total)}</Text>}>
+        {lines.length > 0 ? (
+          <ItemRows lines={lines} hasValues={!kept} />
+        ) : (
+          <Text variant="meta">{t(kept ? 'trade.notKept' : 'trade.anyOffer')}</Text>
+        )}
       </Section>
     </Card>
   )

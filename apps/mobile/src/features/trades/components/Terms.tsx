@@ -1,4 +1,4 @@
-import { appraise, itemsKeyOf, SIDES, verdictOf } from '@pet-trade/core'
+import { appraisalFor, itemsKeyOf, SIDES, sidesFor } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -21,7 +21,7 @@ function AcceptAsPosted({ view: { trade, viewerId } }: { view: Viewpoint }): Rea
   const isSent = trade.offers.some(
     ({ from, status, items }) => from.id === viewerId && status === 'pending' && itemsKeyOf(items) === itemsKeyOf(trade.get)
   )
-  if (isSent) return null
+  if (isSent || trade.get.length === 0) return null
 
   const terms = { give: linesText(trade.get, catalogue), get: linesText(trade.give, catalogue), name: trade.owner.displayName }
   return (
@@ -45,8 +45,10 @@ function AcceptAsPosted({ view: { trade, viewerId } }: { view: Viewpoint }): Rea
 /** What changes hands, from the viewer's side, with the verdict and the owner's note. */
 export default function Terms({ view }: { view: Viewpoint }): ReactElement {
   const { t } = useTranslation()
-  const { trade, sides, keptTotals: kept, isOwner } = view
-  const today = appraise(sides, useCatalogue())
+  const { trade, viewerId, isOwner } = view
+  const sides = sidesFor(trade, viewerId)
+  const appraisal = appraisalFor(trade, viewerId, useCatalogue())
+  const kept = trade.completedTotals && appraisal
   const check = (): void => {
     setDraft(sides)
     goToTab('Calculator')
@@ -54,16 +56,18 @@ export default function Terms({ view }: { view: Viewpoint }): ReactElement {
 
   return (
     <View className="gap-2">
-      <VerdictBanner appraisal={kept ? { ...kept, unlisted: [], verdict: verdictOf(kept.give, kept.get) } : today} />
+      {(kept || !trade.completedAt) && <VerdictBanner appraisal={appraisal} />}
       {SIDES.map((side) => (
-        <SideList key={side} title={t(`trade.sides.${side}`)} lines={sides[side]} keptTotal={kept?.[side]} />
+        <SideList
+          key={side}
+          title={t(`trade.sides.${side}`)}
+          lines={sides[side]}
+          kept={trade.completedAt ? { total: kept?.[side] } : undefined}
+        />
       ))}
       {trade.note ? (
         <>
-          <View className="bg-sunken rounded-xl p-3">
-            <Text variant="caption">{t('trades.detail.note')}</Text>
-            <Text>{trade.note}</Text>
-          </View>
+          <Text className="px-1 py-1">{trade.note}</Text>
           {!isOwner && <ScamLineWarning text={trade.note} />}
         </>
       ) : null}
@@ -78,7 +82,7 @@ export default function Terms({ view }: { view: Viewpoint }): ReactElement {
           className="max-w-full grow"
         />
       </View>
-      {(trade.status === 'open' || trade.status === 'pending') && (
+      {trade.status === 'open' && (
         <Text variant="caption">{t('trades.detail.closes', { time: dayAndClockText(trade.closesAt) })}</Text>
       )}
       {trade.completedAt && (
