@@ -46,7 +46,7 @@ export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: Item
     >
       {variant !== 'normal' && layer(variant, 1)}
       {item.imageUrl ? layer(item.imageUrl, 0.88) : layer(picture, variant === 'normal' ? 0.8 : 0.7)}
-      {emblem && !item.imageUrl ? layer(emblem, 0.4, { top: 1, right: 1 }) : null}
+      {emblem && !item.imageUrl ? layer(emblem, 0.4, { top: '50%', marginTop: 1 - size / 2, right: 1 }) : null}
       {form !== 'NP' && (
         <View
           className={`absolute flex-row overflow-hidden ${isFlush ? 'right-0 bottom-0 rounded-tl-md' : '-bottom-1 rounded-full'}`}

@@ -29,7 +29,7 @@ export default function EvidenceImage({ url, alt, fit }: EvidenceImageProps): Re
     </View>
   ) : (
     <Image
-      key={url}
+      recyclingKey={url}
       source={source}
       alt={alt}
       accessibilityLabel={alt}

@@ -1,5 +1,5 @@
-import { displayValue, type HistoryRange } from '@pet-trade/core'
-import { useMemo, useState, type ReactElement } from 'react'
+import { displayValue, MINUTE_MS, type HistoryRange } from '@pet-trade/core'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, type GestureResponderEvent } from 'react-native'
 import Svg, { Circle, Line, Path } from 'react-native-svg'
@@ -7,7 +7,7 @@ import Card from '@/components/Card'
 import Text from '@/components/Text'
 import { nearestIndex, plotOf, type Point } from '@/features/values/chartGeometry'
 import { utcDayText } from '@/lib/dates'
-import { serverNow } from '@/lib/serverClock'
+import { useNow } from '@/lib/hooks/useNow'
 import { usePalette } from '@/styles/palette'
 
 const HEIGHT = 160
@@ -21,7 +21,7 @@ export default function HistoryChart({ points, range }: { points: Point[]; range
   const palette = usePalette()
   const [width, setWidth] = useState(0)
   const [touched, setTouched] = useState(Infinity)
-  const plot = useMemo(() => plotOf(points, range, serverNow()), [points, range])
+  const plot = plotOf(points, range, useNow(MINUTE_MS))
   const index = Math.max(Math.min(touched, plot.points.length - 1), 0)
   const shown = plot.points[index]!
 
