@@ -60,7 +60,14 @@ test('check 7: a report with 2 images is pending, and confirmed in the search on
   await expect.poll(() => evidenceWidths(guest)).toEqual([1600, 300])
   await button(guest, 'Picture 1 of 2').click()
   await button(guest, 'Next picture').click()
-  await expect(guest.getByRole('dialog').getByRole('img', { name: 'Picture 2 of 2' })).toBeVisible()
+  const evidence = guest.getByRole('dialog').getByRole('img', { name: 'Picture 2 of 2' })
+  const { width } = await evidence.boundingBox()
+  await button(guest, 'Zoom in').click()
+  await guest.getByTestId('zoomable').hover()
+  await guest.mouse.down()
+  await guest.mouse.move(0, 300)
+  await guest.mouse.up()
+  await expect.poll(() => evidence.boundingBox()).toMatchObject({ x: expect.closeTo(-width, -1), width: 2 * width })
 
   await moderator.getByRole('radio', { name: 'Confirmed' }).click()
   await button(moderator, 'Reverse').click()
@@ -175,4 +182,35 @@ test('Pro is warned in a chat, and a message that they report is hidden live', a
   await expect(moderator.getByText('im an admin')).toBeVisible()
   await button(moderator, 'Hide').click()
   for (const page of [sending, reading]) await expect(page.getByText('A moderator hid this message.')).toBeVisible()
+})
+
+test('a player is blocked and reported from their page, suspended from the case, told why, and let back in', async ({
+  server,
+  device,
+}) => {
+  const pest = await server.addPlayer({ displayName: 'Pest' })
+  const theirs = await device(pest, '/profile')
+  const victim = await device(await server.addPlayer(), `/players/${pest.id}`)
+  await button(victim, 'Block').click()
+  await button(victim.getByRole('dialog'), 'Block').click()
+  await expect(button(victim, 'Unblock')).toBeVisible()
+  await button(victim, 'Report this player').click()
+  await victim.getByRole('radio', { name: 'Mean or rude' }).click()
+  await button(victim, 'Send report').click()
+
+  const moderator = await device(await server.addPlayer({ moderator: true }), '/moderation/reported')
+  await button(moderator, 'Moderate Pest').click()
+  await moderator.getByLabel('Reason').fill(MARKUP)
+  await button(moderator, 'Suspend').click()
+  await button(moderator, 'Suspend player').click()
+  await expect(theirs.getByRole('dialog')).toContainText(`Reason: ${MARKUP}`)
+  await button(theirs, 'OK').click()
+  await expect(theirs.getByText(/Suspended until/)).toBeVisible()
+
+  await button(moderator, 'Lift suspension').click()
+  await button(moderator, 'Lift it').click()
+  await expect(theirs.getByText(/Suspended until/)).toBeHidden()
+  await button(moderator, 'Reset name').click()
+  await button(moderator, 'Reset').click()
+  for (const page of [theirs, victim]) await expect(page.getByRole('heading', { name: /^Player \d{4}$/ })).toBeVisible()
 })

@@ -87,6 +87,12 @@ export const SCREENS = {
   Moderation: route('moderation', later('Moderation'), only('moderator', 'moderation.title')),
   ScamQueue: route('moderation/scams', later('ScamQueue'), only('moderator', 'moderation.scamReports')),
   CaseQueue: route('moderation/reported', later('CaseQueue'), only('moderator', 'moderation.cases')),
+  PlayerRecord: route<{ id: string }>(
+    'moderation/players/:id',
+    later('PlayerRecord'),
+    only('moderator', 'moderation.record.title')
+  ),
+  Suspended: route('moderation/suspended', later('Suspended'), only('moderator', 'moderation.suspended')),
   ModerationLog: route('moderation/log', later('ModerationLog'), only('moderator', 'moderation.log')),
 
   EditItem: route<{ itemId?: string } | undefined>(

@@ -10,6 +10,7 @@ import { inbox } from '@/features/inbox/wording'
 import { item } from '@/features/items/wording'
 import { moderation } from '@/features/moderation/wording'
 import { picker } from '@/features/picker/wording'
+import { reporting } from '@/features/reporting/wording'
 import { scams } from '@/features/scams/wording'
 import { trade } from '@/features/sides/wording'
 import { tracker } from '@/features/tracker/wording'
@@ -30,6 +31,7 @@ const en = {
   item,
   moderation,
   picker,
+  reporting,
   scams,
   tracker,
   trade,

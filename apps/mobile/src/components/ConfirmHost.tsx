@@ -11,7 +11,7 @@ export default function ConfirmHost(): ReactElement | null {
   const { t } = useTranslation()
   const question = useQuestion(({ current }) => current)
   if (!question) return null
-  const { title, message, action, isDestructive, answer } = question
+  const { title, message, action, isDestructive, isNews, answer } = question
 
   return (
     <Overlay label={title} onClose={() => answer(false)} placement="center" className="max-w-dialog rounded-xl">
@@ -21,7 +21,7 @@ export default function ConfirmHost(): ReactElement | null {
         </Text>
         {message ? <Text className="text-muted text-center">{message}</Text> : null}
         <View className="mt-3 flex-row flex-wrap gap-3">
-          <Button variant="secondary" label={t('common.cancel')} onPress={() => answer(false)} className="grow" />
+          {!isNews && <Button variant="secondary" label={t('common.cancel')} onPress={() => answer(false)} className="grow" />}
           <Button variant={isDestructive ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} className="grow" />
         </View>
       </ScrollView>

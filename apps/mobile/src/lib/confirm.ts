@@ -6,6 +6,8 @@ export interface Question {
   /** The label of the button that agrees. */
   action: string
   isDestructive?: boolean
+  /** There is nothing to decide, and so no Cancel. */
+  isNews?: boolean
 }
 
 export const useQuestion = create<{ current: (Question & { answer: (agreed: boolean) => void }) | null }>(() => ({

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@pet-trade/core'
 import type { Me } from '@pet-trade/core/api/users'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useRef, type ReactElement } from 'react'
+import { useSuspensionAlert } from '@/features/players'
 import { queryClient } from '@/lib/api/queryClient'
 import { useNow } from '@/lib/hooks/useNow'
 import { setMe, useMe } from '@/lib/session'
@@ -20,6 +21,7 @@ function ProLapse({ me, endsAt }: { me: Me; endsAt: string }): null {
 
 function SignedInService({ me }: { me: Me }): ReactElement | null {
   useQuery(meQuery)
+  useSuspensionAlert()
 
   // Many replies depend on Pro: values, limits, warnings and saved trades.
   const wasPro = useRef(me.isPro)

@@ -58,11 +58,6 @@ export const uploadAvatar = async (uri: string): Promise<Me> => {
 
 export const removeAvatar = (): Promise<Me> => changeMe(client.delete('/me/avatar'))
 
-export const clearPlayerPage = async (userId: string): Promise<void> => {
-  await client.post(`/users/${userId}/clear`, {})
-  await refresh('trades')
-}
-
 export const fetchStores = (): Promise<Stores> => dataOf(client.get('/billing/stores'))
 
 export const verifyReceipt = (receipt: Receipt): Promise<Me> => changeMe(client.post('/billing/verify', receipt))

@@ -37,8 +37,8 @@ export const account = {
     gameUsernameHint: 'So traders can find you in the game.',
     handle: '@{{name}}',
     trades: 'Trades done',
-    ratings_one: '{{count}} rating',
-    ratings_other: '{{count}} ratings',
+    ratings_one: 'From {{count}} trader',
+    ratings_other: 'From {{count}} traders',
     noRating: 'No ratings yet',
     stars: '★ {{rating}}',
     joined: 'Joined {{day}}',
@@ -49,11 +49,6 @@ export const account = {
     gone: 'This player is not here',
     goneHint: 'The account may have been deleted.',
     chat: 'Chat',
-    report: 'Report a scam',
-    clear: 'Remove picture and bio',
-    clearTitle: 'Remove the picture and bio of {{name}}?',
-    clearAction: 'Remove',
-    cleared: 'Picture and bio removed',
   },
 
   hub: {

@@ -35,6 +35,3 @@ export const openingQuery = (body: OpenConversation) =>
     queryFn: () => dataOf(client.post<Conversation>('/conversations', body)),
     gcTime: 0,
   })
-
-export const setBlocked = (userId: string, isBlocked: boolean): Promise<unknown> =>
-  client[isBlocked ? 'put' : 'delete'](`/blocks/${userId}`)

@@ -37,13 +37,7 @@ export const chat = {
   myTrade: 'Your trade',
   peerTrade: '{{name}}’s trade',
 
-  block: 'Block',
-  blockTitle: 'Block {{name}}?',
-  blockWhy: 'You will not be able to message each other or make offers on each other’s trades. You can unblock them at any time.',
-  blocked: '{{name}} is blocked.',
-  unblock: 'Unblock',
   unblockPlayer: 'Unblock {{name}}',
-  unblocked: '{{name}} is unblocked.',
   blockedBy: { me: 'You blocked this player.', peer: 'This player is not taking messages from you.' },
   blockedPlayers: 'Blocked players',
   blockedSignInHint: 'See the players you have blocked.',

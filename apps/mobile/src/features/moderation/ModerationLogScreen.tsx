@@ -9,32 +9,26 @@ import Text from '@/components/Text'
 import { clockText, dayText } from '@/lib/dates'
 import { moderationLogQuery } from './api'
 
-function Log(): ReactElement {
+export default function ModerationLogScreen(): ReactElement {
   const { t } = useTranslation()
   const query = useInfiniteQuery(moderationLogQuery)
   return (
-    <QueryList
-      query={query}
-      rows={query.data?.pages.flatMap((page) => page.entries)}
-      keyExtractor={(entry) => String(entry.seq)}
-      renderItem={({ item: { detail, moderator, at } }) => (
-        <Card className="gap-1">
-          <Text>{detail}</Text>
-          <Text variant="caption">
-            {t('moderation.logLine', { who: moderator ?? t('moderation.nobody'), day: dayText(at), clock: clockText(at) })}
-          </Text>
-        </Card>
-      )}
-      empty={<EmptyState icon="time-outline" title={t('moderation.logEmpty')} hint={t('moderation.logEmptyHint')} />}
-    />
-  )
-}
-
-export default function ModerationLogScreen(): ReactElement {
-  const { t } = useTranslation()
-  return (
     <Screen title={t('moderation.log')} scrolls={false}>
-      <Log />
+      <QueryList
+        query={query}
+        rows={query.data?.pages.flatMap((page) => page.entries)}
+        keyExtractor={(entry) => String(entry.seq)}
+        renderItem={({ item: { detail, moderator, player, at } }) => (
+          <Card className="gap-1">
+            {player && <Text variant="label">{player.displayName}</Text>}
+            <Text>{detail}</Text>
+            <Text variant="caption">
+              {t('moderation.logLine', { who: moderator ?? t('moderation.nobody'), day: dayText(at), clock: clockText(at) })}
+            </Text>
+          </Card>
+        )}
+        empty={<EmptyState icon="time-outline" title={t('moderation.logEmpty')} hint={t('moderation.logEmptyHint')} />}
+      />
     </Screen>
   )
 }

@@ -1,19 +1,19 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import MenuCard from '@/components/MenuCard'
 import MenuRow from '@/components/MenuRow'
 import Screen from '@/components/Screen'
-import Section from '@/components/Section'
 import { goTo } from '@/lib/navigation'
 import { waitingCountsQuery } from './api'
 
-function Hub(): ReactElement {
+export default function ModerationScreen(): ReactElement {
   const { t } = useTranslation()
   const { data } = useQuery(waitingCountsQuery)
 
   return (
-    <>
-      <Section title={t('moderation.queues')}>
+    <Screen title={t('moderation.title')}>
+      <MenuCard title={t('moderation.queues')}>
         <MenuRow
           icon="shield-outline"
           label={t('moderation.scamReports')}
@@ -26,8 +26,8 @@ function Hub(): ReactElement {
           hint={data && t('moderation.waiting', { total: data.cases })}
           onPress={() => goTo('CaseQueue')}
         />
-      </Section>
-      <Section title={t('moderation.catalogue')}>
+      </MenuCard>
+      <MenuCard title={t('moderation.catalogue')}>
         <MenuRow
           icon="add-outline"
           label={t('moderation.editItem')}
@@ -36,19 +36,11 @@ function Hub(): ReactElement {
         />
         <MenuRow icon="document-attach-outline" label={t('moderation.importSheet')} onPress={() => goTo('ImportSheet')} />
         <MenuRow icon="paw-outline" label={t('moderation.growthTable')} onPress={() => goTo('GrowthTable')} />
-      </Section>
-      <Section title={t('moderation.history')}>
+      </MenuCard>
+      <MenuCard title={t('moderation.history')}>
+        <MenuRow icon="ban-outline" label={t('moderation.suspended')} onPress={() => goTo('Suspended')} />
         <MenuRow icon="time-outline" label={t('moderation.log')} onPress={() => goTo('ModerationLog')} />
-      </Section>
-    </>
-  )
-}
-
-export default function ModerationScreen(): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <Screen title={t('moderation.title')}>
-      <Hub />
+      </MenuCard>
     </Screen>
   )
 }

@@ -1,17 +1,36 @@
 import { REPORT_STATUSES, type ReportStatus } from '@pet-trade/core'
-import type { ScamReport } from '@pet-trade/core/api/scams'
+import type { QueuedReport } from '@pet-trade/core/api/scams'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Screen from '@/components/Screen'
-import { decideReport, ScamReportCard, reportQueueQuery } from '@/features/scams'
+import Text from '@/components/Text'
+import { ScamReportCard } from '@/features/scams'
+import { decideReport, reportQueueQuery } from './api'
 import ActionButton from './components/ActionButton'
 import Queue from './components/Queue'
+import RecordLink from './components/RecordLink'
 
 const DECISIONS = ['rejected', 'confirmed'] as const
 
-function Decisions({ report: { id, status, gameUsername } }: { report: ScamReport }): ReactElement {
+function Background({ report: { reporter, isRepeat, named } }: { report: QueuedReport }): ReactElement {
+  const { t } = useTranslation()
+  const { accountDays, ...record } = reporter
+  return (
+    <View className="border-line gap-2 border-t pt-2">
+      <Text variant="meta">
+        {accountDays === null ? t('moderation.reporter.gone') : t('moderation.reporter.age', { count: accountDays })}{' '}
+        {t('moderation.reporter.record', record)} {isRepeat && t('moderation.reporter.repeat')}
+      </Text>
+      {named.length > 0 && <Text variant="label">{t('moderation.named')}</Text>}
+      {named.map((one) => (
+        <RecordLink key={one.personId} {...one} />
+      ))}
+    </View>
+  )
+}
+
+function Decisions({ report: { id, status, gameUsername } }: { report: QueuedReport }): ReactElement {
   const { t } = useTranslation()
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -33,12 +52,13 @@ function Decisions({ report: { id, status, gameUsername } }: { report: ScamRepor
   )
 }
 
-function ScamQueue(): ReactElement {
+export default function ScamQueueScreen(): ReactElement {
   const { t } = useTranslation()
   const [status, setStatus] = useState<ReportStatus>('pending')
   const query = useInfiniteQuery(reportQueueQuery(status))
   return (
     <Queue
+      title={t('moderation.scamReports')}
       statuses={REPORT_STATUSES}
       status={status}
       labelOf={(option) => t(`scams.reportStatuses.${option}`)}
@@ -47,18 +67,10 @@ function ScamQueue(): ReactElement {
       rows={query.data?.pages.flatMap((page) => page.reports)}
       cardOf={(report) => (
         <ScamReportCard report={report}>
+          <Background report={report} />
           <Decisions report={report} />
         </ScamReportCard>
       )}
     />
-  )
-}
-
-export default function ScamQueueScreen(): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <Screen title={t('moderation.scamReports')} scrolls={false}>
-      <ScamQueue />
-    </Screen>
   )
 }

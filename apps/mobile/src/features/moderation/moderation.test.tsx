@@ -4,13 +4,25 @@ import { aPlayer, renderApp } from '@/testing/renderApp'
 
 const me = aPlayer({ role: 'moderator' })
 const AT = '2027-01-01T00:00:00Z'
-const REPORT = { id: 'r1', gameUsername: 'sly_fox', description: null, status: 'pending', imageUrls: [], createdAt: AT }
+const REPORT = {
+  id: 'r1',
+  gameUsername: 'sly_fox',
+  description: null,
+  status: 'pending',
+  imageUrls: [],
+  createdAt: AT,
+  reporter: { accountDays: 2, confirmed: 0, rejected: 4, pending: 1 },
+  named: [],
+}
 const CASE = {
   id: 'c1',
   kind: 'message',
   status: 'open',
   author: null,
   text: 'mean words',
+  personId: 'p1',
+  lines: [{ text: 'mean words', role: 'reported' }],
+  earlierCases: [],
   trade: null,
   reasons: [{ reason: 'mean', count: 1 }],
   openedAt: AT,
@@ -36,7 +48,7 @@ test('the hub counts what is waiting, and a hidden message leaves its queue', as
   }
   await renderApp({ me, api, open: ['Moderation'] })
   expect(await screen.findByText('1 waiting')).toBeOnTheScreen()
-  await press(/Trades and messages/)
+  await press(/Reported in the app/)
   expect(await screen.findByText('mean words')).toBeOnTheScreen()
   expect(screen.getByText('Deleted user')).toBeOnTheScreen()
   await press('Hide')
@@ -53,6 +65,7 @@ test('confirming asks first, and says so when another moderator was quicker', as
     ),
   }
   const requests = await renderApp({ me, api, open: ['ScamQueue'] })
+  expect(await screen.findByText(/joined 2 days ago.*4 rejected/)).toBeOnTheScreen()
   await press('Confirm')
   await press('Cancel')
   await press('Confirm')
@@ -62,4 +75,22 @@ test('confirming asks first, and says so when another moderator was quicker', as
   expect(requests.filter(({ route }) => route.endsWith('decision'))).toMatchObject([
     { body: { from: 'pending', to: 'confirmed' } },
   ])
+})
+
+test('the author of a case can be suspended after deleting their account, but not without a reason', async () => {
+  const record = { personId: 'p1', accounts: [], suspension: null, cases: [] }
+  const api = {
+    'GET /moderation/cases': { cases: [CASE], nextCursor: null },
+    'GET /moderation/players/p1': () => ({ ...record }),
+    'POST /moderation/players/p1/suspend': () => ((record.suspension = { reason: 'Bullying', endsAt: null }), { ok: true }),
+  }
+  const requests = await renderApp({ me, api, open: ['CaseQueue'] })
+  await press('Moderate Deleted user')
+  expect(await screen.findByRole('button', { name: 'Suspend' })).toBeDisabled()
+  fireEvent.press(screen.getByRole('radio', { name: 'For good' }))
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Bullying')
+  await press('Suspend')
+  await press('Suspend player')
+  expect(await screen.findByRole('button', { name: 'Lift suspension' })).toBeOnTheScreen()
+  expect(requests.filter(({ route }) => route.endsWith('suspend'))).toMatchObject([{ body: { reason: 'Bullying', days: null } }])
 })

@@ -1,4 +1,6 @@
 export { default as Avatar } from './Avatar'
 export { default as Gate, type Access } from './Gate'
 export { default as ProBadge } from './ProBadge'
+export { suspensionText, useSuspensionAlert } from './suspension'
+export { default as SuspensionNotice } from './SuspensionNotice'
 export { default as UserLine } from './UserLine'

@@ -1,4 +1,4 @@
-import { FLAG_REASONS, type FlagKind, type FlagReason } from '@pet-trade/core'
+import { FLAG_REASONS, MESSAGES_AROUND, type FlagKind, type FlagReason } from '@pet-trade/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -21,7 +21,7 @@ interface ReportSheetProps {
   onClose: () => void
 }
 
-/** Reports a trade or a message to the moderators. A moderator can hide it in the same step. */
+/** Reports a trade, a message or a player to the moderators. A moderator can hide the first two in the same step. */
 export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation()
   const [reason, setReason] = useState<FlagReason | null>(null)
@@ -35,7 +35,7 @@ export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProp
       if (step === 'hide') await settleCase(caseId, 'hide').then(refetchModerated)
     },
     onSuccess: (_nothing, step) => {
-      toast.success(t(step === 'hide' ? 'scams.flag.hidden' : 'scams.form.sent'))
+      toast.success(t(step === 'hide' ? 'reporting.hidden' : 'reporting.sent'))
       onClose()
     },
   })
@@ -43,7 +43,7 @@ export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProp
   const button = (step: 'report' | 'hide'): ReactElement => (
     <Button
       variant={step === 'hide' ? 'danger' : 'primary'}
-      label={t(step === 'hide' ? 'scams.flag.hideNow' : 'scams.form.send')}
+      label={t(step === 'hide' ? 'reporting.hideNow' : 'reporting.send')}
       disabled={!reason || isOffline}
       isBusy={send.isPending && send.variables === step}
       onPress={() => send.mutate(step)}
@@ -51,20 +51,22 @@ export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProp
   )
 
   return (
-    <Sheet title={t(`scams.flag.titles.${kind}`)} onClose={onClose} footer={button('report')}>
-      <OfflineNotice message={t('scams.flag.offline')} />
+    <Sheet title={t(`reporting.titles.${kind}`)} onClose={onClose} footer={button('report')}>
+      <OfflineNotice message={t('reporting.offline')} />
       {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
-      <Section title={t('scams.flag.why')}>
+      <Section title={t('reporting.why')}>
         <ChipGroup
-          label={t('scams.flag.why')}
+          label={t('reporting.why')}
           options={FLAG_REASONS}
           value={reason}
-          labelOf={(option) => t(`scams.flag.reasons.${option}`)}
+          labelOf={(option) => t(`reporting.reasons.${option}`)}
           onChange={setReason}
         />
       </Section>
-      <Text variant="meta">{t('scams.flag.note')}</Text>
-      {isModerator && button('hide')}
+      <Text variant="meta">
+        {t(`reporting.sees.${kind}`, { around: MESSAGES_AROUND })} {t('reporting.note')}
+      </Text>
+      {isModerator && kind !== 'player' && button('hide')}
     </Sheet>
   )
 }

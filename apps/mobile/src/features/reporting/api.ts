@@ -1,7 +1,12 @@
 import type { CaseAction } from '@pet-trade/core'
-import type { Flag, FlagReceipt } from '@pet-trade/core/api/moderation'
+import type { BlockState, Flag, FlagReceipt } from '@pet-trade/core/api/moderation'
 import { client, dataOf } from '@/lib/api/client'
-import { refresh } from '@/lib/api/queries'
+import { refresh, serverQuery } from '@/lib/api/queries'
+
+export const blockQuery = (userId: string) => serverQuery<BlockState>('chat', `/blocks/${userId}`)
+
+export const setBlocked = (userId: string, isBlocked: boolean): Promise<unknown> =>
+  client[isBlocked ? 'put' : 'delete'](`/blocks/${userId}`)
 
 export const sendFlag = (flag: Flag): Promise<FlagReceipt> => dataOf(client.post<FlagReceipt>('/flags', flag))
 

@@ -43,9 +43,9 @@ export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): 
   const send = useMutation({
     meta: { showsOwnError: true },
     mutationFn: (report: ScamReportForm) => sendScamReport(report, uris),
-    onSuccess: () => {
+    onSuccess: ({ status }) => {
       void refresh('scams')
-      toast.success(t('scams.form.sent'))
+      toast.success(t(status === 'pending' ? 'reporting.sent' : 'scams.form.alreadyConfirmed'))
       allowLeaving()
       if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('MyReports'))
     },
@@ -56,7 +56,7 @@ export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): 
       <OfflineNotice message={t('scams.form.offline')} />
       {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
       <Button
-        label={t('scams.form.send')}
+        label={t('reporting.send')}
         disabled={isOffline || picker.isPending}
         isBusy={send.isPending}
         onPress={handleSubmit((report) => send.mutate(report))}

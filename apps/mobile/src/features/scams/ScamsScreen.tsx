@@ -1,7 +1,7 @@
 import { cleanUsername } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Button from '@/components/Button'
+import FloatingButton from '@/components/FloatingButton'
 import Screen from '@/components/Screen'
 import SearchField from '@/components/SearchField'
 import { whenSignedIn } from '@/lib/gates'
@@ -21,7 +21,7 @@ export default function ScamsScreen({ route }: ScreenProps<'Scams'>): ReactEleme
       title={t('scams.title')}
       scrolls={!username}
       search={<SearchField label={t('scams.search')} value={text} onChangeText={setText} />}
-      footer={<Button icon="flag-outline" label={t('scams.report')} onPress={() => whenSignedIn(report)} />}
+      floating={<FloatingButton icon="flag-outline" label={t('scams.report')} onPress={() => whenSignedIn(report)} />}
     >
       {username ? <SearchResults username={username} /> : <CommonScams />}
     </Screen>

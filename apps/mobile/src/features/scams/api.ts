@@ -1,12 +1,5 @@
-import { MINUTE_MS, usernameKeyOf, type ReportStatus } from '@pet-trade/core'
-import type {
-  Decision,
-  PlayerWarnings,
-  ReportReceipt,
-  ScammerResults,
-  ScamReportForm,
-  ScamReportPage,
-} from '@pet-trade/core/api/scams'
+import { MINUTE_MS, usernameKeyOf } from '@pet-trade/core'
+import type { PlayerWarnings, ReportReceipt, ScammerResults, ScamReportForm, ScamReportPage } from '@pet-trade/core/api/scams'
 import { client, dataOf } from '@/lib/api/client'
 import { pagedQuery, serverQuery } from '@/lib/api/queries'
 import { appendFile } from '@/lib/platform/appendFile'
@@ -23,9 +16,6 @@ export const playerWarningsQuery = (userId: string) => serverQuery<PlayerWarning
 
 export const myReportsQuery = pagedQuery<ScamReportPage>('scams', '/reports')
 
-export const reportQueueQuery = (status: ReportStatus) =>
-  pagedQuery<ScamReportPage>('moderation', '/moderation/reports', { status })
-
 export const sendScamReport = async (report: ScamReportForm, imageUris: string[]): Promise<ReportReceipt> => {
   const form = new FormData()
   form.append('gameUsername', report.gameUsername)
@@ -33,6 +23,3 @@ export const sendScamReport = async (report: ScamReportForm, imageUris: string[]
   for (const uri of imageUris) await appendFile(form, 'images', { uri, name: 'evidence.jpg', type: 'image/jpeg' })
   return dataOf(client.post<ReportReceipt>('/reports', form, { timeout: UPLOAD_TIMEOUT_MS }))
 }
-
-export const decideReport = async (reportId: string, decision: Decision): Promise<void> =>
-  void (await client.post(`/moderation/reports/${reportId}/decision`, decision))

@@ -139,3 +139,40 @@ test('a guest is asked to sign in before reporting', async () => {
   await press('Report a scammer')
   expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen()
 })
+
+test('evidence zooms with a pinch, and cannot be dragged out of view', async () => {
+  await renderApp({ api: { 'GET /scammers': { results: [SCAMMER] } }, open: ['Scams', { username: 'sly_fox' }] })
+  await screen.findByText('Confirmed scammer')
+  await press('Picture 1 of 1')
+  const frame = await screen.findByTestId('zoomable')
+  const touch = (event, ...xs) => fireEvent(frame, event, { nativeEvent: { touches: xs.map((pageX) => ({ pageX, pageY: 0 })) } })
+  fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 300, height: 500 } } })
+  touch('responderStart', 140, 160)
+  touch('responderMove', 120, 180)
+  touch('responderEnd', 120)
+  touch('responderMove', 2000)
+  expect(frame.children[0].props.style.transform).toEqual([{ translateX: 300 }, { translateY: 0 }, { scale: 3 }])
+})
+
+test('Pro’s warning looks clean only with a clean answer', async () => {
+  const player = aPlayer({ id: 'u2' })
+  let answer
+  const api = {
+    'GET /users/u2': player,
+    'GET /blocks/u2': { isBlocked: false },
+    'GET /players/u2/warnings': () => new Promise((resolve) => (answer = resolve)),
+  }
+  const shown = async (words) => {
+    await screen.findByText(words)
+    return screen.queryByText(/^Not listed/) !== null
+  }
+  await renderApp({ me: aPlayer({ isPro: true }), api, open: ['Player', { userId: 'u2' }] })
+  expect(await shown(/^Checking the scam/)).toBe(false)
+  answer(refusal(429, 'too_fast', 'Wait.'))
+  expect(await shown(/^Could not check/)).toBe(false)
+  await press('Try again')
+  answer({ listing: null, isNewAccount: false })
+  expect(await shown(/^Not listed/)).toBe(true)
+  act(() => useConnection.setState({ isDeviceOffline: true }))
+  expect(await shown(/^Could not check/)).toBe(false)
+})

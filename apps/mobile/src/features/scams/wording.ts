@@ -34,7 +34,9 @@ export const scams = {
     suspected: 'Careful: {{username}} is a suspected scammer, and this player has used that name.',
     seeReports: 'See the reports',
     newAccount: 'This account is less than {{days}} days old. Take extra care.',
-    notChecked: 'Could not check this player in the scam database.',
+    checking: 'Checking the scam database…',
+    notChecked: 'Could not check this player in the scam database. Take care.',
+    notListed: 'Not listed as a scammer. Still, take care.',
     line: 'This sounds like a known scam. {{name}}: {{advice}}',
   },
 
@@ -44,6 +46,8 @@ export const scams = {
     notLoaded: 'This picture did not load',
     previous: 'Previous picture',
     next: 'Next picture',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
   },
 
   form: {
@@ -61,8 +65,7 @@ export const scams = {
     denied:
       'Photo access is off. You can still send the report without screenshots. To add some, open settings and allow Photos.',
     notAPicture: 'That file is not a picture. Choose a JPEG, PNG or WebP image.',
-    send: 'Send report',
-    sent: 'Report sent. Thank you!',
+    alreadyConfirmed: 'You sent this before, and a moderator has confirmed it.',
   },
 
   reportStatuses: { pending: 'Pending', confirmed: 'Confirmed', rejected: 'Rejected' },
@@ -74,15 +77,5 @@ export const scams = {
     pending: 'Waiting for a moderator.',
     confirmed: 'This name is now listed as a confirmed scammer.',
     rejected: 'A moderator could not confirm this. You can report again with more evidence.',
-  },
-
-  flag: {
-    titles: { trade: 'Report this trade', message: 'Report this message', player: 'Report this player' },
-    why: 'What is wrong with it?',
-    reasons: { scam: 'Scam', mean: 'Mean or rude', personal: 'Personal info', spam: 'Spam', other: 'Something else' },
-    note: 'A moderator will look at it. Nobody is told who reported it. If anything scares you, tell an adult you trust.',
-    offline: 'You are offline. You can report this when you are back online.',
-    hideNow: 'Hide it now',
-    hidden: 'Hidden from players.',
   },
 } as const

@@ -8,15 +8,16 @@ import { toast } from '@/lib/toasts'
 
 interface ActionButtonProps {
   label: string
-  isSevere: boolean
+  isSevere?: boolean
+  disabled?: boolean
   /** Asked first. */
   question?: Question
-  act: () => Promise<void>
+  act: () => Promise<unknown>
   done: string
 }
 
 /** One moderator action. The lists are fetched again after a refusal too, which means that someone else acted first. */
-export default function ActionButton({ label, isSevere, question, act, done }: ActionButtonProps): ReactElement {
+export default function ActionButton({ label, isSevere, disabled, question, act, done }: ActionButtonProps): ReactElement {
   const { mutate, isPending } = useMutation({
     mutationFn: act,
     onSuccess: () => toast.success(done),
@@ -25,9 +26,9 @@ export default function ActionButton({ label, isSevere, question, act, done }: A
   return (
     <Button
       size="sm"
-      variant={isSevere ? 'danger' : 'soft'}
+      variant={isSevere ? 'danger' : 'secondary'}
       label={label}
-      disabled={useIsOffline()}
+      disabled={useIsOffline() || disabled}
       isBusy={isPending}
       className="grow"
       onPress={async () => (!question || (await confirm(question))) && mutate()}

@@ -4,9 +4,11 @@ import { View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import OfflineNotice from '@/components/OfflineNotice'
 import QueryList from '@/components/QueryList'
+import Screen from '@/components/Screen'
 import UnderlineTabs from '@/components/UnderlineTabs'
 
 interface QueueProps<Status extends string, Row> extends Pick<ComponentProps<typeof QueryList<Row>>, 'query' | 'rows'> {
+  title: string
   statuses: readonly Status[]
   status: Status
   labelOf: (status: Status) => string
@@ -14,23 +16,24 @@ interface QueueProps<Status extends string, Row> extends Pick<ComponentProps<typ
   cardOf: (row: Row) => ReactElement
 }
 
-/** Reports in one status, under the tabs that choose it. */
+/** A screen of reports in one status, under the tabs that choose it. */
 export default function Queue<Status extends string, Row extends { id: string }>(props: QueueProps<Status, Row>): ReactElement {
   const { t } = useTranslation()
-  const { statuses, status, labelOf, onStatus, cardOf, query, rows } = props
+  const { title, statuses, status, labelOf, onStatus, cardOf, query, rows } = props
+  const tabs = (
+    <UnderlineTabs label={t('moderation.show')} options={statuses} value={status} labelOf={labelOf} onChange={onStatus} />
+  )
   return (
-    <QueryList
-      query={query}
-      rows={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item }) => <View key={item.id}>{cardOf(item)}</View>}
-      ListHeaderComponent={
-        <View className="gap-2 pb-2">
-          <UnderlineTabs label={t('moderation.show')} options={statuses} value={status} labelOf={labelOf} onChange={onStatus} />
-          <OfflineNotice message={t('moderation.offline')} />
-        </View>
-      }
-      empty={<EmptyState icon="file-tray-outline" title={t('moderation.empty')} hint={t('moderation.emptyHint')} />}
-    />
+    <Screen title={title} tabs={tabs} scrolls={false}>
+      <QueryList
+        key={status}
+        query={query}
+        rows={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => <View key={item.id}>{cardOf(item)}</View>}
+        ListHeaderComponent={<OfflineNotice message={t('moderation.offline')} className="mb-2" />}
+        empty={<EmptyState icon="file-tray-outline" title={t('moderation.empty')} hint={t('moderation.emptyHint')} />}
+      />
+    </Screen>
   )
 }

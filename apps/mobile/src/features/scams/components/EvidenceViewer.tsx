@@ -5,6 +5,7 @@ import IconButton from '@/components/IconButton'
 import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
 import EvidenceImage from './EvidenceImage'
+import Zoomable from './Zoomable'
 
 interface EvidenceViewerProps {
   urls: string[]
@@ -40,9 +41,9 @@ export default function EvidenceViewer({ urls, first, onClose }: EvidenceViewerP
 
   return (
     <Sheet title={t('scams.evidence.title')} onClose={onClose} scrolls={false} footer={pager}>
-      <View className="bg-sunken flex-1">
+      <Zoomable key={index}>
         <EvidenceImage url={urls[index]!} alt={position} fit="contain" />
-      </View>
+      </Zoomable>
     </Sheet>
   )
 }

@@ -17,13 +17,17 @@ export const useBlocking = ({ id, displayName: name }: UserSummary): Blocking =>
   const { mutate, isPending } = useMutation({
     mutationFn: (isBlocked: boolean) => setBlocked(id, isBlocked),
     onSuccess: (_reply, isBlocked) => {
-      toast.success(t(isBlocked ? 'chat.blocked' : 'chat.unblocked', { name }))
+      toast.success(t(isBlocked ? 'reporting.blocked' : 'reporting.unblocked', { name }))
       void refresh('trades')
       return refresh('chat')
     },
   })
   const block = async (): Promise<void> => {
-    const question = { title: t('chat.blockTitle', { name }), message: t('chat.blockWhy'), action: t('chat.block') }
+    const question = {
+      title: t('reporting.blockTitle', { name }),
+      message: t('reporting.blockWhy'),
+      action: t('reporting.block'),
+    }
     if (await confirm({ ...question, isDestructive: true })) mutate(true)
   }
   return { block, unblock: () => mutate(false), isBusy: isPending }
