@@ -7,7 +7,7 @@ import IconButton from '@/components/IconButton'
 import MenuCard from '@/components/MenuCard'
 import MenuRow from '@/components/MenuRow'
 import Screen from '@/components/Screen'
-import { ProBadge } from '@/features/players'
+import { ProBadge, SuspensionNotice } from '@/features/players'
 import { queryClient } from '@/lib/api/queryClient'
 import { openSignIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
@@ -67,6 +67,7 @@ export default function ProfileScreen(): ReactElement {
   const settings = <IconButton icon="settings-outline" label={t('account.settings.title')} onPress={() => goTo('Settings')} />
   return (
     <Screen title={t('common.tabs.Profile')} isTab actions={settings}>
+      <SuspensionNotice />
       {me?.hasProfile ? (
         <ProfileCard profile={me}>
           <Button

@@ -21,7 +21,7 @@ export default function PlayerWarning({ userId }: { userId: string }): ReactElem
   const isOffline = useIsOffline()
   const isWanted = Boolean(me?.isPro) && me?.id !== userId
   const { data, isError, isFetching, refetch } = useQuery({ ...playerWarningsQuery(userId), enabled: isWanted })
-  useRefetchOn(`player:${userId}`, () => isWanted && refetch())
+  useRefetchOn(isWanted ? `player:${userId}` : null, refetch)
   if (!isWanted) return null
 
   const { listing, isNewAccount } = data ?? {}
