@@ -86,7 +86,7 @@ test('pins obey the filter, and the rest of the boosts are one tap away', async 
   const owner = await server.addPlayer()
   for (let n = 0; n < 7; n++) await server.addTrade(owner, { note: `Note ${n}`, boostedUntil: inMs(server, DAY_MS + n) })
   await server.addTrade(owner, { note: 'Note crow', get: [lineOf('crow', 'FR')] })
-  const page = await device(null, '/trades', { viewport: { width: 390, height: 2000 } })
+  const page = await device(await server.addPlayer(), '/trades', { viewport: { width: 390, height: 2000 } })
   await expect.poll(async () => (await notesOf(page))[5]).toBe('Note crow')
 
   await button(page, 'Show all boosted').click()

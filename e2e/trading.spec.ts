@@ -138,7 +138,7 @@ test('a Pro player saves a trade, and shares a link that a guest can open', asyn
   await expect(page.getByText('Copied.')).toBeVisible()
 
   const link = (await page.evaluate(() => navigator.clipboard.readText())).split(' ').at(-1)
-  await expect((await device(null, link)).getByText('<b>No rush</b>')).toBeVisible()
+  await expect((await device(await server.addPlayer(), link)).getByText('<b>No rush</b>')).toBeVisible()
 
   await server.call(`POST /trades/${trade.id}/close`, { as: owner })
   await page.goto('/saved')

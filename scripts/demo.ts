@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { OperatorError, readConfig } from '../apps/server/src/config'
 import { startServer } from '../apps/server/src/server'
 import { fillWithSamples, sampleSettings } from './sample/fill'
-import { FREE_EMAIL, MODERATOR_EMAIL, PRO_EMAIL } from './sample/stage'
+import { CHILD_EMAIL, FREE_EMAIL, MODERATOR_EMAIL, PRO_EMAIL } from './sample/stage'
 import { ensureWebBuild } from './webBuild'
 
 const dataDir = mkdtempSync(join(tmpdir(), 'pet-trade-demo-'))
@@ -23,6 +23,7 @@ try {
 Sign in from the Profile tab with one of these. The code shows on the screen and in this log.
   A Pro trader:   ${PRO_EMAIL}
   A free trader:  ${FREE_EMAIL}
+  A child of 10:  ${CHILD_EMAIL}
   A moderator:    ${MODERATOR_EMAIL}
 `)
 } catch (error) {

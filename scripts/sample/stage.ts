@@ -45,6 +45,7 @@ export const signInAs = async (call: Stage['call'], email: string): Promise<stri
 
 export const PRO_EMAIL = 'pro@example.com'
 export const FREE_EMAIL = 'free@example.com'
+export const CHILD_EMAIL = 'child@example.com'
 export const MODERATOR_EMAIL = 'moderator@example.com'
 
 const OTHER_TRADERS = 18
@@ -53,6 +54,7 @@ const OTHER_PROS = 3
 export interface Cast {
   pro: Player
   free: Player
+  child: Player
   moderator: Player
   /** The first few are Pro. */
   others: Player[]
@@ -64,14 +66,20 @@ export interface Cast {
 export const SCAMMER_USERNAME = 'sample_scammer'
 
 /** Each player is filled in when their sign-up is played. */
-export const planCast = ({ call, at }: Stage): Cast => {
-  const signUp = (email: string, displayName: string, gameUsername: string, { isPro = false, daysAgo = 20 } = {}): Player => {
+export const planCast = ({ call, at, now }: Stage): Cast => {
+  const signUp = (
+    email: string,
+    displayName: string,
+    gameUsername: string,
+    { isPro = false, daysAgo = 20, age = 20 } = {}
+  ): Player => {
     const player = { id: '', token: '' }
     at(daysAgo * DAY_MS, async () => {
       player.token = await signInAs(call, email)
       if (isPro) await call(player, 'POST /billing/verify', { store: 'local', productId: 'pro_yearly' })
       const bio = isPro ? 'A made-up trader who collects dragons.' : undefined
-      player.id = (await call(player, 'PUT /me', { displayName, gameUsername, bio, birthMonth: '2000-01' })).id
+      const birthMonth = `${new Date(now).getUTCFullYear() - age}-01`
+      player.id = (await call(player, 'PUT /me', { displayName, gameUsername, bio, birthMonth })).id
     })
     return player
   }
@@ -82,6 +90,7 @@ export const planCast = ({ call, at }: Stage): Cast => {
   return {
     pro: trader(1, true, PRO_EMAIL),
     free: trader(2, false, FREE_EMAIL),
+    child: signUp(CHILD_EMAIL, 'Sample Owl Fan', 'sample_owlfan', { age: 10 }),
     moderator: signUp(MODERATOR_EMAIL, 'Sample Moderator', 'sample_moderator'),
     others,
     otherPros: others.slice(0, OTHER_PROS),

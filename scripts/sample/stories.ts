@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pet-trade/core'
 import { sendMessage } from '../../apps/server/src/features/chat/sending'
+import { findViewer } from '../../apps/server/src/features/players'
 import type { Market, SampleTrade } from './market'
 import { SCAMMER_USERNAME, type Cast, type Player, type Stage } from './stage'
 
@@ -44,20 +45,28 @@ const boosts: Story = ({ at, call, dice, now }, { pro, others, otherPros }, mark
   planBoost(pro, (now % DAY_MS) + MINUTE_MS)
 }
 
-const conversation: Story = ({ at, call, context }, { pro, free }, market) => {
-  const trade = market.post(free, 3 * HOUR_MS)
-  const lines: [Player, string][] = [
-    [pro, 'Hi! Is this one still up?'],
-    [free, 'Yes it is. What would you give?'],
-    [pro, 'I can do what you asked for, without the last add.'],
-    [free, 'Send it as an offer and I will check it in the calculator.'],
-  ]
-  lines.forEach(([sender, text], index) =>
-    at(HOUR_MS - index * 4 * MINUTE_MS, async () => {
-      const { id } = await call(pro, 'POST /conversations', { userId: free.id, tradeId: trade.id })
-      await sendMessage(context, sender.id, { conversationId: id, clientId: randomUUID(), text })
-    })
-  )
+const conversations: Story = ({ at, call, context }, { pro, free, child }, market) => {
+  const planChat = (visitor: Player, owner: Player, trade: SampleTrade, turns: string[]): void =>
+    turns.forEach((text, index) =>
+      at(HOUR_MS - index * 4 * MINUTE_MS, async () => {
+        const { id } = await call(visitor, 'POST /conversations', { userId: owner.id, tradeId: trade.id })
+        const sender = await findViewer(context, (index % 2 ? owner : visitor).token)
+        await sendMessage(context, sender!, { conversationId: id, clientId: randomUUID(), text })
+      })
+    )
+  planChat(pro, free, market.post(free, 3 * HOUR_MS), [
+    'Hi! Is this one still up?',
+    'Yes it is. What would you give?',
+    'I can do what you asked for, without the last add.',
+    'Send it as an offer and I will check it in the calculator.',
+  ])
+  planChat(free, child, market.post(child, 2 * HOUR_MS, ''), [
+    'Is this trade still open?',
+    'It is still open',
+    'I can give FR Turtle',
+    'Can you add a bit more?',
+    'Let me check the values',
+  ])
 }
 
 const reports: Story = ({ at, call }, { others, moderator, scammer, newcomer }, market) => {
@@ -90,4 +99,4 @@ const trackedPets: Story = ({ at, call, now }, { pro }) => {
   for (const pet of pets) at(DAY_MS, () => call(pro, 'PUT /pets', { id: randomUUID(), ...pet }))
 }
 
-export const STORIES: Story[] = [ownTrades, boosts, conversation, reports, trackedPets]
+export const STORIES: Story[] = [ownTrades, boosts, conversations, reports, trackedPets]

@@ -13,6 +13,7 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import type { Api, Context, Feature } from '#server/context'
 import { enforceAccess } from './access'
 import { replyFor } from './errors'
+import { guardReplies } from './forChild'
 import { registerTransport } from './transport'
 import { serveWeb } from './web'
 
@@ -31,6 +32,7 @@ const registerApi = async (api: Api, context: Context, features: Feature[]): Pro
     done()
   })
   enforceAccess(api, context)
+  guardReplies(api)
   for (const feature of features) await api.register(async (scope: Api) => feature.routes(scope, context))
 }
 

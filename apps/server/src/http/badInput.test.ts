@@ -82,6 +82,7 @@ test('the socket events below are all that the server answers', async () => {
 
 test.for(EVENTS)('bad input to the event %s', async ([event, schema, fields]) => {
   const { id, ann, ben } = await chattingPair(server)
+  await ben.send(id, { text: 'Hello' })
   const valid = { conversationId: id, ...fields }
   const edge = edgeValue(z.toJSONSchema(schema, { io: 'input' }), [id, id, ben.id, (await server.addTrade(ann)).id])
   const binary = fc.constantFrom(Buffer.from([0]), { ...valid, text: Buffer.from('hi') })

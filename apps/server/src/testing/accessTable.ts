@@ -52,6 +52,7 @@ export const ACCESS_TABLE = [
   ['GET /images/{id}', ANYONE, async (my) => ({ path: await my.avatar() })],
   ['GET /legal/terms', ANYONE],
   ['GET /legal/privacy', ANYONE],
+  ['GET /legal/parents', ANYONE],
 
   ['GET /auth/methods', ANYONE],
   ['POST /auth/email', ANYONE, (my) => ({ body: { email: my.player.email } })],

@@ -35,6 +35,7 @@ const gatherPlayers = async (servers) => {
   for (const [index, player] of players.entries()) {
     player.peer = players[index ^ 1]
     player.conversationId = (await openChat(player.server, player, player.peer)).id
+    player.acknowledged.messages.push((await player.send(player.conversationId, { text: 'Hello' })).message)
   }
   return players
 }
@@ -74,7 +75,7 @@ const expectStoredOnce = async (player) => {
   expect((await read('/pets')).pets).toMatchObject([{ id: player.pet.id, tasks: ROUNDS }])
   const thread = await threadOf(server, player, player.conversationId)
   expect(thread.filter(({ senderId }) => senderId === player.id)).toEqual(acknowledged.messages)
-  expect((await read('/conversations/unread')).total).toBe(ROUNDS)
+  expect((await read('/conversations/unread')).total).toBe(1 + ROUNDS)
 }
 
 /** A server makes its sockets reconnect when its relay comes back, so this sends until a message arrives live. */

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { cleanUsername, isGameUsername } from '../safety/usernames'
-import { publicTextSchema, timeSchema } from './common'
+import { textSchema, timeSchema } from './common'
 import { userSummarySchema } from './users'
 
 export const CODE_LENGTH = 6
@@ -42,7 +42,7 @@ export type SignInMethods = z.infer<typeof signInMethodsSchema>
 const BLANKS = /[\s\u00ad\u115f\u1160\u200b-\u200f\u2060-\u206f\u2800\u3164\uffa0]/g
 
 const namesSchema = z.object({
-  displayName: publicTextSchema(3, MAX_NAME_LENGTH)
+  displayName: textSchema(3, MAX_NAME_LENGTH)
     .regex(/^[^\t\n\r\u2028\u2029]*$/, 'Keep your name on one line.')
     .refine((name) => name.replace(BLANKS, '') !== '', 'Use a name that others can see.'),
   gameUsername: z
@@ -58,7 +58,7 @@ export const profileEditSchema = namesSchema.extend({
     .string()
     .regex(/^(19|20)\d\d-(0[1-9]|1[0-2])$/, 'Give the year and month, as YYYY-MM.')
     .optional(),
-  bio: publicTextSchema(0, MAX_BIO_LENGTH).nullish(),
+  bio: textSchema(0, MAX_BIO_LENGTH).nullish(),
   bannerColor: z
     .string()
     .regex(/^#[0-9a-f]{6}$/i, 'Use a colour such as #a7c5eb.')

@@ -1,11 +1,11 @@
 import * as z from 'zod'
-import { nextCursorSchema as nextCursor, publicTextSchema, timeSchema, type ErrorReply } from './common'
+import { nextCursorSchema as nextCursor, textSchema, timeSchema, type ErrorReply } from './common'
 import { tradeSummarySchema } from './tradeSummary'
 import { userSummarySchema } from './users'
 
 const MAX_MESSAGE_LENGTH = 1000
 
-const messageTextSchema = publicTextSchema(1, MAX_MESSAGE_LENGTH)
+const messageTextSchema = textSchema(1, MAX_MESSAGE_LENGTH)
 
 export const messageFormSchema = z.object({ text: messageTextSchema })
 
@@ -22,7 +22,7 @@ export const outgoingMessageSchema = z
   .refine(({ text, tradeId }) => text !== undefined || tradeId !== undefined, 'Send some text or a trade.')
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>
 
-/** A message without text is a trade card, unless a moderator has hidden it. */
+/** A message without text is a trade card, unless it is hidden. */
 const messageSchema = z.object({
   id: z.uuid(),
   /** Rises in the order in which a conversation's messages were stored. */
@@ -34,6 +34,7 @@ const messageSchema = z.object({
   text: z.string().nullable(),
   /** Null too when the trade has been deleted or hidden. */
   trade: tradeSummarySchema.nullable(),
+  /** By a moderator, or because it was typed and the conversation now takes phrases only. */
   isHidden: z.boolean(),
   sentAt: timeSchema,
 })
@@ -58,6 +59,10 @@ export const conversationSchema = z.object({
   /** The pinned trade. */
   trade: tradeSummarySchema.nullable(),
   blockedBy: z.enum(['me', 'peer']).nullable(),
+  /** Whether a message's text must be a ready-made phrase. */
+  isPhrasesOnly: z.boolean(),
+  /** Whether the player can send no more until the other replies. */
+  isWaitingForReply: z.boolean(),
 })
 export type Conversation = z.infer<typeof conversationSchema>
 

@@ -1,5 +1,4 @@
 import * as z from 'zod'
-import { findContactDetails, type ContactKind } from '../safety/contactDetails'
 
 export interface ErrorReply {
   code: string
@@ -28,16 +27,3 @@ export const textSchema = (min: number, max: number): z.ZodString =>
     .min(min, min === 1 ? 'Write something first.' : `Use at least ${min} characters.`)
     .max(max, { error: `Use at most ${max} characters.`, abort: true })
     .regex(/^[^\0-\x08\x0b\x0c\x0e-\x1f\x7f\u202a-\u202e]*$/, 'Remove the hidden characters.')
-
-const CONTACT_REFUSALS: Record<ContactKind, string> = {
-  link: 'To keep everyone safe, links are not allowed here.',
-  email: 'To keep you safe, e-mail addresses are not allowed here.',
-  phone: 'To keep you safe, phone numbers are not allowed here.',
-}
-
-/** Text that other players read: no links, e-mail addresses or phone numbers. */
-export const publicTextSchema = (min: number, max: number): z.ZodString =>
-  textSchema(min, max).superRefine((text, context) => {
-    const kind = findContactDetails(text)
-    if (kind) context.addIssue({ code: 'custom', message: CONTACT_REFUSALS[kind] })
-  })

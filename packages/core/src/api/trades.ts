@@ -1,14 +1,14 @@
 import * as z from 'zod'
 import { MAX_NOTE_LENGTH, OFFER_STATUSES } from '../trades/limits'
 import { MAX_STARS } from '../trades/offers'
-import { publicTextSchema, timeSchema } from './common'
+import { textSchema, timeSchema } from './common'
 import { tradeLineSchema, tradeSideSchema, tradeSummarySchema, wantedSideSchema } from './tradeSummary'
 import { userSummarySchema } from './users'
 
 export const newTradeSchema = z.object({
   give: tradeSideSchema,
   get: wantedSideSchema,
-  note: publicTextSchema(0, MAX_NOTE_LENGTH).nullish(),
+  note: textSchema(0, MAX_NOTE_LENGTH).nullish(),
 })
 export type NewTrade = z.infer<typeof newTradeSchema>
 

@@ -1,8 +1,19 @@
-export const SCAM_KINDS = ['goFirst', 'addAfter', 'failTrade', 'fakeStaff', 'outsideTrade', 'borrow', 'account'] as const
+import { createSpeller, type Spellings } from './spellings'
+
+export const SCAM_KINDS = [
+  'goFirst',
+  'addAfter',
+  'failTrade',
+  'fakeStaff',
+  'outsideTrade',
+  'borrow',
+  'middleman',
+  'makeNeon',
+  'account',
+] as const
 export type ScamKind = (typeof SCAM_KINDS)[number]
 
-/** Each word, then the ways players type it. */
-const SPELLINGS: Record<string, string> = {
+const SPELLINGS: Spellings = {
   you: 'u yu ya yuo',
   your: 'ur yur youre',
   first: '1st frist fist firts frst ferst furst',
@@ -20,18 +31,11 @@ const SPELLINGS: Record<string, string> = {
   borrow: 'borow barrow',
   duplicate: 'dupe dup',
   for: '4',
+  middleman: 'midman middlemen midleman',
+  them: 'em',
 }
 
-const WORDS = new Map(
-  Object.entries(SPELLINGS).flatMap(([word, typed]) => [word, ...typed.split(' ')].map((one) => [one, word] as const))
-)
-const DIGIT_LETTERS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's' }
-
-const plainWord = (typed: string): string => {
-  const lettered = /[a-z]/.test(typed) ? typed.replace(/[01345]/g, (digit) => DIGIT_LETTERS[digit]!) : typed
-  const unstretched = lettered.replace(/(.)\1+/g, '$1')
-  return WORDS.get(typed) ?? WORDS.get(lettered) ?? WORDS.get(unstretched) ?? (/^g[o0]+$/.test(typed) ? 'go' : typed)
-}
+const spell = createSpeller(SPELLINGS, ['go'])
 
 /** The text's clauses, each as plain words with single spaces. */
 const clausesOf = (text: string): string[] =>
@@ -41,25 +45,29 @@ const clausesOf = (text: string): string[] =>
     .replace(/['’`\u200b-\u200d\u2060\ufeff]/g, '')
     .replace(/\$ ?\d+|\d+ ?\$/g, ' usd ')
     .split(/[!?;,\n]|\.(?!\d)|\bbut\b/)
-    .map((clause) => (clause.match(/[a-z0-9]+/g) ?? []).map(plainWord).join(' '))
+    .map((clause) => (clause.match(/[a-z0-9]+/g) ?? []).map((typed) => spell(typed) ?? typed).join(' '))
 
 const FEW_WORDS = '(\\w+ ){0,6}'
 const I_WILL = '(ill|i will|i can|i promise to|im gonna)'
 const OUTSIDE =
   '(robux|usd|dollars|real money|irl money|v ?bucks|gift ?cards?|nitro|mm2|murder mystery|royale? high|blox ?fruits?|pet sim|ps99|grow a garden|da hood)'
+/** What traders send each other before or after a trade, other than pets. */
+const NOT_PETS =
+  '(?!( \\w+){0,3} (offers?|request|req|name|user|username|ign|list|invite|message|card|answer|values?|rating|stars)\\b)'
+const THEIRS = '(it|them|yours|your( \\w+){1,3})'
 const STAFF = '(admin|mod|moderator|staff|dev|developer)'
 
 const LINES: Record<ScamKind, string[]> = {
   goFirst: [
     'you ((have to|need to|gotta|must|should|can|just|will) )?go(ing)? first',
     '^(ok |okay |no |but |pls )?you first( pls| please| ok)?$',
-    `(give|send|gift) (me )?(it|them|yours|your|the)(?! (offer|request|name|username|list)) ${FEW_WORDS}first`,
+    `(give|send|gift) (me )?(it|them|yours|your|the)${NOT_PETS} ${FEW_WORDS}first`,
     'you (give|send|gift) first',
     'trust ?(trades?|test|game)',
     `${I_WILL} give (it|them) (right )?back`,
   ],
   addAfter: [
-    `${I_WILL} (add|give|send|pay) ${FEW_WORDS}(after(?! (school|dinner|lunch|class|work|homework|i (eat|finish|get|join)))|(next|second|2nd|another) trade)`,
+    `${I_WILL} (add(?! you (after|as|on|in))|give|send|pay)${NOT_PETS} ${FEW_WORDS}(after(?! (school|dinner|lunch|class|work|homework|i (eat|finish|get|join)))|(next|second|2nd|another) trade)`,
     'rest (after|(in |on )?(the |a )?(next|second|2nd|another) trade)',
     `accept ${FEW_WORDS}${I_WILL} add`,
   ],
@@ -81,6 +89,17 @@ const LINES: Record<ScamKind, string[]> = {
     '(can i|let me|lemme|could i) (borrow|hold) (your|it|them|ur)',
     `(${I_WILL}|let me|lemme) (duplicate|double|clone) (your|it|them|pets|any)`,
     '(duplicate|duplication|duping) (glitch|hack)',
+  ],
+  middleman: [
+    '(be|is|as|use|using|get|need|im|am|have|know|can|will|ill) (the |a |our |your |my )?(trusted |good |legit )?middle ?man',
+    '(be|use|as) (the|a|our|your) mm',
+    'middle ?man (will|can|holds?)',
+    '(friend|brother|sister|cousin) (can|will|could) hold (the|both|our|your|them|it)',
+  ],
+  makeNeon: [
+    `(give|lend|send|trade) me ${FEW_WORDS}${I_WILL} ((make|turn) ${FEW_WORDS}(neon|mega)|(neon|age|grow|level) ${THEIRS})`,
+    `(${I_WILL}|let me|lemme) (make|turn) (yours|your( \\w+){1,3}) (into )?(a )?(neon|mega)`,
+    `(${I_WILL}|let me|lemme) ((make|turn) ${THEIRS} (into )?(a )?(neon|mega)|(age|grow|level) (up )?${THEIRS}( up)?) for (you|free)`,
   ],
   account: [
     '(whats|what is|give me|tell me|send me|send|need) your (roblox |account )?(password|pass|login|cookie|2fa|pin|(sign in|verification) code)',

@@ -25,6 +25,11 @@ export const scams = {
       advice: 'They offer Robux, money or another game’s items, and never pay. You can be banned too.',
     },
     borrow: { name: 'Borrowing or copying', advice: 'Nobody can copy a pet, and a borrowed one does not come back.' },
+    middleman: {
+      name: 'The false middleman',
+      advice: 'Their friend holds the pets, and keeps them. No trade needs a middleman.',
+    },
+    makeNeon: { name: '“I’ll make it Neon”', advice: 'They offer to grow your pets or make them Neon, and keep them.' },
     account: { name: 'Account stealing', advice: 'Never share a password or a code, and never let anyone log in as you.' },
     screenshot: { name: 'The fake screenshot', advice: 'A calculator picture can be edited. Enter the trade yourself.' },
   },

@@ -3,6 +3,7 @@ import { AVATAR_SIDE, profileEditSchema, profileSchema } from '@pet-trade/core/a
 import { doneSchema, idParamsSchema } from '@pet-trade/core/api/common'
 import { meSchema, type Me } from '@pet-trade/core/api/users'
 import { meOf, profileOf, requirePlayer } from '#features/players'
+import { requireOldEnough } from '#features/safeguards'
 import type { Api, Context } from '#server/context'
 import type { UserRow } from '#server/db/schema/accounts'
 import { requireAccess, viewerOf } from '#server/http/access'
@@ -26,15 +27,22 @@ export const profileRoutes = (api: Api, context: Context): void => {
     return meOf(user, config, clock.now())
   }
 
-  api.get('/me', { config: signedIn, schema: repliesMe }, (request) =>
+  api.get('/me', { config: signedIn, schema: { summary: 'One’s own account', ...repliesMe } }, (request) =>
     meOf(viewerOf(request), config, clock.now(), viewerOf(request).suspension)
   )
 
-  api.put('/me', { config: signedIn, schema: { body: profileEditSchema, ...repliesMe } }, async (request) => {
+  const editing = {
+    summary: 'Set one’s names, month of birth, bio and banner',
+    description: 'Until `birthMonth` is given the account counts as a child’s: no typed messages, notes, bio or picture.',
+    body: profileEditSchema,
+    ...repliesMe,
+  }
+
+  api.put('/me', { config: signedIn, schema: editing }, async (request) => {
     const viewer = viewerOf(request)
     if (request.body.bio || request.body.bannerColor) requireAccess(viewer, 'pro')
     await limitRate(context, EDITS, viewer.personId)
-    return announce(await saveProfile(context, viewer.id, request.body))
+    return announce(await saveProfile(context, viewer, request.body))
   })
 
   api.delete(
@@ -48,22 +56,23 @@ export const profileRoutes = (api: Api, context: Context): void => {
 
   api.put(
     '/me/avatar',
-    { config: { access: 'trader' }, schema: { consumes: ['multipart/form-data'], ...repliesMe } },
+    { config: { access: 'trader' }, schema: { summary: 'Set one’s picture', consumes: ['multipart/form-data'], ...repliesMe } },
     async (request) => {
       const { id, personId } = viewerOf(request)
+      requireOldEnough(viewerOf(request), 'picture', clock.now())
       await limitRate(context, EDITS, personId)
       const picture = await reencodeImage(await uploadOf(request, 'image', MAX_IMAGE_BYTES), AVATAR_SIDE)
       return announce(await db.transaction((tx) => replaceAvatar(tx, id, picture)))
     }
   )
 
-  api.delete('/me/avatar', { config: signedIn, schema: repliesMe }, async (request) =>
+  api.delete('/me/avatar', { config: signedIn, schema: { summary: 'Remove one’s picture', ...repliesMe } }, async (request) =>
     announce(await db.transaction((tx) => replaceAvatar(tx, viewerOf(request).id, null)))
   )
 
-  const ofPlayer = { params: idParamsSchema, response: { 200: profileSchema } }
+  const ofPlayer = { summary: 'A player’s page', params: idParamsSchema, response: { 200: profileSchema } }
 
-  api.get('/users/:id', { config: { access: 'anonymous' }, schema: ofPlayer }, async ({ params }) =>
+  api.get('/users/:id', { config: { access: 'guest' }, schema: ofPlayer }, async ({ params }) =>
     profileOf(await requirePlayer(db, params.id), clock.now())
   )
 }

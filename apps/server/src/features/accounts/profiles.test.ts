@@ -11,7 +11,7 @@ const server = serverForTests({ CONTACT_EMAIL: 'help@example.com' })
 
 const NAMES = { displayName: 'Frost Fan', gameUsername: 'frost_fan' }
 const edit = (as, fields) => server.call('PUT /me', { as, body: { ...NAMES, ...fields } })
-const pageOf = async ({ id }) => (await server.call(`GET /users/${id}`)).body
+const pageOf = async ({ id }) => (await server.call(`GET /users/${id}`, { as: await server.addPlayer() })).body
 
 const photo = () =>
   sharp({ create: { width: 900, height: 600, channels: 3, background: 'teal' } })

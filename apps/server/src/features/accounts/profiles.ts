@@ -1,25 +1,14 @@
-import { childUntilOf, usernameKeyOf } from '@pet-trade/core'
+import { findUnsafeName, findUnsafeText, isChildAt, usernameKeyOf } from '@pet-trade/core'
 import type { ProfileEdit } from '@pet-trade/core/api/accounts'
-import { eq } from 'drizzle-orm'
-import { lockAccount, updateAccount } from '#features/players'
+import { and, eq, isNotNull } from 'drizzle-orm'
+import { lockAccount, updateAccount, type Viewer } from '#features/players'
+import { requireOldEnough, requireSafeText } from '#features/safeguards'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { usernameHistory, type UserRow } from '#server/db/schema/accounts'
 import { images } from '#server/db/schema/system'
-import { invalid } from '#server/http/errors'
-
-export const saveProfile = ({ db, clock }: Context, userId: string, { birthMonth, ...edit }: ProfileEdit): Promise<UserRow> =>
-  db.transaction(async (tx) => {
-    if (birthMonth && new Date(birthMonth) > clock.now()) throw invalid('birthMonth', 'That month has not come yet.')
-    const before = await lockAccount(tx, userId)
-    const childUntil = before.childUntil ?? (birthMonth ? childUntilOf(birthMonth, clock.now()) : null)
-    const user = await updateAccount(tx, userId, { ...edit, childUntil, bio: edit.bio === '' ? null : edit.bio })
-    await tx
-      .insert(usernameHistory)
-      .values({ personId: user.personId, usernameKey: usernameKeyOf(user.gameUsername) })
-      .onConflictDoNothing()
-    return user
-  })
+import { trades } from '#server/db/schema/trades'
+import { childUntilAfter } from './ages'
 
 /** Stores the picture, or with null none, and deletes the one before it. Call it in a transaction. */
 export const replaceAvatar = async (tx: Db, userId: string, data: Buffer | null): Promise<UserRow> => {
@@ -29,4 +18,39 @@ export const replaceAvatar = async (tx: Db, userId: string, data: Buffer | null)
     ? await tx.insert(images).values({ ownerId: userId, audience: 'public', data }).returning({ id: images.id })
     : []
   return updateAccount(tx, userId, { avatarId: image?.id ?? null })
+}
+
+const requireSafeProfile = async (context: Context, player: Viewer, edit: ProfileEdit): Promise<void> => {
+  const find = player.isModerator ? findUnsafeText : findUnsafeName
+  for (const field of ['displayName', 'gameUsername'] as const)
+    await requireSafeText(context, player, edit[field], { field, find })
+  if (!edit.bio) return
+  const childUntil = childUntilAfter(player, edit.birthMonth, context.clock.now())
+  requireOldEnough({ childUntil }, 'bio', context.clock.now())
+  await requireSafeText(context, player, edit.bio, { field: 'bio' })
+}
+
+/** What was only hidden while the player's age was not known. */
+const eraseForChild = async (tx: Db, userId: string): Promise<UserRow> => {
+  await replaceAvatar(tx, userId, null)
+  await tx
+    .update(trades)
+    .set({ note: null })
+    .where(and(eq(trades.ownerId, userId), isNotNull(trades.note)))
+  return updateAccount(tx, userId, { bio: null })
+}
+
+export const saveProfile = async (context: Context, player: Viewer, edit: ProfileEdit): Promise<UserRow> => {
+  await requireSafeProfile(context, player, edit)
+  const { birthMonth, bio, ...columns } = edit
+  const now = context.clock.now()
+  return context.db.transaction(async (tx) => {
+    const childUntil = childUntilAfter(await lockAccount(tx, player.id), birthMonth, now)
+    const user = await updateAccount(tx, player.id, { ...columns, childUntil, bio: bio === '' ? null : bio })
+    await tx
+      .insert(usernameHistory)
+      .values({ personId: user.personId, usernameKey: usernameKeyOf(user.gameUsername) })
+      .onConflictDoNothing()
+    return childUntil && isChildAt(user, now) ? eraseForChild(tx, user.id) : user
+  })
 }

@@ -4,6 +4,7 @@ import { forgetPeople } from '#features/players'
 import { readSettings } from '#server/config'
 import type { Context, Feature, Job } from '#server/context'
 import { sessions, signInCodes, users } from '#server/db/schema/accounts'
+import { forgetAges } from './ages'
 import { forgetPastDays } from './deletion'
 import { legalRoutes } from './legalPages'
 import { profileRoutes } from './profileRoutes'
@@ -26,7 +27,7 @@ const markModerators = async ({ db, config }: Context): Promise<void> => {
 }
 
 export const accountsFeature: Feature = {
-  jobs: [dropExpiredSecrets, forgetPeople],
+  jobs: [dropExpiredSecrets, forgetAges, forgetPeople],
   on: { forgetting: forgetPastDays },
   routes: async (api, context) => {
     const settings = readSettings(accountSettingsSchema, context.config.env)

@@ -80,7 +80,7 @@ test('a thread pages back to its first message', async () => {
 })
 
 test('the conversation list and the blocked list page from the latest', async () => {
-  const me = await server.addPlayer()
+  const me = await server.addPlayer({ createdAt: new Date('2027-01-01') })
   const chat = await connectChat(server, me)
   const latestFirst = []
   while (latestFirst.length < 42) {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@pet-trade/core'
 import type { Conversation, OpenConversation } from '@pet-trade/core/api/chat'
 import { eq } from 'drizzle-orm'
-import { findPlayer, isBlockedBetween, requirePlayer, userSummaryOf } from '#features/players'
+import { findPlayer, isBlockedBetween, requirePlayer, userSummaryOf, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { conversationMembers, conversations } from '#server/db/schema/chat'
 import { invalid } from '#server/http/errors'
@@ -12,13 +12,17 @@ import { findShownTrade } from './tradeCards'
 
 const OPENING_RATE: Rate = { name: 'open-conversation', max: 30, windowMs: MINUTE_MS }
 
-export const findConversation = async (context: Context, id: string, viewerId: string): Promise<Conversation> => {
-  const { peerId, pinnedTradeId, blockedBy } = await requireMembership(context.db, id, viewerId)
-  const [peer, trade] = await Promise.all([
-    peerId ? findPlayer(context.db, peerId) : null,
-    findShownTrade(context, pinnedTradeId),
-  ])
-  return { id, peer: peer ? userSummaryOf(peer, context.clock.now()) : null, trade, blockedBy }
+export const findConversation = async (context: Context, id: string, viewer: Viewer): Promise<Conversation> => {
+  const { peer, pinnedTradeId, blockedBy, isPhrasesOnly, isWaitingForReply } = await requireMembership(context, id, viewer)
+  const [player, trade] = await Promise.all([peer && findPlayer(context.db, peer.id), findShownTrade(context, pinnedTradeId)])
+  return {
+    id,
+    peer: player ? userSummaryOf(player, context.clock.now()) : null,
+    trade,
+    blockedBy,
+    isPhrasesOnly,
+    isWaitingForReply,
+  }
 }
 
 /** A second caller waits on the unique hash for the first to commit, and then gets its conversation. */
@@ -46,18 +50,18 @@ const canPin = async (context: Context, tradeId: string, pair: [string, string])
 /** Finds or starts the pair's conversation, and pins the trade that it was opened from. */
 export const openConversation = async (
   context: Context,
-  viewerId: string,
+  viewer: Viewer,
   { userId, tradeId }: OpenConversation
 ): Promise<Conversation> => {
-  if (userId === viewerId) throw invalid('userId', 'You cannot chat with yourself.')
-  await limitRate(context, OPENING_RATE, viewerId)
+  if (userId === viewer.id) throw invalid('userId', 'You cannot chat with yourself.')
+  await limitRate(context, OPENING_RATE, viewer.personId)
   await requirePlayer(context.db, userId)
 
-  const pair: [string, string] = [viewerId, userId]
+  const pair: [string, string] = [viewer.id, userId]
   const { id, tradeId: pinnedId } = await conversationOfPair(context, pair)
   if (tradeId && tradeId !== pinnedId && (await canPin(context, tradeId, pair))) {
     await context.db.update(conversations).set({ tradeId }).where(eq(conversations.id, id))
     context.live.refresh([userId], 'chat')
   }
-  return findConversation(context, id, viewerId)
+  return findConversation(context, id, viewer)
 }

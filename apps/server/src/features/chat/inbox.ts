@@ -1,14 +1,14 @@
 import type { ConversationPage, ReadMark } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ } from '@pet-trade/core/api/chatEvents'
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm'
-import { userSummaryColumns, userSummaryOf } from '#features/players'
+import { userSummaryColumns, userSummaryOf, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { users } from '#server/db/schema/accounts'
 import { conversationMembers as members, messages } from '#server/db/schema/chat'
 import { notFound } from '#server/http/errors'
 import { CHAT_PAGE_SIZE, NEWEST, pageOf } from '#server/plumbing/paging'
-import { isOtherMember, mine, theirs } from './membership'
+import { isOtherMember, isPhrasesOnlyWith, mine, theirs } from './membership'
 import { previewOf } from './thread'
 
 const conversationsBefore = prepared((db) =>
@@ -25,13 +25,13 @@ const conversationsBefore = prepared((db) =>
 )
 
 /** The player's conversations that hold a message, the latest first. */
-export const listConversations = async ({ db, clock }: Context, userId: string, cursor = NEWEST): Promise<ConversationPage> => {
-  const { rows, nextCursor } = pageOf(await conversationsBefore(db).execute({ userId, cursor }), CHAT_PAGE_SIZE)
+export const listConversations = async ({ db, clock }: Context, viewer: Viewer, cursor = NEWEST): Promise<ConversationPage> => {
+  const { rows, nextCursor } = pageOf(await conversationsBefore(db).execute({ userId: viewer.id, cursor }), CHAT_PAGE_SIZE)
   const conversations = rows.map(({ unreadCount, message, peer }) => ({
     id: message.conversationId,
     peer: peer && userSummaryOf(peer, clock.now()),
     unreadCount,
-    lastMessage: previewOf(message),
+    lastMessage: previewOf(message, { id: viewer.id, isPhrasesOnly: isPhrasesOnlyWith(viewer, peer, clock.now()) }),
   }))
   return { conversations, nextCursor }
 }

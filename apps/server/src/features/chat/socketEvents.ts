@@ -12,13 +12,11 @@ const MAX_WAITING_EVENTS = 100
 
 type Handler = (viewer: Viewer, payload: unknown) => Promise<object | void>
 
-const TEXT_REFUSALS: Record<string, string> = { too_big: 'too_long', custom: 'contact_details' }
-
 const readOutgoing = (payload: unknown): OutgoingMessage => {
   const { data, error } = outgoingMessageSchema.safeParse(payload)
   if (data) return data
   const { path, code, message } = error.issues[0]!
-  throw path[0] === 'text' && TEXT_REFUSALS[code] ? new Refusal(400, TEXT_REFUSALS[code], message) : error
+  throw path[0] === 'text' && code === 'too_big' ? new Refusal(400, 'too_long', message) : error
 }
 
 /** Answers a socket's events one at a time, so that messages are stored in the order they were sent. */
@@ -53,7 +51,7 @@ export const answerChatEvents = (socket: PlayerSocket, context: Context): void =
 
   answer(MESSAGE_SEND, async (viewer, payload) => {
     requireUnsuspended(viewer)
-    return { message: await sendMessage(context, viewer.id, readOutgoing(payload)) }
+    return { message: await sendMessage(context, viewer, readOutgoing(payload)) }
   })
   answer(CONVERSATION_READ, (viewer, payload) => markRead(context, viewer.id, readMarkSchema.parse(payload)))
 }

@@ -11,6 +11,7 @@ import {
   scamReportPageSchema,
 } from '@pet-trade/core/api/scams'
 import { eq } from 'drizzle-orm'
+import { requireSafeText } from '#features/safeguards'
 import type { Api, Context, Feature } from '#server/context'
 import { scamReports } from '#server/db/schema/safety'
 import { viewerOf } from '#server/http/access'
@@ -74,7 +75,9 @@ const reporterRoutes = (api: Api, context: Context): void => {
     async (request) => {
       const viewer = viewerOf(request)
       await limitRate(context, REPORT_RATE, viewer.personId)
-      return fileReport(context, viewer, await readReportForm(request))
+      const report = await readReportForm(request)
+      await requireSafeText(context, viewer, report.gameUsername, { field: 'gameUsername' })
+      return fileReport(context, viewer, report)
     }
   )
 

@@ -9,7 +9,7 @@ import { ratings, savedTrades } from '#server/db/schema/tradeMarks'
 import { offers, trades, type OfferRow } from '#server/db/schema/trades'
 import { notFound } from '#server/http/errors'
 import { requireVisible } from './checks'
-import { tradeSummaryColumns, tradeSummaryOf } from './summaries'
+import { noteOf, tradeSummaryColumns, tradeSummaryOf } from './summaries'
 
 const { id, items, status, wasAccepted, createdAt } = offers
 export const offerColumns = { id, items, status, wasAccepted, createdAt }
@@ -67,7 +67,7 @@ export const tradeDetailOf = async ({ db, clock }: Context, viewer: Viewer | nul
   requireVisible(trade.status, summary.owner.id, viewer)
   return {
     ...summary,
-    note: trade.note,
+    note: noteOf(trade, now),
     offers: offerRows.map((offer) => ({ ...offerOf(offer, summary.status), from: userSummaryOf(offer.from, now) })),
     offerCount: offerRows[0]?.total ?? 0,
     completedAt: trade.completedAt?.toISOString() ?? null,

@@ -12,11 +12,11 @@ const atOnce = (count, call) => Promise.all(Array.from({ length: count }, (_, in
 const storedBy = (player) => server.db.$count(trades, eq(trades.ownerId, player.id))
 const allowanceOf = async (as) => (await server.call('GET /me/posts-left', { as })).body
 
-test('a posted trade is open to guests, with its note as text and without the address of its owner', async () => {
+test('a posted trade is shown to others, with its note as text and without the address of its owner', async () => {
   const owner = await server.addPlayer()
   const { body } = await post(owner, { ...TRADE, note: '  <b>Adds</b> welcome, worth 1.25 ' })
 
-  const trade = (await server.call(`GET /trades/${body.id}`)).body
+  const trade = (await server.call(`GET /trades/${body.id}`, { as: await server.addPlayer() })).body
   expect(trade).toMatchObject({ ...TRADE, status: 'open', note: '<b>Adds</b> welcome, worth 1.25', offers: [] })
   expect(Date.parse(trade.closesAt) - Date.parse(trade.createdAt)).toBe(7 * DAY_MS)
   expect(JSON.stringify(trade)).not.toContain(owner.email)

@@ -3,6 +3,7 @@ import { dailyPostLimit, nextUtcMidnight, SIDES, TRADE_LIFETIME_MS } from '@pet-
 import type { Created, NewTrade, PostAllowance } from '@pet-trade/core/api/trades'
 import { and, eq } from 'drizzle-orm'
 import { holdStanding, spendToday, usedToday, type Viewer } from '#features/players'
+import { requireOldEnough, requireSafeText } from '#features/safeguards'
 import type { Context } from '#server/context'
 import { trades } from '#server/db/schema/trades'
 import { Refusal } from '#server/http/errors'
@@ -23,6 +24,10 @@ export const postTrade = async (
 ): Promise<Created> => {
   const catalogue = await context.catalogue.current()
   for (const side of SIDES) requireRealItems(side, posted[side], catalogue)
+  if (posted.note) {
+    requireOldEnough(viewer, 'note', context.clock.now())
+    await requireSafeText(context, viewer, posted.note, { field: 'note' })
+  }
   const content = { give: posted.give, get: posted.get, note: posted.note || null }
 
   const created = await context.db.transaction(async (tx) => {

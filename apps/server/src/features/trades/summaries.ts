@@ -1,4 +1,4 @@
-import { DELETED_PLAYER_ID, isUnderWay, type TradeStatus } from '@pet-trade/core'
+import { DELETED_PLAYER_ID, isChildAt, isUnderWay, type TradeStatus } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import type { UserSummary } from '@pet-trade/core/api/users'
 import { eq, inArray } from 'drizzle-orm'
@@ -44,6 +44,9 @@ export type TradeSummaryRow = Pick<TradeRow, Exclude<keyof typeof tradeSummaryCo
   owner: UserSummaryRow | null
 }
 
+export const noteOf = ({ owner, note }: TradeSummaryRow, now: Date): string | null =>
+  owner && !isChildAt(owner, now) ? note : null
+
 export const tradeSummaryOf = (trade: TradeSummaryRow, now: Date): TradeSummary => {
   const status = statusAt(trade, now)
   const { completedGive: give, completedGet: get } = trade
@@ -54,7 +57,7 @@ export const tradeSummaryOf = (trade: TradeSummaryRow, now: Date): TradeSummary 
     get: trade.get,
     agreed: status === 'closed' ? null : trade.agreed,
     completedTotals: give === null || get === null ? null : { give, get },
-    note: status === 'hidden' ? null : trade.note,
+    note: status === 'hidden' ? null : noteOf(trade, now),
     status,
     boostedUntil: status === 'open' && trade.boostedUntil && trade.boostedUntil > now ? trade.boostedUntil.toISOString() : null,
     createdAt: trade.createdAt.toISOString(),

@@ -1,1 +1,3 @@
-export * from './kinds'
+export { findUnsafeText } from './findUnsafeText'
+export type { UnsafeKind, UnsafeText } from './kinds'
+export { findUnsafeName } from './names'

@@ -6,3 +6,9 @@ export interface UnsafeText {
   /** The part of the text that caused it, as it was typed. */
   words: string
 }
+
+/** A stretch of a text, from `start` up to `end`. */
+export interface Span {
+  start: number
+  end: number
+}

@@ -16,6 +16,8 @@ const SCAMS = [
   ['failTrade', 'close-circle-outline'],
   ['fakeStaff', 'id-card-outline'],
   ['outsideTrade', 'cash-outline'],
+  ['middleman', 'people-outline'],
+  ['makeNeon', 'sparkles-outline'],
   ['screenshot', 'image-outline'],
 ] as const satisfies [string, IconName][]
 

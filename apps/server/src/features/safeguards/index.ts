@@ -1,0 +1,1 @@
+export { requireOldEnough, requireSafeText } from './texts'
