@@ -73,7 +73,12 @@ const expectCommunityIn = async (settings) => {
   expect((await read('/blocks')).players).toMatchObject([{ displayName: 'Sample Scammer' }])
   expect((await read('/boosts')).boosts).toHaveLength(2)
   expect((await read('/trades')).pinnedCount).toBe(4)
-  for (const { id, give } of (await read('/trades?mine=true')).trades) expect((await read(`/trades/${id}`)).give).toEqual(give)
+  const { trades } = await read('/trades?mine=true')
+  expect(trades.some(({ agreed }) => agreed)).toBe(true)
+  for (const { id, give, agreed } of trades) {
+    const page = await read(`/trades/${id}`)
+    expect([page.give, page.offers.find(({ status }) => status === 'accepted')?.items ?? null]).toEqual([give, agreed])
+  }
   for (const path of ['/me/offers', '/me/saved-trades', '/moderation/cases', '/moderation/log', '/moderation/reports'])
     expect(Object.values(await read(path, path.startsWith('/me/') ? PRO : moderator))[0], path).not.toEqual([])
   expect((await read('/analytics')).mostOffered).not.toEqual([])

@@ -43,6 +43,9 @@ export const useWatch = (subject: Subject | null): SubjectChange | undefined => 
 
 /** Fetches a query again whenever the subject that it shows changes. */
 export const useRefetchOn = (subject: Subject | null, refetch: () => unknown): void => {
-  const change = useWatch(subject)
-  useEffect(() => void (change && refetch()), [change, refetch])
+  useWatch(subject)
+  useEffect(
+    () => useChanges.subscribe((now, before) => subject && now[subject] && now[subject] !== before[subject] && refetch()),
+    [subject, refetch]
+  )
 }

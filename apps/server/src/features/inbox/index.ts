@@ -1,2 +1,2 @@
-export { notify } from './notify'
+export { notify, type Notice } from './notify'
 export { inboxFeature } from './routes'

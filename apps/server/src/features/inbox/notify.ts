@@ -2,7 +2,7 @@ import type { NoticeFacts, NoticeKind } from '@pet-trade/core'
 import { sql, type SQLWrapper } from 'drizzle-orm'
 import type { Context } from '#server/context'
 
-interface Notice {
+export interface Notice {
   kind: NoticeKind
   tradeId?: string
   facts?: NoticeFacts

@@ -1,6 +1,6 @@
 import { CASE_STEPS, caseNumberOf, type CaseAction, type CaseKind } from '@pet-trade/core'
 import { and, eq, inArray, ne } from 'drizzle-orm'
-import { notify } from '#features/inbox'
+import { notify, type Notice } from '#features/inbox'
 import { lockPerson, logModeration, refreshModerators } from '#features/players'
 import { lockTrade, setTradeStatus } from '#features/trades'
 import type { Context } from '#server/context'
@@ -56,6 +56,13 @@ const setMessageHidden = async ({ db: tx, live }: Context, found: CaseRow, isHid
   )
 }
 
+/** Where the reported thing is, for a notice to open. */
+const placeOf = async ({ db }: Context, { tradeId, messageId }: CaseRow): Promise<Omit<Notice, 'kind'>> => {
+  if (!messageId) return { tradeId: tradeId ?? undefined }
+  const [facts] = await db.select({ conversationId: messages.conversationId }).from(messages).where(eq(messages.id, messageId))
+  return { facts }
+}
+
 /** Asking again for the status a case already has changes nothing. */
 export const settleCase = (outer: Context, moderatorId: string, caseId: string, action: CaseAction): Promise<void> =>
   inTransaction(outer, async (context) => {
@@ -81,7 +88,10 @@ export const settleCase = (outer: Context, moderatorId: string, caseId: string, 
       .innerJoin(users, eq(users.personId, flags.personId))
       .where(and(eq(flags.caseId, caseId), ne(users.id, moderatorId)))
     if (found.status === 'open')
-      await notify(context, reporters, { kind: action === 'dismiss' ? 'flag_dismissed' : 'flag_upheld' })
+      await notify(context, reporters, {
+        kind: action === 'dismiss' ? 'flag_dismissed' : 'flag_upheld',
+        ...(await placeOf(context, found)),
+      })
 
     if (action !== 'hide' && action !== 'unhide') return
     if (found.messageId) await setMessageHidden(context, found, action === 'hide', now)

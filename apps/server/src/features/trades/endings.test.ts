@@ -28,6 +28,23 @@ describe('completing', () => {
     expect(await codeOf(end(owner, trade, 'close'))).toBe('trade_completed')
   })
 
+  test.each([
+    ['owner', 'visitor'],
+    ['visitor', 'owner'],
+  ])('outlives the account of the %s, for as long as the %s has one', async (first, last) => {
+    const deal = await accepted({ items: [lineOf('giraffe', 'FR')] })
+    await server.db.update(trades).set({ note: 'My words' }).where(eq(trades.id, deal.trade.id))
+    await end(deal.owner, deal.trade, 'complete')
+    const { give, agreed, completedTotals } = await read(deal.trade)
+
+    await server.call('DELETE /me', { as: deal[first] })
+    const kept = await read(deal.trade, deal[last])
+    expect(kept).toMatchObject({ status: 'completed', give, agreed, completedTotals, note: last === 'owner' ? 'My words' : null })
+    expect(JSON.stringify(kept)).not.toContain(deal[first].id)
+    await server.call('DELETE /me', { as: deal[last] })
+    expect(await rowOf(trades, deal.trade.id)).toBeUndefined()
+  })
+
   test('keeps no totals or verdict when an item is not listed', async () => {
     const { owner, trade } = await accepted()
     await server.db

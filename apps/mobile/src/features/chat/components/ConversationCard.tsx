@@ -6,14 +6,19 @@ import Card from '@/components/Card'
 import Text from '@/components/Text'
 import type { InboxEntry } from '@/features/chat/inboxEntries'
 import { Avatar } from '@/features/players'
+import { refresh } from '@/lib/api/queries'
+import { useRefetchOn } from '@/lib/api/watch'
 import { cn } from '@/lib/cn'
 import { useTimeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
+
+const refreshChat = (): Promise<void> => refresh('chat')
 
 export default function ConversationCard({ entry }: { entry: InboxEntry }): ReactElement {
   const { t } = useTranslation()
   const timeAgo = useTimeAgo()
   const { conversationId, peer, preview, sentAt, unreadCount, mark } = entry
+  useRefetchOn(peer.id ? `player:${peer.id}` : null, refreshChat)
   const markText = mark && t(`chat.${mark}`)
   const time = sentAt && timeAgo(sentAt)
 
