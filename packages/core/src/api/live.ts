@@ -11,7 +11,7 @@ export const MAX_WATCHED = 300
 export const SUBJECT_KINDS = ['card', 'trade', 'player'] as const
 export type Subject = `${(typeof SUBJECT_KINDS)[number]}:${string}`
 
-/** Sent to those who watch a subject. `news` is a card's new content, null when the subject is gone, or else absent. */
+/** Sent to those who watch a subject. `news` is a card's `TradeState`, null when the subject is gone, or else absent. */
 export const SUBJECT_CHANGED = 'subject:changed'
 export interface SubjectChange {
   subject: Subject

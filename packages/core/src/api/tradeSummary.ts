@@ -35,3 +35,6 @@ export const tradeSummarySchema = z.object({
   closesAt: timeSchema,
 })
 export type TradeSummary = z.infer<typeof tradeSummarySchema>
+
+/** What can change on a card. It holds nothing that a player wrote, so anyone may watch it. */
+export type TradeState = Pick<TradeSummary, 'status' | 'agreed' | 'completedTotals' | 'boostedUntil'>

@@ -13,7 +13,7 @@ function Tiles({ lines }: { lines: TradeLine[] }): ReactElement {
   return (
     <View className="bg-page flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 rounded-lg px-1 py-2.5">
       {lines.map((line, slot) => (
-        <LineTile key={slot} line={line} size={lines.length > 2 ? 44 : 56} />
+        <LineTile key={slot} line={line} size={lines.length > 2 ? 46 : 56} />
       ))}
       {lines.length === 0 && (
         <View className="border-line-strong size-14 items-center justify-center rounded-xl border border-dashed">
@@ -56,7 +56,7 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
       <View className="flex-row gap-2">
         {SIDES.map((side) => (
           <View key={side} className="flex-1 px-1">
-            <View className="min-h-6 flex-row flex-wrap items-center gap-x-1.5">
+            <View className="min-h-6 flex-row flex-wrap content-center items-center justify-center gap-x-1.5">
               <Text variant="caption">{t(`trade.sides.${side}`)}</Text>
               {(sides[side].length > 0 || totals[side] > 0) && (
                 <Text variant="figure" className="text-base">
@@ -64,7 +64,7 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
                 </Text>
               )}
             </View>
-            <Text variant="meta" numberOfLines={2} className="text-ink">
+            <Text variant="meta" numberOfLines={2} className="text-ink text-center">
               {sideText(sides[side], catalogue, finished)}
             </Text>
           </View>

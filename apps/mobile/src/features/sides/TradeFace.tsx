@@ -8,7 +8,6 @@ import { useCatalogue } from '@/features/items'
 import { UserLine } from '@/features/players'
 import { cn } from '@/lib/cn'
 import { useTimeAgo } from '@/lib/dates'
-import { roomForText } from '@/lib/roomForText'
 import SidesSummary from './SidesSummary'
 import StatusBadge, { type Status } from './StatusBadge'
 import TradeVerdict from './TradeVerdict'
@@ -31,25 +30,26 @@ export default function TradeFace({ trade, viewerId, status: given, boostBadge, 
   const appraisal = appraisalFor(trade, viewerId, useCatalogue())
   const status = given ?? trade.status
   const isOver = !isUnderWay(trade.status)
-  const isBoosted = Boolean(boostBadge)
 
   return (
-    <Card {...card} className={cn('gap-2', isBoosted && 'border-boost-line bg-boost-soft')}>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <UserLine user={trade.owner} detail={timeAgo(trade.createdAt)} />
-        {/* Two badges stack beside the name, and share a line when they drop below it. */}
-        <View className="shrink grow flex-row flex-wrap justify-end gap-1" style={roomForText(112)}>
-          {boostBadge}
-          {!isOver && status !== 'open' && <StatusBadge status={status} />}
-          {(!isOver || trade.completedTotals) && <TradeVerdict trade={trade} verdict={appraisal.verdict} />}
-        </View>
+    <Card {...card} className={cn('gap-2', boostBadge && 'border-boost-line bg-boost-soft')}>
+      <View className="flex-row flex-wrap items-center gap-1">
+        {(!isOver || trade.completedTotals) && <TradeVerdict trade={trade} verdict={appraisal.verdict} />}
+        {!isOver && status !== 'open' && <StatusBadge status={status} />}
+        {boostBadge}
+        <Text variant="caption" className="ml-auto">
+          {timeAgo(trade.createdAt)}
+        </Text>
       </View>
       <SidesSummary sides={sidesFor(trade, viewerId)} appraisal={appraisal} finished={isOver ? status : undefined} />
-      {trade.note ? (
-        <Text variant="meta" numberOfLines={2} className="border-line border-t px-1 pt-2">
-          {trade.note}
-        </Text>
-      ) : null}
+      <View className={cn('gap-1 border-t pt-2', boostBadge ? 'border-boost-line' : 'border-line')}>
+        <UserLine user={trade.owner} />
+        {trade.note ? (
+          <Text variant="meta" numberOfLines={2}>
+            {trade.note}
+          </Text>
+        ) : null}
+      </View>
     </Card>
   )
 }

@@ -4,9 +4,11 @@ import { Share } from 'react-native'
 import { currentDraft, setDraft } from '@/features/calculator/draft'
 import { useQuestion } from '@/lib/confirm'
 import { useConnection } from '@/lib/connection'
-import { goTo } from '@/lib/navigation'
+import { goBack, goTo } from '@/lib/navigation'
 import { refusal } from '@/testing/fakeApi'
+import { socketServer } from '@/testing/fakeSocket'
 import { aPlayer, renderApp } from '@/testing/renderApp'
+import { useUnposted } from './unposted'
 
 const me = aPlayer()
 const other = aPlayer({ id: 'other', displayName: 'Player Two', gameUsername: 'player_two' })
@@ -87,6 +89,32 @@ describe('posting', () => {
     expect(sent(requests, 'POST /trades')).toEqual([])
   })
 
+  test('keeps a trade that cannot be posted today, whichever way Post is opened next, until it is posted', async () => {
+    let left = 0
+    await openFromCalculator({ left: () => left, post: { id: 't1' } })
+    const reopen = async (params) => {
+      await act(async () => goBack())
+      await act(async () => goTo('CreateTrade', params))
+    }
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Adds welcome')
+    await reopen()
+    expect(await screen.findByDisplayValue('Adds welcome')).toBeOnTheScreen()
+
+    left = 5
+    act(() => setDraft({ give: [lineOf('crow')], get: [] }))
+    await reopen({ from: 'calculator' })
+    await screen.findByText(/^Taking offers/)
+    await waitFor(() => expect(button('Post')).toBeEnabled())
+    await press(/FR Owl/)
+    await press('Start again')
+    expect(screen.queryByDisplayValue('Adds welcome')).toBeNull()
+    await press('Undo')
+    expect(useUnposted.getState().kept).toMatchObject([{ values: { ...SIDES, note: 'Adds welcome' } }])
+    await press('Post')
+    await screen.findByTestId('trade-status')
+    expect(useUnposted.getState().kept).toEqual([])
+  })
+
   test('asks a guest to sign in', async () => {
     const requests = await openFromCalculator({ player: null })
     await press('Post')
@@ -103,13 +131,14 @@ describe('a trade', () => {
   }
   const verdict = () => within(screen.getByTestId('verdict'))
 
-  test("gives the owner each offer's verdict, and asks before accepting", async () => {
+  test("gives the owner each offer's verdict, and before accepting warns that the trade closes within a day", async () => {
     const requests = await open(aTrade(me, { offers: [anOffer(other)] }), { 'POST /offers/o1/accept': { ok: true } })
     expect(verdict().getByText('Lose')).toBeTruthy()
     expect(within(screen.getByTestId('offer')).getByText('Win')).toBeTruthy()
 
     await press('Accept')
     expect(sent(requests, 'POST /offers/o1/accept')).toHaveLength(0)
+    expect(useQuestion.getState().current.message).toMatch(/the deal ends with it/)
     await agree()
     await screen.findByText('Offer accepted.')
     expect(sent(requests, 'POST /offers/o1/accept')).toHaveLength(1)
@@ -136,6 +165,17 @@ describe('a trade', () => {
     await open(aTrade(other, { ...completion, offers: [anOffer(me, { status: 'accepted' })] }))
     expect(verdict().getByText('You get 8 more than you give.')).toBeTruthy()
     expect(screen.getByText('How was trading with Player Two?')).toBeTruthy()
+  })
+
+  test('once agreed is the agreed items, shared as such, and is read again when the server says so', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({})
+    let trade = aTrade(other, { offers: [anOffer(me)] })
+    await open(trade, { 'GET /trades/t1': () => trade })
+    trade = aTrade(other, { status: 'pending', agreed: [lineOf('crow')], offers: [anOffer(me, { status: 'accepted' })] })
+    act(() => socketServer.push('subject:changed', { subject: 'trade:t1' }))
+    await screen.findByRole('button', { name: 'Copy username' })
+    await press('Share')
+    expect(share).toHaveBeenLastCalledWith({ message: expect.stringContaining('FR Frost Dragon for Crow.') })
   })
 
   test('names an item that has no value, and gives no verdict', async () => {

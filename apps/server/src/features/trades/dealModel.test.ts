@@ -110,7 +110,7 @@ test('whatever two players and a moderator do, every route agrees on the trade, 
     fc.array(anyStep, { minLength: 12, maxLength: 20 }),
     async (get, steps) => {
       const [scene, deal, notices] = [await setScene(get), newDeal(), []]
-      for (const { name, by, pick } of steps) {
+      for (const { name, by, pick } of [{ name: 'offer', by: 'visitor', pick: 0 }, ...steps]) {
         const step = { name, by, items: OFFERED[pick], offer: deal.offers.at(-1 - pick) ?? deal.offers[0] }
         const isOnTheTrade = ON_THE_TRADE.includes(name)
         const needsBoth = name === 'block' && Object.keys(deal.out).length > 0
@@ -118,9 +118,10 @@ test('whatever two players and a moderator do, every route agrees on the trade, 
         if (cannotHappen || (ON_OFFERS.includes(name) && !step.offer)) continue
 
         const reply = await perform(scene, deal, step)
-        if (deal.isLate) await closeOldTrades.run(server.context)
+        if (deal.isLate || name === 'expire') await closeOldTrades.run(server.context)
         if (name === 'delete' && by === 'owner' && shownStatusOf(deal) === 'completed') deal.keptFor = dealOf(deal).from
-        const isShutOut = isOnTheTrade && (deal.out[by] || deal.out.owner === 'deleted' || (deal.isHidden && by === 'visitor'))
+        const isGone = [deal.out.owner, ON_OFFERS.includes(name) && deal.out[step.offer.from]].includes('deleted')
+        const isShutOut = isOnTheTrade && (deal.out[by] || isGone || (deal.isHidden && by === 'visitor'))
         const caused = isShutOut ? null : DEAL_STEPS[name](deal, by, step)
         expect(reply.status, `${by} ${name}: ${reply.body?.message}`).toBeOneOf(caused ? [200] : [403, 404, 409])
         if (!caused) continue

@@ -1,6 +1,6 @@
 import type { NoticeKind } from '@pet-trade/core'
 import type { Subject } from '@pet-trade/core/api/live'
-import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
+import type { TradeState } from '@pet-trade/core/api/tradeSummary'
 import { notify } from '#features/inbox'
 import type { Context } from '#server/context'
 import type { TradeRow } from '#server/db/schema/trades'
@@ -9,12 +9,14 @@ import { findTradeSummaries } from './summaries'
 const CARD = 'card:'
 
 /** The cards among these subjects as they are now: null for a trade that is hidden or gone. */
-export const cardsOf = async ({ db, clock }: Context, subjects: Subject[]): Promise<[Subject, TradeSummary | null][]> => {
+export const cardsOf = async ({ db, clock }: Context, subjects: Subject[]): Promise<[Subject, TradeState | null][]> => {
   const ids = subjects.filter((subject) => subject.startsWith(CARD)).map((subject) => subject.slice(CARD.length))
   const found = await findTradeSummaries(db, ids, clock.now())
   return ids.map((id) => {
     const card = found.get(id)
-    return [`${CARD}${id}`, card && card.status !== 'hidden' ? card : null]
+    if (!card || card.status === 'hidden') return [`${CARD}${id}`, null]
+    const { status, agreed, completedTotals, boostedUntil } = card
+    return [`${CARD}${id}`, { status, agreed, completedTotals, boostedUntil }]
   })
 }
 

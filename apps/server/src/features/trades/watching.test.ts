@@ -38,10 +38,14 @@ test('a card is sent as it stands and after each change, to its watchers alone, 
   expect([card, elsewhere].map(({ changes }) => changes.length)).toEqual([2, 1])
 })
 
-test('a hidden trade gives nothing away, and a card that left the screen is followed no more', async () => {
+test('news holds no words and nothing of a hidden trade, and a card that left the screen is followed no more', async () => {
   const owner = await server.addPlayer()
-  const [shown, hidden] = [await server.addTrade(owner), await server.addTrade(owner, { status: 'hidden', note: 'Rude' })]
-  const { socket, newsOf } = await watching(shown)
+  const [shown, hidden] = [
+    await server.addTrade(owner, { note: 'Not for children' }),
+    await server.addTrade(owner, { status: 'hidden', note: 'Rude' }),
+  ]
+  const { socket, newsOf, cards } = await watching(shown)
+  expect(cards()).toEqual([{ status: 'open', agreed: null, completedTotals: null, boostedUntil: null }])
   socket.emit(WATCH, [`card:${hidden.id}`])
   await vi.waitFor(() => expect(newsOf(`card:${hidden.id}`)).toEqual([null]))
   expect([...server.context.live.io.sockets.sockets.get(socket.id).rooms]).toEqual([socket.id, `card:${hidden.id}`])
