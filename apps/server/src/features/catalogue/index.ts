@@ -1,5 +1,6 @@
 export { createCatalogueCache, type CatalogueCache } from './cache'
 export { exportSheet } from './exportSheet'
+export { fitOwnTrades, fittedSheetOf, fitTradesFile } from './fit/fittedSheet'
 export { importSheet } from './importSheet'
 export { catalogueFeature } from './routes'
 export { OpenQuestions } from './sheet/questions'
