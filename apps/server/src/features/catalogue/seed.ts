@@ -1,24 +1,25 @@
 import { readFile } from 'node:fs/promises'
-import { FORMS } from '@pet-trade/core'
 import type { Context } from '#server/context'
-import { catalogueState } from '#server/db/schema/catalogue'
+import { catalogueState, lastImport } from '#server/db/schema/catalogue'
 import { STARTER_SHEET } from '#server/paths'
+import { hashOf } from '#server/plumbing/hash'
+import { applyStarter } from './applyStarter'
 import { openDraft, saveDraft } from './draftStore'
 import { readSheet } from './sheet/readSheet'
 
-/** Fills a fresh database with the starter sheet, as estimates. A database that has been filled is left alone. */
-export const seedCatalogue = (context: Context): Promise<void> =>
-  context.db.transaction(async (tx) => {
-    const claimed = await tx.insert(catalogueState).values({ revision: 0 }).onConflictDoNothing().returning()
-    if (claimed.length === 0) return
+/** Takes in the starter sheet, once for each edition of it: in a fresh database, and again after an upgrade. */
+export const seedCatalogue = async (context: Context): Promise<void> => {
+  const text = await readFile(STARTER_SHEET, 'utf8')
+  const starterHash = hashOf(text)
+  await context.db.transaction(async (tx) => {
+    await tx.insert(catalogueState).values({ revision: 0 }).onConflictDoNothing()
+    const [state] = await tx.select().from(catalogueState).for('update')
+    if (state!.starterHash === starterHash) return
     const draft = await openDraft(tx, context)
-    const { rows } = await readSheet(await readFile(STARTER_SHEET, 'utf8'))
-    for (const { name, category = 'other', rarity = null, at = draft.now, values } of rows) {
-      const item = draft.add({ name, category, rarity })
-      draft.update(item, { updatedAt: at })
-      for (const form of FORMS) {
-        if (values[form] !== undefined) draft.state(item, form, 'own', { value: values[form], at: null }, true)
-      }
-    }
+    applyStarter(draft, (await readSheet(text)).rows)
     await saveDraft(tx, draft)
+    await tx.update(catalogueState).set({ starterHash })
+    // Undoing an earlier import would bring back the old estimates, perhaps on another scale than the new items'.
+    await tx.delete(lastImport)
   })
+}

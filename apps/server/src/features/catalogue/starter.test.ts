@@ -1,4 +1,6 @@
-import { decodeCatalogue, formsOf } from '@pet-trade/core'
+import { readFileSync } from 'node:fs'
+import { brotliCompressSync, constants } from 'node:zlib'
+import { decodeCatalogue, FORMS, formsOf, parseValue } from '@pet-trade/core'
 import { expect, test } from 'vitest'
 import { STARTER_SHEET } from '#server/paths'
 import { serverForTests } from '#server/testing/serverForTests'
@@ -13,11 +15,23 @@ test('the catalogue inside the app is the one that a fresh server serves', async
 
 test('every starter value is an estimate, with no history and no external value', async () => {
   const { items } = decodeCatalogue((await server.call('GET /items', { as: await server.addPlayer({ pro: true }) })).body)
-  const pets = items.filter(({ category }) => category === 'pet')
-  expect(pets.length).toBeGreaterThanOrEqual(300)
-  expect(items.length - pets.length).toBeGreaterThanOrEqual(80)
+  const rows = readFileSync(STARTER_SHEET, 'utf8').trim().split('\n').slice(1)
+  expect(items.length).toBe(rows.length)
   for (const item of items) {
-    expect([item.estimatedForms, item.weekAgoValues, item.externalValues]).toEqual([formsOf(item), {}, {}])
+    expect([item.estimatedForms, item.weekAgoValues, item.externalValues]).toEqual([Object.keys(item.values), {}, {}])
   }
   expect((await server.call('GET /items/owl/history?range=all')).body).toEqual({ series: {} })
+})
+
+test('the starter prices nearly everything, in Sharks, with a Mega above a Neon above a normal pet', async () => {
+  const { items, byId } = decodeCatalogue((await server.call('GET /items')).body)
+  expect(items.filter((item) => formsOf(item).every((form) => item.values[form] > 0)).length).toBeGreaterThan(3500)
+  expect(byId.get('shark').values.NP).toBe(parseValue('1'))
+  expect(byId.get('safari-egg')).toMatchObject({ category: 'other', kind: 'egg', rarity: 'legendary' })
+  expect(items.filter(({ values }) => FORMS.slice(4).some((form, index) => values[form] < values[FORMS[index]]))).toEqual([])
+})
+
+test('it is under 60 KB in Brotli', () => {
+  const json = readFileSync(STARTER_SHEET.replace(/csv$/, 'json'))
+  expect(brotliCompressSync(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }).length).toBeLessThan(60_000)
 })
