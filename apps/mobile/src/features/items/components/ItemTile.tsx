@@ -29,6 +29,7 @@ export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: Item
   const { picture, emblem } = artOf(item)
   const { variant } = partsOf(form)
   const ground = item.rarity ? GROUNDS[item.rarity] : 'bg-sunken'
+  const corner = isFlush ? 'right-0 bottom-0 rounded-tl-md' : '-bottom-1 rounded-full'
   const layer = (name: string, share: number, place?: object): ReactElement => (
     <Image
       source={name === item.imageUrl ? urlOf(name) : sourceOf(name)}
@@ -48,19 +49,12 @@ export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: Item
       {item.imageUrl ? layer(item.imageUrl, 0.88) : layer(picture, variant === 'normal' ? 0.8 : 0.7)}
       {emblem && !item.imageUrl ? layer(emblem, 0.4, { top: '50%', marginTop: 1 - size / 2, right: 1 }) : null}
       {form !== 'NP' && (
-        <View
-          className={`absolute flex-row overflow-hidden ${isFlush ? 'right-0 bottom-0 rounded-tl-md' : '-bottom-1 rounded-full'}`}
+        <Text
+          allowFontScaling={false}
+          className={`text-on-mark font-strong absolute overflow-hidden px-1 text-[10px] leading-[14px] ${MARKS[form[0]!]} ${corner}`}
         >
-          {[...form].map((letter) => (
-            <Text
-              key={letter}
-              allowFontScaling={false}
-              className={`text-on-mark font-strong w-3.5 text-center text-[10px] leading-[14px] ${MARKS[letter]}`}
-            >
-              {letter}
-            </Text>
-          ))}
-        </View>
+          {form}
+        </Text>
       )}
     </View>
   )
