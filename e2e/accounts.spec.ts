@@ -86,7 +86,8 @@ test('a guest signs in at Post and comes back with the draft whole', async ({ se
   await press(page, 'Sign in')
   await signInOnScreen(page, 'new@example.com', NAMES)
   await expect(page).toHaveURL(/\/trades\/[\w-]{36}/)
-  expect((await server.call('GET /trades')).body.trades).toMatchObject([{ ...SIDES, note: 'Small adds welcome', owner: NAMES }])
+  const { trades } = (await server.call('GET /trades', { as: await server.addPlayer() })).body
+  expect(trades).toMatchObject([{ ...SIDES, note: 'Small adds welcome', owner: NAMES }])
 })
 
 test('a 401 returns to Sign In, says why, and loses nothing that was typed', async ({ server, device }) => {
@@ -132,7 +133,7 @@ test('a Pro player’s picture, bio and banner show on the page that others see'
   await chooser.setFiles({ name: 'owl.png', mimeType: 'image/png', buffer })
   await expect(page.getByText('Picture saved')).toBeVisible()
   await press(page, 'Save')
-  await expect(page.getByText('links are not allowed')).toBeVisible()
+  await expect(page.getByText('Take out “owls.com”')).toBeVisible()
   await page.getByLabel('Bio').fill('<b>Owls</b> wanted')
   await page.getByRole('radio', { name: 'Mint' }).click()
   await press(page, 'Save')

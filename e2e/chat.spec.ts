@@ -6,6 +6,7 @@ import { startTestServer } from '../apps/server/src/testing/testServer'
 import { spawnServer } from '../scripts/serverProcess'
 import { signedInDevice } from '../scripts/signedInDevice'
 import { expect, test } from './support/fixtures'
+import { press } from './support/signIn'
 
 const pairOn = async (server) => {
   const [ann, ben] = [await server.addPlayer({ displayName: 'Ann' }), await server.addPlayer({ displayName: 'Ben' })]
@@ -72,7 +73,41 @@ test('a chat about a trade pins it, raises the badge, carries a card and can be 
   await expect(field(annPage)).toBeVisible()
 })
 
-test('a long thread opens at its newest message, pages back to its first, and returns on sending', async ({ server, device }) => {
+test('a player says she is ten, and haggles with phrases', async ({ server, device }) => {
+  const [kid, adult] = [await server.addPlayer({ childUntil: null }), await server.addPlayer()]
+  const trade = await server.addTrade(adult, { note: 'Adds welcome' })
+  const page = await device(kid, `/chat/thread?userId=${adult.id}&tradeId=${trade.id}`)
+  await page.getByRole('radio', { name: 'Jan' }).click()
+  await page.getByLabel('Year of birth').fill(String(new Date().getFullYear() - 10))
+  await press(page, 'Save')
+  await press(page, 'That is right')
+
+  await page.getByRole('button', { name: 'Hi!' }).dblclick()
+  await press(page, 'Is this trade still open?')
+  await page.getByRole('radio', { name: 'Haggle' }).click()
+  await press(page, 'I can give …')
+  await page.getByRole('dialog').getByLabel('Search items').fill('crow')
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Crow\b/ })
+    .first()
+    .click()
+  await expect(page.getByText('You can send more once this player replies.')).toBeVisible()
+
+  const other = await device(adult, `/chat/thread?userId=${kid.id}`)
+  await other.getByRole('radio', { name: 'Answer' }).click()
+  await press(other, 'Deal!')
+  for (const one of [page, other]) {
+    await expect.poll(() => textsTopDown(one)).toEqual(['Hi!', 'Is this trade still open?', 'I can give FR Crow', 'Deal!'])
+    await expect(one.getByRole('radio', { name: 'Swap' })).toBeVisible()
+    await expect(field(one)).toHaveCount(0)
+  }
+})
+
+test('a long thread pages back to its first message, flags a new one unread, and returns on sending', async ({
+  server,
+  device,
+}) => {
   const { ann, ben, id, path } = await pairOn(server)
   const row = (_, index) => ({
     conversationId: id,
@@ -93,6 +128,17 @@ test('a long thread opens at its newest message, pages back to its first, and re
   }).toPass({ intervals: [200] })
   expect(seen.size).toBe(130)
 
+  await say(await device(ben, path), 'still there?')
+  const unread = async () => (await server.call('GET /conversations/unread', { as: ann })).body.total
+  await expect(page.getByRole('button', { name: '1 new message' })).toBeVisible()
+  expect(await unread()).toBe(1)
+  await press(page, '1 new message')
+  await expect(page.getByText('still there?')).toBeInViewport()
+  await expect.poll(unread).toBe(0)
+
+  await page.getByText('still there?').hover()
+  await page.mouse.wheel(0, -2000)
+  await expect(page.getByText('still there?')).not.toBeInViewport()
   await say(page, 'deal')
   await expect(page.getByText('deal', { exact: true })).toBeInViewport()
 })

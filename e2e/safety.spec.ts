@@ -181,7 +181,7 @@ test('Pro is warned in a chat, and a message that they report is hidden live', a
   const moderator = await device(await server.addPlayer({ moderator: true }), '/moderation/reported')
   await expect(moderator.getByText('im an admin')).toBeVisible()
   await button(moderator, 'Hide').click()
-  for (const page of [sending, reading]) await expect(page.getByText('A moderator hid this message.')).toBeVisible()
+  for (const page of [sending, reading]) await expect(page.getByText('This message is hidden.')).toBeVisible()
 })
 
 test('a player is blocked and reported from their page, suspended from the case, told why, and let back in', async ({

@@ -12,7 +12,10 @@ export const signInOnScreen = async (page, email, names) => {
   if (names) {
     await page.getByLabel('Display name').fill(names.displayName)
     await page.getByLabel('Game username').fill(names.gameUsername)
+    await page.getByRole('radio', { name: 'Apr' }).click()
+    await page.getByLabel('Year of birth').fill('2009')
     await press(page, 'Start trading')
+    await press(page, 'That is right')
   }
   await expect(page).not.toHaveURL(/sign-in/)
 }

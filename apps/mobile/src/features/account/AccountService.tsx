@@ -5,6 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react'
 import { useSuspensionAlert } from '@/features/players'
 import { queryClient } from '@/lib/api/queryClient'
 import { useNow } from '@/lib/hooks/useNow'
+import { goTo } from '@/lib/navigation'
 import { setMe, useMe } from '@/lib/session'
 import { meQuery } from './api'
 
@@ -20,15 +21,19 @@ function ProLapse({ me, endsAt }: { me: Me; endsAt: string }): null {
 }
 
 function SignedInService({ me }: { me: Me }): ReactElement | null {
-  useQuery(meQuery)
+  const { data: fetched } = useQuery(meQuery)
   useSuspensionAlert()
 
-  // Many replies depend on Pro: values, limits, warnings and saved trades.
-  const wasPro = useRef(me.isPro)
+  const lacksAge = fetched?.hasProfile && !fetched.hasAge && !fetched.suspension
+  useEffect(() => void (lacksAge && goTo('SignIn')), [lacksAge])
+
+  // Many replies depend on Pro and on age: values, limits, warnings, saved trades, notes and messages.
+  const standing = `${me.isPro} ${me.isChild}`
+  const lastStanding = useRef(standing)
   useEffect(() => {
-    if (wasPro.current !== me.isPro) void queryClient.invalidateQueries()
-    wasPro.current = me.isPro
-  }, [me.isPro])
+    if (lastStanding.current !== standing) void queryClient.invalidateQueries()
+    lastStanding.current = standing
+  }, [standing])
 
   return me.isPro && me.proExpiresAt ? <ProLapse me={me} endsAt={me.proExpiresAt} /> : null
 }

@@ -10,6 +10,8 @@ import FormField from '@/components/FormField'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
+import { AgeNotice } from '@/features/players'
+import { fieldErrorOf, showBesideField } from '@/lib/api/errors'
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
 import { goBack, goTo } from '@/lib/navigation'
 import { useMe } from '@/lib/session'
@@ -31,42 +33,47 @@ export default function EditProfileScreen(): ReactElement {
   const { t } = useTranslation()
   const me = useMe()
   // What was typed outlasts a change to the account: a new picture, Pro, or signing in again.
-  const { control, handleSubmit, formState } = useForm<ProfileEdit>({
+  const { control, handleSubmit, setError, formState } = useForm<ProfileEdit>({
     resolver: zodResolver(profileEditSchema),
     values: me ? valuesOf(me) : undefined,
     resetOptions: { keepDirtyValues: true },
   })
   const allowLeaving = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0)
   const saving = useMutation({
-    // Without Pro the bio and banner are left out, which keeps the stored ones for a renewal.
-    mutationFn: ({ bio, bannerColor, ...names }: ProfileEdit) => saveProfile(me?.isPro ? { ...names, bio, bannerColor } : names),
+    // A bio or banner that the player cannot edit is left out, which keeps the stored one for later.
+    mutationFn: ({ bio, bannerColor, ...names }: ProfileEdit) =>
+      saveProfile(me?.isPro ? { ...names, bannerColor, ...(!me.isChild && { bio }) } : names),
     onSuccess: () => {
       toast.success(t('account.edit.saved'))
       allowLeaving()
       goBack()
     },
+    onError: showBesideField(setError),
     meta: { showsOwnError: true },
   })
   const submit = handleSubmit((edit) => saving.mutate(edit))
 
   const footer = (
     <>
-      <FailureNotice error={saving.error} />
+      <FailureNotice error={!fieldErrorOf(saving.error) && saving.error} />
       <Button label={t('common.save')} isBusy={saving.isPending} onPress={() => submit()} />
     </>
   )
   return (
     <Screen title={t('account.edit.title')} footer={footer}>
       <OfflineNotice message={t('account.edit.offline')} />
-      {me && <AvatarEditor me={me} />}
+      <AgeNotice />
+      {me && !me.isChild && <AvatarEditor me={me} />}
       <NameFields control={control} onSubmit={submit} />
       {me?.isPro ? (
         <>
-          <FormField control={control} name="bio" label={t('account.edit.bio')} limit={MAX_BIO_LENGTH} multiline />
+          {!me.isChild && (
+            <FormField control={control} name="bio" label={t('account.edit.bio')} limit={MAX_BIO_LENGTH} multiline />
+          )}
           <BannerField control={control} />
         </>
       ) : (
-        <Notice tone="brand" icon="star-outline" message={t('account.edit.proHint')}>
+        <Notice tone="brand" icon="star-outline" message={t(me?.isChild ? 'account.edit.bannerProHint' : 'account.edit.proHint')}>
           <Button variant="secondary" size="sm" label={t('common.seePro')} onPress={() => goTo('Paywall')} />
         </Notice>
       )}

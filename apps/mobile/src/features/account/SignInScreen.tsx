@@ -36,7 +36,8 @@ function Steps(): ReactElement {
 export default function SignInScreen(): ReactElement {
   const { t } = useTranslation()
   const me = useMe()
-  const name = useIsFocused() && me?.displayName
+  const isFinished = me?.hasProfile && me.hasAge
+  const name = useIsFocused() && isFinished && me.displayName
 
   useEffect(() => {
     if (!name) return
@@ -45,5 +46,5 @@ export default function SignInScreen(): ReactElement {
     resumeAfterSignIn()
   }, [name, t])
 
-  return <Screen title={t('common.signIn')}>{me ? !me.hasProfile && <NamesStep /> : <Steps />}</Screen>
+  return <Screen title={t('common.signIn')}>{me ? !isFinished && <NamesStep me={me} /> : <Steps />}</Screen>
 }

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { exchangeCodeAsync } from 'expo-auth-session'
-import { getItemAsync } from 'expo-secure-store'
 import { openAuthSessionAsync } from 'expo-web-browser'
 import { Platform } from 'react-native'
 import { openSignIn } from '@/lib/gates'
 import { goToTab } from '@/lib/navigation'
+import { readToken } from '@/lib/platform/tokenStorage'
 import { currentMe } from '@/lib/session'
 import { fakeApi, refusal } from '@/testing/fakeApi'
 import { press } from '@/testing/press'
@@ -24,7 +24,7 @@ jest.mock('expo-crypto', () => {
   }
 })
 
-const NEWCOMER = aPlayer({ hasProfile: false, displayName: '', gameUsername: '' })
+const NEWCOMER = aPlayer({ hasProfile: false, hasAge: false, isChild: true, displayName: '', gameUsername: '' })
 const BY_MAIL = { 'GET /auth/methods': { email: 'mail', google: {} } }
 
 const type = async (label, text) => {
@@ -32,7 +32,30 @@ const type = async (label, text) => {
   await act(async () => fireEvent.changeText(field, text))
 }
 
-test('a first sign-in asks for the code and the names, then resumes what the guest was doing', async () => {
+const giveBirthMonth = async (action) => {
+  fireEvent.press(await screen.findByRole('radio', { name: 'Apr' }))
+  await type('Year of birth', '2009')
+  await press(action)
+  await screen.findByText('Born in April 2009?')
+  await press('That is right')
+}
+
+test('a player who has never given an age is asked at launch, and for a new name if theirs is now refused', async () => {
+  let me = aPlayer({ hasAge: false, isChild: true, displayName: 'Admin' })
+  const save = ({ body }) =>
+    body.displayName === 'Admin' ? refusal(400, 'invalid', 'displayName: Take out “Admin”.') : (me = aPlayer(body))
+  await renderApp({ me, api: { 'GET /me': () => me, 'PUT /me': save } })
+  await screen.findByText('When were you born?')
+  expect(screen.queryByLabelText('Display name')).toBeNull()
+  await giveBirthMonth('Save')
+  expect(await screen.findByText('Take out “Admin”.')).toBeOnTheScreen()
+  await type('Display name', 'Kit')
+  await press('Save')
+  await waitFor(() => expect(screen.queryByText('When were you born?')).toBeNull())
+  expect(me).toMatchObject({ displayName: 'Kit', birthMonth: '2009-04' })
+})
+
+test('a first sign-in asks for the code, the names and the month of birth, then resumes what the guest was doing', async () => {
   const resumed = jest.fn()
   let me = NEWCOMER
   await renderApp({
@@ -64,12 +87,13 @@ test('a first sign-in asks for the code and the names, then resumes what the gue
   await press('Start trading')
   expect(await screen.findByText(/at most one _/)).toBeOnTheScreen()
   expect(resumed).not.toHaveBeenCalled()
+  expect(screen.getByText(/^Pick your month/)).toBeOnTheScreen()
   await type('Game username', '@kit_99')
-  await press('Start trading')
+  await giveBirthMonth('Start trading')
 
   await waitFor(() => expect(resumed).toHaveBeenCalledTimes(1))
   expect(screen.getByRole('tab', { name: 'Values' })).toBeSelected()
-  expect([currentMe().gameUsername, await getItemAsync('session')]).toEqual(['kit_99', 'fresh'])
+  expect([currentMe().gameUsername, await readToken()]).toEqual(['kit_99', 'fresh'])
 })
 
 test('a refusal is shown and the address stays', async () => {

@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { StyleSheet } from 'react-native'
 import { pushGateway } from '@/lib/platform/pushGateway'
 import { endSession } from '@/lib/session'
 import { socketServer } from '@/testing/fakeSocket'
+import { press } from '@/testing/press'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 
 const me = aPlayer()
 const peer = aPlayer({ id: 'peer', displayName: 'Sample Trader 2' })
-const conversation = { id: 'c1', peer, trade: null, blockedBy: null }
+const conversation = { id: 'c1', peer, trade: null, blockedBy: null, isPhrasesOnly: false, isWaitingForReply: false }
 const aMessage = (seq, text, fields) => ({
   id: `m${seq}`,
   seq,
@@ -35,7 +37,13 @@ const send = async (text) => {
 }
 const sentAs = (name) => socketServer.received.filter(({ event }) => event === name).map(({ payload }) => payload)
 const sentTexts = () => sentAs('message:send').map(({ text }) => text)
-const shownTexts = () => screen.queryAllByTestId('message-text').map(({ props }) => props.children)
+/** The list reuses its rows, and places each by its `top`. */
+const topOf = (node) => StyleSheet.flatten(node.props.style)?.top ?? topOf(node.parent)
+const textsTopDown = () =>
+  screen
+    .getAllByTestId('message-text')
+    .toSorted((a, b) => topOf(a) - topOf(b))
+    .map(({ props }) => props.children)
 const refusal = (code, message) => () => ({ ok: false, error: { code, message } })
 
 test('a guest is asked to sign in', async () => {
@@ -71,9 +79,9 @@ test('lists conversations with unread counts, and a new message raises the badge
 test('opens by player, shows arrivals once and in order, and marks them as read', async () => {
   const requests = await openThread({ 'POST /conversations': conversation }, { userId: peer.id, tradeId: 't1' })
   await screen.findByText('hello')
-  for (const message of [aMessage(3, 'third'), aMessage(2, 'second'), aMessage(3, 'third'), aMessage(1, 'hello')])
+  for (const message of [aMessage(3, 'deal'), aMessage(2, 'owl?'), aMessage(3, 'deal'), aMessage(1, 'hello')])
     await act(async () => socketServer.push('message:new', message))
-  expect(shownTexts().sort()).toEqual(['hello', 'second', 'third'])
+  expect(textsTopDown()).toEqual(['hello', 'owl?', 'deal'])
   expect(sentAs('conversation:read').at(-1)).toEqual({ conversationId: 'c1', seq: 3 })
   expect(requests.filter(({ route }) => route === 'POST /conversations')).toMatchObject([
     { body: { userId: 'peer', tradeId: 't1' } },
@@ -88,7 +96,7 @@ test('a reconnect fetches what was missed', async () => {
   page = pageOf(aMessage(2, 'missed'), aMessage(1, null, { isHidden: true }))
   await act(async () => socketServer.setUp(true))
   expect(await screen.findByText('missed')).toBeOnTheScreen()
-  expect(screen.getByText('A moderator hid this message.')).toBeOnTheScreen()
+  expect(screen.getByText('This message is hidden.')).toBeOnTheScreen()
 })
 
 const diskText = () => Object.entries(AsyncStorage.__INTERNAL_MOCK_STORAGE__).join()
@@ -149,12 +157,27 @@ test('a refused message says why, keeps its text, holds nothing up and can be tr
   expect(sentTexts()).toEqual(['one', 'two', 'one'])
 })
 
-test('a link is refused before sending, and stays in the field', async () => {
+test('an unsafe message shows its words, and Edit puts it back in the field', async () => {
   await openThread()
+  socketServer.answer = refusal('contact_details', 'Take out “example.com”.')
   await send('see example.com')
-  expect(await screen.findByText(/links are not allowed/)).toBeOnTheScreen()
+  expect(await screen.findByText('Not sent. Take out “example.com”.')).toBeOnTheScreen()
+  await press('Edit')
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('see example.com')
-  expect(sentTexts()).toEqual([])
+  expect(textsTopDown()).toEqual(['hello'])
+})
+
+test('a chat of phrases has no field, sends one at a tap, and then waits for a reply', async () => {
+  const isWaitingForReply = () => sentTexts().length > 0
+  await openThread({
+    'GET /conversations/c1': () => ({ ...conversation, isPhrasesOnly: true, isWaitingForReply: isWaitingForReply() }),
+  })
+  await screen.findByText('Phrases only')
+  expect(screen.queryByLabelText('Message')).toBeNull()
+  await press('Hi!')
+  expect(await screen.findByText('You can send more once this player replies.')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Hi!' })).toBeNull()
+  expect(sentTexts()).toEqual(['Hi!'])
 })
 
 test('signing out leaves no unsent message on the device', async () => {

@@ -5,7 +5,7 @@ import type { Unsent } from './outbox'
 
 export interface InboxEntry {
   conversationId: string
-  peer: Pick<UserSummary, 'displayName' | 'avatarUrl'> & { id?: string }
+  peer: Pick<UserSummary, 'displayName' | 'avatarUrl'> & Partial<UserSummary>
   preview: string
   sentAt?: string
   unreadCount: number

@@ -1,3 +1,4 @@
+import { MESSAGES_BEFORE_REPLY } from '@pet-trade/core'
 import type { Message } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ, MESSAGE_NEW } from '@pet-trade/core/api/chatEvents'
 import type { QueryKey } from '@tanstack/react-query'
@@ -45,6 +46,8 @@ export const runLiveChat = (myId: string): (() => void) => {
     const earlier = arrivals[message.conversationId] ?? []
     if (earlier.some(({ id }) => id === message.id)) return
     useLiveChat.setState({ arrivals: { ...arrivals, [message.conversationId]: [...earlier, message] } })
+    // The first few may start or end the wait for a reply.
+    if (earlier.length <= MESSAGES_BEFORE_REPLY) void refetch(conversationQuery(message.conversationId))
     if (message.senderId === myId) void refetch(conversationsQuery)
     // One that is in view is about to be marked as read, which refetches the counts.
     else if (message.conversationId !== viewedId) refetchCounts()

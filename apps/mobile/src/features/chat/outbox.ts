@@ -13,6 +13,9 @@ const RETRY_MS = 3 * SECOND_MS
 /** Refusals that say nothing against the message itself. It keeps its place in the queue. */
 const PASSING_CODES = ['server_error', 'signed_out', 'too_fast']
 
+/** Refusals of the words themselves, which another try would not change. */
+const UNSAFE_CODES = ['contact_details', 'unsafe_text']
+
 export type Content = { text: string; trade?: undefined } | { text?: undefined; trade: TradeSummary }
 
 export interface Unsent {
@@ -22,6 +25,7 @@ export interface Unsent {
   peerName: string
   content: Content
   isRefused: boolean
+  isUnsafe?: boolean
   /** What the server last said against it. */
   reason?: string
 }
@@ -71,7 +75,9 @@ export const runOutbox = ({ onSent, onRefused }: Outcomes): (() => void) => {
       return true
     }
     const isRefused = !PASSING_CODES.includes(answer.error.code)
-    if (isRefused || answer.error.code === 'too_fast') amend(message.clientId, { isRefused, reason: answer.error.message })
+    const isUnsafe = UNSAFE_CODES.includes(answer.error.code)
+    if (isRefused || answer.error.code === 'too_fast')
+      amend(message.clientId, { isRefused, isUnsafe, reason: answer.error.message })
     if (isRefused) onRefused(message)
     return isRefused
   }

@@ -2,7 +2,7 @@ import type { MessagePage } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ } from '@pet-trade/core/api/chatEvents'
 import { useIsFocused } from '@react-navigation/native'
 import { focusManager, useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useEffect, useSyncExternalStore } from 'react'
+import { useEffect, useState, useSyncExternalStore } from 'react'
 import { socket } from '@/lib/api/socket'
 import { useMe } from '@/lib/session'
 import { messagesQuery } from './api'
@@ -13,14 +13,16 @@ import { mergeMessages, threadRowsOf, type ThreadRow } from './threadRows'
 export interface Thread {
   query: UseInfiniteQueryResult<InfiniteData<MessagePage>>
   rows: ThreadRow[]
+  /** How many messages have come since the player scrolled back. */
+  unseenCount: number
 }
 
 const isAppInFront = (): boolean => focusManager.isFocused()
 
-/** While the thread is in view, marks it as read up to `seq`. */
-const useReadMark = (conversationId: string, seq: number | undefined): void => {
+/** While the end of the thread is in view, marks it as read up to `seq`. */
+const useReadMark = (conversationId: string, seq: number | undefined, isAtEnd: boolean): void => {
   const isInFront = useSyncExternalStore(focusManager.subscribe, isAppInFront)
-  const isInView = useIsFocused() && isInFront
+  const isInView = useIsFocused() && isInFront && isAtEnd
 
   useEffect(() => {
     if (!isInView) return
@@ -37,7 +39,7 @@ const useReadMark = (conversationId: string, seq: number | undefined): void => {
   }, [conversationId, isInView, seq])
 }
 
-export const useThread = (conversationId: string): Thread => {
+export const useThread = (conversationId: string, isAtEnd: boolean): Thread => {
   const myId = useMe()?.id
   const query = useInfiniteQuery({ ...messagesQuery(conversationId), staleTime: 0 })
   const arrivals = useLiveChat((state) => state.arrivals[conversationId])
@@ -47,8 +49,13 @@ export const useThread = (conversationId: string): Thread => {
   const unsentHere = unsent.filter((entry) => entry.conversationId === conversationId)
   const rows = threadRowsOf(messages, unsentHere, myId)
 
+  const received = messages.filter(({ senderId }) => senderId !== myId)
+  const newestSeq = received[received.length - 1]?.seq ?? 0
+  const [seenSeq, setSeenSeq] = useState(newestSeq)
+  if (isAtEnd && seenSeq !== newestSeq) setSeenSeq(newestSeq)
+
   // Until a fetch has caught up, the player has not seen what came before the newest arrival.
   const isCaughtUp = query.data && !query.isRefetching && !query.isRefetchError
-  useReadMark(conversationId, isCaughtUp ? messages.filter(({ senderId }) => senderId !== myId).pop()?.seq : undefined)
-  return { query, rows }
+  useReadMark(conversationId, isCaughtUp ? newestSeq : undefined, isAtEnd)
+  return { query, rows, unseenCount: received.filter(({ seq }) => seq > seenSeq).length }
 }

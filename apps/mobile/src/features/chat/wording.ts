@@ -9,7 +9,7 @@ export const chat = {
   unread: '{{count}} unread',
   fromMe: 'You: {{text}}',
   tradeCard: 'Trade card',
-  hidden: 'A moderator hid this message.',
+  hidden: 'This message is hidden.',
   tradeGone: 'This trade is no longer available.',
 
   gone: 'This chat is not here',
@@ -19,6 +19,9 @@ export const chat = {
   threadEmptyHint: 'Never share your password, and never go first in a trade.',
   viewProfile: 'View profile',
   loadOlder: 'Show earlier messages',
+  inGame: 'In the game: @{{name}}',
+  newMessages_one: '{{count}} new message',
+  newMessages_other: '{{count}} new messages',
   report: 'Report message',
   message: 'Message',
   send: 'Send',
@@ -29,7 +32,13 @@ export const chat = {
   notSentBecause: 'Not sent. {{reason}}',
   notSentTo: 'Your message to {{name}} was not sent.',
   open: 'Open',
+  edit: 'Edit',
+  waitForReply: 'You can send more once this player replies.',
   peerDeleted: 'This player has deleted their account.',
+
+  phrases: 'Phrases',
+  phrasesOnly: 'Phrases only',
+  phraseGroups: { ask: 'Ask', answer: 'Answer', haggle: 'Haggle', swap: 'Swap' },
 
   sendTrade: 'Send a trade',
   noTradesTitle: 'No open trades',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Text from '@/components/Text'
 import Avatar from './Avatar'
+import ModeratorBadge from './ModeratorBadge'
 import ProBadge from './ProBadge'
 
 /** A player's avatar, name and badge, over their rating and a `detail` such as a time. */
@@ -18,6 +19,7 @@ export default function UserLine({ user, detail }: { user: UserSummary; detail?:
           <Text variant="label" numberOfLines={1} className="shrink">
             {user.displayName}
           </Text>
+          {user.isModerator && <ModeratorBadge />}
           {user.isPro && <ProBadge />}
         </View>
         <Text variant="caption">{[rating, detail].filter(Boolean).join(' · ')}</Text>

@@ -1,5 +1,7 @@
+export { default as AgeNotice } from './AgeNotice'
 export { default as Avatar } from './Avatar'
 export { default as Gate, type Access } from './Gate'
+export { default as ModeratorBadge } from './ModeratorBadge'
 export { default as ProBadge } from './ProBadge'
 export { suspensionText, useSuspensionAlert } from './suspension'
 export { default as SuspensionNotice } from './SuspensionNotice'

@@ -15,7 +15,7 @@ import { currentDraft, NO_SIDES } from '@/features/calculator'
 import { askToAnnounce } from '@/features/inbox'
 import { useCatalogue } from '@/features/items'
 import { SideGrid } from '@/features/sides'
-import { ApiError, messageOf } from '@/lib/api/errors'
+import { ApiError, fieldErrorOf, messageOf, showBesideField } from '@/lib/api/errors'
 import { refresh } from '@/lib/api/queries'
 import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
@@ -60,6 +60,7 @@ function PostForm({ start: { origin, values }, onOpen }: { start: Unposted; onOp
   const posting = useMutation({
     mutationFn: postTrade,
     onSuccess: () => forgetUnposted(origin),
+    onError: showBesideField(form.setError),
     onSettled: () => void refresh('trades'),
     meta: { showsOwnError: true },
   })
@@ -76,7 +77,7 @@ function PostForm({ start: { origin, values }, onOpen }: { start: Unposted; onOp
   // A post whose reply was lost may itself be the day's last, so its retry stays possible.
   const isAtLimit = allowance?.left === 0 && !failure?.isPassing && (posting.isIdle || posting.isError)
   // Once the allowance is known it shows the limit, and stops showing it at midnight.
-  const showsError = posting.isError && !isOffline && !(failure?.code === 'daily_limit' && allowance)
+  const showsError = posting.isError && !isOffline && !fieldErrorOf(failure) && !(failure?.code === 'daily_limit' && allowance)
 
   return (
     <Screen

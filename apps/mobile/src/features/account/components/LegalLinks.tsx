@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import Button from '@/components/Button'
 import { urlOf } from '@/lib/serverUrl'
 
-const PAGES = ['terms', 'privacy'] as const
+const PAGES = ['terms', 'privacy', 'parents'] as const
 
 export default function LegalLinks(): ReactElement {
   const { t } = useTranslation()

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
-import { Avatar, ProBadge } from '@/features/players'
+import { Avatar, ModeratorBadge, ProBadge } from '@/features/players'
 import { dayText } from '@/lib/dates'
 import { roomForText } from '@/lib/roomForText'
 
@@ -33,6 +33,7 @@ export default function ProfileCard({ profile, children }: { profile: Profile; c
             <Text variant="title" role="heading" aria-level={2} className="max-w-full">
               {profile.displayName}
             </Text>
+            {profile.isModerator && <ModeratorBadge />}
             {profile.isPro && <ProBadge />}
           </View>
           <Text selectable variant="meta">

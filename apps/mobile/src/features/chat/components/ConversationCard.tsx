@@ -5,7 +5,7 @@ import Badge from '@/components/Badge'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
 import type { InboxEntry } from '@/features/chat/inboxEntries'
-import { Avatar } from '@/features/players'
+import { Avatar, ModeratorBadge } from '@/features/players'
 import { refresh } from '@/lib/api/queries'
 import { useRefetchOn } from '@/lib/api/watch'
 import { cn } from '@/lib/cn'
@@ -27,9 +27,10 @@ export default function ConversationCard({ entry }: { entry: InboxEntry }): Reac
       <Avatar user={peer} size={44} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="heading" numberOfLines={1} className="shrink">
+          <Text variant="heading" numberOfLines={1} className="shrink grow">
             {peer.displayName}
           </Text>
+          {peer.isModerator && <ModeratorBadge />}
           {markText ? (
             <Badge tone={mark === 'notSent' ? 'lose' : 'neutral'} label={markText} />
           ) : (
@@ -45,7 +46,7 @@ export default function ConversationCard({ entry }: { entry: InboxEntry }): Reac
               role="img"
               aria-label={t('chat.unread', { count: unreadCount })}
               variant="label"
-              className="bg-ride-fill text-on-fill min-w-5 overflow-hidden rounded-full px-1.5 py-0.5 text-center text-xs"
+              className="bg-fill text-on-fill min-w-5 overflow-hidden rounded-full px-1.5 py-0.5 text-center text-xs"
             >
               {unreadCount}
             </Text>

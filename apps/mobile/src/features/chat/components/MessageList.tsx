@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, View, type NativeScrollEvent } from 'react-native'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
+import FloatingButton from '@/components/FloatingButton'
 import List from '@/components/List'
 import QueryState from '@/components/QueryState'
 import Spinner from '@/components/Spinner'
@@ -16,9 +17,19 @@ import UnsentMessage from './UnsentMessage'
 
 const FOLLOW_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25, animateAutoScrollToBottom: false }
 
-export default function MessageList({ conversationId }: { conversationId: string }): ReactElement {
+/** Whether the list is near enough to its end to follow a new message. */
+const isNearEnd = ({ contentSize, contentOffset, layoutMeasurement: { height } }: NativeScrollEvent): boolean =>
+  contentSize.height - contentOffset.y - height <= height * FOLLOW_NEWEST.autoscrollToBottomThreshold
+
+interface MessageListProps {
+  conversationId: string
+  onEdit?: (text: string) => void
+}
+
+export default function MessageList({ conversationId, onEdit }: MessageListProps): ReactElement {
   const { t } = useTranslation()
-  const { query, rows } = useThread(conversationId)
+  const [isAtEnd, setIsAtEnd] = useState(true)
+  const { query, rows, unseenCount } = useThread(conversationId, isAtEnd)
   const [reportedId, setReportedId] = useState<string | null>(null)
   const list = useRef<FlashListRef<ThreadRow>>(null)
 
@@ -44,9 +55,11 @@ export default function MessageList({ conversationId }: { conversationId: string
     )
 
   const loadOlder = (): unknown => (query.data ? query.fetchNextPage() : query.refetch())
+  const showNewest = (): void => list.current?.scrollToEnd({ animated: false })
 
   return (
-    <>
+    // The keyboard and the phrases take room from the list, which must not push the newest out of view.
+    <View className="flex-1" onLayout={() => isAtEnd && list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })}>
       <List
         ref={list}
         testID="messages"
@@ -54,6 +67,7 @@ export default function MessageList({ conversationId }: { conversationId: string
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         maintainVisibleContentPosition={FOLLOW_NEWEST}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
         onStartReached={() => query.hasNextPage && !query.isFetching && !query.isFetchNextPageError && loadOlder()}
         onStartReachedThreshold={1}
         ListHeaderComponent={
@@ -69,13 +83,16 @@ export default function MessageList({ conversationId }: { conversationId: string
         }
         renderItem={({ item }) =>
           item.kind === 'unsent' ? (
-            <UnsentMessage unsent={item.unsent} />
+            <UnsentMessage unsent={item.unsent} onEdit={onEdit} />
           ) : (
             <SentMessage message={item.message} isMine={item.isMine} newDay={item.newDay} onReport={setReportedId} />
           )
         }
       />
+      {unseenCount > 0 && (
+        <FloatingButton icon="arrow-down" label={t('chat.newMessages', { count: unseenCount })} onPress={showNewest} />
+      )}
       {reportedId && <ReportSheet kind="message" targetId={reportedId} onClose={() => setReportedId(null)} />}
-    </>
+    </View>
   )
 }

@@ -1,25 +1,20 @@
 import { useQuery } from '@tanstack/react-query'
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
-import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
 import { conversationQuery } from '@/features/chat/api'
 import { queueMessage, useOutbox, type Content } from '@/features/chat/outbox'
-import { PlayerWarning } from '@/features/scams'
 import { ApiError } from '@/lib/api/errors'
 import { useRefetchOn } from '@/lib/api/watch'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
-import { currentMe } from '@/lib/session'
+import { currentMe, useMe } from '@/lib/session'
 import Composer from './Composer'
+import type { MessageFieldHandle } from './MessageField'
 import MessageList from './MessageList'
 import NoThread from './NoThread'
 import PeerActions from './PeerActions'
-import PinnedTrade from './PinnedTrade'
-
-/** Large text must leave room for the messages. */
-const PINNED_AREA = { flexGrow: 0, flexShrink: 0, maxHeight: '40%' } as const
+import ThreadTop from './ThreadTop'
 
 /** A player who has just written wants to hear of the reply, so that is the moment to ask. */
 const askToNotify = (): void => {
@@ -34,6 +29,10 @@ export default function OpenThread({ conversationId }: { conversationId: string 
   useRefetchOn(conversation?.peer ? `player:${conversation.peer.id}` : null, query.refetch)
   const queuedName = useOutbox(({ unsent }) => unsent.find((entry) => entry.conversationId === conversationId)?.peerName)
   const peerName = conversation ? (conversation.peer?.displayName ?? t('chat.deletedUser')) : (queuedName ?? t('chat.title'))
+  const isChild = useMe()?.isChild
+  const isPhrasesOnly = conversation?.isPhrasesOnly ?? isChild ?? false
+  const canType = conversation?.peer && !conversation.blockedBy && !isPhrasesOnly
+  const field = useRef<MessageFieldHandle>(null)
 
   const send = (content: Content): void => {
     queueMessage({ conversationId, peerName, content })
@@ -52,14 +51,18 @@ export default function OpenThread({ conversationId }: { conversationId: string 
       title={peerName}
       scrolls={false}
       actions={conversation?.peer && <PeerActions peer={conversation.peer} canBlock={conversation.blockedBy !== 'me'} />}
-      footer={<Composer conversationId={conversationId} conversation={conversation} onSend={send} />}
+      footer={
+        <Composer
+          conversationId={conversationId}
+          conversation={conversation}
+          isPhrasesOnly={isPhrasesOnly}
+          field={field}
+          onSend={send}
+        />
+      }
     >
-      <ScrollView tabIndex={0} style={PINNED_AREA} contentContainerClassName="gap-2 px-4 pt-2">
-        {conversation?.peer && <PlayerWarning userId={conversation.peer.id} />}
-        <OfflineNotice message={t('chat.offline')} />
-        {conversation?.trade && <PinnedTrade trade={conversation.trade} />}
-      </ScrollView>
-      <MessageList conversationId={conversationId} />
+      <ThreadTop conversation={conversation} />
+      <MessageList conversationId={conversationId} onEdit={canType ? (text) => field.current?.restore(text) : undefined} />
     </Screen>
   )
 }

@@ -7,9 +7,19 @@ import Text from '@/components/Text'
 import { dropMessage, retryMessage, type Unsent } from '@/features/chat/outbox'
 import Bubble from './Bubble'
 
-export default function UnsentMessage({ unsent }: { unsent: Unsent }): ReactElement {
+interface UnsentMessageProps {
+  unsent: Unsent
+  /** Takes a refused text back for mending, where the player can type. */
+  onEdit?: (text: string) => void
+}
+
+export default function UnsentMessage({ unsent, onEdit }: UnsentMessageProps): ReactElement {
   const { t } = useTranslation()
-  const { clientId, content, isRefused, reason = '' } = unsent
+  const { clientId, content, isRefused, isUnsafe, reason = '' } = unsent
+  const edit = (): void => {
+    onEdit?.(content.text!)
+    dropMessage(clientId)
+  }
   return (
     <View className="gap-0.5">
       <View className="flex-row justify-end">
@@ -19,7 +29,11 @@ export default function UnsentMessage({ unsent }: { unsent: Unsent }): ReactElem
         <Notice tone="lose" icon="alert-circle-outline" message={t('chat.notSentBecause', { reason })} className="mt-1">
           <View className="flex-row flex-wrap justify-end gap-2">
             <Button variant="secondary" size="sm" label={t('common.delete')} onPress={() => dropMessage(clientId)} />
-            <Button variant="secondary" size="sm" label={t('common.tryAgain')} onPress={() => retryMessage(clientId)} />
+            {isUnsafe ? (
+              onEdit && <Button variant="secondary" size="sm" label={t('chat.edit')} onPress={edit} />
+            ) : (
+              <Button variant="secondary" size="sm" label={t('common.tryAgain')} onPress={() => retryMessage(clientId)} />
+            )}
           </View>
         </Notice>
       ) : (
