@@ -6,6 +6,7 @@ import type { TabName, TabParams } from '@/lib/navigation'
 import { useDepartures } from '@/lib/session'
 import RouteGate from './RouteGate'
 import { TABS } from './routes'
+import Scene from './Scene'
 import TabBar from './TabBar'
 
 const Tab = createBottomTabNavigator<TabParams>()
@@ -21,11 +22,13 @@ export default function Tabs(): ReactElement {
           navigationKey={visit}
           getComponent={screen}
           layout={({ children }) => (
-            <TabAction value={<Bell />}>
-              <RouteGate gate={gate} isTab>
-                {children}
-              </RouteGate>
-            </TabAction>
+            <Scene>
+              <TabAction value={<Bell />}>
+                <RouteGate gate={gate} isTab>
+                  {children}
+                </RouteGate>
+              </TabAction>
+            </Scene>
           )}
         />
       ))}

@@ -14,12 +14,12 @@ export default function ConfirmHost(): ReactElement | null {
   const { title, message, action, isDestructive, isNews, answer } = question
 
   return (
-    <Overlay label={title} onClose={() => answer(false)} placement="center" className="max-w-dialog rounded-xl">
-      <ScrollView contentContainerClassName="gap-2 p-5">
-        <Text variant="title" role="heading" aria-level={2} className="text-center">
+    <Overlay label={title} onClose={() => answer(false)} kind="dialog">
+      <ScrollView className="bg-surface rounded-2xl" contentContainerClassName="gap-2 p-5">
+        <Text variant="title" role="heading" aria-level={2}>
           {title}
         </Text>
-        {message ? <Text className="text-muted text-center">{message}</Text> : null}
+        {message ? <Text className="text-muted">{message}</Text> : null}
         <View className="mt-3 flex-row flex-wrap gap-3">
           {!isNews && <Button variant="secondary" label={t('common.cancel')} onPress={() => answer(false)} className="grow" />}
           <Button variant={isDestructive ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} className="grow" />

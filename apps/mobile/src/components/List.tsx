@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
-import { use, type ReactElement, type Ref } from 'react'
-import { View } from 'react-native'
-import { ListCell } from '@/lib/platform/listCell'
+import { use, useLayoutEffect, useRef, useState, type ReactElement, type Ref, type RefObject } from 'react'
+import { View, type ViewProps } from 'react-native'
+import { createStore, useStore } from 'zustand'
+import { putInReadingOrder } from '@/lib/platform/focus'
 import { HasFloatingButton } from './FloatingButton'
 
 /** FlashList otherwise holds the first visible row in place, which scrolls new rows at the top out of view. */
@@ -13,6 +14,27 @@ function Gap(): ReactElement {
   return <View className="h-2" />
 }
 
+function Cell({ index, ref, onLayout, ...view }: ViewProps & { index: number; ref: RefObject<View> }): ReactElement {
+  const shownIndex = useRef<number>(null)
+  useLayoutEffect(() => {
+    shownIndex.current = index
+    putInReadingOrder(ref.current)
+    return () => void (shownIndex.current = null)
+  }, [index, ref])
+  // A size is reported late, when its row may be gone. FlashList throws if it hears of such a row.
+  return <View ref={ref} onLayout={(event) => shownIndex.current === index && onLayout?.(event)} {...view} />
+}
+
+/**
+ * Passes a value on once its render has been committed. FlashList resizes its table of layouts while it renders, so rows from
+ * a deferred render that React then drops would leave that table shorter than the rows on screen, and it would throw.
+ */
+const useCommitted = <Value,>(value: Value): Value => {
+  const [store] = useState(() => createStore(() => value))
+  useLayoutEffect(() => store.setState(value, true), [store, value])
+  return useStore(store)
+}
+
 export interface ListProps<Row> extends FlashListProps<Row> {
   ref?: Ref<FlashListRef<Row>>
 }
@@ -21,13 +43,13 @@ export interface ListProps<Row> extends FlashListProps<Row> {
 export default function List<Row>(props: ListProps<Row>): ReactElement {
   return (
     <FlashList
-      CellRendererComponent={ListCell}
+      CellRendererComponent={Cell}
       contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: use(HasFloatingButton) ? 88 : 24 }}
       drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_TOP}
-      {...props}
+      {...useCommitted(props)}
     />
   )
 }

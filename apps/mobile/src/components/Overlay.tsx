@@ -1,78 +1,62 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react'
-import { BackHandler, Keyboard, Platform, View } from 'react-native'
-import { Portal } from 'react-native-paper'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { cn } from '@/lib/cn'
-import { useModalFocus } from '@/lib/platform/modalFocus'
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, View } from 'react-native'
+import { Modal, Portal } from 'react-native-paper'
+import { useModalFocus } from '@/lib/platform/focus'
+import { KeyboardSpace } from '@/lib/platform/keyboard'
 import { Rising } from '@/lib/platform/motion'
-import { Pullable } from '@/lib/platform/pullDown'
-import KeyboardSpace from './KeyboardSpace'
-import { coveredProps, useOverlays } from './overlays'
-import Pressable from './Pressable'
+import { coveredProps, overlays, useIsOnTop } from './pile'
 
-const FILL = { flex: 1 }
-
-/** A long pull, or a short flick. */
-const isDismissal = (distance: number, speed: number): boolean => distance > (speed > 600 ? 24 : 120)
+const AT_BOTTOM = { justifyContent: 'flex-end', paddingTop: 16, marginBottom: 0 } as const
+const PANEL = { width: '100%', maxWidth: 640, alignSelf: 'center', flexShrink: 1, elevation: 0, shadowOpacity: 0 } as const
+const SIZES = { dialog: { maxWidth: 400 }, sheet: {}, fullSheet: { height: '100%' } } as const
 
 interface OverlayProps {
   label: string
+  kind: keyof typeof SIZES
   onClose: () => void
-  placement: 'bottom' | 'center'
-  className: string
   children: ReactNode
 }
 
-function Layer({ label, onClose, placement, className, children }: OverlayProps): ReactElement {
-  const id = useId()
+function Layer({ label, kind, onClose, children }: OverlayProps): ReactElement {
+  const { t } = useTranslation()
   const panel = useRef<View>(null)
-  const isOnTop = useOverlays(({ open }) => !open.includes(id) || open.at(-1) === id)
-  const { top } = useSafeAreaInsets()
+  const isOnTop = useIsOnTop(overlays)
   useModalFocus(panel, onClose, isOnTop)
 
-  useEffect(() => {
-    useOverlays.setState(({ open }) => ({ open: [...open, id] }))
-    return () => useOverlays.setState(({ open }) => ({ open: open.filter((other) => other !== id) }))
-  }, [id])
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isOnTop) return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true))
-    return () => subscription.remove()
-  }, [onClose, isOnTop])
-
-  const release = (distance: number, speed: number) => isDismissal(distance, speed) && onClose()
-  const pressBackdrop = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())
-
   return (
-    <KeyboardSpace className="bg-backdrop absolute inset-0" {...coveredProps(!isOnTop)}>
-      <Rising style={FILL}>
-        <Pullable onRelease={release}>
-          <View
-            className={cn('flex-1 items-center', placement === 'bottom' ? 'justify-end' : 'justify-center p-4')}
-            style={{ paddingTop: top + 16 }}
-          >
-            <Pressable testID="backdrop" aria-hidden tabIndex={-1} onPress={pressBackdrop} className="absolute inset-0" />
+    <KeyboardSpace testID="overlay" className="absolute inset-0" {...coveredProps(!isOnTop)}>
+      <View className="flex-1 overflow-hidden">
+        <Modal
+          visible
+          overlayAccessibilityLabel={t('common.backdrop')}
+          onDismiss={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+          style={kind === 'dialog' ? { padding: 20 } : AT_BOTTOM}
+          contentContainerStyle={[PANEL, SIZES[kind]]}
+        >
+          <Rising style={{ flexGrow: 1, flexShrink: 1 }}>
             <View
               ref={panel}
               role="dialog"
               aria-label={label}
+              aria-live="off"
               tabIndex={-1}
-              onAccessibilityEscape={onClose}
-              className={cn('bg-surface web:outline-none w-full shrink overflow-hidden', className)}
+              className="web:outline-none shrink grow"
             >
               {children}
             </View>
-          </View>
-        </Pullable>
-      </Rising>
+          </Rising>
+        </Modal>
+      </View>
     </KeyboardSpace>
   )
 }
 
 /** The base of sheets and dialogs: shown while mounted, and only while its screen is the one in view. */
 export default function Overlay(props: OverlayProps): ReactElement | null {
+  // Typing would otherwise go on in the covered field.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
   return useIsFocused() ? (
     <Portal>
       <Layer {...props} />

@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react'
 import { Pressable as NativePressable, type PressableProps as NativePressableProps } from 'react-native'
 import { cn } from '@/lib/cn'
+import { admitTap } from './TapShield'
 
 export interface PressableProps extends NativePressableProps {
   /** Takes every tap, however fast: a stepper or a +1. */
   repeats?: boolean
 }
 
-/** The base of everything that can be tapped. */
-export default function Pressable({ repeats, className, ...rest }: PressableProps): ReactElement {
-  return <NativePressable role="button" className={cn('active:opacity-60', className)} {...rest} />
+/** The base of everything that can be tapped. A double tap on it is one press. */
+export default function Pressable({ repeats, onPress, className, ...rest }: PressableProps): ReactElement {
+  return (
+    <NativePressable
+      role="button"
+      onPress={(event) => admitTap(event, repeats) && onPress?.(event)}
+      className={cn('active:opacity-60', className)}
+      {...rest}
+    />
+  )
 }

@@ -14,6 +14,6 @@ test.each([
   await renderApp()
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Filter' })))
   expect(isOpen()).toBe(true)
-  await act(async () => fireGestureHandler(getByGestureTestId('pull'), [{ state: State.BEGAN }, { state: State.ACTIVE }, ending]))
+  await act(async () => fireGestureHandler(getByGestureTestId('drag'), [{ state: State.BEGAN }, { state: State.ACTIVE }, ending]))
   expect(isOpen()).toBe(staysOpen)
 })

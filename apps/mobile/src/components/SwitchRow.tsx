@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { cn } from '@/lib/cn'
+import { Switch } from 'react-native-paper'
+import { coveredProps } from './pile'
 import Pressable from './Pressable'
 import Text from './Text'
 
@@ -27,8 +28,8 @@ export default function SwitchRow({ label, hint, aside, isOn, onChange }: Switch
         {hint ? <Text variant="meta">{hint}</Text> : null}
       </View>
       {aside}
-      <View className={cn('w-12 rounded-full p-0.5', isOn ? 'bg-fill items-end' : 'bg-line-strong items-start')}>
-        <View className="bg-on-fill size-6 rounded-full" />
+      <View pointerEvents="none" {...coveredProps(true)}>
+        <Switch value={isOn} />
       </View>
     </Pressable>
   )

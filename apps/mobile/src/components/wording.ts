@@ -8,6 +8,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  backdrop: 'Exit this window',
   clearSearch: 'Clear search',
   delete: 'Delete',
   done: 'Done',
@@ -25,6 +26,7 @@ export const common = {
   discard: 'Leave',
 
   notLoaded: 'This did not load',
+  notReloaded: 'Could not reload. This may be old.',
   wentWrong: 'Something went wrong. Try again.',
   crashed: 'Something went wrong',
   unreachable: 'Cannot reach the server. Check your connection.',

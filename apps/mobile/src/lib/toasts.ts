@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native'
 import { create } from 'zustand'
 
 export interface Toast {
@@ -6,19 +7,16 @@ export interface Toast {
   action?: { label: string; run: () => void }
 }
 
-export const useToast = create<{ current: Toast | null; footerHeight: number }>(() => ({ current: null, footerHeight: 0 }))
+export const useToast = create<{ current: Toast | null; count: number }>(() => ({ current: null, count: 0 }))
 
 const showAs =
   (tone: Toast['tone']) =>
-  (message: string, action?: Toast['action']): void =>
-    useToast.setState({ current: { tone, message, action } })
+  (message: string, action?: Toast['action']): void => {
+    // Android and the web read out a live region, which iOS lacks.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message)
+    useToast.setState(({ count }) => ({ current: { tone, message, action }, count: count + 1 }))
+  }
 
 export const toast = { success: showAs('success'), error: showAs('error'), info: showAs('info') }
 
 export const hideToast = (): void => useToast.setState({ current: null })
-
-/** Lifts toasts over a footer, until the returned function is called. */
-export const keepToastsAbove = (footerHeight: number): (() => void) => {
-  useToast.setState({ footerHeight })
-  return () => useToast.setState({ footerHeight: 0 })
-}

@@ -8,7 +8,6 @@
   --radius-2xl: 16px;
 
   --container-page: 640px;
-  --container-dialog: 400px;
 
   --shadow-floating: 0 2px 6px #00000033;
 

@@ -23,6 +23,7 @@ function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
     return (
       <Pressable
         key={form}
+        repeats
         role={chosen ? 'radio' : 'button'}
         aria-checked={chosen && isOn}
         aria-label={`${form}, ${valueText(values[form])}`}

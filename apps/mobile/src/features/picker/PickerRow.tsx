@@ -28,7 +28,12 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
   return (
     <View className="border-line bg-surface rounded-xl border">
       <View className="flex-row items-center">
-        <Pressable role="button" onPress={() => onPick(item, form)} className="flex-1 flex-row items-center gap-3 py-2 pl-2">
+        <Pressable
+          repeats
+          role="button"
+          onPress={() => onPick(item, form)}
+          className="flex-1 flex-row items-center gap-3 py-2 pl-2"
+        >
           <View className="relative">
             <ItemTile item={item} form={valueSet ? form : 'NP'} size={44} />
             <AddedCount itemId={item.id} form={form} />

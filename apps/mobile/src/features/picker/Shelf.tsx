@@ -17,7 +17,7 @@ interface ShelfProps {
 export default function Shelf({ title, choices, valueSet, onPick }: ShelfProps): ReactElement | null {
   if (choices.length === 0) return null
   return (
-    <View role="group" aria-label={title} className="-mx-4 pb-2">
+    <View repeats role="group" aria-label={title} className="-mx-4 pb-2">
       <Text variant="label" className="text-muted px-4">
         {title}
       </Text>

@@ -22,12 +22,13 @@ function LogButtons({ countsTasks, isGrown, canUndo, onStep, onUndo }: LogButton
   const steps = countsTasks ? BY_TASKS : BY_STAGE
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <IconButton icon="arrow-undo-outline" label={t('common.undo')} disabled={!canUndo} onPress={onUndo} />
+      <IconButton repeats icon="arrow-undo-outline" label={t('common.undo')} disabled={!canUndo} onPress={onUndo} />
       {steps.map((step) => {
         const isMain = step === steps.at(-1)
         return (
           <Button
             key={step}
+            repeats={step !== 'finish'}
             size="sm"
             variant={isMain ? 'primary' : 'soft'}
             label={t(countsTasks ? `tracker.card.${step}` : `tracker.card.${step}Label`)}

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Text from '@/components/Text'
+import TimePicker from '@/components/TimePicker'
 import { timeOfChoice, type ReminderChoice } from '@/features/tracker/reminderChoice'
 import { dayAndClockText } from '@/lib/dates'
 import PresetChips, { type ReminderOption } from './PresetChips'
-import TimePicker from './TimePicker'
 
 interface ReminderFieldProps {
   value: ReminderChoice

@@ -1,5 +1,7 @@
+// A phone moves focus into a modal view, and reads rows by their place on screen. A browser does neither: see the .web file.
 import type { RefObject } from 'react'
 import type { View } from 'react-native'
 
-/** Phones move focus into a modal view and handle Back by themselves. The web needs help: see the .web file. */
 export const useModalFocus = (_panel: RefObject<View | null>, _onClose: () => void, _isOnTop: boolean): void => {}
+
+export const putInReadingOrder = (_cell: View): void => {}

@@ -19,3 +19,19 @@ export const useModalFocus = (panel: RefObject<View | null>, onClose: () => void
     return () => document.removeEventListener('keyup', closeOnEscape, true)
   }, [onClose, isOnTop])
 }
+
+const isBefore = (one: Node, other: Node): boolean =>
+  Boolean(one.compareDocumentPosition(other) & Node.DOCUMENT_POSITION_FOLLOWING)
+
+/**
+ * A list reuses a cell for another row and leaves it in place in the page, whose order Tab and screen readers follow.
+ * The sorting works outwards from one cell that stays put, since moving a cell takes the focus out of it.
+ */
+export const putInReadingOrder = (cell: View): void => {
+  const cells = [...(cell as unknown as HTMLElement).parentElement!.children] as HTMLElement[]
+  cells.sort((one, other) => parseFloat(one.style.top) - parseFloat(other.style.top))
+  const focused = cells.findIndex((other) => other.contains(document.activeElement))
+  const fixed = focused < 0 ? Math.floor(cells.length / 2) : focused
+  for (let at = fixed + 1; at < cells.length; at++) if (!isBefore(cells[at - 1]!, cells[at]!)) cells[at - 1]!.after(cells[at]!)
+  for (let at = fixed - 1; at >= 0; at--) if (!isBefore(cells[at]!, cells[at + 1]!)) cells[at + 1]!.before(cells[at]!)
+}

@@ -1,0 +1,40 @@
+import { useEffect, type ReactElement } from 'react'
+import { View, type GestureResponderEvent } from 'react-native'
+import { create } from 'zustand'
+
+/** A tap this soon after another, and this near it, is the second half of a double tap. */
+const DOUBLE_TAP_MS = 350
+const REACH = 24
+
+const useLastTap = create<{ x: number; y: number; time: number } | null>(() => null)
+
+/** Whether a press counts. One from a key or a screen reader has no place, and always does. */
+export const admitTap = (event: GestureResponderEvent | undefined, repeats = false): boolean => {
+  if (!event?.nativeEvent?.pageX) return true
+  const { pageX: x, pageY: y, timestamp: time = event.timeStamp } = event.nativeEvent
+  const last = useLastTap.getState()
+  // A busy phone can take the second tap before the shield is drawn.
+  if (last && time - last.time < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < REACH) return false
+  useLastTap.setState(repeats ? null : { x, y, time }, true)
+  return true
+}
+
+/** Covers the spot of the last tap for a moment, so that a second one cannot land on whatever has slid under the finger. */
+export default function TapShield(): ReactElement | null {
+  const tap = useLastTap()
+  useEffect(() => {
+    if (!tap) return
+    const timer = setTimeout(() => useLastTap.setState(null, true), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [tap])
+  if (!tap) return null
+  return (
+    <View pointerEvents="box-none" className="web:contain-strict absolute inset-0">
+      <View
+        collapsable={false}
+        className="web:cursor-pointer web:touch-manipulation web:select-none"
+        style={{ left: tap.x - REACH, top: tap.y - REACH, width: 2 * REACH, height: 2 * REACH }}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,3 @@
+// A browser shrinks the window for its keyboard.
+export { Fragment as KeyboardProvider } from 'react'
+export { View as KeyboardSpace } from 'react-native'
