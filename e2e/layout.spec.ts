@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto'
 import { expect, test } from './support/fixtures'
+import { addPets } from './support/pets'
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } }
 
@@ -18,11 +18,7 @@ const swipe = async (page, { x, y }, xDistance, yDistance) => {
 
 test('Tab follows a long list from top to bottom, and back', async ({ server, device }) => {
   const player = await server.addPlayer({ pro: true })
-  for (let n = 0; n < 25; n++)
-    await server.call('PUT /pets', {
-      as: player,
-      body: { id: randomUUID(), itemId: 'owl', stage: 'full_grown', nickname: `Pet ${n}` },
-    })
+  await addPets(server, player, 25, { stage: 'full_grown' })
   const page = await device(player, '/pets')
   await page.getByRole('button', { name: 'Reminder for Pet 24' }).focus()
 
@@ -62,6 +58,30 @@ test('a toast stays clear of pinned buttons that large text has made taller', as
     const { y, height } = await toast.boundingBox()
     expect(y + height).toBeLessThan((await add.boundingBox()).y)
   }).toPass({ timeout: 3000 })
+})
+
+test('a toast covers no control', async ({ server, device }) => {
+  const player = await server.addPlayer({ pro: true })
+  const [pet] = await addPets(server, player, 8)
+  const page = await device(player, `/pets/${pet.id}`)
+  await page.getByRole('button', { name: 'Delete' }).tap()
+  const toast = await page.getByTestId('toast').boundingBox()
+  const add = await page.getByRole('button', { name: 'Add a pet' }).boundingBox()
+  expect(add.y + add.height).toBeLessThan(toast.y)
+  const covered = await page.evaluate(
+    ({ x, y }) => document.elementsFromPoint(x + 60, y + 24).filter((node) => node.closest('button, [role=group]')).length,
+    toast
+  )
+  expect(covered).toBe(0)
+})
+
+test('a sheet takes the focus, and gives it back on Escape', async ({ device }) => {
+  const page = await device()
+  const filter = page.getByRole('button', { name: 'Filter' })
+  await filter.press('Enter')
+  await expect(page.getByRole('dialog')).toBeFocused()
+  await page.keyboard.press('Escape')
+  await expect(filter).toBeFocused()
 })
 
 test('the banner makes way for search results while a keyboard shrinks the window', async ({ device }) => {

@@ -4,7 +4,7 @@ import { filesUnder } from '../scripts/webBuild'
 import { expect, test } from './support/fixtures'
 
 const MAX_FIRST_SCRIPT_BYTES = 600_000
-const ACCOUNT_SCRIPT = '**/accountScreens-*.js'
+const ACCOUNT_SCRIPT = '**/screens-*.js'
 const PENGUIN_PICTURE = '**/1f427.*.webp'
 
 const keepForOffline = async (page) => {

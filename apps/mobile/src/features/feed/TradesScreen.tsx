@@ -1,7 +1,6 @@
 import type { Item } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
 import UnderlineTabs from '@/components/UnderlineTabs'
 import Mine from './components/Mine'
@@ -39,7 +38,6 @@ export default function TradesScreen(): ReactElement {
       }
       floating={<PostButton />}
     >
-      <OfflineNotice message={t('feed.offline')} className="mx-4 mt-2" />
       {view === 'mine' ? <Mine /> : <OpenTrades key={wanted?.id} wanted={wanted} />}
     </Screen>
   )

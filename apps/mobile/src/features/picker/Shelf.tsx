@@ -17,7 +17,7 @@ interface ShelfProps {
 export default function Shelf({ title, choices, valueSet, onPick }: ShelfProps): ReactElement | null {
   if (choices.length === 0) return null
   return (
-    <View repeats role="group" aria-label={title} className="-mx-4 pb-2">
+    <View role="group" aria-label={title} className="-mx-4 pb-2">
       <Text variant="label" className="text-muted px-4">
         {title}
       </Text>
@@ -31,6 +31,7 @@ export default function Shelf({ title, choices, valueSet, onPick }: ShelfProps):
           const value = valueSet && valueText(item[valueSet][form])
           return (
             <Pressable
+              repeats
               key={`${item.id}:${form}`}
               role="button"
               aria-label={value ? `${formedName(item, form)}, ${value}` : item.name}

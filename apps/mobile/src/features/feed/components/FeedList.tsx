@@ -21,6 +21,7 @@ export default function FeedList({ filter, empty }: { filter: FeedFilter; empty:
       query={query}
       rows={trades}
       empty={empty}
+      offline={t('feed.offline')}
       keyExtractor={(trade) => trade.id}
       renderItem={({ item, index }) => (
         <>
