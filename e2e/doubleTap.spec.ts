@@ -23,7 +23,7 @@ const tapSpot = async (control, gaps, across = 0.5) => {
 test('in the tracker, a double tap on Save or Done is one action, and +1 takes every tap', async ({ server, device }) => {
   const player = await server.addPlayer({ pro: true })
   const stored = async () => (await server.call('GET /pets', { as: player })).body.pets
-  const [pet] = await addPets(server, player, 4, { remindAt: new Date(Date.now() - 60_000).toISOString() })
+  const [pet] = await addPets(server, player, 4, { remindAt: new Date(Date.now() + 3000).toISOString() })
   const page = await device(player, `/pets/${pet.id}`)
 
   for (const gap of [120, 250]) {

@@ -1,0 +1,18 @@
+import { fireEvent, render, screen } from '@testing-library/react-native'
+import Pressable from './Pressable'
+
+let start = 0
+
+test.each([
+  ['a double tap is one press', false, 200, 3, 1],
+  ['a slow second tap counts', false, 400, 0, 2],
+  ['a quick tap elsewhere counts', false, 100, 44, 2],
+  ['a stepper takes both', true, 60, 0, 2],
+])('%s, even if a busy phone hands both over at once', (_, repeats, gap, distance, presses) => {
+  const onPress = jest.fn()
+  render(<Pressable repeats={repeats} onPress={onPress} />)
+  start += 10_000
+  fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX: 100, pageY: 100, timestamp: start } })
+  fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX: 100, pageY: 100 + distance, timestamp: start + gap } })
+  expect(onPress).toHaveBeenCalledTimes(presses)
+})
