@@ -61,17 +61,28 @@ const readingRoutes = (api: Api, context: Context): void => {
 
 const creatingRoutes = (api: Api, context: Context): void => {
   const response = { 200: createdSchema }
+  const description =
+    'With an `Idempotency-Key` it counts once, however often it is sent. The same key with other content gets 409.'
   api.post(
     '/trades',
     {
       config: trader,
-      schema: { summary: 'Post a trade. With an empty `get` it is taking offers', headers, body: newTradeSchema, response },
+      schema: {
+        summary: 'Post a trade. With an empty `get` it is taking offers',
+        description,
+        headers,
+        body: newTradeSchema,
+        response,
+      },
     },
     (request) => postTrade(context, viewerOf(request), request.body, request.headers['idempotency-key'])
   )
   api.post(
     '/trades/:id/offers',
-    { config: trader, schema: { summary: 'Offer items for the owner’s side', params, headers, body: newOfferSchema, response } },
+    {
+      config: trader,
+      schema: { summary: 'Offer items for the owner’s side', description, params, headers, body: newOfferSchema, response },
+    },
     (request) => makeOffer(context, viewerOf(request), request.params.id, request.body, request.headers['idempotency-key'])
   )
   api.post(
