@@ -7,14 +7,21 @@ import Avatar from './Avatar'
 import ModeratorBadge from './ModeratorBadge'
 import ProBadge from './ProBadge'
 
+interface UserLineProps {
+  user: UserSummary
+  detail?: string
+  /** All on one line. */
+  isSmall?: boolean
+}
+
 /** A player's avatar, name and badge, over their rating and a `detail` such as a time. */
-export default function UserLine({ user, detail }: { user: UserSummary; detail?: string }): ReactElement {
+export default function UserLine({ user, detail, isSmall }: UserLineProps): ReactElement {
   const { t } = useTranslation()
   const rating = user.rating !== null && t('common.rating', { rating: user.rating.toFixed(1), total: user.ratingCount })
   return (
     <View className="shrink flex-row items-center gap-2">
-      <Avatar user={user} />
-      <View className="shrink">
+      <Avatar user={user} size={isSmall ? 24 : 36} />
+      <View className={isSmall ? 'shrink flex-row flex-wrap items-center gap-x-1.5' : 'shrink'}>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="label" numberOfLines={1} className="shrink">
             {user.displayName}

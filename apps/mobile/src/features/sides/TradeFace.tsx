@@ -43,7 +43,7 @@ export default function TradeFace({ trade, viewerId, status: given, boostBadge, 
       </View>
       <SidesSummary sides={sidesFor(trade, viewerId)} appraisal={appraisal} finished={isOver ? status : undefined} />
       <View className={cn('gap-1 border-t pt-2', boostBadge ? 'border-boost-line' : 'border-line')}>
-        <UserLine user={trade.owner} />
+        <UserLine user={trade.owner} isSmall />
         {trade.note ? (
           <Text variant="meta" numberOfLines={2}>
             {trade.note}
