@@ -3,6 +3,8 @@ import { FORMS, formOf, type Form } from '../values/forms'
 /** What a word says about a form, in the letters of the codes. `P` is "no potion"; empty is "not neon". */
 const MARKS: ReadonlyMap<string, string> = new Map([
   ...FORMS.map((form) => [form.toLowerCase(), form === 'NP' ? 'P' : form] as const),
+  // Only a Neon has these ages.
+  ...['reborn', 'twinkle', 'sparkle', 'flare', 'sunshine', 'luminous', 'lumi'].map((age) => [age, 'N'] as const),
   ...Object.entries({
     rf: 'FR',
     nrf: 'NFR',
@@ -10,18 +12,22 @@ const MARKS: ReadonlyMap<string, string> = new Map([
     nnp: 'NP',
     mnp: 'MP',
     neon: 'N',
-    luminous: 'N',
+    neons: 'N',
+    megas: 'M',
     mega: 'M',
     meganeon: 'M',
     fly: 'F',
     flyable: 'F',
+    flies: 'F',
     ride: 'R',
+    rides: 'R',
     rideable: 'R',
     ridable: 'R',
     flyride: 'FR',
     nopot: 'P',
     nopotion: 'P',
     unpotted: 'P',
+    potionless: 'P',
     normal: '',
     regular: '',
     reg: '',
@@ -45,7 +51,9 @@ export const formWordAt = (words: readonly string[], at: number): FormWord | nul
   return marks === undefined ? null : { marks, length: 1 }
 }
 
-export const startsFormWord = (typed: string): boolean => [...MARKS.keys()].some((word) => word.startsWith(typed))
+const FORM_WORDS = [...MARKS.keys()]
+
+export const startsFormWord = (typed: string): boolean => FORM_WORDS.some((word) => word.startsWith(typed))
 
 /** The form that some form words add up to. "Mega neon" is Mega. */
 export const formOfMarks = (marks: string): Form =>

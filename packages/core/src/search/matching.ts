@@ -1,6 +1,7 @@
 import type { IndexedName, NameIndex } from './nameIndex'
 import { SHORT_WORDS } from './nicknames'
-import { isNear, singularsOf } from './spelling'
+import { renamed, respelt, spelledOut } from './rewordings'
+import { isNear, singularsOf, withVowels } from './spelling'
 
 /** How well typed words fit a name, best first. */
 export const FIT = {
@@ -35,21 +36,36 @@ const readWord = <T>({ vocabulary, vocabularyFrom }: NameIndex<T>, typed: string
   const spellings = singularsOf(typed).flatMap((spelling) => [spelling, SHORT_WORDS.get(spelling) ?? spelling])
   const firstLetters = [...new Set(spellings.map((spelling) => spelling.charAt(0)))]
   const forgiven = forgiving && typed.length >= MIN_TYPO_LENGTH
+  const clipped = forgiven ? withVowels(typed) : null
+  const isLoose = typed.length >= MIN_LOOSE_LENGTH
   const fitOf = (word: string): number => {
     if (spellings.includes(word)) return FIT.someWords
     if (word.startsWith(typed)) return FIT.prefix
     if (!forgiven) return FIT.none
-    if (isNear(typed, word)) return FIT.misspeltWords
-    return typed.length >= MIN_LOOSE_LENGTH && isNear(typed, word, true) ? FIT.misspeltPrefix : FIT.none
+    if (clipped?.test(word)) return FIT.misspeltWords
+    if (!isNear(typed, word, isLoose)) return FIT.none
+    return isNear(typed, word) ? FIT.misspeltWords : FIT.misspeltPrefix
   }
 
   const fits = new Map<string, number>()
   const holders: IndexedName<T>[][] = []
-  for (const { word, names } of forgiven ? vocabulary : firstLetters.flatMap((letter) => vocabularyFrom.get(letter) ?? [])) {
+  const [first, second] = typed
+  for (const entry of forgiven ? vocabulary : firstLetters.flatMap((letter) => vocabularyFrom.get(letter) ?? [])) {
+    const { word } = entry
+    // One slip leaves one of the first two letters among the word's first two.
+    if (
+      forgiven &&
+      word[0] !== first &&
+      word[1] !== second &&
+      word[0] !== second &&
+      word[1] !== first &&
+      !spellings.includes(word)
+    )
+      continue
     const fit = fitOf(word)
     if (fit === FIT.none) continue
     fits.set(word, fit)
-    holders.push(names)
+    holders.push(entry.names)
   }
   return { fits, holders }
 }
@@ -92,6 +108,7 @@ const offerAsTyped = <T>(index: NameIndex<T>, words: readonly string[], offer: O
     else if (spellings.includes(name.initials) || name.initials.startsWith(key)) offer(name, FIT.initials)
   }
   for (const nickname of index.nicknames) {
+    if (nickname.key[0] !== key[0]) continue
     if (spellings.includes(nickname.key)) offer(nickname.name, FIT.nickname)
     else if (key.length > 1 && nickname.key.startsWith(key)) offer(nickname.name, FIT.prefix)
   }
@@ -103,7 +120,9 @@ const offerForgiving = <T>(index: NameIndex<T>, words: readonly string[], offer:
   if (key.length < MIN_TYPO_LENGTH) return
   const loose = key.length >= MIN_LOOSE_LENGTH
   for (const name of index.names) {
-    if (isNear(key, name.key)) offer(name, FIT.misspeltName)
+    const extra = name.key.length - key.length
+    if (extra < -1) continue
+    if (extra <= 1 && isNear(key, name.key)) offer(name, FIT.misspeltName)
     else if (loose && name.key.includes(key)) offer(name, FIT.inside)
   }
   for (const nickname of index.nicknames) {
@@ -121,8 +140,14 @@ export const matchWords = <T>(index: NameIndex<T>, words: readonly string[], for
     if (fits[rank] === FIT.none) ranks.push(rank)
     fits[rank] = fit
   }
-  if (words.length > 0) offerAsTyped(index, words, offer)
+  if (words.length > 0) for (const reading of [words, ...renamed(words)]) offerAsTyped(index, reading, offer)
+  const offerEach = (readings: string[][], best: number): void => {
+    for (const reading of readings)
+      offerAsTyped(index, reading, (name, fit) => offer(name, fit <= FIT.allWords ? best : Math.max(fit, best + 1)))
+  }
+  if (ranks.length === 0 && words.length > 1) offerEach(spelledOut(index, words), FIT.allWords)
   if (ranks.length === 0 && forgiving) offerForgiving(index, words, offer)
+  if (ranks.length === 0 && forgiving) offerEach(respelt(index, words), FIT.misspeltName)
 
   const order = Uint32Array.from(ranks.map((rank) => fits[rank]! * fits.length + rank)).sort()
   const items: T[] = []

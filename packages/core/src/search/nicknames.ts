@@ -82,3 +82,9 @@ export const SHORT_WORDS: ReadonlyMap<string, string> = new Map(
     xmas: 'christmas',
   })
 )
+
+/** Words that the game has changed in its names. A catalogue may have either, and traders use both. */
+export const RENAMED: [string, string][] = [
+  ['age up', 'xp'],
+  ['xp', 'age up'],
+]

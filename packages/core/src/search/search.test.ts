@@ -6,7 +6,8 @@ import { byValue, createSearch, searchOf } from './index'
 const items = `Frost Fury|Frostbite Bear|Frog|Frost Unicorn|Frost Dragon|Shadow Dragon Ducky|Shadow Dragon|Dragon|Bat|Bat Dragon
 Strawberry Shortcake Bat Dragon Backpack|Strawberry Shortcake Bat Dragon|African Wild Dog|Snow Owl|Owlbear|Owl|Sea Turtle|Turtle
 Tió De Nadal|Mr Whiskerpips|Evil Unicorn|Unicorn|Tree Kangaroo|Kangaroo|Neon Black Scooter|Black Panther|Bluebottle Fly|T-Rex
-Monstera Plant Pot|Fly-A-Pet Potion|Ride A Pet Potion Forever|Heart Potion|Hedgehog|Husky|Wolf|Witch’s Hat|Golden Chow-Chow`
+Monstera Plant Pot|Fly-A-Pet Potion|Ride A Pet Potion Forever|Heart Potion|Hedgehog|Husky|Wolf|Witch’s Hat|Golden Chow-Chow
+Elephant|Age-Up Potion|Tiny XP Potion`
   .split(/[|\n]/)
   .map((name) => ({ id: name, name }))
 
@@ -51,6 +52,15 @@ describe.each([
     ['neon black scooter', 'Neon Black Scooter', null],
     ['neon', 'Neon Black Scooter', null],
     ['neon black pan', 'Black Panther', 'N'],
+    ['lumi owl', 'Owl', 'N'],
+    ['reborn turtle', 'Turtle', 'N'],
+    ['strawberry bd', 'Strawberry Shortcake Bat Dragon', null],
+    ['sd ducky', 'Shadow Dragon Ducky', null],
+    ['frost drg', 'Frost Dragon', null],
+    ['shdw drgn', 'Shadow Dragon', null],
+    ['elefant', 'Elephant', null],
+    ['xp potion', 'Age-Up Potion', null],
+    ['tiny age up pot', 'Tiny XP Potion', null],
     ['nfr owl', 'Owl', 'NFR'],
     ['owl nfr', 'Owl', 'NFR'],
     ['fr frost', 'Frost Dragon', 'FR'],

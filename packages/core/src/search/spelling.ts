@@ -40,3 +40,23 @@ export const isNear = (typed: string, word: string, unfinished = false): boolean
     ((unfinished || extra === -1) && agreesFrom(typed, at + 1, word, at))
   )
 }
+
+const SOUND_ALIKES = [
+  ['f', 'ph'],
+  ['k', 'c'],
+  ['c', 'k'],
+  ['k', 'ck'],
+  ['j', 'g'],
+  ['s', 'c'],
+  ['z', 's'],
+  ['i', 'y'],
+  ['w', 'u'],
+] as const
+
+/** The word with one sound spelt in another way: "elefant" as "elephant". */
+export const respellingsOf = (word: string): string[] =>
+  SOUND_ALIKES.flatMap(([typed, spelt]) => (word.includes(typed) ? word.replace(typed, spelt) : []))
+
+/** Matches the words that start with these consonants once their vowels are gone: "drg" and "dragon". Null if it has vowels. */
+export const withVowels = (typed: string): RegExp | null =>
+  /^[a-z][b-df-hj-np-tv-z]{2,7}$/.test(typed) && !/(.)\1\1/.test(typed) ? new RegExp(`^${[...typed].join('+[aeiou]*')}`) : null

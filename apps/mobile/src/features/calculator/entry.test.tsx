@@ -9,7 +9,6 @@ jest.mock('@/features/picker/ownedItems', () => {
   const owned = [require('@pet-trade/core').lineOf('turtle', 'N')]
   return { useOwnedItems: () => owned, setTrackedItems: () => {} }
 })
-jest.mock('expo-clipboard', () => ({ getStringAsync: async () => 'Me: fr frost / Them: 2 fr owls wfl?' }))
 
 describe('the picker', () => {
   test('fills both sides in one visit, with the verdict so far', async () => {
@@ -121,39 +120,4 @@ test('keeps the last 20 checks, each once, to reopen', async () => {
   await tap('Recent checks')
   await act(async () => fireEvent.press(screen.getAllByTestId('check')[1]))
   expect(currentDraft()).toEqual(trades.at(-2))
-})
-
-describe('a typed trade', () => {
-  test('is shown as understood before it fills the grids', async () => {
-    await openCalculator()
-    await tap('Type or paste')
-    await tap('Paste')
-    expect(screen.getByText('FR Owl ×2')).toBeOnTheScreen()
-    expect(currentDraft().give).toEqual([])
-    await tap('Check this trade')
-    expect(currentDraft()).toEqual({ give: [fr('frost-dragon')], get: [fr('owl', 2)] })
-  })
-
-  test('waits until every question is answered', async () => {
-    await openCalculator()
-    await tap('Type or paste')
-    await type('The trade', 'fr dragon for owl + 3 zzzqq')
-    expect(screen.getByRole('button', { name: 'Answer first' })).toBeDisabled()
-    await tap('FR Shadow Dragon')
-    await tap('Find an item')
-    await tap('Ride Potion')
-    await tap('Check this trade')
-    expect(currentDraft()).toEqual({ give: [fr('shadow-dragon')], get: [lineOf('owl'), lineOf('ride-potion', 'NP', 3)] })
-  })
-
-  test('over the limit is refused whole, and its words outlast the sheet', async () => {
-    await openCalculator()
-    await tap('Type or paste')
-    const text = 'owl for crow '.padEnd(1001, 'x')
-    await type('The trade', text)
-    expect(screen.getByText(/over 1,000 characters/)).toBeOnTheScreen()
-    await tap('Close')
-    await tap('Type or paste')
-    expect(screen.getByLabelText('The trade')).toHaveDisplayValue(text)
-  })
 })

@@ -105,7 +105,11 @@ test('a pasted link is read, alone or in a message', () => {
   )
 })
 
-test('words that were edited come before the link', () => {
-  const edited = readTypedTrade(`Me: ox\nThem: fox\n${tradeLinkOf(sample)}`, catalogue)
-  expect(typedSidesOf(edited)).toEqual({ give: [lineOf('ox')], get: [lineOf('fox')] })
+test('a link outweighs the words beside it, and a different trade in them is asked about', () => {
+  const link = tradeLinkOf({ give: [lineOf('ox', 'FR')], get: [lineOf('fox', 'N', 2)] })
+  const read = (words) => readTypedTrade(`${words} ${link}.`, catalogue)
+  expect(read('my ox for his fox?')).toEqual(read(''))
+  expect(typedSidesOf(read('owl for fox'))).toEqual(typedSidesOf(read('')))
+  expect(read('owl for fox').get[1]).toMatchObject({ reason: 'otherTrade', text: 'owl for fox' })
+  expect(read(tradeLinkOf(sample)).get.at(-1).reason).toBe('otherTrade')
 })

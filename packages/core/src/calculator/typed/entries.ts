@@ -1,4 +1,4 @@
-import { addLine, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
+import { otherSide, stacksOf, withLine, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
 import type { Form } from '../../values/forms'
 
 export type QuestionReason =
@@ -8,26 +8,28 @@ export type QuestionReason =
   | 'ambiguous'
   /** "adds", which has no value. */
   | 'vague'
-  /** "ride pots" with no count, a count of 0, or two counts. */
+  /** "ride pots" with no count, a count of 0, two counts, or a number that may be no count. */
   | 'howMany'
-  /** Forms that contradict each other, or one that could belong to either neighbour. */
+  /** Forms that contradict each other, or one that may not be this pet's. */
   | 'whichForm'
-  /** A form on an item that has none. The option is the plain item. */
+  /** A form on an item that has none. The first option is the plain item. */
   | 'notAPet'
-  /** Over 9 in a stack. The option is as many as fit, if any do. */
-  | 'stackFull'
-  /** A tenth line. */
-  | 'sideFull'
+  /** It follows "no", is one of a choice, or may have been taken back. */
+  | 'maybe'
+  /** It is named outside the trade. The option may go on either side. */
+  | 'whichSide'
+  /** The sides may be the other way round. Its `text` is empty, and leaving it out keeps them. */
+  | 'whichWay'
+  /** A further trade, whose words are the `text`. */
+  | 'otherTrade'
   /** Nothing was found for this side: the text has no "for", or the like. Its `text` is empty. */
   | 'noSides'
-  /** What follows a second "for". */
-  | 'extraSide'
 
 export interface UnderstoodEntry {
   kind: 'line'
   /** The words as typed. */
   text: string
-  /** A pet typed without a form is NP. */
+  /** A pet typed without a form is NP. The quantity may be more than a slot holds. */
   line: TradeLine
 }
 
@@ -57,34 +59,34 @@ export const question = (reason: QuestionReason, text: string, rest: Partial<Que
   ...rest,
 })
 
-/** Stacks a side's lines in order, and turns each that does not fit into a question. */
-export const fitEntries = (entries: TypedEntry[]): { entries: TypedEntry[]; lines: TradeLine[] } => {
-  let lines: TradeLine[] = []
-  const fitted = entries.map((entry) => {
-    if (entry.kind === 'question') return entry
-    const added = addLine(lines, entry.line)
-    if (Array.isArray(added)) {
-      lines = added
-      return entry
-    }
-    return question(added, entry.text)
-  })
-  return { entries: fitted, lines }
+/** Replaces the entry at `index`, a question or not, with a line, or leaves it out with null. */
+export const withAnswer = (entries: TypedEntry[], index: number, line: TradeLine | null): TypedEntry[] =>
+  entries.flatMap((entry, at): TypedEntry[] => (at !== index ? [entry] : line ? [{ kind: 'line', text: entry.text, line }] : []))
+
+export const answerEntry = (trade: TypedTrade, side: Side, index: number, line: TradeLine | null): TypedTrade => ({
+  ...trade,
+  [side]: withAnswer(trade[side], index, line),
+})
+
+/** Takes the entry at `index` to the other side, as `line`. */
+export const moveEntry = (trade: TypedTrade, side: Side, index: number, line: TradeLine): TypedTrade => {
+  const across = trade[otherSide(side)].filter((entry) => entry.kind === 'line' || entry.reason !== 'noSides')
+  return {
+    ...answerEntry(trade, side, index, null),
+    [otherSide(side)]: [...across, { kind: 'line', text: trade[side][index]!.text, line }],
+  }
 }
 
-/** Replaces the entry at `index` with a line, or leaves it out with null. A line that does not fit becomes a new question. */
-export const answerEntry = (trade: TypedTrade, side: Side, index: number, line: TradeLine | null): TypedTrade => {
-  const entries = trade[side].flatMap((entry, at): TypedEntry[] => {
-    if (at !== index) return [entry]
-    return line ? [{ kind: 'line', text: entry.text, line }] : []
-  })
-  return { ...trade, [side]: fitEntries(entries).entries }
-}
+export const isQuestion = (entry: TypedEntry): entry is QuestionEntry => entry.kind === 'question'
 
-export const hasQuestions = ({ give, get }: TypedTrade): boolean => [...give, ...get].some(({ kind }) => kind === 'question')
+export const hasQuestions = ({ give, get }: TypedTrade): boolean => [...give, ...get].some(isQuestion)
 
-/** The understood lines, stacked for the grids. Questions are not in it, so ask them first. */
+/** The understood lines, one for each item and form. Questions are not in it, so ask them first. */
+export const typedLinesOf = (entries: TypedEntry[]): TradeLine[] =>
+  stacksOf(entries.flatMap((entry) => (isQuestion(entry) ? [] : entry.line)))
+
+/** The understood lines in slots of nine. A side may need more slots than the grid has. */
 export const typedSidesOf = ({ give, get }: TypedTrade): TradeSides => ({
-  give: fitEntries(give).lines,
-  get: fitEntries(get).lines,
+  give: typedLinesOf(give).flatMap((line) => withLine([], line)),
+  get: typedLinesOf(get).flatMap((line) => withLine([], line)),
 })

@@ -9,6 +9,8 @@ export interface KnownNames {
   /** Items by name and by nickname, as words with single spaces. */
   byPhrase: Map<string, Item[]>
   words: Set<string>
+  /** The words that come after each word in some name. */
+  followers: Map<string, string[]>
   mostWords: number
 }
 
@@ -25,7 +27,11 @@ export const knownNamesOf: (catalogue: Catalogue) => KnownNames = perCatalogue((
   for (const { text, name } of nicknames) addAlias(text, name.item)
 
   const mostWords = names.reduce((most, { words }) => Math.max(most, words.length + 1), 4)
-  return { byPhrase, words: new Set(vocabulary.map(({ word }) => word)), mostWords }
+  const followers = new Map(
+    vocabulary.map(({ word, names }) => [word, names.flatMap(({ words }) => words[words.indexOf(word) + 1] ?? [])])
+  )
+  const words = new Set([...followers.keys(), ...[...names, ...nicknames].map(({ key }) => key)])
+  return { byPhrase, words, followers, mostWords }
 })
 
 export interface FoundName {
@@ -55,6 +61,7 @@ export const nameAt = ({ byPhrase, mostWords }: KnownNames, words: Word[], at: n
       found = { items, length: count + 1, plural: last !== key }
       break
     }
+    if (!key) break
     typed += `${key} `
     spelledOut += `${inFull(key)} `
   }

@@ -2,63 +2,119 @@ import { formFor, type Catalogue, type Item } from '../../catalogue/item'
 import { nameIndexOf } from '../../search/catalogueSearch'
 import { formBeside } from '../../search/createSearch'
 import { formOfMarks } from '../../search/formWords'
-import { FIT, matchWords } from '../../search/matching'
-import { lineOf, MAX_QUANTITY, type TradeLine } from '../../trades/lines'
+import { FIT, matchWords, type Matches } from '../../search/matching'
+import { lineOf, type TradeLine } from '../../trades/lines'
 import type { Form } from '../../values/forms'
-import { question, type QuestionEntry, type TypedEntry } from './entries'
-import type { Mention } from './mentions'
+import { question, type QuestionReason, type TypedEntry } from './entries'
+import { holds, isModifier, textOf, type Mention, type Token } from './parts'
 import { MAX_PHRASE_WORDS } from './phrases'
-import type { Token } from './tokens'
 
 const MAX_OPTIONS = 5
 
-/** The stretch of text that some tokens cover, with the bracket that closes it. */
-export const textOf = (text: string, tokens: Token[]): string => {
-  const start = Math.min(...tokens.map((token) => token.start))
-  const end = Math.max(...tokens.map((token) => token.end))
-  const covered = text.slice(start, end)
-  return (/[([][^)\]]*$/.test(covered) && /[)\]]/.test(text[end] ?? '') ? covered + text[end] : covered).trim()
-}
+/** A doubtful word within this many characters of an item is quoted with it. */
+const NEARBY = 12
 
+/** What the game's trade window holds on each side. */
+export const MAX_TYPED_ITEMS = 18
+
+const unique = <T>(list: T[]): T[] => [...new Set(list)]
+const isPet = ({ category }: Item): boolean => category === 'pet'
 const marksOf = (tokens: Token[]): string[] => tokens.flatMap((token) => (token.type === 'form' ? [token.marks] : []))
+const countsOf = (tokens: Token[]): number[] => unique(tokens.flatMap((token) => (token.type === 'count' ? [token.count] : [])))
 
 /** "No pot" beside a potion, or two whole codes. */
 const contradicts = (marks: string[]): boolean =>
   /P.*[FR]|[FR].*P/.test(marks.join('')) || new Set(marks.filter((mark) => /[FR]/.test(mark) && mark.length > 1)).size > 1
 
-/** Asks which item is meant, and offers those that the words come close to. */
-const askName = (mention: Mention, source: string, form: Form, qty: number, catalogue: Catalogue): QuestionEntry => {
-  const formKeys = mention.modifiers.flatMap((token) => (token.type === 'form' ? token.keys : []))
-  const nameKeys = mention.tokens.flatMap((token) => token.keys)
-  const keys = nameKeys.length > 0 ? nameKeys : formKeys
-  const { items, fit } = matchWords(nameIndexOf(catalogue), keys.length <= MAX_PHRASE_WORDS ? keys : [])
+const matchesOf = ({ keys }: Mention, catalogue: Catalogue): Matches<Item> =>
+  matchWords(nameIndexOf(catalogue), keys.length <= MAX_PHRASE_WORDS ? keys : [])
 
-  const namedParts = mention.tokens.flatMap((token) => (token.type === 'name' ? token.items : []))
-  const optionOf = (item: Item): TradeLine => lineOf(item.id, formFor(item, formBeside(item, formKeys) ?? 'NP'), qty)
-  const options = [...new Set(items.length > 0 ? items.slice(0, MAX_OPTIONS) : namedParts)].slice(0, MAX_OPTIONS).map(optionOf)
-  return question(fit <= FIT.initials ? 'ambiguous' : 'unknown', source, { options, form, qty })
+/** Whether unknown words amid talk have a form, speak of potions, hold a name, or are a slip away from one. */
+export const couldBeItem = (mention: Mention, catalogue: Catalogue): boolean => {
+  if (
+    holds([...mention.tokens, ...mention.modifiers], ['name', 'form']) ||
+    mention.keys.some((key) => /^pot(s|ions?|ted)?$/.test(key))
+  )
+    return true
+  return (
+    mention.tokens[0]!.type === 'other' &&
+    mention.keys.join('').length > 4 &&
+    matchesOf(mention, catalogue).fit === FIT.misspeltName
+  )
 }
 
-export const entryOf = (mention: Mention, text: string, catalogue: Catalogue): TypedEntry => {
-  const { item, tokens, modifiers, doubtful, plural } = mention
-  const source = textOf(text, [...tokens, ...modifiers, ...doubtful])
-  const marks = marksOf(modifiers)
-  const form = formOfMarks(marks.join(''))
-  const counts = [...new Set(modifiers.flatMap((token) => (token.type === 'count' ? [token.count] : [])))]
-  const qty = counts[0] || 1
-
-  if (tokens[0]?.type === 'adds') return question('vague', source)
-  if (!item) return askName(mention, source, form, Math.min(qty, MAX_QUANTITY), catalogue)
-
-  const ask = (reason: QuestionEntry['reason'], forms: Form[], quantities = [qty]): QuestionEntry => {
-    const fitting = [...new Set(quantities.map((count) => Math.min(count || 1, MAX_QUANTITY)))]
-    const options = [...new Set(forms)].flatMap((option) => fitting.map((count) => lineOf(item.id, option, count)))
-    return question(reason, source, { options, form, qty: fitting[0]! })
+/** In a trade, "owl (120)" gives the owl's value: no trade holds that many. */
+export const withoutPrice = (mention: Mention): Mention => {
+  const isPrice = (token: Token): boolean =>
+    token.type === 'count' && token.style === 'bare' && token.start >= mention.end && token.count > MAX_TYPED_ITEMS
+  if (mention.plural || !mention.items.some(isPet)) return mention
+  return {
+    ...mention,
+    modifiers: mention.modifiers.filter((token) => !isPrice(token)),
+    doubtful: mention.doubtful.filter((token) => !isPrice(token)),
   }
-  if (formFor(item, form) !== form) return ask('notAPet', ['NP'])
-  if (doubtful.length > 0) return ask('whichForm', [formOfMarks(marksOf([...modifiers, ...doubtful]).join('')), form])
-  if (contradicts(marks)) return ask('whichForm', marks.map(formOfMarks))
-  if (counts.length > 1 || counts[0] === 0) return ask('howMany', [form], counts)
-  if (plural && counts.length === 0) return ask('howMany', [form], [1, 2, 3, 4])
-  return { kind: 'line', text: source, line: lineOf(item.id, form, qty) }
+}
+
+/** The counts that the words could mean, likeliest first. */
+const quantitiesOf = ({ modifiers, doubtful, plural, end }: Mention): number[] => {
+  const counts = countsOf(modifiers)
+  if (counts.includes(0) || (plural && counts.length === 0)) return unique([...countsOf(doubtful).filter(Boolean), 1, 2, 3, 4])
+  // A plain number after a name may be a value, an age or "too". "Owl (3)" and "ride pots 15" are counts.
+  const isShaky = modifiers.some(
+    (token) =>
+      token.type === 'count' && token.style === 'bare' && token.start >= end && !plural && !(token.bracketed && token.count < 10)
+  )
+  return unique([
+    ...(counts.length === 0 ? [1] : counts),
+    ...(isShaky ? [1] : []),
+    ...countsOf(doubtful).map((count) => count || 2),
+  ])
+}
+
+/** The forms that the words could mean, likeliest first. */
+const formsOf = ({ modifiers, doubtful }: Mention): Form[] => {
+  const [marks, loose] = [marksOf(modifiers), marksOf(doubtful)]
+  const readings = contradicts(marks) ? marks : [marks.join('')]
+  if (loose.length > 0) readings.unshift(marks.join('') + loose.join(''))
+  // A lone F beside "fr owl" is no correction, as "r owl" or "no pot" would be.
+  if (loose.length > 0 && loose.join('') !== 'F') readings.push(loose.join(''))
+  return unique(readings.map(formOfMarks))
+}
+
+/** A line if the words have one reading, and otherwise a question that offers each. `doubt` is a reason to ask in any case. */
+export const entryOf = (mention: Mention, text: string, catalogue: Catalogue, doubt?: QuestionReason): TypedEntry => {
+  const { tokens, modifiers } = mention
+  const source = textOf(text, [
+    mention,
+    ...modifiers,
+    ...mention.doubtful.filter(({ start, end }) => Math.max(start - mention.end, mention.start - end) < NEARBY),
+  ])
+  const [forms, quantities] = [formsOf(mention), quantitiesOf(mention)]
+  const [form, qty] = [formOfMarks(marksOf(modifiers).join('')), quantities[0]!]
+  const ask = (reason: QuestionReason, options: TradeLine[]): TypedEntry =>
+    question(reason, source, { options: options.slice(0, MAX_OPTIONS), form, qty })
+  const lineFor = (item: Item): TradeLine => lineOf(item.id, formFor(item, form), qty)
+
+  if (tokens[0]!.type === 'vague') return ask('vague', [])
+  if (mention.items.length === 0) {
+    const formKeys = modifiers.flatMap((token) => (token.type === 'form' ? token.keys : []))
+    const { items, fit } = matchesOf(tokens.every(isModifier) ? { ...mention, keys: formKeys } : mention, catalogue)
+    const near =
+      items.length > 0
+        ? items.slice(0, MAX_OPTIONS)
+        : unique(tokens.flatMap((token) => (token.type === 'name' ? token.items : [])))
+    return ask(
+      fit <= FIT.initials ? 'ambiguous' : 'unknown',
+      near.map((item) => lineOf(item.id, formFor(item, formBeside(item, formKeys) ?? 'NP'), qty))
+    )
+  }
+
+  const items = form === 'NP' ? mention.items : mention.items.filter(isPet)
+  const [item] = items
+  if (!item) return ask('notAPet', [...mention.items, ...matchesOf(mention, catalogue).items.filter(isPet)].map(lineFor))
+  if (items.length > 1) return ask('ambiguous', items.map(lineFor))
+
+  const lines = (isPet(item) ? forms : [form]).flatMap((option) => quantities.map((count) => lineOf(item.id, option, count)))
+  const reason = doubt ?? (quantities.length > 1 ? 'howMany' : lines.length > 1 ? 'whichForm' : mention.isUnsure && 'maybe')
+  return reason ? ask(reason, lines) : { kind: 'line', text: source, line: lines[0]! }
 }

@@ -1,22 +1,15 @@
 import type { Catalogue } from '../../catalogue/item'
-import { phrasesOf, type Phrase } from './phrases'
-import type { Token, TokenOf } from './tokens'
+import { CONTENT, isModifier, isOne, type Mention, type Modifier, type Part, type Token } from './parts'
+import { phrasesOf } from './phrases'
 
-type Modifier = TokenOf<'form'> | TokenOf<'count'>
+export const has = (modifiers: Modifier[], type: Modifier['type']): boolean =>
+  modifiers.some((modifier) => modifier.type === type)
 
-/** One item as it was typed: its words, with the forms and counts around them. */
-export interface Mention extends Phrase {
-  modifiers: Modifier[]
-  /** Forms that stand between this item and another, and could belong to either. */
-  doubtful: Modifier[]
-}
+export const takesForm = ({ items, tokens }: Mention): boolean =>
+  items.length > 0 ? items.some(({ category }) => category === 'pet') : tokens[0]!.type !== 'vague'
 
-const isModifier = (token: Token): token is Modifier => token.type === 'form' || token.type === 'count'
-const has = (modifiers: Modifier[], type: Modifier['type']): boolean => modifiers.some((modifier) => modifier.type === type)
-const takesForm = ({ item, tokens }: Mention): boolean => (item ? item.category === 'pet' : tokens[0]?.type !== 'adds')
 const isWrittenAfter = (modifier: Modifier): boolean =>
   modifier.bracketed || (modifier.type === 'count' && modifier.style === 'after')
-const mentionOf = (phrase: Phrase, modifiers: Modifier[] = []): Mention => ({ ...phrase, modifiers, doubtful: [] })
 
 const groupBy = <T>(list: T[], together: (before: T, next: T) => boolean): T[][] => {
   const groups: T[][] = []
@@ -33,13 +26,15 @@ const groupBy = <T>(list: T[], together: (before: T, next: T) => boolean): T[][]
  */
 const cutBetween = (first: Mention, between: Modifier[], second: Mention, trailing: Modifier[]): number | null => {
   const follows = (modifier: Modifier): boolean =>
-    modifier.bracketed ||
+    (modifier.bracketed && !second.bracketed && !has(first.modifiers, modifier.type)) ||
     (modifier.type === 'count' && !has(first.modifiers, 'count') && (modifier.style === 'after' || has(trailing, 'count')))
   const least = between.map(follows).lastIndexOf(true) + 1
   const count = between.findIndex((modifier, at) => at >= least && modifier.type === 'count')
   if (count >= 0) return count
 
-  if (least === between.length || !takesForm(first) || has([...first.modifiers, ...between.slice(0, least)], 'form')) return least
+  const isWord = first.tokens.every(({ type }) => type === 'other') && first.items.length === 0
+  if (least === between.length || isWord || !takesForm(first) || has([...first.modifiers, ...between.slice(0, least)], 'form'))
+    return least
   if (!takesForm(second) || has(trailing, 'form')) return between.length
   return ['neon', 'mega'].includes(between[least]!.keys[0]!) || least > 0 ? least : null
 }
@@ -61,9 +56,9 @@ const shareOut = (first: Mention, between: Modifier[], second: Mention, trailing
   }
 }
 
-/** The items in a stretch of text that holds no comma or other break. */
-const mentionsIn = (tokens: Token[], catalogue: Catalogue): Mention[] => {
-  const kindOf = (token: Token): string => (isModifier(token) ? 'modifier' : token.type === 'adds' ? 'adds' : 'name')
+/** The items in a stretch that holds only names, forms and counts. Without a name, the forms and counts stay as they are. */
+const mentionsIn = (tokens: Token[], catalogue: Catalogue): Part[] => {
+  const kindOf = (token: Token): string => (isModifier(token) ? 'modifier' : `${token.type === 'vague'} ${token.bracketed}`)
   const runs = groupBy(tokens, (a, b) => kindOf(a) === kindOf(b))
   const trailing = runs.at(-1)!.filter(isModifier)
   const mentions: Mention[] = []
@@ -74,8 +69,7 @@ const mentionsIn = (tokens: Token[], catalogue: Catalogue): Mention[] => {
       pending = run
       continue
     }
-    const phrases = run[0]!.type === 'adds' ? [{ tokens: run, item: null, plural: false }] : phrasesOf(run, catalogue)
-    for (const mention of phrases.map((phrase) => mentionOf(phrase))) {
+    for (const mention of phrasesOf(run, catalogue)) {
       const before = mentions.at(-1)
       if (before) shareOut(before, pending, mention, trailing)
       else mention.modifiers.push(...pending)
@@ -83,32 +77,12 @@ const mentionsIn = (tokens: Token[], catalogue: Catalogue): Mention[] => {
       pending = []
     }
   }
-  if (mentions.length === 0) return [mentionOf({ tokens: [], item: null, plural: false }, pending)]
-  mentions.at(-1)!.modifiers.push(...pending)
-  return mentions
+  mentions.at(-1)?.modifiers.push(...pending)
+  return mentions.length > 0 ? mentions : tokens
 }
 
-/** In "I add a ride pot" the word is a verb, and no item. */
-const isVerb = (token: Token, next: Token | undefined): boolean =>
-  token.keys.join() === 'add' && (next?.type === 'name' || next?.type === 'form' || next?.type === 'count')
-
-/** "owl + 2" may be two adds, and "owl + ride" a potion. */
-const isUnclearAlone = (modifier: Modifier): boolean =>
-  !modifier.bracketed && (modifier.type === 'count' ? modifier.style !== 'after' : ['fly', 'ride'].includes(modifier.keys[0]!))
-
-export const mentionsOf = (section: Token[], catalogue: Catalogue): Mention[] => {
-  const breaks = new Set(section.filter((token, at) => token.type === 'break' || isVerb(token, section[at + 1])))
-  const stretches = groupBy(section, (a, b) => !breaks.has(a) && !breaks.has(b)).filter(([first]) => !breaks.has(first!))
-
-  const mentions: Mention[] = []
-  const followsWith = (token: Token): boolean => token.type === 'form' && section[section.indexOf(token) - 1]?.keys[0] === 'with'
-  for (const mention of stretches.flatMap((stretch) => mentionsIn(stretch, catalogue))) {
-    // "owl - nfr", "owl, x2" and "owl with ride" go on about the item before.
-    const before = mentions.at(-1)
-    const continues = before && mention.tokens.length === 0 && mention.modifiers.every(({ type }) => !has(before.modifiers, type))
-    if (continues && (followsWith(mention.modifiers[0]!) || !mention.modifiers.some(isUnclearAlone)))
-      before.modifiers.push(...mention.modifiers)
-    else mentions.push(mention)
-  }
-  return mentions
-}
+/** Gathers each name with the forms and counts that touch it. Those further off are for `settleLooseModifiers`. */
+export const withMentions = (tokens: Token[], catalogue: Catalogue): Part[] =>
+  groupBy(tokens, (a, b) => isOne(a, CONTENT) && isOne(b, CONTENT)).flatMap((stretch) =>
+    isOne(stretch[0], CONTENT) ? mentionsIn(stretch, catalogue) : stretch
+  )

@@ -3,24 +3,26 @@ import { nameKeyOf } from '../../catalogue/names'
 import { nameIndexOf } from '../../search/catalogueSearch'
 import { FIT, matchWords } from '../../search/matching'
 import { WELL_KNOWN } from '../../search/nicknames'
-import type { Token, TokenOf } from './tokens'
-
-/** The words that stand for one item, without its form and count. */
-export interface Phrase {
-  tokens: Token[]
-  /** The item, when the words leave no doubt. */
-  item: Item | null
-  plural: boolean
-}
+import type { Mention, Token, TokenOf } from './parts'
 
 /** No name is longer, so longer runs of words are not looked up. */
 export const MAX_PHRASE_WORDS = 10
 
-const phraseOfName = (token: TokenOf<'name'>): Phrase => ({
-  tokens: [token],
-  item: token.items.length === 1 ? token.items[0]! : null,
-  plural: token.plural,
+export const mentionOf = (tokens: Token[], items: Item[] = [], plural = false): Mention => ({
+  type: 'mention',
+  keys: tokens.flatMap((token) => token.keys),
+  start: tokens[0]!.start,
+  end: tokens.at(-1)!.end,
+  bracketed: tokens[0]!.bracketed,
+  tokens,
+  items,
+  plural,
+  modifiers: [],
+  doubtful: [],
+  isUnsure: false,
 })
+
+const mentionOfName = (token: TokenOf<'name'>): Mention => mentionOf([token], token.items, token.plural)
 
 /** "owl crow" is two pets, but "giraffe hat" may be one item that the catalogue lacks. */
 const standsAlone = (token: Token): token is TokenOf<'name'> =>
@@ -34,11 +36,12 @@ const itemNamedBy = (keys: string[], catalogue: Catalogue): Item | null => {
 }
 
 /** Reads a run of words that nothing separates as one item or, where that is clear, as several. */
-export const phrasesOf = (run: Token[], catalogue: Catalogue): Phrase[] => {
+export const phrasesOf = (run: Token[], catalogue: Catalogue): Mention[] => {
   const [first] = run
-  if (run.length === 1 && first?.type === 'name') return [phraseOfName(first)]
+  if (first?.type === 'vague') return [mentionOf(run)]
+  if (run.length === 1 && first?.type === 'name') return [mentionOfName(first)]
   const keys = run.flatMap((token) => token.keys)
   const item = itemNamedBy(keys, catalogue)
-  if (!item && run.every(standsAlone)) return run.map(phraseOfName)
-  return [{ tokens: run, item, plural: item !== null && keys.at(-1)!.endsWith('s') && !/s\b/i.test(item.name) }]
+  if (item) return [mentionOf(run, [item], keys.at(-1)!.endsWith('s') && !/s\b/i.test(item.name))]
+  return run.every(standsAlone) ? run.map(mentionOfName) : [mentionOf(run)]
 }

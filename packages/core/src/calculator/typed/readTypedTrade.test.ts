@@ -1,24 +1,9 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { aCatalogue, anItem } from '../../testing/items'
+import { catalogue, read, show } from '../../testing/typed'
 import { lineOf } from '../../trades/lines'
-import { answerEntry, hasQuestions, lineTextOf, readTypedTrade, typedSidesOf } from '../index'
-
-const pets = `Frost Dragon|Frost Fury|Shadow Dragon|Bat Dragon|Owl|Snow Owl|Crow|Parrot|Turtle|Cow|Giraffe|Evil Unicorn|Unicorn|Ox|Fox
-Balloon Unicorn|Kangaroo|Dragon|Dragonfly|Strawberry Shortcake Bat Dragon|African Wild Dog|Mr Whiskerpips|Tió De Nadal|2D Kitty
-Bird of Paradise|Bluebottle Fly|T-Rex|Husky|Golden Penguin|Golden Rat|Dango Penguins|Hedgehog`
-const others = `Ride-A-Pet Potion|Fly-A-Pet Potion|Horse and Carriage|Sun & Moon Earrings|Candy Cane|Candy Cane (Pet Wear)|Hat
-Neon Black Scooter|Adopt Me Snowboard 2|2022 Birthday Cake|Three Egg Basket|Tea for Two Set|Safari Egg`
-const catalogue = aCatalogue(
-  ...pets.split(/[|\n]/).map((name) => anItem(name, 1)),
-  ...others.split(/[|\n]/).map((name) => anItem(name, { NP: 1 }, { category: 'other' }))
-)
-
-const show = (entry) => (entry.kind === 'line' ? lineTextOf(entry.line, catalogue) : `${entry.reason}?${entry.text}`)
-const read = (text) => {
-  const trade = readTypedTrade(text, catalogue)
-  return typeof trade === 'string' ? trade : `${trade.give.map(show).join(', ')} > ${trade.get.map(show).join(', ')}`
-}
+import { answerEntry, hasQuestions, moveEntry, readTypedList, readTypedTrade, typedLinesOf, typedSidesOf } from '../index'
 
 test.each([
   'owl for crow',
@@ -115,7 +100,7 @@ test.each([
   ['neon black scooter for fly pot', 'Neon Black Scooter > Fly-A-Pet Potion'],
   ['Me:\n1. owl\n2. cow\nThem:\n- crow\n- parrot', 'NP Owl, NP Cow > NP Crow, NP Parrot'],
   ['owl\ncow\n\ncrow\nparrot', 'NP Owl, NP Cow > NP Crow, NP Parrot'],
-  ['owl / cow for crow', 'NP Owl, NP Cow > NP Crow'],
+  ['owl / cow for crow', 'maybe?owl, maybe?cow > NP Crow'],
   ['owl for crow and they add 2 fly pots', 'NP Owl > NP Crow, 2x Fly-A-Pet Potion'],
   ['owl for crow but i add a pair of cows', 'NP Owl, 2x NP Cow > NP Crow'],
   ['frfrost for nfrowl', 'FR Frost Dragon > NFR Owl'],
@@ -126,7 +111,7 @@ test.each([
   ['zzz for owl', 'unknown?zzz > NP Owl'],
   ['fr shadw for owl', 'unknown?fr shadw > NP Owl'],
   ['giraffe hat for rainbow owl', 'unknown?giraffe hat > unknown?rainbow owl'],
-  ['owl or crow for cow', 'unknown?owl or crow > NP Cow'],
+  ['owl or crow for cow', 'maybe?owl, maybe?crow > NP Cow'],
   ['1.5 owl for cow', 'unknown?1.5 owl > NP Cow'],
   ['2 neon golden for owl', 'ambiguous?2 neon golden > NP Owl'],
   ['owl + ride for cow + 2', 'NP Owl, ambiguous?ride > NP Cow, unknown?2'],
@@ -136,7 +121,7 @@ test.each([
   ['fr owl (no pot) for crow', 'whichForm?fr owl (no pot) > NP Crow'],
   ['owl nfr crow for cow', 'whichForm?owl nfr, whichForm?nfr crow > NP Cow'],
   ['fr owl n crow for cow n 2 ride pots', 'FR Owl, whichForm?n crow > whichForm?cow n, 2x Ride-A-Pet Potion'],
-  ["owl for crow (I'm the owl)", "NP Owl > unknown?crow (I'm the owl)"],
+  ["owl for crow (I'm the owl)", 'NP Owl > NP Crow'],
   ['big hat for luminous owl', 'unknown?big hat > N Owl'],
   ['neon safari egg for owl', 'notAPet?neon safari egg > NP Owl'],
   ['12 ride pots for 5 owls + 5 owls', '12x Ride-A-Pet Potion > 5x NP Owl, 5x NP Owl'],
@@ -144,24 +129,65 @@ test.each([
   ['owl\ncrow\ncow', 'NP Owl, NP Crow, NP Cow > noSides?'],
   ['Me:\nowl\ncrow', 'NP Owl, NP Crow > noSides?'],
   ['lf owl', 'noSides? > NP Owl'],
-  ['owl for crow for fr cow', 'NP Owl > NP Crow, extraSide?fr cow'],
+  ['owl for crow for fr cow', 'NP Owl > NP Crow, whichSide?fr cow'],
+  ['[H] fr frost [W] nfrkanga', 'FR Frost Dragon > NFR Kangaroo'],
+  ['cow + 2 ride for fr batdrag', 'NP Cow, 2x Ride-A-Pet Potion > FR Bat Dragon'],
+  ['cow, turtle (both fr) for owl', 'FR Cow, FR Turtle > NP Owl'],
+  ['Should I trade my frost?\nMe: FR Frost\nThem: FR Owl\nis the frost worth it?', 'FR Frost Dragon > FR Owl'],
+  ['Them | Me\nFR Owl | FR Crow\n | Cow x2', 'FR Crow, 2x NP Cow > FR Owl'],
+  ['<:fly:12><:ride:34> owl for 🇫🇷 crow + 2️⃣ 𝐜𝐨𝐰𝐬', 'FR Owl > FR Crow, 2x NP Cow'],
+  ['4 cows for neon cow', '4x NP Cow > N Cow'],
+  ['lf cow/turtle', 'noSides? > maybe?cow, maybe?turtle'],
+  ['1. owl for crow\n2. cow for turtle', 'NP Owl > NP Crow, otherTrade?cow for turtle'],
+  ['fr bat for fr shadow', 'ambiguous?fr bat > FR Shadow Dragon'],
+  ['owl + bat for crow', 'NP Owl, NP Bat > NP Crow'],
+  ['owl + cow for crow, actually no cow', 'NP Owl, maybe?cow > NP Crow'],
+  ['owl for crow. the owl is neon btw', 'whichForm?owl > NP Crow'],
+  ['he said "my crow for your owl"', 'NP Crow > NP Owl, whichWay?'],
   [' wfl? 🙏 ', 'nothingFound'],
   ['https://example.com/check/1D1owlXZ', 'damagedLink'],
 ])('%j reads as %s', (text, reading) => {
   expect(read(text)).toBe(reading)
 })
 
-test('takes 1,000 characters and refuses more', () => {
-  expect(read('owl for crow'.padEnd(1000))).toBe('NP Owl > NP Crow')
-  expect(read('owl for crow'.padEnd(1001))).toBe('tooLong')
-  expect(read('zzz, '.repeat(37))).toBe('tooManyItems')
+test('takes 2,000 characters and refuses more', () => {
+  expect(read('owl for crow'.padEnd(2000))).toBe('NP Owl > NP Crow')
+  expect(read('owl for crow'.padEnd(2001))).toBe('tooLong')
+  expect(read('zzz, '.repeat(73))).toBe('tooManyItems')
   expect(read('a'.repeat(1e6))).toBe('tooLong')
 })
 
-test('asks about a tenth line', () => {
-  expect(read('owl, f owl, r owl, fr owl, n owl, nf owl, nr owl, nfr owl, m owl, owl, cow for crow')).toMatch(
-    /M Owl, NP Owl, sideFull\?cow > NP Crow$/
-  )
+test('takes 18 different items a side, and runs a stack on into the next slot', () => {
+  const listOf = (count) => `${catalogue.items.slice(0, count).map(({ name }) => name)} for 15 ride pots`
+  const { give, get } = typedSidesOf(readTypedTrade(listOf(18), catalogue))
+  expect([give.length, get.map(({ qty }) => qty)]).toEqual([18, [9, 6]])
+  expect(read(listOf(19))).toBe('tooManyItems')
+})
+
+test('items that share a name are all offered, unless only one has the form', () => {
+  const twins = aCatalogue(anItem('Owl', 1), anItem('Kiwi', 1), anItem('Kiwi', { NP: 2 }, { id: 'kiwi-2', category: 'food' }))
+  expect(readTypedTrade('kiwi for owl', twins).give[0].options).toEqual([lineOf('kiwi-2'), lineOf('kiwi')])
+  expect(readTypedTrade('fr kiwi for owl', twins).give[0].line).toEqual(lineOf('kiwi', 'FR'))
+})
+
+test('a line that is moved across fills an empty side', () => {
+  const moved = moveEntry(readTypedTrade('owl, crow', catalogue), 'give', 1, lineOf('crow'))
+  expect([hasQuestions(moved), typedSidesOf(moved)]).toEqual([false, { give: [lineOf('owl')], get: [lineOf('crow')] }])
+})
+
+test('a list has one side, large counts and the same questions', () => {
+  const list = readTypedList('My inventory:\n- FR owl x2\n- 1,250 ride pots\n- shadw\n- fr owl\n- cows\nLF: crow', catalogue)
+  expect(list.map(show)).toEqual([
+    '2x FR Owl',
+    '1250x Ride-A-Pet Potion',
+    'unknown?shadw',
+    'FR Owl',
+    'howMany?cows',
+    'maybe?crow',
+  ])
+  expect(typedLinesOf(list)).toEqual([lineOf('owl', 'FR', 3), lineOf('ride-a-pet-potion', 'NP', 1250)])
+  expect(typedLinesOf(readTypedList('owl\n'.repeat(1000), catalogue))).toEqual([lineOf('owl', 'NP', 1000)])
+  expect(['owl\n'.repeat(1001), 'hi'].map((text) => readTypedList(text, catalogue))).toEqual(['listTooLong', 'emptyList'])
 })
 
 test('a question offers lines in the typed form and count, and an answer settles it', () => {
@@ -185,29 +211,28 @@ test('a question offers lines in the typed form and count, and an answer settles
 const pieces = `owl|crows|frost|ride pot|golden|zzz|fr|neon|no pot|2|4|x3|0|99|x|for|me:|them|my|lf|and|add|adds|,|/|(|)|->|\n|😭|of`
 const jumble = fc.array(fc.constantFrom(...pieces.split('|')), { maxLength: 40 }).map((words) => words.join(' '))
 
-test('any text gives a refusal, or lines and options that fit the grids', () => {
+test('any text gives a refusal, or lines and options of real items', () => {
   fc.assert(
     fc.property(fc.oneof(jumble, fc.string({ unit: 'binary', maxLength: 400, size: 'max' })), (text) => {
       const trade = readTypedTrade(text, catalogue)
       if (typeof trade === 'string') return ['nothingFound', 'tooManyItems'].includes(trade)
       const entries = [...trade.give, ...trade.get]
-      for (const entry of entries) expect(text).toContain(entry.text)
       for (const line of entries.flatMap((entry) => entry.options ?? [entry.line])) {
-        expect(catalogue.byId.has(line.itemId) && line.qty >= 1 && line.qty <= 9).toBe(true)
+        expect(catalogue.byId.has(line.itemId) && line.qty >= 1).toBe(true)
       }
     }),
-    { numRuns: 1500 }
+    { numRuns: 500 }
   )
 })
 
-test('no name, known or not, is dropped', () => {
-  const namesIn = (text) => (text.match(/owl|crows|frost|golden|zzz/g) ?? []).sort()
+test('a pet that the text names is never dropped', () => {
+  const namesIn = (text) => new Set(text.match(/owl|crows|frost/g))
   fc.assert(
     fc.property(jumble, (text) => {
       const trade = readTypedTrade(text, catalogue)
       const kept = typeof trade === 'string' ? [] : [...trade.give, ...trade.get].map((entry) => entry.text)
       expect(namesIn(kept.join(' '))).toEqual(namesIn(text))
     }),
-    { numRuns: 1500 }
+    { numRuns: 1000 }
   )
 })

@@ -1,50 +1,69 @@
 import type { Catalogue } from '../../catalogue/item'
-import { MAX_LINES, SIDES, type Side } from '../../trades/lines'
+import { SIDES, type Side, type TradeSides } from '../../trades/lines'
+import { itemsKeyOf } from '../../trades/offers'
 import { formOf } from '../../values/forms'
 import { decodeTrade, MAX_CODE_LENGTH, type DecodedTrade } from '../share/tradeCode'
-import { lineTextOf, TRADE_LINK, VERDICT_LINE } from '../share/tradeText'
-import { fitEntries, question, type TypedEntry, type TypedTrade } from './entries'
-import { knownNamesOf } from './knownNames'
-import { entryOf, textOf } from './mentionEntry'
-import { mentionsOf } from './mentions'
-import { sectionsOf } from './sections'
-import { tokenize, type Token } from './tokens'
-import { splitWords } from './words'
+import { lineTextOf, TRADE_LINK } from '../share/tradeText'
+import { layoutOf, namesItems, type Layout } from './deals'
+import { question, typedLinesOf, typedSidesOf, type TypedEntry, type TypedTrade } from './entries'
+import { couldBeItem, entryOf, MAX_TYPED_ITEMS, withoutPrice } from './mentionEntry'
+import { isOne, NEW_LINES, textOf, WORDING, type Mention, type Token } from './parts'
+import { placeMentions } from './placing'
+import { readParts, readTokens } from './readParts'
+import { withLongerName } from './shortNames'
+import { weakPivotIn } from './weakPivots'
 
 /** A trade's link does not count towards it, so that any shared text can be pasted whole. Give the field no `maxLength`. */
-const MAX_TYPED_LENGTH = 1000
+const MAX_TYPED_LENGTH = 2000
+
+/** Each unknown name costs a search, so a text with far more names than a trade holds is refused before any. */
+const MAX_NAMES = 4 * MAX_TYPED_ITEMS
 
 export type TypedRefusal = 'tooLong' | 'tooManyItems' | 'nothingFound' | 'damagedLink'
 
-/** Twice what both grids hold. Each unknown name costs a search, so a longer list is refused before any. */
-const MAX_NAMES = 4 * MAX_LINES
-
-const isWording = (token: Token | undefined): boolean => token?.type === 'name' || token?.type === 'other'
-
-const countNames = (tokens: Token[]): number =>
-  tokens.filter((token, at) => isWording(token) && !isWording(tokens[at - 1])).length
-
 const bySide = (entriesOf: (side: Side) => TypedEntry[]): TypedTrade => ({ give: entriesOf('give'), get: entriesOf('get') })
+
+const withQuestions = (trade: TypedTrade, questions: TypedEntry[]): TypedTrade => ({
+  ...trade,
+  get: [...trade.get, ...questions],
+})
+
+const tradeLayoutOf = (tokens: Token[], text: string, catalogue: Catalogue): Layout => {
+  const layout = layoutOf(readParts(tokens, text, catalogue))
+  const pivot = layout.deals.some((deal) => deal.some(namesItems)) ? undefined : weakPivotIn(tokens)
+  if (!pivot) return layout
+  const parting: Token[] = [...(isOne(pivot, NEW_LINES) ? [pivot] : []), { ...pivot, type: 'pivot' }]
+  const parted = tokens.flatMap((token) => (token === pivot ? parting : token))
+  return layoutOf(readParts(parted, text, catalogue))
+}
 
 const readText = (typed: string, catalogue: Catalogue): TypedTrade | TypedRefusal => {
   if (typed.length > MAX_TYPED_LENGTH) return 'tooLong'
-  const text = typed.replace(VERDICT_LINE, '')
-  const names = knownNamesOf(catalogue)
-  const words = splitWords(text, (key) => names.words.has(key))
-  const tokens = tokenize(text, words, names)
-  if (countNames(tokens) > MAX_NAMES) return 'tooManyItems'
+  const { text, tokens } = readTokens(typed, catalogue)
+  if (
+    tokens.filter((token, at) => token.type === 'name' || (isOne(token, WORDING) && !isOne(tokens[at - 1], WORDING))).length >
+    MAX_NAMES
+  )
+    return 'tooManyItems'
 
-  const sections = sectionsOf(tokens)
-  return bySide((side) => {
-    const entries = sections
-      .filter((section) => section.side === side)
-      .flatMap((section) =>
-        section.extra
-          ? [question('extraSide', textOf(text, section.tokens))]
-          : mentionsOf(section.tokens, catalogue).map((mention) => entryOf(mention, text, catalogue))
-      )
-    return fitEntries(entries).entries
+  const { placed, isUnsure, others } = placeMentions(tradeLayoutOf(tokens, text, catalogue), (mention) =>
+    couldBeItem(mention, catalogue)
+  )
+  const entryFor = (mention: Mention, isStray?: boolean): TypedEntry =>
+    entryOf(withoutPrice(mention), text, catalogue, isStray ? 'whichSide' : undefined)
+  const sided = (entries: TypedEntry[]): TypedTrade => bySide((side) => entries.filter((_, at) => placed[at]!.side === side))
+
+  const entries = placed.map(({ mention, isStray }) => entryFor(mention, isStray))
+  const [give, get] = SIDES.map((side) => typedLinesOf(sided(entries)[side]))
+  if (Math.max(give!.length, get!.length) > MAX_TYPED_ITEMS) return 'tooManyItems'
+  const checked = placed.map(({ mention, isStray }, at) => {
+    const widened = withLongerName(mention, catalogue, { give: give!, get: get! })
+    return widened === mention ? entries[at]! : entryFor(widened, isStray)
   })
+  return withQuestions(sided(checked), [
+    ...others.map((words) => question('otherTrade', textOf(text, words))),
+    ...(isUnsure ? [question('whichWay', '')] : []),
+  ])
 }
 
 const readLink = ({ sides, missing }: DecodedTrade, catalogue: Catalogue): TypedTrade =>
@@ -54,6 +73,19 @@ const readLink = ({ sides, missing }: DecodedTrade, catalogue: Catalogue): Typed
       .filter((lacking) => lacking.side === side)
       .map(({ line }) => question('unknown', lineTextOf(line, catalogue), { form: formOf(line), qty: line.qty })),
   ])
+
+/** Whether words beside a link spell out a trade other than its own. A caption that only names its items does not. */
+const isOtherTrade = (written: TradeSides, linked: TradeSides): boolean => {
+  const ids = [...linked.give, ...linked.get].map(({ itemId }) => itemId)
+  const isCaption = [...written.give, ...written.get].every(
+    (line) => ids.includes(line.itemId) && formOf(line) === 'NP' && line.qty === 1
+  )
+  return (
+    !isCaption &&
+    SIDES.every((side) => written[side].length > 0) &&
+    SIDES.some((side) => itemsKeyOf(written[side]) !== itemsKeyOf(linked[side]))
+  )
+}
 
 const askForSides = (trade: TypedTrade): TypedTrade | TypedRefusal =>
   SIDES.every((side) => trade[side].length === 0)
@@ -66,12 +98,20 @@ const askForSides = (trade: TypedTrade): TypedTrade | TypedRefusal =>
  */
 export const readTypedTrade = (typed: string, catalogue: Catalogue): TypedTrade | TypedRefusal => {
   if (typed.length > 2 * MAX_TYPED_LENGTH + MAX_CODE_LENGTH) return 'tooLong'
-  const link = TRADE_LINK.exec(typed)
-  const written = readText(typed.replace(TRADE_LINK, ''), catalogue)
+  const everyLink = new RegExp(TRADE_LINK.source, 'gi')
+  const [link, ...moreLinks] = typed.matchAll(everyLink)
+  const words = typed.replace(everyLink, '')
+  const written = readText(words, catalogue)
+  if (!link) return typeof written === 'string' ? written : askForSides(written)
 
-  // Words that spell out a trade come before its link, because they may have been edited since.
-  const spellsTrade = typeof written !== 'string' && SIDES.every((side) => written[side].some(({ kind }) => kind === 'line'))
-  if (!link || spellsTrade) return typeof written === 'string' ? written : askForSides(written)
   const decoded = decodeTrade(link[1]!, catalogue)
-  return decoded ? askForSides(readLink(decoded, catalogue)) : 'damagedLink'
+  if (!decoded) return 'damagedLink'
+  const others = moreLinks.filter(([, code]) => code !== link[1]).map(([whole]) => whole)
+  if (typeof written !== 'string' && isOtherTrade(typedSidesOf(written), decoded.sides)) others.push(words.trim())
+  return askForSides(
+    withQuestions(
+      readLink(decoded, catalogue),
+      others.map((text) => question('otherTrade', text))
+    )
+  )
 }

@@ -1,104 +1,86 @@
-import type { Item } from '../../catalogue/item'
 import { formWordAt } from '../../search/formWords'
+import { NUMBER_MARK, SPEAKER_MARK } from './cleanText'
 import { nameAt, type KnownNames } from './knownNames'
-import * as vocabulary from './vocabulary'
-import type { Span, Word } from './words'
+import type { MarkType, Meaning, Token } from './parts'
+import { COUNT_WORDS, MAX_VOCABULARY_WORDS, VOCABULARY, type WordType } from './vocabulary'
+import { splitWords, type Word } from './words'
 
-type Meaning =
-  | { type: 'name'; items: Item[]; plural: boolean }
-  | { type: 'form'; marks: string }
-  /** `bare` is a plain number, and `after` one written to follow its item: "x2". */
-  | { type: 'count'; count: number; style: 'bare' | 'before' | 'after' }
-  | { type: 'label'; role: vocabulary.LabelRole; heading: boolean }
-  | { type: 'break'; style: 'item' | 'slash' | 'line' | 'paragraph' }
-  | { type: 'pivot' | 'adds' | 'other' | 'filler' }
+const MARKS: [MarkType | WordType, RegExp][] = [
+  ['paragraph', /\n\s*\n/],
+  ['line', /\n/],
+  ['arrow', /<?[-=–—]*>+|=+|[→⇒➡➔➜➝⟶↔⇄⇆⇔⟷⬇↓]|🔁|🔄|🆚|👉/],
+  ['reversal', /<[-=]+|[←⬅]|👈/],
+  ['plus', /[+&➕]/],
+  ['comma', /[,;•·、]/],
+  ['dash', /[-–—]+(?= )|(?<= )[-–—]+|[–—]/],
+  ['slash', /[/\\]/],
+  ['bar', /\|/],
+  ['colon', /:/],
+  ['ask', /[.!]*\?[?!]*/],
+  ['stop', /[.!]+/],
+  ['not', /[❌❎⛔➖]|🚫/],
+  ['or', /\*/],
+  ['speaker', new RegExp(SPEAKER_MARK)],
+  ['number', new RegExp(NUMBER_MARK)],
+]
+const ANY_MARK = new RegExp(MARKS.map(([, { source }]) => `(${source})`).join('|'), 'g')
 
-export type Token = Meaning & Span & { keys: string[]; bracketed: boolean }
-export type TokenOf<Type extends Token['type']> = Token & { type: Type }
+const marksIn = (gap: string, from: number): Token[] =>
+  [...(gap === ' ' ? [] : gap.matchAll(ANY_MARK))].map((found) => {
+    const [type] = MARKS[found.slice(1).findIndex(Boolean)]!
+    return { type, keys: [], start: from + found.index, end: from + found.index + found[0].length, bracketed: false }
+  })
 
-/** Whether a token is part of an item, as opposed to what stands between items. */
-export const isContent = ({ type }: Token): boolean => type !== 'break' && type !== 'label' && type !== 'pivot'
+type Reading = [meaning: Meaning, length: number]
 
-const meaningOfGap = (gap: string): Meaning | null => {
-  // A ">" that starts a line quotes it.
-  if (vocabulary.ARROW.test(gap.replace(/\n>/g, '\n'))) return { type: 'pivot' }
-  if (gap.includes('\n')) return { type: 'break', style: /\n[^\n]*\n/.test(gap) ? 'paragraph' : 'line' }
-  if (vocabulary.SLASH.test(gap)) return { type: 'break', style: 'slash' }
-  return vocabulary.ITEM_BREAK.test(gap) ? { type: 'break', style: 'item' } : null
+/** A year is no count, and nor is what has five digits or a decimal point. */
+const numberOf = (word: Word | undefined): number | undefined =>
+  word && (/^(?!20[1-3]\d$)(\d,\d{3}|\d{1,4})$/.test(word.raw) ? Number(word.key) : COUNT_WORDS.get(word.key))
+
+const countAt = ([word, next]: Word[]): Reading | null => {
+  const [, before, after] = /^(\d{1,4})x$|^x(\d{1,4})$/i.exec(word!.raw) ?? []
+  if (before ?? after) return [{ type: 'count', count: Number(before ?? after), style: before ? 'before' : 'after' }, 1]
+  const isTimes = (other: Word | undefined): boolean => other?.key === 'x' || other?.key === 'times'
+  const count = numberOf(isTimes(word) ? next : word)
+  if (count === undefined) return null
+  const style = isTimes(word) ? 'after' : next?.key === 'x' ? 'before' : 'bare'
+  return [{ type: 'count', count, style }, style === 'bare' ? 1 : 2]
 }
 
-const countAt = (words: Word[], at: number): [Meaning, number] | null => {
-  const { key, raw, gap } = words[at]!
-  const next = words[at + 1]
-  const joined = next?.gap.trim() === '' && !next.gap.includes('\n')
-  const count = (digits: string, style: 'bare' | 'before' | 'after'): Meaning => ({ type: 'count', count: Number(digits), style })
+/** The longest reading of the words that start here. Of two as long, an item's name is the last choice: one is called "Add". */
+const readAt = (words: Word[], at: number, names: KnownNames): Reading => {
+  const near = words.slice(at, at + MAX_VOCABULARY_WORDS)
+  const cut = near.findIndex(({ gap }, index) => index > 0 && !/^(?: *|-)$/.test(gap))
+  const run = cut < 0 ? near : near.slice(0, cut)
+  const keys = run.map(({ key }) => key)
+  if (!keys[0]) return [{ type: 'picture' }, 1]
 
-  if (/^\d+$/.test(raw)) {
-    const numbersList = (at === 0 || gap.includes('\n')) && /^[.)] /.test(next?.gap ?? '')
-    if (numbersList) return [{ type: 'filler' }, 1]
-    return joined && next.key === 'x' ? [count(raw, 'before'), 2] : [count(raw, 'bare'), 1]
-  }
-  if (/^\d+x$/i.test(raw)) return [count(raw.slice(0, -1), 'before'), 1]
-  if (/^x\d+$/i.test(raw)) return [count(raw.slice(1), 'after'), 1]
-  if (key === 'x' && joined && /^\d+$/.test(next.raw)) return [count(next.raw, 'after'), 2]
-  const spelled = key === 'pair' ? 2 : vocabulary.NUMBER_WORDS.indexOf(key)
-  return spelled < 0 ? null : [count(String(spelled), 'before'), 1]
+  const [form, name] = [formWordAt(keys, 0), nameAt(names, words, at)]
+  // In "no ride pot" it is the potion that is denied.
+  const deniesName = form?.length === 2 && nameAt(names, words, at + 1) !== null
+  const readings: (Reading | null)[] = [
+    countAt(run),
+    form && !deniesName ? [{ type: 'form', marks: form.marks }, form.length] : null,
+    ...keys.map((_, last): Reading | null => {
+      const type = VOCABULARY.get(keys.slice(0, last + 1).join('_'))
+      return type ? [{ type }, last + 1] : null
+    }),
+    name && [{ type: 'name', items: name.items, plural: name.plural }, name.length],
+  ]
+  return readings.reduce((best, next) => (next && next[1] > (best?.[1] ?? 0) ? next : best)) ?? [{ type: 'other' }, 1]
 }
 
-const isLooseAdjective = (key: string, next: Word | undefined): boolean =>
-  vocabulary.ADJECTIVES.has(key) &&
-  (next?.gap !== ' ' || [vocabulary.FILLERS, vocabulary.ADDS, vocabulary.PIVOTS].some((words) => words.has(next.key)))
-
-const grammarAt = (words: Word[], at: number): [Meaning, number] => {
-  const { key } = words[at]!
-  const next = words[at + 1]
-  const heading = Boolean(next && /[:\n]/.test(next.gap))
-  const role = vocabulary.LABELS.get(key) ?? (next?.gap.startsWith(':') ? vocabulary.LETTER_LABELS.get(key) : undefined)
-
-  if (key === 'offered' && vocabulary.PASSIVES.has(words[at - 1]?.key ?? '')) return [{ type: 'label', role: 'gets', heading }, 1]
-  if (key === 'my' && vocabulary.OTHER_PEOPLE.has(next?.key ?? '')) return [{ type: 'label', role: 'they', heading: false }, 2]
-  if (role)
-    return [{ type: 'label', role, heading }, vocabulary.TAKES_FOR.has(key) && (next?.key === 'for' || next?.key === '4') ? 2 : 1]
-  if (vocabulary.PIVOTS.has(key)) return [{ type: 'pivot' }, 1]
-  if (vocabulary.JOINERS.has(key)) return [{ type: 'break', style: 'item' }, 1]
-  if (vocabulary.ADDS.has(key)) return [{ type: 'adds' }, 1]
-  return [{ type: vocabulary.FILLERS.has(key) || isLooseAdjective(key, next) ? 'filler' : 'other' }, 1]
-}
-
-/** Names are read first, so that "Horse and Carriage", "Neon Skates" and "Three Egg Basket" keep their words. */
-const meaningAt = (names: KnownNames, words: Word[], keys: string[], at: number): [Meaning, number] => {
-  const name = nameAt(names, words, at)
-  if (name) return [{ type: 'name', items: name.items, plural: name.plural }, name.length]
-  const form = formWordAt(keys, at)
-  if (form) return [{ type: 'form', marks: form.marks }, form.length]
-  if (vocabulary.NEON_AGES.has(keys[at]!)) return [{ type: 'form', marks: 'N' }, 1]
-  return countAt(words, at) ?? grammarAt(words, at)
-}
-
-/** The break inside "fly and ride" or "f/r", which is one form. */
-const splitsForm = (before: Token | undefined, token: Token, after: Token | undefined, text: string): boolean => {
-  if (token.type !== 'break' || before?.type !== 'form' || after?.type !== 'form') return false
-  const between = text.slice(before.end, after.start)
-  return between === '/' || (before.marks === 'F' && after.marks === 'R' && /^ ?(and|[&+/]) ?$/i.test(between))
-}
-
-export const tokenize = (text: string, words: Word[], names: KnownNames): Token[] => {
-  const keys = words.map(({ key }) => key)
+/** Every word and mark, with what it means by itself. See `inContext` for what its neighbours make of it. */
+export const tokenize = (text: string, names: KnownNames): Token[] => {
+  const words = splitWords(text, names)
   const tokens: Token[] = []
-  let bracketed = false
   for (let at = 0; at < words.length;) {
-    const { gap, start } = words[at]!
-    const bracket = gap.match(/[()[\]\n]/g)?.at(-1)
-    if (bracket) bracketed = '(['.includes(bracket)
-
-    // "w/" is "with".
-    const between = at > 0 && meaningOfGap(keys[at - 1] === 'w' ? gap.replace(/^\//, ',') : gap)
-    if (between) tokens.push({ ...between, keys: [], bracketed, start, end: start })
-
-    const [meaning, length] = meaningAt(names, words, keys, at)
-    const end = words[at + length - 1]!.end
-    if (meaning.type !== 'filler') tokens.push({ ...meaning, keys: keys.slice(at, at + length), bracketed, start, end })
-    at += length
+    const [meaning, length] = readAt(words, at, names)
+    const taken = words.slice(at, (at += length))
+    const { gap, start, bracketed } = taken[0]!
+    tokens.push(...marksIn(gap, start - gap.length))
+    tokens.push({ ...meaning, keys: taken.map(({ key }) => key), start, end: taken.at(-1)!.end, bracketed })
   }
-  return tokens.filter((token, at) => !splitsForm(tokens[at - 1], token, tokens[at + 1], text))
+  const end = words.at(-1)?.end ?? 0
+  return tokens.concat(marksIn(text.slice(end), end))
 }

@@ -1,58 +1,68 @@
-/** What a word says about whose items follow. */
-export type LabelRole = 'i' | 'my' | 'you' | 'your' | 'they' | 'their' | 'gives' | 'gets'
+import { TALK } from './talk'
 
-const wordSet = (words: string): ReadonlySet<string> => new Set(words.split(/\s+/))
+const OTHER_PEOPLE = 'friend bff bestie bsf sister sis brother cousin mom mum dad'
+  .split(' ')
+  .map((person) => `${person} ${person}s my_${person} my_${person}s`)
+  .join(' ')
 
-const LABEL_WORDS: Record<LabelRole, string> = {
-  i: 'i im id ill me',
-  my: 'my mine',
-  you: 'you u',
+/** The words that shape a trade, by what they do. An underscore joins the words of a phrase. */
+const TRADE_WORDS = {
+  i: 'i im id ill ive me myself we',
+  you: 'you u youre youll youd',
+  they: `they theyre theyd theyll theyve them he hes hed she shes him someone somebody some1 sm1 smn anyone anybody any1 who whos
+    person guy girl kid player trader other_person other_side other_player other_trader other_guy buyer`,
+  friend: `${OTHER_PEOPLE} my_best_friend my_bro`,
+  my: 'my mine mines mo our',
   your: 'your yours ur urs',
-  they: 'they theyre them he hes she shes him someone somebody',
-  their: 'their theirs thier there his her hers',
-  gives: 'give gives giving gave offer offers offering offered trading traded sell selling sold have has ft',
-  gets: 'get gets getting got receive receives receiving recieve gain buy buying bought want wants wanted asks asking asked lf looking',
+  their: 'their theirs thier thiers there his her hers someones somebodys persons',
+  gives: `give gives giving givin gave giv offer offers offering offered offerd ofer trade trades trading traded swap swapping swapped
+    sell sells selling sold pay pays paying paid put puts putting ft uft for_trade wtt wts getting_rid_of
+    send sends sending sent proposed showed showing`,
+  gets: `get gets getting gettin got receive receives receiving received recieve recieving recieved gain buy buying bought gimme
+    can_i_have could_i_have
+    accept accepts accepting accepted decline declined declining reject rejected take takes taking took turn_down turned_down
+    say_yes_to said_yes_to say_no_to said_no_to got_offered get_offered getting_offered was_offered been_offered being_offered
+    am_offered im_offered was_given got_an_offer have_an_offer got_a_offer got_offer received_an_offer`,
+  has: 'have has had own owns',
+  wants:
+    'want wants wanted wanting need needs lf iso wtb seeking looking_for looking_4 ask_for asks_for asked_for asking_for asking',
+  adds: 'add adds adding added throw_in throws_in threw_in throwing_in',
+  says: 'said says saying wrote messaged texted dmed asked asks',
+  dream: 'my_dream_pet my_dream dream_pet my_dp dp',
+
+  pivot: 'for fo fer vs versus against worth equal equals',
+  plus: 'and nd plus with also amp another as_well_as along_with including',
+  all: 'both all each everything every',
+  /** Things that have no value of their own. */
+  vague: 'extra extras pets items stuff things others etc legendaries legs robux rbx bucks money cash',
+
+  /** These put in doubt whether the item beside them is in the trade. */
+  not: `no not non never without wo except excluding minus dont doesnt didnt wont isnt arent wasnt cant wouldnt nft keep keeping kept
+    maybe mby possibly perhaps optional unless forget drop skip leave_out almost either any_of pick choose`,
+  or: 'or instead rather what_about how_about otherwise replace replaced replacing',
+  correction: `nvm nevermind never_mind jk kidding oops whoops typo meant i_mean no_wait wait_no scratch_that correction
+    remove removes removed removing took_out take_out took_off take_off took_away took_back changed anymore ignore gone`,
+  /** These may turn the whole trade round. */
+  reversal:
+    'other_way other_way_round other_way_around vice_versa reverse reversed opposite backwards flipped flip switched switch_sides swap_sides wrong_way pov',
+  place: 'left right first second 1st 2nd last top bottom former latter',
 }
 
-export const LABELS: ReadonlyMap<string, LabelRole> = new Map(
-  Object.entries(LABEL_WORDS).flatMap(([role, words]) => words.split(' ').map((word) => [word, role as LabelRole] as const))
+export type WordType = keyof typeof TRADE_WORDS | keyof typeof TALK
+
+export const MAX_VOCABULARY_WORDS = 3
+
+export const VOCABULARY: ReadonlyMap<string, WordType> = new Map(
+  Object.entries({ ...TALK, ...TRADE_WORDS }).flatMap(([type, words]) =>
+    words.split(/\s+/).map((word) => [word, type as WordType] as const)
+  )
 )
 
-/** "H: owl W: crow" is have and want, but only with the colon. */
-export const LETTER_LABELS: ReadonlyMap<string, LabelRole> = new Map([
-  ['h', 'gives'],
-  ['w', 'gets'],
+const NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen
+  eighteen nineteen twenty`
+
+/** A count of 0 is asked about. */
+export const COUNT_WORDS: ReadonlyMap<string, number> = new Map([
+  ...NUMBERS.split(/\s+/).map((word, count) => [word, count] as const),
+  ...Object.entries({ pair: 2, double: 2, twice: 2, triple: 3, dozen: 12, couple: 0, few: 0, several: 0, multiple: 0, half: 0 }),
 ])
-
-/** After "my" they name the other trader. */
-export const OTHER_PEOPLE = wordSet('friend friends bff bffs sister sisters brother brothers cousin cousins')
-
-/** Their "for" is part of the verb, and parts no sides. */
-export const TAKES_FOR = wordSet('looking asks asking asked')
-
-export const PIVOTS = wordSet('for vs versus worth')
-export const JOINERS = wordSet('and plus with also adding but')
-export const ADDS = wordSet('add adds extra extras')
-
-export const NUMBER_WORDS: readonly string[] = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ')
-
-/** Only a Neon has these ages. */
-export const NEON_AGES = wordSet('reborn twinkle sparkle flare sunshine lumi')
-
-/** Words that say nothing about what is traded. A pet's age is among them, since values do not depend on it. */
-export const FILLERS =
-  wordSet(`a an the this that it its is was been are am be do did does should would will can what think if so just
-  some of in to side return exchange trade swap accept accepted decline declined said take deal adopt amp
-  wfl w l who win wins won fair lose loss op overpay overpaying overpaid
-  pls plz please help thanks thx ty lol omg hi hey guys yall anyone ok okay idk rn asap btw
-  fg full grown fullgrown newborn junior pre post teen preteen`)
-
-/** Fillers in "big win" and "small adds", but before a name they may be part of it. */
-export const ADJECTIVES = wordSet('big small huge good bad')
-
-/** Before "offered" they turn it round: "I got offered an owl". */
-export const PASSIVES = wordSet('got get getting was been')
-
-export const ARROW = /[>=→⇒➡➔➜➝⟶↔⇄⇆⇔⟷]|🔁|🔄|🆚|👉/u
-export const SLASH = /[/|\\]/
-export const ITEM_BREAK = /[,;+&.!?•➕、，]|\s[-–—]|[-–—]\s/

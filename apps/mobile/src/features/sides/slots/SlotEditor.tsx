@@ -27,11 +27,14 @@ interface SlotEditorProps {
   /** The line that was tapped. The editor stays on its slot. */
   opened: TradeLine
   valueSet?: ValueSet
+  maxQuantity?: number
   onChange: (lines: TradeLine[]) => void
   onClose: () => void
   move?: { label: string; run: (slot: number) => void }
   /** Shown above the buttons: the running verdict. */
   summary?: ReactNode
+  /** Further actions. */
+  children?: ReactNode
 }
 
 /** Changes a line's form and quantity, or takes it away. Each tap counts at once. */
@@ -39,10 +42,12 @@ export default function SlotEditor({
   lines,
   opened,
   valueSet = 'values',
+  maxQuantity = MAX_QUANTITY,
   onChange,
   onClose,
   move,
   summary,
+  children,
 }: SlotEditorProps): ReactElement {
   const { t } = useTranslation()
   const catalogue = useCatalogue()
@@ -86,12 +91,13 @@ export default function SlotEditor({
           fewerLabel={t('trade.side.fewer')}
           moreLabel={t('trade.side.more')}
           value={line.qty}
-          max={MAX_QUANTITY}
+          max={maxQuantity}
           onChange={(qty) => change({ qty })}
         />
       </View>
       {item?.category === 'pet' && <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={chooseForm} />}
       {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(slot)} />}
+      {children}
     </Sheet>
   )
 }

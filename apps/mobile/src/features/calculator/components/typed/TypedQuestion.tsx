@@ -1,48 +1,69 @@
-import { lineKeyOf, lineOf, lineTextOf, type QuestionEntry, type TradeLine } from '@pet-trade/core'
-import { useState, type ReactElement } from 'react'
+import { lineOf, lineTextOf, lineValueOf, type QuestionEntry, type QuestionReason, type TradeLine } from '@pet-trade/core'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import Notice from '@/components/Notice'
+import { ScrollView } from 'react-native'
 import Chip from '@/components/Chip'
-import { useCatalogue } from '@/features/items'
+import Notice from '@/components/Notice'
+import { useReading } from '@/features/calculator/reading'
+import { kindText, shownItem, valueText } from '@/features/items'
 import { ItemPicker } from '@/features/picker'
+import { cn } from '@/lib/cn'
+import { useIsKeyboardUp } from '@/lib/hooks/useIsKeyboardUp'
 
 /** Where another item could be the answer. */
-const SEARCHABLE: QuestionEntry['reason'][] = ['unknown', 'ambiguous', 'vague', 'noSides']
+const SEARCHABLE: QuestionReason[] = ['unknown', 'ambiguous', 'vague', 'notAPet', 'noSides']
 
 interface TypedQuestionProps {
   entry: QuestionEntry
   /** Null leaves the words out. */
   onAnswer: (line: TradeLine | null) => void
+  /** Answers to show in place of the entry's own options. */
+  children?: ReactNode
 }
 
-export default function TypedQuestion({ entry, onAnswer }: TypedQuestionProps): ReactElement {
+export default function TypedQuestion({ entry, onAnswer, children }: TypedQuestionProps): ReactElement {
   const { t } = useTranslation()
-  const catalogue = useCatalogue()
+  const { catalogue, valueSet } = useReading()
+  // Above a keyboard there is room for one row of answers.
+  const isKeyboardUp = useIsKeyboardUp()
   const [isPicking, setIsPicking] = useState(false)
   const { reason, text, options, form, qty } = entry
 
+  const labelOf = (line: TradeLine): string => {
+    const item = shownItem(line.itemId, catalogue)
+    const others = options.filter(({ itemId }) => itemId !== line.itemId)
+    const sharesName = others.some(({ itemId }) => shownItem(itemId, catalogue).name === item.name)
+    const value = others.length > 0 && valueText(lineValueOf(line, catalogue, valueSet))
+    return [lineTextOf(line, catalogue), sharesName && kindText(item), value].filter(Boolean).join(' · ')
+  }
+
   return (
-    <Notice tone="warn" icon="help-circle-outline" message={t(`calculator.typed.questions.${reason}`, { text })}>
-      <View className="-my-1 flex-row flex-wrap gap-x-1.5">
-        {options.map((line) => (
-          <Chip
-            isOn
-            key={lineKeyOf(line) + line.qty}
-            label={lineTextOf(line, catalogue)}
-            onPress={() => onAnswer(line)}
-            className="max-w-full"
-          />
-        ))}
+    <Notice
+      tone="warn"
+      icon="help-circle-outline"
+      message={t(`calculator.typed.questions.${reason}`, { text: text.replace(/\s+/g, ' ').replace(/^(.{60}).+/, '$1…') })}
+    >
+      <ScrollView
+        horizontal={isKeyboardUp}
+        keyboardShouldPersistTaps="handled"
+        className="-my-1"
+        contentContainerClassName={cn('flex-row gap-x-1.5', !isKeyboardUp && 'flex-wrap')}
+      >
+        {children ??
+          options.map((line, at) => (
+            <Chip isOn key={at} label={labelOf(line)} onPress={() => onAnswer(line)} className="max-w-full" />
+          ))}
         {SEARCHABLE.includes(reason) && (
           <Chip icon="search-outline" label={t('calculator.typed.find')} onPress={() => setIsPicking(true)} />
         )}
-        <Chip
-          icon="close"
-          label={t(reason === 'noSides' ? 'calculator.typed.leaveEmpty' : 'calculator.typed.leaveOut')}
-          onPress={() => onAnswer(null)}
-        />
-      </View>
+        {reason !== 'whichWay' && (
+          <Chip
+            icon="close"
+            label={t(reason === 'noSides' ? 'calculator.typed.leaveEmpty' : 'calculator.typed.leaveOut')}
+            onPress={() => onAnswer(null)}
+          />
+        )}
+      </ScrollView>
       {isPicking && (
         <ItemPicker
           title={t('calculator.typed.find')}

@@ -3,26 +3,30 @@ import {
   hasBothSides,
   hasQuestions,
   isEmptyTrade,
+  MAX_LINES,
+  moveEntry,
+  otherSide,
   readTypedTrade,
+  SIDES,
   typedSidesOf,
   type TradeSides,
   type TypedTrade,
 } from '@pet-trade/core'
-import { getStringAsync } from 'expo-clipboard'
-import { useMemo, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, View } from 'react-native'
+import { Keyboard } from 'react-native'
 import { create } from 'zustand'
-import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import Section from '@/components/Section'
 import Sheet from '@/components/Sheet'
-import TextField from '@/components/TextField'
 import RunningVerdict from '@/features/calculator/components/verdict/RunningVerdict'
 import { priceTrade } from '@/features/calculator/pricedTrade'
 import { useReading } from '@/features/calculator/reading'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
-import { toast } from '@/lib/toasts'
+import TradeQuestion from './TradeQuestion'
+import TypedEntries from './TypedEntries'
 import TypedExamples from './TypedExamples'
-import TypedPreview from './TypedPreview'
+import TypedForm from './TypedForm'
 
 /** Outside the sheet, so that closing it loses no words. */
 const useTypedText = create(() => ({ text: '' }))
@@ -36,10 +40,10 @@ function TypedTradeForm({ onClose }: TypedTradeSheetProps): ReactElement {
   const reading = useReading()
   const { text } = useTypedText()
   const [answered, setAnswered] = useState<TypedTrade | null>(null)
-  const read = useMemo(() => (text.trim() ? readTypedTrade(text, reading.catalogue) : null), [text, reading.catalogue])
+  const read = text.trim() ? readTypedTrade(text, reading.catalogue) : null
   const typed = answered ?? (typeof read === 'string' ? null : read)
-  const isAsking = typed !== null && hasQuestions(typed)
-  const sides = typed && !isAsking ? typedSidesOf(typed) : null
+  const sides = typed && !hasQuestions(typed) ? typedSidesOf(typed) : null
+  const isTooBig = !!sides && SIDES.some((side) => sides[side].length > MAX_LINES)
 
   const type = (changed: string): void => {
     useTypedText.setState({ text: changed })
@@ -51,12 +55,6 @@ function TypedTradeForm({ onClose }: TypedTradeSheetProps): ReactElement {
     Keyboard.dismiss()
   }
 
-  const paste = async (): Promise<void> => {
-    const copied = await getStringAsync().catch(() => '')
-    if (copied) fillIn(copied)
-    else toast.info(t('calculator.typed.nothingToPaste'))
-  }
-
   const confirm = (confirmed: TradeSides): void => {
     replaceDraft(confirmed)
     type('')
@@ -64,46 +62,36 @@ function TypedTradeForm({ onClose }: TypedTradeSheetProps): ReactElement {
   }
 
   return (
-    <>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4">
-        <TextField
-          multiline
-          autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-          label={t('calculator.typed.field')}
-          placeholder={t('calculator.typed.placeholder')}
-          hint={typed ? undefined : t('calculator.typed.hint')}
-          error={typeof read === 'string' ? t(`calculator.typed.refusals.${read}`) : undefined}
-          value={text}
-          onChangeText={type}
-        />
-        {!text && <TypedExamples onChoose={fillIn} />}
-        {sides && hasBothSides(sides) && <RunningVerdict trade={priceTrade(sides, reading)} />}
-        {typed && (
-          <TypedPreview typed={typed} reading={reading} onAnswer={(...answer) => setAnswered(answerEntry(typed, ...answer))} />
-        )}
-      </ScrollView>
-      <View className="border-line flex-row flex-wrap gap-2 border-t px-4 py-3">
-        {text ? (
-          <Button variant="secondary" label={t('calculator.typed.erase')} onPress={() => type('')} className="grow" />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="clipboard-outline"
-            label={t('calculator.typed.paste')}
-            onPress={paste}
-            className="grow"
-          />
-        )}
-        <Button
-          label={t(isAsking ? 'calculator.typed.answerFirst' : 'calculator.typed.confirm')}
-          disabled={!sides || isEmptyTrade(sides)}
-          onPress={() => sides && confirm(sides)}
-          className="max-w-full grow-2"
-        />
-      </View>
-    </>
+    <TypedForm
+      label={t('calculator.typed.field')}
+      placeholder={t('calculator.typed.placeholder')}
+      hint={typed ? undefined : t('calculator.typed.hint')}
+      error={typeof read === 'string' ? t(`calculator.typed.refusals.${read}`) : undefined}
+      text={text}
+      onType={type}
+      question={typed && !sides && <TradeQuestion typed={typed} onChange={setAnswered} onRetype={fillIn} />}
+      confirm={{
+        label: t('calculator.typed.confirm'),
+        run: sides && !isEmptyTrade(sides) && !isTooBig ? () => confirm(sides) : undefined,
+      }}
+    >
+      {!text && <TypedExamples onChoose={fillIn} />}
+      {sides && hasBothSides(sides) && <RunningVerdict trade={priceTrade(sides, reading)} />}
+      {isTooBig && <Notice message={t('calculator.typed.tooBig')} />}
+      {typed &&
+        SIDES.map((side) => (
+          <Section key={side} title={t(`trade.sides.${side}`)}>
+            <TypedEntries
+              entries={typed[side]}
+              onChange={(...change) => setAnswered(answerEntry(typed, side, ...change))}
+              move={{
+                label: t('trade.side.moveTo', { side: t(`trade.sides.${otherSide(side)}`) }),
+                run: (...moved) => setAnswered(moveEntry(typed, side, ...moved)),
+              }}
+            />
+          </Section>
+        ))}
+    </TypedForm>
   )
 }
 

@@ -1,0 +1,27 @@
+import type { Catalogue } from '../../catalogue/item'
+import type { TypedEntry } from './entries'
+import { entryOf } from './mentionEntry'
+import { isMention, isOne, LABELS } from './parts'
+import { readParts, readTokens } from './readParts'
+import { withLongerName } from './shortNames'
+
+const MAX_LIST_LENGTH = 30_000
+const MAX_LIST_ENTRIES = 1000
+
+export type ListRefusal = 'listTooLong' | 'emptyList'
+
+/** Reads a list of what somebody owns, with the questions of `readTypedTrade`. See `withAnswer` and `typedLinesOf`. */
+export const readTypedList = (typed: string, catalogue: Catalogue): TypedEntry[] | ListRefusal => {
+  if (typed.length > MAX_LIST_LENGTH) return 'listTooLong'
+  const { text, tokens } = readTokens(typed, catalogue)
+  const parts = readParts(tokens, text, catalogue)
+  const count = parts.filter(isMention).length
+  if (count === 0 || count > MAX_LIST_ENTRIES) return count === 0 ? 'emptyList' : 'listTooLong'
+
+  // What follows "lf" or "for" is wanted, and may not be owned.
+  let isWanted = false
+  return parts.flatMap((part) => {
+    if (isOne(part, [...LABELS, 'pivot'])) isWanted = isOne(part, ['wants', 'pivot', 'they', 'their'])
+    return isMention(part) ? entryOf(withLongerName(part, catalogue), text, catalogue, isWanted ? 'maybe' : undefined) : []
+  })
+}

@@ -1,0 +1,143 @@
+import type { KnownNames } from './knownNames'
+import { beside, BREAKS, CONTENT, holds, isBreak, isOne, LABELS, OWNERS, PEOPLE, SENTENCE_ENDS, VERBS, WORDING } from './parts'
+import type { Meaning, Token } from './parts'
+
+/** A token among its neighbours. `next` looks past articles and the like, and `after` does not. */
+export interface Place {
+  token: Token
+  key: string
+  before: Token | undefined
+  after: Token | undefined
+  next: Token | undefined
+  /** An item comes next, perhaps behind its owner, form and count. */
+  leadsItem: boolean
+  tokens: Token[]
+  at: number
+  names: KnownNames
+  /** Whether a word stands anywhere in the text. */
+  says: (key: string) => boolean
+}
+
+/** What a token means in its place, if that is not what it means by itself. */
+export type Sense = (place: Place) => Meaning | Exclude<Token['type'], 'name' | 'form' | 'count'> | false | undefined
+
+const SIZES = ['big', 'small', 'huge', 'little', 'tiny']
+const SOMEBODY = ['bro', 'dude', 'man', 'noob', 'ppl', 'people']
+const isHeading = ({ after, token }: Place): boolean => isOne(after, ['colon', 'dash']) || token.bracketed
+
+/** "f/r" and "fly and ride" are one form. */
+export const joinsForms = (tokens: Token[], at: number): boolean => {
+  const [before, mark, after] = [tokens[at - 1], tokens[at], tokens[at + 1]]
+  if (before?.type !== 'form' || after?.type !== 'form') return false
+  const isTight = mark!.type === 'slash' && before.end + 1 === after.start && (before.marks + after.marks).length === 2
+  const isListed = mark!.type === 'comma' && before.bracketed && after.bracketed && before.end === mark!.start
+  const isPair = isOne(mark, ['plus', 'slash']) && ['F R', 'R F'].includes(`${before.marks} ${after.marks}`)
+  return (isTight && /[FR]/.test(after.marks)) || isListed || isPair
+}
+
+/** "[H] owl [W] crow" and "MO: owl TO: crow". */
+const shortHeadings: Sense = (place) => {
+  const { key, says, before, next } = place
+  if (key === 'h') return (says('w') || isHeading(place)) && 'has'
+  if (key === 'w') return says('h') ? 'wants' : isOne(before, CONTENT) && isOne(next, [...CONTENT, 'adds']) && 'plus'
+  if (key === 'to') return ((says('mo') && !isOne(next, LABELS)) || (isBreak(before) && isHeading(place))) && 'their'
+  return key === 'yo' && says('mo') && isHeading(place) && 'your'
+}
+
+/** Digits and letters that stand for words: "want 2 trade", "owl 4 ur crow", "r u", "n they add". */
+const textSpeak: Sense = ({ key, before, after, tokens, at }) => {
+  if (key.length > 1 || holds(beside(tokens, at, 1, [...CONTENT, ...BREAKS]), ['colon'])) return false
+  const isAmidTalk = !isOne(before, CONTENT) && isOne(after, [...LABELS, 'remark', 'hedge', 'link'])
+  if (key === '4') return (isAmidTalk || isOne(after, OWNERS) || ['a', 'an', 'the'].includes(after?.keys[0] ?? '')) && 'pivot'
+  if (key === '2') return isAmidTalk && !isOne(before, ['gives', 'gets', 'has', 'adds', 'plus', 'pivot']) && 'link'
+  if (key === 'n') return isAmidTalk && 'plus'
+  return (
+    key === 'r' &&
+    (isAmidTalk || after?.type === 'you' ? 'remark' : before?.keys[0] === 'they' && after?.type !== 'name' && 'copula')
+  )
+}
+
+/** "2 ride" with no pet after it is potions. */
+const potions: Sense = ({ key, before, after, tokens, at, names }) => {
+  const power = before?.type === 'count' && /^(?:(ride)s?|flys?|flies)$/.exec(key)
+  if (!power || isOne(tokens[at - 2], WORDING) || isOne(after, CONTENT) || joinsForms(tokens, at + 1)) return false
+  const items = names.byPhrase.get(`${power[1] ?? 'fly'} pot`)
+  return items && { type: 'name', items, plural: false }
+}
+
+/** A word of talk or a form that is part of a name here: "happy duck", "dragon fly". */
+const nameParts: Sense = ({ token, key, before, after, names }) => {
+  if (key === 'fly') return after?.type !== 'form' && names.words.has(`${before?.keys.at(-1)}fly`) && !token.bracketed && 'other'
+  if (SIZES.includes(key)) return !isOne(after, WORDING) && 'glue'
+  if (!isOne(token, ['remark', 'describing', 'filler', 'place']) || !isOne(after, WORDING)) return false
+  return names.followers.get(key)?.some((word) => word.startsWith(after!.keys[0]!)) && 'other'
+}
+
+/** Words that are one thing before an item and another elsewhere: "good", "both", "adds", "my dream pet". */
+const beforeItems: Sense = ({ token, key, before, after, next, leadsItem }) => {
+  if (token.type === 'describing')
+    return leadsItem && !(key === 'this' && before?.type === 'gets')
+      ? 'glue'
+      : isOne(after, ['they', 'friend'])
+        ? 'filler'
+        : 'remark'
+  if (token.type === 'dream') return !leadsItem ? 'remark' : isOne(before, VERBS) ? 'filler' : 'wants'
+  if (token.type === 'vague') return isOne(after, ['colon', 'name', 'form', 'count']) && 'glue'
+  if (key === 'both')
+    return (isOne(next, OWNERS) || (next?.type === 'name' && next.plural)) && { type: 'count', count: 2, style: 'bare' }
+  if (key === 'actually') return leadsItem && (isBreak(before) || isOne(before, CONTENT)) && 'correction'
+  if (token.type !== 'adds') return false
+  if (after?.type === 'colon') return !isOne(before, [...PEOPLE, ...OWNERS]) && 'plus'
+  return !leadsItem && !isOne(next, CONTENT) && 'vague'
+}
+
+/** "Trade" is a verb in "should I trade" and "trade me a cow", and a noun in "my trade" and "this trade". */
+const tradeWord: Sense = ({ key, before, after, leadsItem, tokens, at }) => {
+  if (key !== 'trade' && key !== 'trades') return false
+  const isOrder = isBreak(before) && (leadsItem || (isOne(after, PEOPLE) && !isOne(tokens[at + 2], ['colon', 'dash'])))
+  return !isOrder && !isOne(before, [...PEOPLE, 'their', 'link', 'hedge', 'count']) && 'remark'
+}
+
+/** An emoji is an item where only an item could stand: "owl + 🐄". */
+const pictures: Sense = ({ token, before, after }) => {
+  if (token.type !== 'picture') return false
+  const isAlone = [before, after].every((other) => !other || isOne(other, SENTENCE_ENDS))
+  return !isAlone && isBreak(after) && (isBreak(before) || isOne(before, ['colon', 'form', 'count', ...VERBS, ...OWNERS]))
+    ? 'vague'
+    : 'glue'
+}
+
+/** "Mine is on the left" and "crow for me" say whose is whose in a way that is asked about. "My first trade" does not. */
+const directions: Sense = ({ token, before, after, tokens, at }) => {
+  if (isOne(token, PEOPLE) && before?.type === 'pivot' && !isOne(after, VERBS))
+    return isOne(tokens[at - 2], CONTENT)
+      ? isBreak(after) && 'reversal'
+      : isOne(tokens[at - 2], ['remark', 'describing']) && 'remark'
+  if (token.type === 'reversal') return token.keys.length === 0 && isOne(after, LABELS) && 'dash'
+  if (token.type !== 'place') return false
+  if (after?.type === 'colon') return 'other'
+  const clause = [...beside(tokens, at, -1, BREAKS), ...beside(tokens, at, 1, BREAKS)]
+  const isNamed = isBreak(after) || isOne(after, ['copula', 'link', 'filler', 'count']) || after!.bracketed !== token.bracketed
+  return isNamed && holds(clause, [...PEOPLE, ...OWNERS]) && !(before?.type === 'they' && token.keys[0] === 'left')
+    ? 'reversal'
+    : 'remark'
+}
+
+/** An unknown word that does the giving is somebody's name: "Sam offered a crow". */
+const subjects: Sense = ({ token, key, before, after, tokens, at }) =>
+  (token.type === 'other' ? !before || isOne(before, [...SENTENCE_ENDS, 'glue', 'describing']) : SOMEBODY.includes(key)) &&
+  isOne(after?.type === 'copula' ? tokens[at + 2] : after, VERBS) &&
+  !/^(?:trade|offer)$|ing$/.test(after!.keys[0]!) &&
+  'speaker'
+
+export const SENSES: Sense[] = [
+  subjects,
+  textSpeak,
+  shortHeadings,
+  potions,
+  nameParts,
+  beforeItems,
+  tradeWord,
+  pictures,
+  directions,
+]
