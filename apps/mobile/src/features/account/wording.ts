@@ -74,7 +74,6 @@ export const account = {
     Scams: { label: 'Scam Database', hint: 'Look a player up before you trade' },
     Moderation: { label: 'Moderation', hint: 'Reports, items and values' },
     tools: 'Trading tools',
-    account: 'Account',
   },
 
   edit: {
