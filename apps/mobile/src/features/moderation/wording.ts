@@ -48,7 +48,7 @@ export const moderation = {
   reason: '{{reason}} × {{total}}',
   deletedUser: 'Deleted user',
   noText: 'A trade, with no words.',
-  speakers: { author: 'This player', other: 'The reporter' },
+  speakers: { reported: 'Reported', author: 'This player', other: 'The reporter' },
   earlierCases: 'Earlier cases',
   actions: { hide: 'Hide', unhide: 'Unhide', uphold: 'Uphold', dismiss: 'Dismiss' },
   settled: {

@@ -18,13 +18,11 @@ function Line({ line: { text, role } }: { line: CaseLine }): ReactElement {
   const { t } = useTranslation()
   return (
     <View
-      className={cn('rounded-lg px-3 py-2', { reported: 'bg-warn-soft', author: 'bg-sunken mr-8', other: 'bg-tint ml-8' }[role])}
+      className={cn('rounded-lg px-3 py-2', { reported: 'bg-lose-soft', author: 'bg-sunken mr-8', other: 'bg-tint ml-8' }[role])}
     >
-      {role !== 'reported' && (
-        <Text variant="caption" className="text-muted">
-          {t(`moderation.speakers.${role}`)}
-        </Text>
-      )}
+      <Text variant="caption" className="text-muted">
+        {t(`moderation.speakers.${role}`)}
+      </Text>
       <Text variant={text && role === 'reported' ? 'body' : 'meta'}>{text ?? t('moderation.noText')}</Text>
     </View>
   )

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Icon, { type IconName } from '@/components/Icon'
+import MenuCard from '@/components/MenuCard'
 import MenuRow from '@/components/MenuRow'
 import Section from '@/components/Section'
 import Text from '@/components/Text'
@@ -26,7 +27,13 @@ export default function CommonScams(): ReactElement {
   const { t } = useTranslation()
   return (
     <>
-      <MenuRow icon="document-text-outline" label={t('scams.myReports')} onPress={() => whenSignedIn(() => goTo('MyReports'))} />
+      <MenuCard>
+        <MenuRow
+          icon="document-text-outline"
+          label={t('scams.myReports')}
+          onPress={() => whenSignedIn(() => goTo('MyReports'))}
+        />
+      </MenuCard>
       <Section title={t('scams.commonScams')}>
         <Card className="gap-3">
           {SCAMS.map(([kind, icon]) => (
