@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { expect, test } from './support/fixtures'
 
@@ -54,12 +55,20 @@ test('a moderator adds an item with a picture', async ({ server, device }) => {
   expect((await page.request.get(item.imageUrl)).headers()['content-type']).toBe('image/webp')
 })
 
-test('a sheet is refused with its row, then previewed, and changes nothing until it is applied', async ({ server, device }) => {
+test('a sheet is refused, then asked about, previewed, applied, exported and undone', async ({ server, device }) => {
   const page = await device(await server.addPlayer({ moderator: true }), '/moderation/import')
   await chooseFile(page, 'Choose a file', csv('name,FR\nOwl,lots\n'))
   await expect(page.getByRole('alert')).toContainText('Row 2: "lots" is not a value')
 
-  await chooseFile(page, 'Choose another file', csv('name;FR\nOwl;5000,5\nMoon Moth;2\n'))
+  await chooseFile(
+    page,
+    'Choose another file',
+    csv('Pet Name;Value;Type\nOwl;5000,5\nMoon Moth;2;pet\nFrost Dargon;7\nCrow;lots')
+  )
+  await page.getByRole('radio', { name: /^Fly and Ride/ }).click()
+  await expect(page.getByRole('button', { name: 'Apply changes' })).toBeHidden()
+  await page.getByRole('radio', { name: 'Yes, the same' }).click()
+  await expect(page.getByText(/^Row 5: "lots".*Crow/)).toBeVisible()
   await expect(page.getByText(/ to 5,000\.5$/)).toBeVisible()
   expect(await itemOn(server, 'moon-moth')).toBeUndefined()
 
@@ -67,4 +76,21 @@ test('a sheet is refused with its row, then previewed, and changes nothing until
   await press(page, 'Yes, change')
   await expect(page.getByText('The sheet is imported.')).toBeVisible()
   expect((await itemOn(server, 'moon-moth')).values).toEqual({ FR: 200_000 })
+
+  await page.goto('/moderation/import')
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Export our values')])
+  expect(await readFile(await download.path(), 'utf8')).toContain('Moon Moth,pet,,,,,2,')
+  await press(page, 'Undo this import')
+  await press(page, 'Yes, undo')
+  await expect(page.getByText('The import is undone.')).toBeVisible()
+  await expect(page.getByText('Last import', { exact: true })).toBeHidden()
+
+  await page.goto('/moderation/item')
+  await field(page, 'Name').fill('moon')
+  await page.getByRole('button', { name: /Moon Moth/ }).click()
+  await page.getByRole('radio', { name: 'High' }).click()
+  await page.getByRole('switch', { name: 'Retired' }).click()
+  await press(page, 'Save')
+  await expect(page.getByText('Moon Moth is saved.')).toBeVisible()
+  expect(await itemOn(server, 'moon-moth')).toMatchObject({ isRetired: false, demand: 'high' })
 })

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
 import { refusal } from '@/testing/fakeApi'
 import { anItem, aPlayer, renderApp } from '@/testing/renderApp'
 
@@ -6,8 +8,11 @@ jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({ assets: [{ uri: 'file:///big.csv', name: 'big.csv', size: 30e6 }] }),
 }))
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
+
 const me = aPlayer({ role: 'moderator' })
 const owl = anItem('Owl', { NP: 100, FR: 120 }, { estimatedForms: ['NP', 'FR'] })
+const NO_IMPORT = { 'GET /moderation/sheets/last': { lastImport: null } }
 const EDIT = 'PUT /moderation/items/owl'
 
 const press = async (name) => {
@@ -46,9 +51,15 @@ test('a bad value is explained, and a refused save keeps what was typed', async 
 })
 
 test('a sheet above the limit is refused before it is sent', async () => {
-  await renderApp({ me, open: ['ImportSheet'] })
+  await renderApp({ me, api: NO_IMPORT, open: ['ImportSheet'] })
   await press('Choose a file')
   expect(await screen.findByText('The sheet is larger than 20 MB.')).toBeTruthy()
+})
+
+test('an export reaches the share sheet as a file', async () => {
+  await renderApp({ me, api: { ...NO_IMPORT, 'GET /moderation/sheets': 'name,NP\nOwl,1' }, open: ['ImportSheet'] })
+  await press('Export our values')
+  expect(await new File(shareAsync.mock.calls[0][0]).text()).toContain('name,NP\nOwl,1')
 })
 
 test.each(['EditItem', 'ImportSheet'])('%s is for moderators', async (name) => {

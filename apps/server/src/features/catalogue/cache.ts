@@ -1,10 +1,11 @@
 import { catalogueOf, DAY_MS, FORMS, type Catalogue, type Form, type Item } from '@pet-trade/core'
-import { gt, min, sql } from 'drizzle-orm'
+import { gt, min, sql, type SQL } from 'drizzle-orm'
 import type { Clock } from '#server/context'
 import type { Db } from '#server/db/database'
 import { prepared } from '#server/db/prepared'
 import { catalogueState, valuePoints } from '#server/db/schema/catalogue'
 import { imageUrlOf } from '#server/plumbing/images'
+import { inBatches, ITEMS_PER_READ } from './inTurns'
 
 const WEEK_MS = 7 * DAY_MS
 
@@ -50,24 +51,36 @@ const itemOf = ([[id, name, imageId, updatedAt, isRetired], [category, kind, rar
 
 const compareNames = new Intl.Collator('en').compare
 
-/** One statement, so it sees one state of the data, and one JSON cell, which the drivers read far faster than rows. */
-const readCatalogue = async (db: Db, weekAgo: Date): Promise<Catalogue> => {
+/** One JSON cell, which the drivers read far faster than rows. */
+const readItems = async (db: Db, ids: SQL, weekAgo: Date): Promise<Item[]> => {
   const { rows } = await db.execute<{ items: ItemRow[] | null }>(sql`
     select json_agg(json_build_array(
       json_build_array(id, name, image_id, (extract(epoch from updated_at) * 1000)::bigint, is_retired),
       json_build_array(category, kind, rarity, demand), forms
     )) as items
-    from items left join (
-      select item_id, json_agg(json_build_array(form, value, external_value, is_estimate,
+    from items, lateral (
+      select json_agg(json_build_array(form, value, external_value, is_estimate,
         case when value is not null and not is_estimate then (
           select p.value from value_points p
           where p.item_id = v.item_id and p.form = v.form and p.recorded_at <= ${weekAgo.toISOString()}
           order by p.recorded_at desc limit 1
         ) end
       )) as forms
-      from item_values v group by item_id
-    ) listed on item_id = id`)
-  const items = (rows[0]!.items ?? []).map(itemOf)
+      from item_values v where item_id = id
+    ) listed where id in (select json_array_elements_text(${ids}))`)
+  return (rows[0]!.items ?? []).map(itemOf)
+}
+
+const readState = prepared((db) => db.select().from(catalogueState).prepare('catalogue_revision'))
+const revisionOf = async (db: Db): Promise<number> => (await readState(db).execute())[0]?.revision ?? 0
+
+/** It reads in batches, so that other requests get their turn, and again if a change came between them. */
+const readCatalogue = async (db: Db, weekAgo: Date): Promise<Catalogue> => {
+  const revision = await revisionOf(db)
+  const { rows } = await db.execute<{ ids: string[] | null }>(sql`select json_agg(id) as ids from items`)
+  const items: Item[] = []
+  await inBatches(rows[0]!.ids ?? [], async (ids) => items.push(...(await readItems(db, ids, weekAgo))), ITEMS_PER_READ)
+  if (revision !== (await revisionOf(db))) return readCatalogue(db, weekAgo)
   return catalogueOf(items.sort((a, b) => compareNames(a.name, b.name) || compareNames(a.id, b.id)))
 }
 
@@ -86,8 +99,6 @@ const load = async (db: Db, now: number): Promise<Loaded> => {
   return { catalogue: await readCatalogue(db, weekAgo), staleAt: next?.at ? next.at.getTime() + WEEK_MS : Infinity }
 }
 
-const readRevision = prepared((db) => db.select().from(catalogueState).prepare('catalogue_revision'))
-
 export const createCatalogueCache = (db: Db, clock: Clock): CatalogueCache => {
   // The promise is what is kept, so callers that arrive during a load share it.
   let cached: { revision: number; staleAt: number; catalogue: Promise<Catalogue> } | undefined
@@ -105,7 +116,7 @@ export const createCatalogueCache = (db: Db, clock: Clock): CatalogueCache => {
 
   return {
     current: async () => {
-      const [{ revision } = { revision: 0 }] = await readRevision(db).execute()
+      const revision = await revisionOf(db)
       return cached?.revision === revision && clock.now().getTime() < cached.staleAt ? cached.catalogue : reload(revision)
     },
   }

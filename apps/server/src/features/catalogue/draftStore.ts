@@ -4,12 +4,10 @@ import type { Context, Job } from '#server/context'
 import type { Db } from '#server/db/database'
 import { catalogueState } from '#server/db/schema/catalogue'
 import { CatalogueDraft, type DraftItem } from './draft'
-import { inBatches } from './inTurns'
-
-const ITEMS_PER_READ = 400
+import { inBatches, ITEMS_PER_READ } from './inTurns'
 
 export const epochOf = (column: string): SQL => sql.raw(`(date_part('epoch', ${column}) * 1000)::bigint`)
-export const timeOf = (field: string): SQL => sql.raw(`to_timestamp(${field} / 1000.0)`)
+export const timeOf = (field: string): SQL => sql.raw(`to_timestamp(${field}::float8 / 1000)`)
 
 type FormRow = [itemId: string, Form, number | null, number | null, number | null, number | null, isEstimate: boolean]
 

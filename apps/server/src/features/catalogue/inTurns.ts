@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm'
 
 const TURN_MS = 20
 const BATCH_ROWS = 4000
+export const ITEMS_PER_READ = 400
 
 /** A loop that lets the server answer other requests while it works through a large sheet. */
 export const inTurns = async <Entry>(entries: Iterable<Entry>, work: (entry: Entry) => void): Promise<void> => {

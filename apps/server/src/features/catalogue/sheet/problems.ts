@@ -54,7 +54,7 @@ export class SetAside {
 
   refuseIfMany(rows: number): void {
     const isFew = this.badRows <= FEW_ROWS || this.badRows * 100 <= rows * FEW_PERCENT
-    if (isFew && this.badRows < rows) return
+    if (this.badRows === 0 || (isFew && this.badRows < rows)) return
     const more = this.notes.length > PROBLEMS_SHOWN ? ['More rows have problems.'] : []
     throw badSheet([...this.lines.slice(0, PROBLEMS_SHOWN), ...more].join('\n'))
   }

@@ -52,18 +52,25 @@ test.each([
   await expect(readSheet(text)).rejects.toThrow(message)
 })
 
-test('reads each tab of a workbook, and names one that holds no table', async () => {
+test('reads each tab of a workbook, and names those that hold no values', async () => {
   const header = CLEAN.split('\n')[0].split(',')
   const day = (text) => ({ value: new Date(text), type: Date, format: 'd/m/yy' })
   const workbook = await writeWorkbook([
     { sheet: 'Birds', data: [['Our values'], [], header, ['Owl', 'pet', 'ultra rare', day('2026-07-23'), 0.5, 1250]] },
     { sheet: 'Notes', data: [['Made by the club']] },
+    {
+      sheet: 'Club',
+      data: [
+        ['Name', 'Role'],
+        ['owl_fan', 'keeper'],
+      ],
+    },
     { sheet: 'Farm', data: [header, ['Cow', 'pet', null, day('2026-07-01'), null, 1200]] },
   ]).toBuffer()
   expect(await rowsOf(workbook)).toEqual(await rowsOf(CLEAN))
   expect(await readSheet(workbook)).toMatchObject({
     rows: [{ number: 4, tab: 'Birds' }, { number: 2 }],
-    ignoredColumns: ['all of the tab "Notes"'],
+    ignoredColumns: ['all of the tab "Notes"', 'all of the tab "Club"'],
   })
 })
 

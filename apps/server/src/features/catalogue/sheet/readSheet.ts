@@ -10,7 +10,7 @@ import {
   type ItemClass,
   type WordField,
 } from './cells'
-import { readColumns, type ValueColumn } from './columns'
+import { readColumns, type Columns, type ValueColumn } from './columns'
 import type { TableRow } from './csv'
 import { dateReader } from './dates'
 import { numberReader } from './numbers'
@@ -64,14 +64,8 @@ const word = <Name extends WordField>(field: Name): ((text: string) => ReturnTyp
     return found
   })
 
-const readRows = async (table: Table, sheet: Sheet): Promise<void> => {
+const readRows = async (table: Table, { fields, values: valueColumns }: Columns, sheet: Sheet): Promise<void> => {
   const { setAside, questions } = sheet
-  const { fields, values: valueColumns, ignored } = readColumns(table, questions)
-  if (valueColumns.length === 0) {
-    const where = table.header.tab ? `The tab ${quoted(table.header.tab)}` : 'The sheet'
-    throw badSheet(`${where} has no column of values, such as ${FORMS.join(', ')}.`)
-  }
-  sheet.ignoredColumns.push(...ignored)
   const cell = ({ cells }: TableRow, field: Field): string => cells[fields.get(field) ?? cells.length] ?? ''
 
   const [numberTexts, dateTexts] = [new Set<string>(), new Set<string>()]
@@ -129,10 +123,25 @@ const readRows = async (table: Table, sheet: Sheet): Promise<void> => {
 /** Reads every cell of a value sheet, setting bad rows aside, or refuses it with the cause. */
 export const readSheet = async (file: Buffer | string, answers?: Record<string, string>): Promise<Sheet> => {
   const { tables, otherTabs } = await readTables(file)
-  const size = tables.reduce((sum, { rows }) => sum + rows.length, 0)
-  if (size === 0) throw badSheet('The sheet has no rows under its header.')
-  const ignoredColumns = otherTabs.map((tab) => `all of the tab ${quoted(tab)}`)
-  const sheet: Sheet = { rows: [], size, ignoredColumns, setAside: new SetAside(), questions: new Questions(answers) }
-  for (const table of tables) if (table.rows.length > 0) await readRows(table, sheet)
+  if (tables.every(({ rows }) => rows.length === 0)) throw badSheet('The sheet has no rows under its header.')
+  const questions = new Questions(answers)
+  const usable = tables.flatMap((table) => {
+    const columns = readColumns(table, questions)
+    if (columns.values.length === 0 && table.header.tab) otherTabs.push(table.header.tab)
+    return columns.values.length > 0 ? [{ table, columns }] : []
+  })
+  if (usable.length === 0) throw badSheet(`The sheet has no column of values, such as ${FORMS.join(', ')}.`)
+
+  const sheet: Sheet = {
+    rows: [],
+    size: usable.reduce((sum, { table }) => sum + table.rows.length, 0),
+    ignoredColumns: [
+      ...usable.flatMap(({ columns }) => columns.ignored),
+      ...otherTabs.map((tab) => `all of the tab ${quoted(tab)}`),
+    ],
+    setAside: new SetAside(),
+    questions,
+  }
+  for (const { table, columns } of usable) await readRows(table, columns, sheet)
   return sheet
 }

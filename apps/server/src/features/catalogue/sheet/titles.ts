@@ -69,8 +69,10 @@ export const readTitle = (title: string): Title | undefined => {
 }
 
 /** Whether the numbers under a title are plainly something else than values. */
-export const holdsNoValues = (title: string): boolean =>
-  /^(#|no\.?)$/i.test(title) || wordsIn(title).some((word) => NOT_VALUES.test(word))
+export const holdsNoValues = (title: string): boolean => {
+  const has = (pattern: RegExp): boolean => wordsIn(title).some((word) => pattern.test(word))
+  return /^(#|no\.?)$/i.test(title) || (has(NOT_VALUES) && !has(VALUE_WORDS))
+}
 
 /** How much a row looks like the header: 0 for not at all. */
 export const headerScoreOf = (cells: string[]): number => {
