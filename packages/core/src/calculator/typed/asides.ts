@@ -35,8 +35,11 @@ export const roleOf = (
 ): Role => {
   const isAdded = runsOn || isAddition(group)
   const isSubject = isOne(group.tail[0], ['copula', 'has']) && !holds(group.lead, ['plus'])
-  // Only a comma parts it from the list before, so it may be that list's last item.
-  const isListed = !isTitle && !holds(group.lead, [...TALK, ...SENTENCE_ENDS, ...PIVOTS])
+  // Only marks part it from the list before, so it may be that list's last item.
+  const isListed =
+    !isTitle &&
+    !holds(group.lead, [...TALK, ...PIVOTS]) &&
+    !(holds(group.lead, SENTENCE_ENDS) && holds(group.tail, [...TALK, ...PIVOTS]))
   const isRemark =
     !isAdded &&
     (!group.isHeaded || group.tag.length > 0) &&

@@ -30,9 +30,9 @@ const NOISE = anyOf(
   TIME,
   DATE,
   // Emoticons.
-  /<\/?3+\b|(?:^|\s)>?[:;=]['-]?(?:[()[\]/|*<>]+|[dpo]\b|3+\b(?! *[a-z]))|\b[tou][_.-][tou]\b|>[._w]?<|\^[_.-]?\^|-[_.]-|;[-_];/,
+  /<\/?3+\b|(?:^|\s)>?[:;=]['-]?(?:[()[\]/|*<>]+|[dpo]\b|3+\b(?! *[a-z]))|\b[tou0][_.-][tou0]\b|>[._w]?<|\^[_.-]?\^|-[_.]-|;[-_];/,
   // Asking for a verdict.
-  /\b(?:w|win)[ /,|.\\-]{1,3}(?:or )?(?:f|fair)[ /,|.\\-]{1,3}(?:or )?(?:l|lose|loss)\b\?*|\b(?:wfl|y\/n)\b\?*/,
+  /\b(?:w|win)[ /,|.\\-]{1,3}(?:or )?(?:f|fair)[ /,|.\\-]{1,3}(?:or )?(?:l|lose|loss)\b\?*|\b(?:wfl(?! ?\d)|y\/n)\b\?*/,
   /\b(?:[wfl]|win|fair|lose|loss)(?:(?: ?[/|\\] ?| or )(?:[wfl]|win|fair|lose|loss)\b(?![:\]])){1,2}\?*/,
   /\b(?:mega|big|small|huge|tiny|slight|massive|little) (?:[wl]|win|lose|loss|op|overpay)\b(?!\/)|\b(?:no|without) adds?\b/,
   // Numbers that measure something else.

@@ -2,7 +2,7 @@ import { otherSide, type Side } from '../../trades/lines'
 import { FIRMNESS, isFirm } from './claims'
 import { withCues, type CuedGroup } from './cues'
 import { followsPivot, groupsOf, isSameItem } from './groups'
-import { holds, SENTENCE_ENDS, since, VERBS, type Mention, type Part } from './parts'
+import { holds, isOne, SENTENCE_ENDS, since, VERBS, type Mention, type Part } from './parts'
 
 /** Two groups that the text sets against each other, in the order typed. */
 export type Deal = [CuedGroup, CuedGroup]
@@ -43,15 +43,17 @@ const labelledDeal = (groups: CuedGroup[]): Deal | null => {
   return give && get ? (groups.filter((group) => group === give || group === get) as Deal) : null
 }
 
-/** Two lists of which one has no label: "owl, lf crow" and "Sam: owl / Kim: crow". */
+/** Two lists of which one has no label: "owl, lf crow", "the offer for my owl is a crow" and "Sam: owl / Kim: crow". */
 const impliedDeal = (groups: CuedGroup[]): Deal | null => {
   const [first, second] = groups.filter(namesItems)
   if (!first || !second) return null
   const isAnswered =
     !isFirm(first) && isFirm(second) && (second.isHeaded || holds(second.labels, VERBS)) && !holds(second.labels, ['adds'])
   const isRepeated = second.mentions.some((mention) => first.mentions.some((other) => isSameItem(mention, other)))
-  return (isAnswered && !isRepeated && !holds(second.lead, ['remark', 'hedge'])) ||
-    (holds(second.lead, ['speaker']) && !(isFirm(first) && isFirm(second) && first.side !== second.side))
+  const isPriced =
+    holds(first.lead, ['pivot']) && second.lead.length > 0 && second.lead.every((part) => isOne(part, ['copula', 'colon']))
+  const isSpoken = holds(second.lead, ['speaker']) && !(isFirm(first) && isFirm(second) && first.side !== second.side)
+  return (isAnswered && !isRepeated && !holds(second.lead, ['remark', 'hedge'])) || (isPriced && isFirm(first)) || isSpoken
     ? [first, second]
     : null
 }

@@ -77,10 +77,11 @@ const carriesOn = (group: Group, gap: Part[], parts: Part[], at: number, isRepea
     const line = beside(parts, at, 1, [...NEW_LINES, 'stop'])
     const isList = !holds(isOne(line.at(-1), PIVOTS) ? line.slice(0, -1) : line, LIST_ENDS)
     const endsTrade = followsPivot(group) && !holds(group.lead, NEW_LINES)
-    const repeatsTitle = isRepeat && isOne(group.lead.at(-1), TALK)
-    return isAdded ? !holds(line, ['copula']) : isList && !endsTrade && !repeatsTitle
+    const mayBeEcho = isRepeat && (isOne(group.lead.at(-1), TALK) || parts[at + 1]?.type === 'stop')
+    return isAdded ? !holds(line, ['copula']) : isList && !endsTrade && !mayBeEcho
   }
   if (isAdded && !isRepeat) return true
+  if (holds(gap, ['colon'])) return false
 
   // In "owl for crow, cows are better" the cows start a remark.
   const clause = beside(parts, at, 1, [...BREAKS, 'mention'])

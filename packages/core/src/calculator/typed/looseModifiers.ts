@@ -1,3 +1,4 @@
+import { isSameItem } from './groups'
 import { has, takesForm } from './mentions'
 import { beside, BREAKS, holds, isBreak, isKnown, isMention, isModifier, isOne, LABELS, OWNERS, SENTENCE_ENDS } from './parts'
 import type { Mention, Modifier, Part, PartType } from './parts'
@@ -73,10 +74,18 @@ const offerToList = (parts: Part[], at: number, mention: Mention): void => {
   for (const other of list) if (isForAll || other.bracketed) other.doubtful.push(...shared.filter((one) => lacks(other, [one])))
 }
 
+/** "Omg a parrot" is a remark on the parrot already named. */
+const exclaims = (parts: Part[], at: number): boolean => {
+  const [next, before] = [parts[at + 1], withoutFillers(parts.slice(0, at))]
+  if (!isMention(next) || next.modifiers.length > 0 || !isOne(before.at(-1), ['mention', 'comma', ...SENTENCE_ENDS])) return false
+  return before.some((other) => isMention(other) && isSameItem(other, next))
+}
+
 /** Accounts for each form and count outside an item: it is applied, or is plainly chat, or raises a question on the item. */
 export const settleLooseModifiers = (parts: Part[]): Part[] =>
   parts.flatMap((part, at): Part[] => {
     if (isMention(part)) offerToList(parts, at, part)
+    if (part.type === 'filler' && exclaims(parts, at)) return [{ ...part, type: 'remark' }]
     if (!isModifier(part)) return isOne(part, ['filler', 'all']) ? [] : [part]
     if (isModifier(parts[at - 1])) return []
     let end = at

@@ -6,7 +6,7 @@ import { FIT, matchWords, type Matches } from '../../search/matching'
 import { lineOf, type TradeLine } from '../../trades/lines'
 import type { Form } from '../../values/forms'
 import { question, type QuestionReason, type TypedEntry } from './entries'
-import { holds, isModifier, textOf, type Mention, type Token } from './parts'
+import { holds, isModifier, textOf, type Mention, type Token, type TokenOf } from './parts'
 import { MAX_PHRASE_WORDS } from './phrases'
 
 const MAX_OPTIONS = 5
@@ -60,10 +60,9 @@ const quantitiesOf = ({ modifiers, doubtful, plural, end }: Mention): number[] =
   const counts = countsOf(modifiers)
   if (counts.includes(0) || (plural && counts.length === 0)) return unique([...countsOf(doubtful).filter(Boolean), 1, 2, 3, 4])
   // A plain number after a name may be a value, an age or "too". "Owl (3)" and "ride pots 15" are counts.
-  const isShaky = modifiers.some(
-    (token) =>
-      token.type === 'count' && token.style === 'bare' && token.start >= end && !plural && !(token.bracketed && token.count < 10)
-  )
+  const isLoose = (token: TokenOf<'count'>): boolean =>
+    token.style === 'bare' && token.start >= end && !(token.bracketed && token.count < 10)
+  const isShaky = !plural && modifiers.some((token) => token.type === 'count' && (token.style === 'title' || isLoose(token)))
   return unique([
     ...(counts.length === 0 ? [1] : counts),
     ...(isShaky ? [1] : []),

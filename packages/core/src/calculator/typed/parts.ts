@@ -7,8 +7,8 @@ export type MarkType =
 export type Meaning =
   | { type: 'name'; items: Item[]; plural: boolean }
   | { type: 'form'; marks: string }
-  /** `bare` is a plain number, and `after` one written to follow its item: "x2". */
-  | { type: 'count'; count: number; style: 'bare' | 'before' | 'after' }
+  /** `bare` is a plain number, `after` is written to follow its item ("x2"), and `title` may only number the trade. */
+  | { type: 'count'; count: number; style: 'bare' | 'before' | 'after' | 'title' }
   /** `other` is a word that is not known, and `picture` an emoji that could be an item. */
   | { type: WordType | MarkType | 'other' | 'picture' }
 

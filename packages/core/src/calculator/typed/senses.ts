@@ -1,5 +1,19 @@
 import type { KnownNames } from './knownNames'
-import { beside, BREAKS, CONTENT, holds, isBreak, isOne, LABELS, OWNERS, PEOPLE, SENTENCE_ENDS, VERBS, WORDING } from './parts'
+import {
+  beside,
+  BREAKS,
+  CONTENT,
+  holds,
+  isBreak,
+  isOne,
+  LABELS,
+  NEW_LINES,
+  OWNERS,
+  PEOPLE,
+  SENTENCE_ENDS,
+  VERBS,
+  WORDING,
+} from './parts'
 import type { Meaning, Token } from './parts'
 
 /** A token among its neighbours. `next` looks past articles and the like, and `after` does not. */
@@ -22,6 +36,7 @@ export interface Place {
 export type Sense = (place: Place) => Meaning | Exclude<Token['type'], 'name' | 'form' | 'count'> | false | undefined
 
 const SIZES = ['big', 'small', 'huge', 'little', 'tiny']
+const GETTING = ['won', 'found', 'find', 'love', 'like', 'prefer']
 const SOMEBODY = ['bro', 'dude', 'man', 'noob', 'ppl', 'people']
 const isHeading = ({ after, token }: Place): boolean => isOne(after, ['colon', 'dash']) || token.bracketed
 
@@ -130,7 +145,24 @@ const subjects: Sense = ({ token, key, before, after, tokens, at }) =>
   !/^(?:trade|offer)$|ing$/.test(after!.keys[0]!) &&
   'speaker'
 
+/** "Trade 2 owl for crow" and "(2) owl for crow" may be the second trade. */
+const titleNumbers: Sense = ({ token, before, after, tokens, at }) => {
+  if (token.type !== 'count' || token.style !== 'bare') return false
+  const opensLine = !holds(beside(tokens, at, -1, NEW_LINES), ['name', 'colon', ...PEOPLE, ...OWNERS])
+  const isTitled = ['trade', 'offer', 'wfl', 'no'].includes((before?.type === 'stop' ? tokens[at - 2] : before)?.keys[0] ?? '')
+  return opensLine && (isTitled || (at < 3 && token.bracketed && !after?.bracketed)) && { ...token, style: 'title' }
+}
+
+/** Talk that may tell of getting: "I found a crow for an owl", "I'd love a crow". "Anyone got a crow?" asks who has one. */
+const getting: Sense = ({ key, before, after, leadsItem }) => {
+  if (key === 'got') return /^(?:any|who)/.test(before?.keys[0] ?? '') && 'has'
+  const isNew = leadsItem && !isOne(after, OWNERS) && after!.keys[0] !== 'the' && !(after!.type === 'name' && after!.plural)
+  return isNew && GETTING.includes(key) && isOne(before, ['i', 'hedge']) && 'reversal'
+}
+
 export const SENSES: Sense[] = [
+  titleNumbers,
+  getting,
   subjects,
   textSpeak,
   shortHeadings,

@@ -11,7 +11,7 @@ export const TALK = {
   filler: `wfl pls plz pl please thanks thank_you thank_u thx ty tysm tyvm tia lol lmao lmfao haha hahaha hehe omg omgosh hi hii hey
     hello heya hiya yo guys yall everyone everybody chat bro bruh bruv dude man ok okay k um uh hm hmm eh oh ah ugh yay wow yeah yea
     yep so well like just really rlly literally actually honestly basically finally currently already still even kinda totally
-    rn right_now now today tonight yesterday earlier recently asap btw tbh ngl imo fyi ig istg lowkey fr_fr frfr for_real no_cap ong
+    rn right_now now today tonight yesterday earlier recently asap btw tbh ngl imo fyi ig istg lowkey fr_fr frfr for_real 4_real no_cap ong
     tho though too as_well then so_far anyway anyways 2day atm smh oof yikes rip gg aw aww eek ahh tmr xd uwu owo ily xx xo xoxo qty quantity in_return in_exchange in_total`,
 
   /** Joins a trader to what they do: "they are going to give". */

@@ -17,15 +17,15 @@ const TRADE_WORDS = {
   their: 'their theirs thier thiers there his her hers someones somebodys persons',
   gives: `give gives giving givin gave giv offer offers offering offered offerd ofer trade trades trading traded swap swapping swapped
     sell sells selling sold pay pays paying paid put puts putting ft uft for_trade wtt wts getting_rid_of
-    send sends sending sent proposed showed showing`,
+    ofered oferred offerred offerin send sends sending sent proposed showed showing`,
   gets: `get gets getting gettin got receive receives receiving received recieve recieving recieved gain buy buying bought gimme
-    can_i_have could_i_have
+    recived can_i_have could_i_have
     accept accepts accepting accepted decline declined declining reject rejected take takes taking took turn_down turned_down
     say_yes_to said_yes_to say_no_to said_no_to got_offered get_offered getting_offered was_offered been_offered being_offered
     am_offered im_offered was_given got_an_offer have_an_offer got_a_offer got_offer received_an_offer`,
   has: 'have has had own owns',
-  wants:
-    'want wants wanted wanting need needs lf iso wtb seeking looking_for looking_4 ask_for asks_for asked_for asking_for asking',
+  wants: `want wants wanted wanting need needs lf iso wtb seeking looking_for looking_4
+    hoping_for wish_i_had asked_me_for ask_for asks_for asked_for asking_for asking`,
   adds: 'add adds adding added throw_in throws_in threw_in throwing_in',
   says: 'said says saying wrote messaged texted dmed asked asks',
   dream: 'my_dream_pet my_dream dream_pet my_dp dp',

@@ -22,7 +22,7 @@ function Understood({ entry: { line, text }, onPress }: { entry: UnderstoodEntry
     <Pressable
       aria-label={t('calculator.typed.change', { name, value })}
       onPress={onPress}
-      className="flex-row flex-wrap items-center gap-x-3"
+      className="flex-row flex-wrap items-center gap-x-3 py-1"
     >
       <LineTile line={line} size={44} />
       <View className="w-[7rem] grow">
