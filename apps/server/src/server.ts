@@ -44,7 +44,7 @@ export const startServer = async (config: Config, overrides?: Overrides): Promis
   try {
     const app = await buildApp(context, features)
     const url = await listen(app, config)
-    if (database.pool) relaySockets(context, database.pool)
+    const stopRelay = database.pool && relaySockets(context, database.pool)
     acceptSockets(context, features)
     io.attach(app.server)
     const stopJobs = scheduleJobs(context, jobs)
@@ -52,7 +52,7 @@ export const startServer = async (config: Config, overrides?: Overrides): Promis
     const stop = async (): Promise<void> => {
       io.engine.close()
       await Promise.all([drain(app), stopJobs()])
-      await io.sockets.adapter.close()
+      await stopRelay?.()
       await database.close()
     }
     return { url, app, context, stop }

@@ -10,8 +10,9 @@ const QUERY_TRIES = 3
 /**
  * Passes socket events between processes through PostgreSQL. Alone, the adapter drops an event that it fails to publish, misses
  * those sent while it reconnects, and never returns a dead connection to the pool. So it gets a pool that makes up for all three.
+ * Returns the way to stop it.
  */
-export const relaySockets = ({ live: { io }, log }: Context, pool: Pool): void => {
+export const relaySockets = ({ live: { io }, log }: Context, pool: Pool): (() => Promise<void>) => {
   const query = async (text: string, values?: unknown[], triesLeft = QUERY_TRIES): Promise<QueryResult> => {
     try {
       return await pool.query(text, values)
@@ -35,5 +36,13 @@ export const relaySockets = ({ live: { io }, log }: Context, pool: Pool): void =
   }
 
   const errorHandler = (error: Error): void => log.warn({ err: error }, 'socket relay failed')
-  io.adapter(createAdapter({ query, connect } as Pool, { channelPrefix: CHANNEL_PREFIX, errorHandler }))
+  let connecting: Promise<PoolClient> | undefined
+  const lender = { query, connect: () => (connecting = connect()) } as Pool
+  io.adapter(createAdapter(lender, { channelPrefix: CHANNEL_PREFIX, errorHandler }))
+
+  return async () => {
+    // Closed before its LISTEN is answered, the adapter keeps the connection and the pool never ends. This query waits behind it.
+    await connecting?.then((listener) => listener.query('select 1')).catch(errorHandler)
+    await io.sockets.adapter.close()
+  }
 }
