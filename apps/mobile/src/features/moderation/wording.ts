@@ -7,7 +7,7 @@ export const moderation = {
   catalogue: 'Values and pets',
   editItem: 'Add an item',
   editItemHint: 'To edit one, open it from Values.',
-  importSheet: 'Import a value sheet',
+  importSheet: 'Value sheets',
   growthTable: 'Growth table',
   history: 'History',
   log: 'Moderation log',
