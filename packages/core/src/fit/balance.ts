@@ -17,6 +17,8 @@ const ROUNDS = 40
 /** How far apart the sides of an honest trade are, in logarithms. Early rounds allow far more, while the values are still wrong. */
 const TRADE_SPREAD = 0.07
 const spreadIn = (round: number): number => Math.max(TRADE_SPREAD, 2 * 0.85 ** round)
+/** Beyond this a trade's weight falls faster still. Gifts all lean one way, so even their slight pulls would add up. */
+const SPREADS_IN_A_GIFT = 8
 const HALF_WEIGHT_DAYS = 7
 /** Each item's price may have drifted by about this much, most of it within these days. The fit gives where it ended. */
 const [DRIFT_SPREAD, DRIFT_DAYS] = [0.2, 20]
@@ -77,7 +79,7 @@ export const balanceTrades = ({ trades, start, placeOf, believe }: Market): Bala
         else got += worths[line]!
       }
       const gap = Math.log(got / given)
-      const trust = trustIn(gap, spread)
+      const trust = trustIn(gap, spread) / (1 + (gap / (SPREADS_IN_A_GIFT * spread)) ** 2)
       for (let line = first; line < end; line++) {
         const share = worths[line]! / (line < middle ? -given : got)
         system.term(places[line]!, share).term(drifts[line]!, share * drifted)
