@@ -17,8 +17,11 @@ const ROUNDS = 40
 /** How far apart the sides of an honest trade are, in logarithms. Early rounds allow far more, while the values are still wrong. */
 const TRADE_SPREAD = 0.07
 const spreadIn = (round: number): number => Math.max(TRADE_SPREAD, 2 * 0.85 ** round)
-/** Beyond this a trade's weight falls faster still. Gifts all lean one way, so even their slight pulls would add up. */
-const SPREADS_IN_A_GIFT = 8
+/**
+ * Beyond this gap a trade's weight falls faster still: gifts all lean one way, so even their slight pulls add up.
+ * Any sooner, and a rarely traded item that is still far from its value would have its honest trades taken for gifts.
+ */
+const giftGapIn = (round: number): number => (round < ROUNDS - 6 ? Infinity : 0.5)
 const HALF_WEIGHT_DAYS = 7
 /** Each item's price may have drifted by about this much, most of it within these days. The fit gives where it ended. */
 const [DRIFT_SPREAD, DRIFT_DAYS] = [0.2, 20]
@@ -64,7 +67,7 @@ export const balanceTrades = ({ trades, start, placeOf, believe }: Market): Bala
   const worths = new Float64Array(lines.length)
   const evidence = new Float64Array(start.length)
 
-  const addTrades = (spread: number): void => {
+  const addTrades = (spread: number, giftGap: number): void => {
     let end = 0
     trades.forEach(({ give, get }, index) => {
       const first = end
@@ -79,7 +82,7 @@ export const balanceTrades = ({ trades, start, placeOf, believe }: Market): Bala
         else got += worths[line]!
       }
       const gap = Math.log(got / given)
-      const trust = trustIn(gap, spread) / (1 + (gap / (SPREADS_IN_A_GIFT * spread)) ** 2)
+      const trust = trustIn(gap, spread) / (1 + (gap / giftGap) ** 2)
       for (let line = first; line < end; line++) {
         const share = worths[line]! / (line < middle ? -given : got)
         system.term(places[line]!, share).term(drifts[line]!, share * drifted)
@@ -91,7 +94,7 @@ export const balanceTrades = ({ trades, start, placeOf, believe }: Market): Bala
 
   for (let round = 0; round < ROUNDS; round++) {
     evidence.fill(0)
-    addTrades(spreadIn(round))
+    addTrades(spreadIn(round), giftGapIn(round))
     for (const drift of driftPlaces.values()) system.pull(drift, 0, DRIFT_SPREAD)
     believe(system)
     system.step()

@@ -3,6 +3,9 @@ import { stringify } from 'csv-stringify/sync'
 import type { Context } from '#server/context'
 import { seedCatalogue } from './seed'
 
+/** Where spreadsheets split at semicolons, a bare one could start a new cell with a formula. */
+export const csvOf = (rows: string[][]): string => stringify(rows, { escape_formulas: true, quoted_match: /;/ })
+
 const estimatesOf = (item: Item): string =>
   item.estimatedForms.length === formsOf(item).length ? 'all' : item.estimatedForms.join(' ')
 
@@ -35,6 +38,5 @@ export const exportSheet = async (context: Context, { external = false } = {}): 
     ...(hasDemand ? ['demand'] : []),
     ...(marksEstimates ? ['estimates'] : []),
   ]
-  // Where spreadsheets split at semicolons, a bare one could start a new cell with a formula.
-  return stringify([header, ...items.map(rowOf)], { escape_formulas: true, quoted_match: /;/ })
+  return csvOf([header, ...items.map(rowOf)])
 }

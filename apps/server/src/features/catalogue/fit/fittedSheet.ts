@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises'
 import { DAY_MS, formatValue, formOf, FORMS, type FormValues, type TradeLine } from '@pet-trade/core'
 import { reviseValues, type FitLine, type PlayersTrade } from '@pet-trade/core/fit'
-import { stringify } from 'csv-stringify/sync'
 import { and, eq, gt, isNotNull, ne } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { offers, trades } from '#server/db/schema/trades'
+import { csvOf } from '#server/features/catalogue/exportSheet'
 import { seedCatalogue } from '#server/features/catalogue/seed'
 import { readSheet } from '#server/features/catalogue/sheet/readSheet'
 import { STARTER_SHEET } from '#server/paths'
@@ -28,10 +28,7 @@ export const fittedSheetOf = (rows: FittedRow[]): string => {
   const cellsOf = ({ name, category = '', rarity = '', values }: FittedRow): string[] =>
     [name, category, rarity].concat(FORMS.map((form) => (values[form] ? formatValue(values[form]) : '')))
   const sorted = rows.toSorted((a, b) => a.name.localeCompare(b.name, 'en'))
-  return stringify([['name', 'category', 'rarity', ...FORMS], ...sorted.map(cellsOf)], {
-    escape_formulas: true,
-    quoted_match: /;/,
-  })
+  return csvOf([['name', 'category', 'rarity', ...FORMS], ...sorted.map(cellsOf)])
 }
 
 /** Values for every item in a file of trades. The starter catalogue says only which of them are pets. */
