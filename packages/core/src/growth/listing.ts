@@ -32,17 +32,20 @@ export const sortPets = (pets: Pet[], sort: PetSort, rules: GrowthRules, now: nu
     .map(({ pet }) => pet)
 
 /** Finds pets by nickname, or by species and form as the item search does ("neon frost"). It keeps their order. */
-export const createPetFilter = (pets: Pet[], { catalogue }: Pick<GrowthRules, 'catalogue'>): ((query: string) => Pet[]) => {
+export const createPetFilter = <Owned extends Pick<Pet, 'itemId' | 'form' | 'nickname'>>(
+  pets: Owned[],
+  { catalogue }: Pick<GrowthRules, 'catalogue'>
+): ((query: string) => Owned[]) => {
   const search = createSearch([...new Set(pets.map(({ itemId }) => itemId))].flatMap((id) => catalogue.byId.get(id) ?? []))
   const folded = (text: string): string => wordsOf(text).join('') || text.trim()
   return (query) => {
     if (!query.trim()) return pets
     const { items, form } = wordsOf(query).length > 0 ? search(query) : { items: [], form: null }
     const species = new Set(items.map(({ id }) => id))
-    const hasForm = (pet: Pet): boolean =>
+    const hasForm = (pet: Owned): boolean =>
       !form || (form === 'NP' || pet.form === 'NP' ? pet.form === form : [...form].every((mark) => pet.form.includes(mark)))
     const wanted = folded(query)
-    const isNicknamed = ({ nickname }: Pet): boolean => nickname !== null && folded(nickname).includes(wanted)
+    const isNicknamed = ({ nickname }: Owned): boolean => nickname !== null && folded(nickname).includes(wanted)
     return pets.filter((pet) => (species.has(pet.itemId) && hasForm(pet)) || isNicknamed(pet))
   }
 }

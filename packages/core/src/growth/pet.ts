@@ -1,5 +1,4 @@
 import type { Catalogue } from '../catalogue/item'
-import { lineOf, MAX_QUANTITY, type TradeLine } from '../trades/lines'
 import { partsOf, type Form, type Variant } from '../values/forms'
 import type { Growth, GrowthTable, StageSizes } from './stages'
 
@@ -43,14 +42,4 @@ export const collectionValue = (pets: Pet[], catalogue: Catalogue): { total: num
     else worth.total += value
   }
   return worth
-}
-
-/** One line per item and form, with as many as a trade can stack. */
-export const linesOfPets = (pets: Pet[]): TradeLine[] => {
-  const lines = new Map<string, TradeLine>()
-  for (const { itemId, form } of pets) {
-    const key = `${itemId}:${form}`
-    lines.set(key, lineOf(itemId, form, Math.min((lines.get(key)?.qty ?? 0) + 1, MAX_QUANTITY)))
-  }
-  return [...lines.values()]
 }

@@ -1,14 +1,10 @@
 import { lineOf } from '@pet-trade/core'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
+import { setTrackedItems } from '@/features/picker'
 import { useChecks } from './checks'
 import { currentDraft, setDraft } from './draft'
 import { fr, inside, ITEMS, openCalculator, tap, type, verdict } from './testing/openCalculator'
-
-jest.mock('@/features/picker/ownedItems', () => {
-  const owned = [require('@pet-trade/core').lineOf('turtle', 'N')]
-  return { useOwnedItems: () => owned, setTrackedItems: () => {} }
-})
 
 describe('the picker', () => {
   test('fills both sides in one visit, with the verdict so far', async () => {
@@ -54,6 +50,7 @@ describe('the picker', () => {
     await tap('Favourite Parrot', 'checkbox')
 
     await openCalculator()
+    await act(async () => setTrackedItems([{ itemId: 'turtle', form: 'N', nickname: 'Shelly' }]))
     await tap('Add to You give')
     await tap('FR Crow, 106', 'button', inside('Recent'))
     await tap('FR Parrot, 104', 'button', inside('Favourites'))

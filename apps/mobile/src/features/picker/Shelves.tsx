@@ -1,8 +1,8 @@
-import { formFor, formOf, type Form, type Item, type ValueSet } from '@pet-trade/core'
+import { formFor, type Form, type Item, type ValueSet } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCatalogue } from '@/features/items'
-import { useOwnedItems } from './ownedItems'
+import { useHoldings } from './ownedItems'
 import { usePickerMemory, type Choice } from './pickerMemory'
 import Shelf from './Shelf'
 
@@ -19,7 +19,7 @@ interface ShelvesProps {
 export default function Shelves({ form, valueSet, petsOnly, isOwn, onPick }: ShelvesProps): ReactElement {
   const { t } = useTranslation()
   const { byId } = useCatalogue()
-  const owned = useOwnedItems()
+  const owned = useHoldings()
   // Read once, so that nothing moves under a finger that is about to tap again.
   const [{ recent, favourites }] = useState(usePickerMemory.getState)
 
@@ -41,11 +41,7 @@ export default function Shelves({ form, valueSet, petsOnly, isOwn, onPick }: She
         'favourites',
         favourites.map((itemId) => ({ itemId, form }))
       )}
-      {isOwn &&
-        shelf(
-          'myPets',
-          owned.map((line) => ({ itemId: line.itemId, form: formOf(line) }))
-        )}
+      {isOwn && shelf('myPets', owned)}
     </>
   )
 }

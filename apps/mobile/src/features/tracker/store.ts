@@ -1,4 +1,4 @@
-import { applyEdit, DEFAULT_GROWTH_TABLE, linesOfPets, type GrowthRules, type GrowthTable, type Tracked } from '@pet-trade/core'
+import { applyEdit, DEFAULT_GROWTH_TABLE, type GrowthRules, type GrowthTable, type Tracked } from '@pet-trade/core'
 import type { QueuedEdit } from '@pet-trade/core/api/pets'
 import { create } from 'zustand'
 import { currentCatalogue, useCatalogueStore } from '@/features/items'
@@ -63,6 +63,6 @@ usePetQueue.subscribe(({ edits }, before) => {
   const tracked = useTracked.getState()
   useTracked.setState(withEdits(tracked, edits.slice(-1), tracked.rules))
 })
-useTracked.subscribe(({ pets }) => setTrackedItems(linesOfPets(pets)))
+useTracked.subscribe(({ pets }) => setTrackedItems(pets.map((pet) => ({ ...pet, isHeld: false }))))
 for (const source of [usePetSnapshot, useGrowthTable, useCatalogueStore, useToken]) source.subscribe(replay)
 replay()

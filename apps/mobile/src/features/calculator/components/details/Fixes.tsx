@@ -1,12 +1,12 @@
-import { applyFix, lineKeyOf, roundedUp, suggestFixes, type Fix } from '@pet-trade/core'
-import { useMemo, type ReactElement } from 'react'
+import { applyFix, lineKeyOf, roundedUp, spareLinesOf, suggestFixes, type Fix } from '@pet-trade/core'
+import { type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Section from '@/components/Section'
 import Text from '@/components/Text'
 import { currentDraft, editDraft } from '@/features/calculator/draft'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { amountText } from '@/features/calculator/verdictText'
-import { useOwnedItems } from '@/features/picker'
+import { useHoldings } from '@/features/picker'
 import FixCard from './FixCard'
 
 /** "Even it out": what is missing, and the ways to Fair that take one tap. */
@@ -14,8 +14,8 @@ export default function Fixes({ trade, onApplied }: { trade: PricedTrade; onAppl
   const { t } = useTranslation()
   const { sides, reading } = trade
   const { shortfall } = trade.explanation
-  const owned = useOwnedItems()
-  const fixes = useMemo(() => suggestFixes(sides, reading.catalogue, { owned, set: reading.valueSet }), [sides, reading, owned])
+  const owned = spareLinesOf(useHoldings())
+  const fixes = suggestFixes(sides, reading.catalogue, { owned, set: reading.valueSet })
   if (!shortfall) return null
 
   const apply = (fix: Fix): void => {
