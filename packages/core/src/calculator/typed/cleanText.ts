@@ -18,7 +18,7 @@ const SPEAKER = anyOf(
 )
 
 /** "#1" starts an item's name, and is harmless as a count. */
-const NUMBERING = /^ *(?:#?\d{1,2}(?:\.(?!\d)|\))|#(?!1 )\d{1,2}\b:?)|(?<=^[^(\n]* )\d\)/gm
+const NUMBERING = /^ *(?:#?\d{1,2}(?:\.(?!\d)|\))|#(?!1 )\d{1,2}\b:?)|\d\)(?<=(?:^[^(\n]{0,80}|[^(\n]{80}) ..)/gm
 const NUMBERED_TITLE =
   /\b(?:(?:trade|offer|deal|wfl) ?(?:#\d+|(?:\d+|one|two|three)(?= *(?:[:.)]|[-–—] |$)))|(?:option|day|part|pt|round|ep|episode|attempt) ?#?\d+)/gim
 
@@ -63,6 +63,7 @@ export const cleanText = (typed: string, isTradeWord: (word: string) => boolean)
       .replace(/(?:.\u0336)+/g, ' ')
       .normalize('NFKC')
       .replace(/\r\n?/g, '\n')
+      .replace(/([^])\1{8,}/g, '$1'.repeat(8))
       .replace(/[\u200b\ufeff\ue000\ue001]|\ufe0f|\u20e3|\*\*+|__+|\|\||`/g, '')
       .replace(/[×✖✕]|\*(?= ?\d+ *(?:$|[^\w\s]|for\b|and\b))|(?<=\d)\*/gm, 'x')
       .replace(/\*([^\s*][^*\n]*)\*/g, '$1')

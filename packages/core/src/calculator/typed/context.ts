@@ -5,12 +5,10 @@ import { joinsForms, SENSES, type Place, type Sense } from './senses'
 const ARTICLES: PartType[] = ['glue', 'describing']
 const BEFORE_NAMES: PartType[] = [...ARTICLES, ...MODIFIERS, ...OWNERS]
 const MAX_SPEAKER_WORDS = 3
+const MAX_LOOK_AHEAD = 12
 
-const firstPast = (tokens: Token[], at: number, skipped: PartType[]): Token | undefined => {
-  do at++
-  while (isOne(tokens[at], skipped) || tokens[at]?.keys[0] === 'another')
-  return tokens[at]
-}
+const firstPast = (tokens: Token[], at: number, skipped: PartType[]): Token | undefined =>
+  tokens.slice(at + 1, at + MAX_LOOK_AHEAD).find((token) => !isOne(token, skipped) && token.keys[0] !== 'another')
 
 /** Unknown words that head a line are somebody's name. */
 const withSpeakers = (tokens: Token[]): Token[] => {

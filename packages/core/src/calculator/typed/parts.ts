@@ -67,10 +67,14 @@ export const isBreak = (part: Part | undefined): boolean => !part || isOne(part,
 export const since = <T extends Part>(parts: T[], types: PartType[]): T[] =>
   parts.slice(parts.findLastIndex((part) => isOne(part, types)) + 1)
 
+/** Further than any trade's words reach. It keeps a long list quick. */
+const MAX_REACH = 200
+
 /** The parts next to one, going forwards or backwards, that come before any of these types. */
 export const beside = <T extends Part>(parts: T[], at: number, step: 1 | -1, until: PartType[]): T[] => {
   const found: T[] = []
-  for (let next = at + step; parts[next] && !isOne(parts[next], until); next += step) found.push(parts[next]!)
+  for (let next = at + step; parts[next] && found.length < MAX_REACH && !isOne(parts[next], until); next += step)
+    found.push(parts[next]!)
   return found
 }
 
