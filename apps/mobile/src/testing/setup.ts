@@ -47,6 +47,8 @@ jest.mock('expo-intent-launcher', () => ({
   startActivityAsync: jest.fn(async () => ({})),
 }))
 jest.mock('expo-notifications', () => require('./fakeNotifications'))
+jest.mock('expo-task-manager', () => require('./fakeBackgroundTasks'))
+jest.mock('expo-background-task', () => require('./fakeBackgroundTasks'))
 jest.mock('@/lib/api/socket', () => require('./fakeSocket'))
 beforeEach(() => require('./fakeNotifications').resetPhone())
 

@@ -4,7 +4,7 @@ import type { Socket } from 'socket.io'
 import * as z from 'zod'
 import type { Context, Feature } from '#server/context'
 
-/** The least time between two reads for one socket. Of the lists that come meanwhile, only the last counts. */
+/** The least time between two reads for one socket. */
 const PAUSE_MS = 200
 
 const subjectsSchema = z.array(z.templateLiteral([z.enum(SUBJECT_KINDS), ':', z.guid()])).max(MAX_WATCHED)
@@ -15,25 +15,35 @@ const subjectsSchema = z.array(z.templateLiteral([z.enum(SUBJECT_KINDS), ':', z.
  */
 export const followWatching = (socket: Socket, context: Context, features: Feature[]): void => {
   let watched = new Set<Subject>()
-  let wanted = watched
+  const untold = new Set<Subject>()
   let isBusy = false
 
-  const catchUp = async (): Promise<void> => {
+  const follow = (wanted: Set<Subject>): void => {
+    for (const subject of watched) {
+      if (wanted.has(subject)) continue
+      void socket.leave(subject)
+      untold.delete(subject)
+    }
     const added = [...wanted].filter((subject) => !watched.has(subject))
-    for (const subject of watched) if (!wanted.has(subject)) void socket.leave(subject)
+    void socket.join(added)
+    for (const subject of added) untold.add(subject)
     watched = wanted
-    await socket.join(added)
+  }
+
+  const catchUp = async (): Promise<void> => {
+    const added = [...untold]
+    untold.clear()
     for (const { newsOf } of features)
       for (const [subject, news] of (await newsOf?.(context, added)) ?? []) socket.emit(SUBJECT_CHANGED, { subject, news })
     await sleep(PAUSE_MS, undefined, { ref: false })
   }
 
   socket.on(WATCH, async (subjects: unknown) => {
-    wanted = new Set(subjectsSchema.safeParse(subjects).data ?? wanted)
+    follow(new Set(subjectsSchema.safeParse(subjects).data ?? watched))
     if (isBusy) return
     isBusy = true
     try {
-      while (watched !== wanted && socket.connected) await catchUp()
+      while (untold.size > 0 && socket.connected) await catchUp()
     } catch (error) {
       context.log.error({ err: error }, 'watching failed')
       // The app reconnects by itself, and sends its list again.

@@ -4,7 +4,7 @@ import { create } from 'zustand'
 import { socket } from './socket'
 
 /** A scroll brings many cards into view, and they go to the server in one list. */
-const GATHER_MS = 100
+const GATHER_MS = 30
 
 const watched: Subject[] = []
 let sending: ReturnType<typeof setTimeout> | undefined

@@ -9,7 +9,7 @@ import { findTradeSummaries } from './summaries'
 const CARD = 'card:'
 
 /** The cards among these subjects as they are now: null for a trade that is hidden or gone. */
-export const cardsOf = async ({ db, clock }: Context, subjects: Subject[]): Promise<[Subject, TradeState | null][]> => {
+const cardsOf = async ({ db, clock }: Context, subjects: Subject[]): Promise<[Subject, TradeState | null][]> => {
   const ids = subjects.filter((subject) => subject.startsWith(CARD)).map((subject) => subject.slice(CARD.length))
   const found = await findTradeSummaries(db, ids, clock.now())
   return ids.map((id) => {
@@ -19,6 +19,12 @@ export const cardsOf = async ({ db, clock }: Context, subjects: Subject[]): Prom
     return [`${CARD}${id}`, { status, agreed, completedTotals, boostedUntil }]
   })
 }
+
+/** A page differs by viewer, so its app is told to read it again. */
+export const tradeNewsOf = async (context: Context, subjects: Subject[]): Promise<[Subject, unknown][]> => [
+  ...subjects.filter((subject) => subject.startsWith('trade:')).map((subject): [Subject, undefined] => [subject, undefined]),
+  ...(await cardsOf(context, subjects)),
+]
 
 type Owned = Pick<TradeRow, 'id' | 'ownerId'>
 

@@ -21,7 +21,7 @@ import { tradeDetailOf } from './detail'
 import { closeOldTrades, closeTrade, completeTrade } from './endings'
 import { handOverCompleted, leaveMarket, partPlayers } from './leaving'
 import { myOffersOf, savedTradesOf } from './lists'
-import { cardsOf } from './news'
+import { tradeNewsOf } from './news'
 import { acceptOffer, callOffOffer, declineOffer, makeOffer, withdrawOffer } from './offers'
 import { postAllowanceOf, postTrade } from './posting'
 import { rateTrade } from './ratings'
@@ -116,7 +116,7 @@ const ACTIONS: [method: 'POST' | 'PUT' | 'DELETE', url: string, access: Access, 
 
 export const tradesFeature: Feature = {
   jobs: [closeOldTrades],
-  newsOf: cardsOf,
+  newsOf: tradeNewsOf,
   on: {
     playerSuspended: (context, { userId }) => leaveMarket(context, userId),
     playerBlocked: (context, { blockerId, blockedId }) => partPlayers(context, blockerId, blockedId),

@@ -30,7 +30,7 @@ test('a card is sent as it stands and after each change, to its watchers alone, 
   const elsewhere = await watching(await server.addTrade(owner))
 
   await offer(visitor, trade, { items: [lineOf('dog')] })
-  await vi.waitFor(() => expect(page.newsOf(`trade:${trade.id}`)).toHaveLength(1))
+  await vi.waitFor(() => expect(page.newsOf(`trade:${trade.id}`)).toHaveLength(2))
   await answer(owner, offerId, 'accept')
   await vi.waitFor(() =>
     expect(card.cards()).toMatchObject([{ status: 'open' }, { status: 'pending', agreed: [lineOf('crow', 'FR')] }])

@@ -1,3 +1,0 @@
-/** The tasks that the app has defined, for a test to run as the system would. */
-export const tasks = new Map()
-export const defineTask = (name, task) => tasks.set(name, task)
