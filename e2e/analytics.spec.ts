@@ -15,7 +15,7 @@ test('analytics says when there is too little, then shows real trades in the vie
   await page.reload()
   await expect(page.getByText(/^Busiest: \w+day, 4 PM your time/)).toBeVisible()
   for (const share of ['30%', '60%', '10%']) await expect(page.getByText(share, { exact: true })).toBeVisible()
-  await page.getByRole('button', { name: 'Frost Dragon 1 time' }).click()
+  await page.getByRole('button', { name: 'Frost Dragon 1 trader' }).click()
   await expect(page.getByText('1 more than the day before')).toBeVisible()
 })
 

@@ -22,7 +22,8 @@ describe('the Profile tab', () => {
     }
     expect(screen.queryByText('Moderation')).toBeNull()
     await renderApp({ tab: 'Profile', me: aPlayer({ role: 'moderator', completedTrades: 12, rating: 4.25, ratingCount: 4 }) })
-    for (const text of ['Moderation', '@player_one', '12', '★ 4.3', '4 ratings']) expect(screen.getByText(text)).toBeOnTheScreen()
+    for (const text of ['Moderation', '@player_one', '12', '★ 4.3', 'From 4 traders'])
+      expect(screen.getByText(text)).toBeOnTheScreen()
   })
 
   test('a failed save keeps the form, and a free player’s save leaves the stored bio alone', async () => {

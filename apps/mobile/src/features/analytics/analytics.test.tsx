@@ -13,8 +13,8 @@ test('shows each figure that has enough behind it, and says which has not', asyn
   }
   await renderApp({ me: aPlayer({ isPro: true }), api: { 'GET /analytics': analytics }, open: ['Analytics'] })
   for (const text of [
-    '12 times',
-    '1 time',
+    '12 traders',
+    '1 trader',
     'Busiest: Saturday, 3 PM your time.',
     'Up 25%',
     /needs 5 completed trades, and has 2/,

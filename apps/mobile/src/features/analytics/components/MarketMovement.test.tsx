@@ -17,5 +17,5 @@ test('shows Pro the offer count and how it and the value changed in a day', asyn
       <MarketMovement itemId="owl" form="FR" />
     </QueryClientProvider>
   )
-  for (const text of ['7 times', '2 fewer than the day before', 'Up 25%']) expect(await screen.findByText(text)).toBeTruthy()
+  for (const text of ['7 traders', '2 fewer than the day before', 'Up 25%']) expect(await screen.findByText(text)).toBeTruthy()
 })

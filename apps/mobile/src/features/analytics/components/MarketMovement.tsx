@@ -38,10 +38,10 @@ function Figures({ market, form, value }: { market: ItemMarket; form: Form; valu
       ) : (
         <>
           <Row label={t('analytics.market.offered')} hint={t(`analytics.market.${trend}`, { change: Math.abs(change) })}>
-            <Text variant="figure">{t('analytics.times', { count: offered })}</Text>
+            <Text variant="figure">{t('analytics.traders', { count: offered })}</Text>
           </Row>
           <Row label={t('analytics.market.wanted')}>
-            <Text variant="figure">{t('analytics.times', { count: wanted })}</Text>
+            <Text variant="figure">{t('analytics.traders', { count: wanted })}</Text>
           </Row>
         </>
       )}

@@ -12,7 +12,7 @@ export default function Ranking({ title, ranking }: { title: string; ranking: En
       {ranking.map(({ itemId, count }) => (
         <ItemLink key={itemId} itemId={itemId} share={count / ranking[0]!.count}>
           <Text variant="figure" className="min-w-18 text-right text-base">
-            {t('analytics.times', { count })}
+            {t('analytics.traders', { count })}
           </Text>
         </ItemLink>
       ))}
