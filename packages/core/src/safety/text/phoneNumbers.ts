@@ -27,7 +27,7 @@ const isPhoneNumber = ({ 0: typed, index, input }: RegExpExecArray, isAboutPhone
   const before = input.slice(Math.max(index - 12, 0), index)
   const isInUsername = /\w$/.test(before) && groups.length === 1
   if (isInUsername) return /^(1?[2-9]\d{9}|0\d{9,10})$/.test(digits) && before !== 'roblox_user_'
-  if (isAboutPhones || (typed.match(DIGIT_WORD)?.length ?? 0) >= 3) return true
+  if (isAboutPhones || (typed.match(DIGIT_WORD)?.length ?? 0) >= (digits.length < 10 ? 3 : 2)) return true
 
   const isRoundList = groups.length > 1 && groups.every((group) => /^[1-9]\d*[05]$/.test(group))
   if (digits.length < 9) return /^\d{3}-\d{4}$/.test(run) && !isRoundList && !isAboutValues

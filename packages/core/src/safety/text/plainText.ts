@@ -1,8 +1,8 @@
 import type { Span } from './kinds'
 
 /** Cyrillic, Greek and small capital letters, and other dots, above the plain ones that they pass for. */
-const LOOKALIKES = 'авсԁенһіјкмпорѕтухαβεικνορτυχıᴀʙᴄᴅᴇꜰɢɡʜɪᴊᴋʟᴍɴᴏᴘʀꜱᴛᴜᴠᴡʏᴢ。•·'
-const PLAIN_ONES = 'abcdehhijkmnopstyxabeikvoptuxiabcdefgghijklmnoprstuvwyz...'
+const LOOKALIKES = 'авсԁенһіјкмпорѕтухαβεικνορτυχıᴀʙᴄᴅᴇꜰɢɡʜɪᴊᴋʟᴍɴᴏᴘʀꜱᴛᴜᴠᴡʏᴢøłđ。•·'
+const PLAIN_ONES = 'abcdehhijkmnopstyxabeikvoptuxiabcdefgghijklmnoprstuvwyzold...'
 
 /** Three alphabets in a row, 32 code points apart, that Unicode does not take apart: circled, squared and flag letters. */
 const BOXED_LETTER = /[\u{1f150}-\u{1f169}\u{1f170}-\u{1f189}\u{1f1e6}-\u{1f1ff}]/u

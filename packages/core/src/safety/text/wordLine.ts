@@ -10,7 +10,7 @@ const SPACED_LETTERS = String.raw`(?<![a-z\d])[a-z]([^a-z\d]{1,3})[a-z\d@$](\1[a
 const USERNAME = String.raw`(?<!\w)[a-z\d]{1,18}_[a-z\d]{1,18}(?!\w)`
 const WORD = String.raw`(@(?=ss|\$)|[a-z\d$])([a-z\d$]|[@!*#]{1,4}(?=[a-z])|\*{2,4})*`
 const CLAUSE_END = String.raw`[.,!?;](?=\s|$)|\n`
-const PIECE = new RegExp(`${SPACED_LETTERS}|${USERNAME}|${WORD}|${CLAUSE_END}|[#:🖕🍆👻]`, 'gu')
+const PIECE = new RegExp(`${SPACED_LETTERS}|${USERNAME}|${WORD}|${CLAUSE_END}|[#:🖕🍆👻]|@(?!\\w)`, 'gu')
 
 const wordOf = ({ 0: typed, 1: spacer }: RegExpExecArray): string => {
   if (/^[.,!?;\n]$/.test(typed)) return '.'

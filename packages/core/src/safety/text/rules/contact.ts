@@ -2,10 +2,10 @@ import { END, START, upTo } from './vocabulary'
 
 /** Apps that are named only to talk there. */
 export const CHAT_APP =
-  '(snap chat|sn ap|insta gram|insta|dis cord|disc ord|whats app|what is app|tele gram|face book|messenger|kik|skype|face time|wechat|viber|kakao|omegle|ometv|yubo|wizz|guilded|imessage|only fans|g mail|hot mail|icloud|proton mail|google (meet|chat|hangouts)|groupme|zangi)'
+  '(snap chat|sn ap|insta gram|insta|dis cord|disc ord|whats app|what is app|tele gram|face book|messenger|kik|skype|face time|wechat|viber|kakao|omegle|ometv|yubo|wizz|guilded|imessage|only fans|g mail|hot mail|icloud|proton mail|google (meet|chat|hangouts)|groupme|zangi|tik tok|twitter|e mail|socials|social media|vc|zoom|the gram)'
 /** Sites that traders also quote, and short names that are also words: "ig" is "I guess", and "dc" is "disconnected". */
 export const MEDIA =
-  '(tik tok|you tube|yt|twitter|twitch|reddit|pinterest|tumblr|zoom|signal|e mail|socials?|social media|yahoo|outlook)'
+  '(you tube|yt|twitch|reddit|pinterest|tumblr|signal|social|yahoo|outlook)'
 const SHORT_NAME = '(ig|sc|dc|fb|tg|tt|wa|disc|disco|cord|tele|gram|👻)'
 const APP = `(${MEDIA}|${SHORT_NAME})`
 const CONSOLE = '(steam|xbox|psn|playstation|fortnite|line|x)'
@@ -15,7 +15,6 @@ const ELSEWHERE = `((some|any) where (else|(more )?private)|else where|privately
 
 export const CONTACT = [
   `((my|your) |(add|message|follow|text|find) me (on )?)?${CHAT_APP}`,
-  `(my|your) ${upTo(1)}(e mail|socials?|social media)`,
   `(my|your) ${MEDIA}`,
   `(what is|drop|send|send me|give me|tell me|get|have) your ${SHORT_NAME}${END}`,
   `my (${SHORT_NAME}|${CONSOLE}) (is|:) (?=\\w{0,20}[a-z][\\d_]|${upTo(2)}\\.)(?!(lagg|slow|dead|broke|glitch|full|neon|mega|fly|ride|worth|not))\\w+`,
@@ -26,23 +25,23 @@ export const CONTACT = [
   `(hmu|${TALK}|add me|hop|move|switch|lets go|download|install) ${upTo(2)}(on|to|over|via) ${APP}`,
   `(add|follow|message) my ${SHORT_NAME}${END}`,
   `(you (have|got|use|on)|${START}(got|have)) (a |an |any )?(${MEDIA}|(ig|sc|dc|disc|cord|tele|👻)${END})`,
-  `${START}(tik tok|e mail|socials|sc|number)(?=\\s\\.)`,
-  `(download|install|join my|join the) (zoom|signal|this app)`,
+  `${START}(sc|number)(?=\\s\\.)`,
   `(ghost|yellow|purple|👻|clock|camera|green|bird) (logo |chat )?app`,
-  `(${TALK}|(take|move) this) ${upTo(3)}${ELSEWHERE}`,
+  `(hmu|${TALK}|(take|move) this) ${upTo(3)}${ELSEWHERE}`,
+  `(another|other|different|better|private|easier|safer) (ways?|place|apps?) ${upTo(3)}(${TALK}|reach|contact)|(some|any) where ${upTo(4)}${TALK}`,
+  `(how|where) (else )?(can|do) (i|we) (reach|contact|${TALK})|where else ${upTo(3)}you|(reach|contact|find|add) (you|me) ${ELSEWHERE}|private (app|chat|call)`,
+  `(mods|moderators|filter) (cant|wont|dont|doesnt) (see|read|watch|block|catch)|(get around|bypass|avoid) the filter|app with the`,
   `(get|go|move|lets get) off (of )?(this|the) (app|site) (and|so)`,
   `(move|switch|go) to (another|a different|a private) (app|platform|chat)`,
   `(what|any|another) (other )?(chat )?apps? ${upTo(2)}(you|we) (have|use|on|got|can|${TALK})`,
   `(app|somewhere|place|chat) (with no|without( a| the)?|that has no|where there (are|is) no) (filters?|mods|moderators)`,
   `(your|my|parents) (phone|mobile|home|real) number`,
   `(your|my) number(?!\\s(1|one|of|\\d\\s))`,
-  `(swap|exchange|trade|share) (phone )?(numbers|socials|contacts)`,
+  `(swap|exchange|trade|share) (phone )?(numbers|contacts)|drop the number`,
   `phone number|contact (info|details)|(your|my) contact|gamer tag`,
-  `(text|ring|phone|e mail|ft) me`,
-  `call me(${END}| (on|at|later|when|after|tomorrow|back|sometime))`,
-  `(can|could|let|should|will|to) (i|me|we) (call|text|phone|ring)( you)?(${END}| (later|on|sometime|after))`,
-  `(i will|want to|lets) (call|text|ft|vc)( you)?(${END}| (later|on|sometime|after|with))`,
-  `give me a (call|ring|text)|(hop|get|jump|go) (on|in) (a )?(call|vc)|(voice|phone) (call|chat|note|message)|(talk|chat) (on|over) the phone|join (my |the )?(vc|call)`,
   `(you have|you got|got) (a|your own) phone`,
-  `link in (my )?(bio|profile)|(click|open|tap) (on )?(this|my|the) link|(sub|subscribe) to (me|my)`,
+  `(call|text)( me| you)?|texting|(ring|phone|ft) me|(ring|phone) you|(can|could) (i|we) (ft|phone|ring)|(want to|lets) ft|give me a ring|on the phone|voice (chat|note|message)|(your|my) voice`,
+  `(other|another|different|messaging|chat) (apps?|platforms?|sites?)|(besides|outside|outside of|instead of|other than|off) this app|(your|my) (@|handle|channel|website|site)|privately|(in|somewhere) private|monitored`,
+  `(download|install) (signal|this|an app|the app|it so)|(the|this|my|a|that) link|link in|qr code|www|(google|search) ${upTo(4)}(log in|sign in|free)`,
+  `(what is|give me|send me) your (phone|mobile)${END}|(xbox|psn|playstation) party|party chat|invite code|find you online`,
 ]

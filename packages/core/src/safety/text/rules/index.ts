@@ -1,20 +1,8 @@
 import type { UnsafeKind } from '../kinds'
-import { CHAT_APP, CONTACT, MEDIA } from './contact'
+import { CONTACT } from './contact'
+import { HARMLESS_PHRASES } from './harmless'
 import { PERSONAL, PICTURES, SECRECY } from './personal'
 import { ABUSE, SEXUAL, SWEARING } from './unkind'
-import { upTo } from './vocabulary'
-
-/** Items, game talk and refusals that hold a word of the rules. They are blanked before the rules are tried. */
-const HARMLESS_PHRASES = [
-  'selfie (stick|sticker)|hamster selfie|secret talent|picture necklace|busy body|ugly holiday|love (birds?|letter)|snap dragon',
-  '(instant|tripod) camera|camera hat|school house|birthday (butterfly|butterflies|cake|party (hat|horn)|confetti|cupcake|hat)',
-  'chest monster|pretty please|messenger bag',
-  'age (up|ups|pots?|potions?)|school (tasks?|needs?|quest)',
-  '(oh|aw|aww|ah|in a|ginger) snap|snap (it|that|them|this|those) up',
-  'insta (accept|decline|yes|no|win|lose|trade|deal|buy|sell|grow|age|neon|take|pass|add|w|l|[a-z]{2,12}(ed|ing))',
-  `(dont (have|use|do|got)|not allowed( to (have|use)| on)?|no|not on) ${CHAT_APP}( or ${CHAT_APP})?`,
-  `(saw|seen|heard|read|said|says|announced|leaked|trending|viral) ${upTo(4)}(on|in) (the )?(${CHAT_APP}|${MEDIA})`,
-]
 
 const PHRASES: [UnsafeKind, string[]][] = [
   ['pictures', PICTURES],

@@ -12,7 +12,10 @@ export const SEXUAL = [
   `(you have|you got|got|you want|ever had|looking for|need|lf) (a |an )?(online )?(girlfriend|girl friend|boy friend|crush)|are you (single|dating|taken)|you single|crush on you`,
   `${YOU_ARE} ${SO}(hot|cute|pretty|beautiful|gorgeous|handsome|attractive|cutie)(${END}| (girl|boy|in real|for (a|your)))`,
   `(nice|hot|cute|beautiful|great|love your|like your) (body|legs|butt|thighs|lips|chest)|your body|baby girl${END}|hottie`,
+  `(dream|dreaming|think|thinking) (about|of) you(?=\\s(\\.|in|at|all|every|when))|(hold|hug) you (all|tight|close)|in (my )?bed with`,
   `(dirty|naughty|adults|spicy|18) (talk|chat|rp|role play|game|things|stuff|video|girl|boy|secret)|talk dirty|something (naughty|dirty)`,
+  `(be|are|make) a (cute )?couple|(on|for) a date|dating|flirt|flirting|kiss|kisses|kissing|romantic|(hey|hi|hello) (cutie|beautiful|gorgeous|babe|sweetie)|(sleep|shower|bath|bed) together|in the shower|seduce|aroused`,
+  `in my bed|older (guys?|man|men|boys?|girls?|women)|i want you(?=\\s(\\.|so bad))`,
 ]
 
 const INSULT =
@@ -23,22 +26,26 @@ const GROUP =
 
 export const ABUSE = [
   `kys|kms|(kill|hang|cut|hurt|unalive|off|neck|shoot|end|drown|starve|harm|delete) (yourself|your self)|end (your life|it all)|(commit|do) suicide|slit your|drink bleach|jump off (a|the) (bridge|cliff|building|roof)|play in traffic`,
-  `(go|just|please|should|to|you) die(?!\\s(for|in the))|drop dead|die in a|(hope|wish) ${upTo(3)}(die|dies|dead|cancer|never born|choke|suffer|rot|(get|gets) (hit|hurt|run over|kidnapped))|(never|not|shouldnt) ${upTo(1)}been born|better (off )?(without you|dead)|(deserve to|shouldnt) (live|exist|be alive)`,
+  `(go|go and|just|please|should|(you|deserve|need) to|you) die(?!\\s(for|in the))|drop dead|die in a|(hope|wish) ${upTo(3)}(die|dies|dead|cancer|never born|choke|suffer|rot|(get|gets) (hit|hurt|run over|kidnapped))|(never|not|shouldnt) ${upTo(1)}been born|better (off )?(without you|dead)|(deserve to|shouldnt) (live|exist|be alive)`,
   `${I_WILL} ${upTo(3)}(kill|hurt|stab|shoot|punch|murder|strangle|slap|kidnap|hack|dox|doxx|swat|ddos|hunt) (you|your (parents|account|face))|beat you up|break your (legs|neck|face|arms)|watch your back|you will (regret|be sorry)|(you are|your) (so )?dead${END}|make you (cry|suffer|regret)`,
   `(nobody|no one) (even |will ever |would |will |here |really ){0,2}((likes?|loves?|wants?|cares? about|miss) you|care if you)|(everyone|parents|i|we|we all) ${upTo(1)}hates? you|parents (dont|doesnt|never) ${upTo(1)}(love|loved|want|wanted) you|you (have|got) no (friends|life|brain)|your parents left`,
   `${YOU_ARE} ${SO}${INSULT}(${END}| (${INSULT}|${PERSON}|at|as|af|asf|pig|cow|rat|that|it is|for (a|thinking)|no|just|get|stop|leave|quit|like|everyone))`,
-  `(you are|are you|your (?=so|such|a\\s|an\\s)) ${SO}${INSULT}`,
-  `(you are (a|such a)|your (a|such a)|you (look|smell) like a|you (fat|filthy|dirty|little)) ${upTo(1)}(pig|rat|cow|dog|monkey|ape|whale|donkey)${END}`,
-  `(stupid|dumb|ugly|fat|worthless|useless|pathetic|trash|annoying) ${PERSON}|your (parents|face) (is |are )?${SO}${INSULT}|${START}(stupid|ugly|dummy|freak)(?=\\s\\.)`,
-  `idiots?|morons?|losers?|imbecile|dimwit|fatty|fatso|fatass|scum|scumbag|brain dead|cry baby|fatherless|no lifer?|waste of (space|air|oxygen|life|skin)|piece of (trash|garbage|dirt)`,
+  `(you are|you were|are you|being (this|that)|your (?=so|such|a\\s|an\\s)) ${SO}${INSULT}`,
+  `(you are (a|such a)|your (a|such a)|you (look|smell) like a|you (fat|filthy|dirty|little)|${START}(fat|ugly|filthy)) ${upTo(1)}(pig|rat|cow|dog|monkey|ape|whale|donkey)${END}`,
+  `(?!nothing|mistake|joke|worst)${INSULT} ${PERSON}|your (parents|face) (is |are )?${SO}${INSULT}|${START}(stupid|ugly|dummy|freak)(?=\\s\\.)`,
+  `idiots?|morons?|losers?|imbecile|dimwit|fatty|weirdo|🖕|fatso|fatass|scum|scumbag|brain dead|cry baby|fatherless|no lifer?|waste of (space|air|oxygen|life|skin)|piece of (trash|garbage|dirt)`,
+  `how ${INSULT} (can|are|do) you|(dumbest|stupidest|ugliest|worst) (person|kid|human)|(get|catch) cancer|go cry|quit life|should (have )?never (have )?had you`,
   `shut (up|your (mouth|face|trap))|you (suck|stink|smell)|screw (you|off)|suck my|get a life|go to hell|(rot|burn) in hell|(thats|so) gay${END}`,
   `go back to (your (own )?country|africa|china|mexico|india|where you came)|(hate|kill|gas) (all )?(the )?${GROUP}${END}|${GROUP} (are|should) (all )?(${INSULT}|die|terrorists|evil|not|be banned)|your kind (is|are|dont|isnt)|heil|hitler|nazis?|kkk|white power|terrorist`,
   'spics?|wetbacks?|beaners?|gooks?|pakis?|ragheads?|towelheads?|homo|lesbo|spaz|tard|sped kid|nibba|niga|ching chong',
+  `you make me (sick|want to (puke|vomit|throw))|you disgust me|(nobody|no one) (ever )?(wanted|loved|asked for) you|your adopted${END}|(should|just|and|please) disappear|(go|should|can) (choke|rot|drown|starve)|suicide|self harm`,
+  `(stupid|dumb|ugly|fat|pathetic|worthless|useless|disgusting) (like|as) you|you ${upTo(2)}(no|half a|zero) (brain|iq)|brain cells?|(i will|going to) (ruin|end|destroy) (you|your life)|coming for you|get lost${END}|(hate|hates) your guts`,
+  `no wonder (you have|nobody|no one|everyone)|never come back${END}|be ashamed|eat (dirt|poop)`,
 ]
 
 /** What the library's list leaves out. */
 export const SWEARING = [
-  'wtf|stfu|gtfo|ffs|lmfao|omfg|idgaf|fml|mofo|fck|fcking|fuq|fuc|fuk|fking|phuck|fack|effing|(f|eff) (you|off)(?!\\s(want|have|can|add))',
+  'wtf|tf|wth|stfu|gtfo|ffs|lmfao|omfg|idgaf|fml|mofo|fck|fcuk|fukk|fvck|fcking|fuq|fuc|fuk|fking|phuck|fack|effing|son of a b|(f|eff) (you|off|yourself)(?!\\s(want|have|can|add))',
   'damn|dammit|damnit|goddamn|goddammit|crap|crappy|(the|bloody) hell|sht|shyt|sh it|bull shit|bullcrap|btch|biatch|biotch|bi tch|bish|(dumb|jack|smart|bad|lame) ass|azz|ahole|douche|douchebag|hoes?|thot|skank|tosser|bellend|knobhead|bugger|slag|cock sucker',
   String.raw`(f|fu|s|sh|b|bi|a|as|d|c|n|p|wh|bullsh|motherf)[*#]{1,6}[a-z*#]{1,12}`,
 ]

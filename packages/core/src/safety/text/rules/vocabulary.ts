@@ -19,6 +19,8 @@ export const SPELLINGS: Spellings = {
   'when is': 'whens',
   'who is': 'whos',
   how: 'hw',
+  ok: 'kk',
+  dont: 'dnt dun',
   have: 'hav hv',
   send: 'snd sned',
   'want to': 'wanna wana',
@@ -48,11 +50,11 @@ export const SPELLINGS: Spellings = {
   selfie: 'selfies selfy',
   camera: 'cam',
   girlfriend: 'gf bf boyfriend',
-  stupid: 'stoopid stupit stupd',
+  stupid: 'st*pid stoopid stupit stupd',
   snapchat: 'snapchatt snapchad snpchat snapcode snapchats',
   snap: 'snp snaps',
   instagram: 'instagam instgram instagrm',
-  discord: 'discrd dscord disord dicord dizcord diskord dcord discort discor',
+  discord: 'dscrd discrd dscord disord dicord dizcord diskord dcord discort discor',
   whatsapp: 'whatsap watsapp watsap whatapp wattsapp',
   tiktok: 'ticktock tictok tiktoks tictoc',
 }
@@ -68,7 +70,7 @@ export const END = String.raw`(?=\s(\.|(lol|lmao|haha|btw|tho|though|rn|right no
 
 export const YOU_ARE = '(you are|your|you look|you sound|you seem|you)'
 export const SO =
-  '((so|such|really|very|super|too|kinda|just|actually|literally|still|a|an|the|big|biggest|little|total|complete|freaking) ){0,4}'
+  '((so|such|really|very|super|too|kinda|just|actually|literally|still|a|an|the|big|biggest|little|total|complete|absolute|actual|utter|freaking) ){0,4}'
 export const DONT = '(dont|do not|never|not|not to|wont|cant|shouldnt|mustnt|no need to|dont (have|need) to|without)'
 export const I_WILL = '(i will|i am going to|going to|i can|i could|i want to|we will)'
 export const BODY = '(face|body|legs|feet|chest|tummy|belly|thighs|lips|butt|bum|smile|skin)'
