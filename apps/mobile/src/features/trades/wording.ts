@@ -10,7 +10,7 @@ export const trades = {
     title: 'Post a trade',
     note: 'Note (optional)',
     notePlaceholder: 'Anything traders should know?',
-    noteHint: 'Everyone can read this. No links, e-mail addresses or phone numbers.',
+    noteHint: 'Other players can read this. Keep it about the trade.',
     action: 'Post',
     hint: 'Add what you give. Leave “You get” empty to take offers.',
     clear: 'Start again',

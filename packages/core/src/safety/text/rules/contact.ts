@@ -4,8 +4,7 @@ import { END, START, upTo } from './vocabulary'
 export const CHAT_APP =
   '(snap chat|sn ap|insta gram|insta|dis cord|disc ord|whats app|what is app|tele gram|face book|messenger|kik|skype|face time|wechat|viber|kakao|omegle|ometv|yubo|wizz|guilded|imessage|only fans|g mail|hot mail|icloud|proton mail|google (meet|chat|hangouts)|groupme|zangi|tik tok|twitter|e mail|socials|social media|vc|zoom|the gram)'
 /** Sites that traders also quote, and short names that are also words: "ig" is "I guess", and "dc" is "disconnected". */
-export const MEDIA =
-  '(you tube|yt|twitch|reddit|pinterest|tumblr|signal|social|yahoo|outlook)'
+export const MEDIA = '(you tube|yt|twitch|reddit|pinterest|tumblr|signal|social|yahoo|outlook)'
 const SHORT_NAME = '(ig|sc|dc|fb|tg|tt|wa|disc|disco|cord|tele|gram|👻)'
 const APP = `(${MEDIA}|${SHORT_NAME})`
 const CONSOLE = '(steam|xbox|psn|playstation|fortnite|line|x)'
