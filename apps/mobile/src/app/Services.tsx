@@ -5,6 +5,7 @@ import { ChatService } from '@/features/chat'
 import { InboxService } from '@/features/inbox'
 import { CatalogueService } from '@/features/items'
 import { TrackerService } from '@/features/tracker'
+import { WishService } from '@/features/wishes'
 import { prepareOfflineStart } from '@/lib/platform/offlineStart'
 import { useSecondScriptAhead } from './secondScript'
 import { useConnectionWatch } from './useConnectionWatch'
@@ -21,6 +22,7 @@ export default function Services(): ReactElement {
       <CatalogueService />
       <AccountService />
       <TrackerService />
+      <WishService />
       <BoostService />
       <ChatService />
       <InboxService />

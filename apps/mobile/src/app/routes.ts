@@ -42,6 +42,7 @@ export const SCREENS = {
     'items/:itemId',
     () => require('@/features/values/ItemDetailScreen').default
   ),
+  WishList: route('wishes', () => require('@/features/wishes/WishListScreen').default),
   SharedCheck: route<{ code: string }>('check/:code', () => require('@/features/calculator/SharedCheckScreen').default),
 
   SignIn: route('sign-in', later('SignIn')),

@@ -16,6 +16,7 @@ import { trade } from '@/features/sides/wording'
 import { tracker } from '@/features/tracker/wording'
 import { trades } from '@/features/trades/wording'
 import { values } from '@/features/values/wording'
+import { wishes } from '@/features/wishes/wording'
 import { i18n } from '@/lib/i18n'
 
 const en = {
@@ -37,6 +38,7 @@ const en = {
   trade,
   trades,
   values,
+  wishes,
 } as const
 
 declare module 'i18next' {

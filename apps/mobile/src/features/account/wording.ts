@@ -67,6 +67,7 @@ export const account = {
   },
 
   hub: {
+    WishList: { label: 'Wish list', hint: 'The items you starred' },
     Tracker: { label: 'Pet Tracker', hint: 'Growth and reminders' },
     SavedTrades: { label: 'Saved', hint: 'Trades to come back to' },
     MyBoosts: { label: 'My boosts', hint: 'How your boosted trades did' },

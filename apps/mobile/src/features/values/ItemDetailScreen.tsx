@@ -14,6 +14,7 @@ import Text from '@/components/Text'
 import { MarketMovement } from '@/features/analytics'
 import { addToDraft } from '@/features/calculator'
 import { formedName, itemKeys, useCatalogue } from '@/features/items'
+import { WishStar } from '@/features/wishes'
 import { goTo, goToTab, type ScreenProps } from '@/lib/navigation'
 import { useMe } from '@/lib/session'
 import { toast } from '@/lib/toasts'
@@ -37,9 +38,12 @@ function ItemDetail({ item, firstForm }: { item: Item; firstForm: Form }): React
     <Screen
       title={item.name}
       actions={
-        isModerator && (
-          <IconButton icon="create-outline" label={t('values.edit')} onPress={() => goTo('EditItem', { itemId: item.id })} />
-        )
+        <>
+          {isModerator && (
+            <IconButton icon="create-outline" label={t('values.edit')} onPress={() => goTo('EditItem', { itemId: item.id })} />
+          )}
+          <WishStar item={item} />
+        </>
       }
       footer={
         <>

@@ -6,6 +6,7 @@ import MenuCard from '@/components/MenuCard'
 import MenuRow from '@/components/MenuRow'
 import Notice from '@/components/Notice'
 import SwitchRow from '@/components/SwitchRow'
+import { WishNoticeSwitch } from '@/features/wishes'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway, usePushPermission } from '@/lib/platform/pushGateway'
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/lib/platform/pushTypes'
@@ -30,6 +31,7 @@ export default function NotificationsSection({ userId }: { userId: string }): Re
           onChange={(isOn) => change(kind, isOn)}
         />
       ))}
+      <WishNoticeSwitch />
       {permission === 'askable' && (
         <MenuRow icon="notifications-outline" label={t('account.settings.allow')} onPress={() => pushGateway.register(userId)} />
       )}
