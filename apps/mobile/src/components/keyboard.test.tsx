@@ -7,9 +7,9 @@ import { renderApp } from '@/testing/renderApp'
 // The library's own view, over a keyboard of 300 points that came up earlier and sends no more events.
 jest.mock('react-native-keyboard-controller', () => {
   require('react-native').NativeModules.KeyboardController = new Proxy({}, { get: () => () => ({}) })
-  const { KeyboardAvoidingView, KeyboardContext, useKeyboardContext } = jest.requireActual('react-native-keyboard-controller')
+  const { KeyboardAvoidingView, KeyboardContext } = jest.requireActual('react-native-keyboard-controller')
   const KeyboardProvider = ({ children }) => (
-    <KeyboardContext value={{ ...useKeyboardContext(), reanimated: { height: { value: -300 }, progress: { value: 1 } } }}>
+    <KeyboardContext value={{ setKeyboardHandlers: () => () => {}, reanimated: { height: { value: -300 }, progress: { value: 1 } } }}>
       {children}
     </KeyboardContext>
   )
