@@ -59,11 +59,12 @@ test('a slow form is sent once however often it is tapped, and keeps its text wh
 test('a list whose reload fails keeps its rows, says so, and can be tried again', async ({ device }) => {
   const page = await device(null, '/trades')
   await expect(page.getByTestId('trade-card').first()).toBeVisible()
-  await page.route(/\/api\/trades(\?|$)/, (route) => route.fulfill({ status: 500, json: {} }))
+  await page.route(/\/api\/trades(\?|$)/, (route) => route.fulfill({ status: 429, json: {} }))
   for (const name of ['Values', 'Trades']) await page.getByRole('tab', { name }).click()
   await expect(page.getByRole('alert')).toContainText('Could not reload')
   await expect(page.getByTestId('trade-card').first()).toBeVisible()
 
+  await expect(button(page, 'Try again')).toBeEnabled()
   await page.unrouteAll()
   await button(page, 'Try again').click()
   await expect(page.getByRole('alert')).toHaveCount(0)

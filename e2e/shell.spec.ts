@@ -24,4 +24,6 @@ test('a half-typed date is refused with a reason, and the form keeps its text', 
   await page.getByRole('button', { name: 'Save' }).click()
   await expect(page.getByText('Choose both a date and a time.')).toBeVisible()
   await expect(page.getByLabel('Nickname')).toHaveValue('Frosty')
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(page.getByRole('dialog', { name: 'Leave without saving?' })).toBeVisible()
 })

@@ -16,3 +16,14 @@ test.each([
   fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX: 100, pageY: 100 + distance, timestamp: start + gap } })
   expect(onPress).toHaveBeenCalledTimes(presses)
 })
+
+test('a control that repeats, but goes away when tapped, does not let the second tap through', () => {
+  const [onPick, onBeneath] = [jest.fn(), jest.fn()]
+  const tapAt = (timestamp) => fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX: 9, pageY: 9, timestamp } })
+  render(<Pressable key="row" repeats onPress={onPick} />)
+  tapAt(100_000)
+  screen.rerender(<Pressable key="beneath" onPress={onBeneath} />)
+  tapAt(100_150)
+  expect(onPick).toHaveBeenCalledTimes(1)
+  expect(onBeneath).not.toHaveBeenCalled()
+})

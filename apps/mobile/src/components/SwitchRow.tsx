@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { Switch } from 'react-native-paper'
+import { usePalette } from '@/styles/palette'
 import { coveredProps } from './pile'
 import Pressable from './Pressable'
 import Text from './Text'
@@ -15,6 +16,7 @@ interface SwitchRowProps {
 
 /** The whole row is the switch, so that its target is large. */
 export default function SwitchRow({ label, hint, aside, isOn, onChange }: SwitchRowProps): ReactElement {
+  const palette = usePalette()
   return (
     <Pressable
       role="switch"
@@ -29,7 +31,7 @@ export default function SwitchRow({ label, hint, aside, isOn, onChange }: Switch
       </View>
       {aside}
       <View pointerEvents="none" {...coveredProps(true)}>
-        <Switch value={isOn} />
+        <Switch value={isOn} trackColor={{ true: palette['brand-soft'], false: palette.subtle }} />
       </View>
     </Pressable>
   )

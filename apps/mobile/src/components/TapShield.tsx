@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useId, type ReactElement } from 'react'
 import { View, type GestureResponderEvent } from 'react-native'
 import { create } from 'zustand'
 
@@ -6,22 +6,33 @@ import { create } from 'zustand'
 const DOUBLE_TAP_MS = 350
 const REACH = 24
 
-const useLastTap = create<{ x: number; y: number; time: number } | null>(() => null)
+/** `repeater` is the id of the control that was tapped, if it takes more taps. */
+const useLastTap = create<{ x: number; y: number; time: number; repeater?: string } | null>(() => null)
 
 /** Whether a press counts. One from a key or a screen reader has no place, and always does. */
-export const admitTap = (event: GestureResponderEvent | undefined, repeats = false): boolean => {
+const admitTap = (event: GestureResponderEvent | undefined, repeater: string | undefined): boolean => {
   if (!event?.nativeEvent?.pageX) return true
   const { pageX: x, pageY: y, timestamp: time = event.timeStamp } = event.nativeEvent
   const last = useLastTap.getState()
   // A busy phone can take the second tap before the shield is drawn.
-  if (last && time - last.time < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < REACH) return false
-  useLastTap.setState(repeats ? null : { x, y, time }, true)
+  if (last && !last.repeater && time - last.time < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < REACH) return false
+  useLastTap.setState({ x, y, time, repeater }, true)
   return true
+}
+
+/** Returns a control's test of its presses. One that repeats is shielded only if its tap takes it off the screen. */
+export const useTapGuard = (repeats = false): ((event?: GestureResponderEvent) => boolean) => {
+  const id = useId()
+  useEffect(
+    () => () => useLastTap.setState((last) => (last?.repeater === id ? { ...last, repeater: undefined } : last), true),
+    [id]
+  )
+  return (event) => admitTap(event, repeats ? id : undefined)
 }
 
 /** Covers the spot of the last tap for a moment, so that a second one cannot land on whatever has slid under the finger. */
 export default function TapShield(): ReactElement | null {
-  const tap = useLastTap()
+  const tap = useLastTap((last) => (last?.repeater ? null : last))
   useEffect(() => {
     if (!tap) return
     const timer = setTimeout(() => useLastTap.setState(null, true), DOUBLE_TAP_MS)

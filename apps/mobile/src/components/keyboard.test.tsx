@@ -9,7 +9,9 @@ jest.mock('react-native-keyboard-controller', () => {
   require('react-native').NativeModules.KeyboardController = new Proxy({}, { get: () => () => ({}) })
   const { KeyboardAvoidingView, KeyboardContext } = jest.requireActual('react-native-keyboard-controller')
   const KeyboardProvider = ({ children }) => (
-    <KeyboardContext value={{ setKeyboardHandlers: () => () => {}, reanimated: { height: { value: -300 }, progress: { value: 1 } } }}>
+    <KeyboardContext
+      value={{ setKeyboardHandlers: () => () => {}, reanimated: { height: { value: -300 }, progress: { value: 1 } } }}
+    >
       {children}
     </KeyboardContext>
   )

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import QueryState from '@/components/QueryState'
+import ReloadNotice from '@/components/ReloadNotice'
 import Screen from '@/components/Screen'
 import { SafetyMenu } from '@/features/reporting'
 import { PlayerWarning } from '@/features/scams'
@@ -42,6 +43,7 @@ export default function PlayerScreen({ route }: ScreenProps<'Player'>): ReactEle
   const isGone = query.error instanceof ApiError && !query.error.isPassing
   return (
     <Screen title={t('account.profile.player')}>
+      {!isGone && <ReloadNotice query={query} />}
       {isGone ? (
         <EmptyState icon="person-outline" title={t('account.profile.gone')} hint={t('account.profile.goneHint')} />
       ) : query.data ? (

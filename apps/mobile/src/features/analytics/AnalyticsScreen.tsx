@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import QueryState from '@/components/QueryState'
+import ReloadNotice from '@/components/ReloadNotice'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { useTimeAgo } from '@/lib/dates'
@@ -19,6 +20,7 @@ function Figures(): ReactElement {
   const { countedAt, mostOffered, mostWanted, verdicts, posts, risers, fallers } = query.data
   return (
     <>
+      <ReloadNotice query={query} />
       <Text variant="meta">{t('analytics.countedAt', { ago: timeAgo(countedAt) })}</Text>
       <Ranking title={t('analytics.mostOffered')} ranking={mostOffered} />
       <Ranking title={t('analytics.mostWanted')} ranking={mostWanted} />

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Notice from '@/components/Notice'
-import OfflineNotice from '@/components/OfflineNotice'
 import QueryState from '@/components/QueryState'
+import ReloadNotice from '@/components/ReloadNotice'
 import Screen from '@/components/Screen'
 import Section from '@/components/Section'
 import Text from '@/components/Text'
@@ -40,7 +40,6 @@ function Record({ record: { personId: id, accounts, suspension, cases } }: { rec
   const { label, done, ...question } = t('moderation.record.lift', { returnObjects: true })
   return (
     <>
-      <OfflineNotice message={t('moderation.offline')} />
       {accounts.length !== 1 && <Notice message={t(accounts.length ? 'moderation.record.several' : 'moderation.record.none')} />}
       {accounts.map((account) => (
         <AccountCard key={account.id} account={account} />
@@ -71,6 +70,7 @@ export default function PlayerRecordScreen({ route }: ScreenProps<'PlayerRecord'
   const query = useQuery(playerRecordQuery(route.params.id))
   return (
     <Screen title={t('moderation.record.title')}>
+      <ReloadNotice query={query} offline={t('moderation.offline')} />
       {query.data ? <Record record={query.data} /> : <QueryState query={query} rows={3} />}
     </Screen>
   )

@@ -2,7 +2,7 @@ import { isUnderWay } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import OfflineNotice from '@/components/OfflineNotice'
+import ReloadNotice from '@/components/ReloadNotice'
 import Screen from '@/components/Screen'
 import { BoostedBadge, BoostPanel, useIsBoosted, useTradeOpened } from '@/features/boosts'
 import { ReportSheet } from '@/features/reporting'
@@ -22,14 +22,12 @@ import { useTrade } from './useTrade'
 import { viewpointOf, type Viewpoint } from './viewpoint'
 
 function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolean }): ReactElement {
-  const { t } = useTranslation()
   const { trade, isOwner, contact } = view
   const isBoosted = useIsBoosted(trade)
   const invitesBoost = isJustPosted && !isBoosted && trade.offerCount === 0
   const boostPanel = isOwner && <BoostPanel key="boost" trade={trade} isJustPosted={invitesBoost} />
   return (
     <>
-      <OfflineNotice message={t('trades.detail.offline')} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <PlayerLink user={trade.owner} since={trade.createdAt} />
         <View testID="trade-status" className="flex-row flex-wrap gap-1">
@@ -66,6 +64,7 @@ export default function TradeDetailScreen({ route: { params } }: ScreenProps<'Tr
       }
       footer={view?.contact && trade?.status !== 'hidden' && <MainActions view={view} contact={view.contact} />}
     >
+      {view && <ReloadNotice query={loading.query} offline={t('trades.detail.offline')} />}
       {view ? <Details key={params.tradeId} view={view} isJustPosted={params.just === 'posted'} /> : <NoTrade {...loading} />}
       {isReporting && <ReportSheet kind="trade" targetId={params.tradeId} onClose={() => setIsReporting(false)} />}
     </Screen>

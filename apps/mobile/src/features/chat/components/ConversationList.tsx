@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
-import OfflineNotice from '@/components/OfflineNotice'
 import QueryList from '@/components/QueryList'
 import { conversationsQuery } from '@/features/chat/api'
 import { inboxEntriesOf } from '@/features/chat/inboxEntries'
@@ -19,19 +18,17 @@ export default function ConversationList(): ReactElement {
   const entries = inboxEntriesOf(conversations ?? [], useOutbox().unsent, useMe()?.id)
 
   return (
-    <>
-      <OfflineNotice message={t('chat.offline')} className="mx-4 mt-2" />
-      <QueryList
-        query={query}
-        rows={conversations || entries.length > 0 ? entries : undefined}
-        keyExtractor={({ conversationId }) => conversationId}
-        renderItem={({ item }) => <ConversationCard entry={item} />}
-        empty={
-          <EmptyState icon="chatbubbles-outline" title={t('chat.emptyTitle')} hint={t('chat.emptyHint')}>
-            <Button variant="secondary" label={t('chat.browseTrades')} onPress={() => goToTab('Trades')} />
-          </EmptyState>
-        }
-      />
-    </>
+    <QueryList
+      query={query}
+      offline={t('chat.offline')}
+      rows={conversations || entries.length > 0 ? entries : undefined}
+      keyExtractor={({ conversationId }) => conversationId}
+      renderItem={({ item }) => <ConversationCard entry={item} />}
+      empty={
+        <EmptyState icon="chatbubbles-outline" title={t('chat.emptyTitle')} hint={t('chat.emptyHint')}>
+          <Button variant="secondary" label={t('chat.browseTrades')} onPress={() => goToTab('Trades')} />
+        </EmptyState>
+      }
+    />
   )
 }

@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
-import OfflineNotice from '@/components/OfflineNotice'
 import QueryList from '@/components/QueryList'
 import Screen from '@/components/Screen'
 import UnderlineTabs from '@/components/UnderlineTabs'
@@ -31,7 +30,7 @@ export default function Queue<Status extends string, Row extends { id: string }>
         rows={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item }) => <View key={item.id}>{cardOf(item)}</View>}
-        ListHeaderComponent={<OfflineNotice message={t('moderation.offline')} className="mb-2" />}
+        offline={t('moderation.offline')}
         empty={<EmptyState icon="file-tray-outline" title={t('moderation.empty')} hint={t('moderation.emptyHint')} />}
       />
     </Screen>
