@@ -36,6 +36,7 @@ describe('the picker', () => {
   test('shows the value of every form before the choice', async () => {
     await openCalculator()
     await tap('Add to You give')
+    await type('Search items', 'owl')
     await tap('All forms of Owl')
     expect(screen.getByRole('button', { name: 'MFR, Not listed' })).toBeOnTheScreen()
     await tap('NP, 90')
@@ -45,23 +46,24 @@ describe('the picker', () => {
   test('offers recent items and favourites after a restart, and own pets for the own side only', async () => {
     await openCalculator()
     await tap('Add to You get')
-    expect(screen.queryByLabelText('My pets')).toBeNull()
+    expect(screen.queryByLabelText('My items')).toBeNull()
     await tap('FR Crow')
+    await type('Search items', 'parrot')
     await tap('Favourite Parrot', 'checkbox')
 
     await openCalculator()
     await act(async () => setTrackedItems([{ itemId: 'turtle', form: 'N', nickname: 'Shelly' }]))
     await tap('Add to You give')
-    await tap('FR Crow, 106', 'button', inside('Recent'))
-    await tap('FR Parrot, 104', 'button', inside('Favourites'))
-    await tap('N Turtle, 20', 'button', inside('My pets'))
+    await tap('FR Crow', 'button', inside('Recent'))
+    await tap('FR Parrot', 'button', inside('Favourites'))
+    await tap('N Turtle', 'button', inside('My items'))
     expect(currentDraft()).toEqual({ give: [fr('crow'), fr('parrot'), lineOf('turtle', 'N')], get: [fr('crow')] })
   })
 
   test('says why a full side takes no more', async () => {
     const get = [fr('owl', 9), ...['NP', 'F', 'R', 'N', 'NF', 'NR', 'M', 'MF'].map((form) => lineOf('dog', form))]
     await openCalculator({ give: [], get })
-    expect(screen.getByText('Full: 9 slots a side')).toBeOnTheScreen()
+    expect(screen.getByText('Full')).toBeOnTheScreen()
     await tap('Add to You give')
     await tap(/^You get/, 'radio')
     await tap('FR Crow')

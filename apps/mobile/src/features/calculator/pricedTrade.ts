@@ -1,5 +1,4 @@
 import { explainTrade, type TradeExplanation, type TradeSides } from '@pet-trade/core'
-import { useMemo } from 'react'
 import type { Reading } from './reading'
 
 export interface PricedTrade {
@@ -13,6 +12,3 @@ export const priceTrade = (sides: TradeSides, reading: Reading): PricedTrade => 
   reading,
   explanation: explainTrade(sides, reading.catalogue, reading.valueSet),
 })
-
-export const usePricedTrade = (sides: TradeSides, reading: Reading): PricedTrade =>
-  useMemo(() => priceTrade(sides, reading), [sides, reading])

@@ -1,5 +1,4 @@
 import { tradeUnitsOf, type Catalogue, type TradeUnit, type ValueSet } from '@pet-trade/core'
-import { useMemo } from 'react'
 import { useCatalogue } from '@/features/items'
 import { useIsPro } from '@/lib/session'
 import { createSavedStore } from '@/lib/storage/savedStore'
@@ -21,10 +20,8 @@ export const useReading = (): Reading => {
   const catalogue = useCatalogue()
   const isPro = useIsPro()
   const { unit, isExternal } = useReadingChoice()
-  return useMemo(() => {
-    const valueSet = isPro && isExternal ? 'externalValues' : 'values'
-    return { catalogue, valueSet, unit: tradeUnitsOf(catalogue, valueSet).includes(unit) ? unit : 'points' }
-  }, [catalogue, isPro, isExternal, unit])
+  const valueSet = isPro && isExternal ? 'externalValues' : 'values'
+  return { catalogue, valueSet, unit: tradeUnitsOf(catalogue, valueSet).includes(unit) ? unit : 'points' }
 }
 
 /** What is shared is read as everyone can read it: in points of our own values. */

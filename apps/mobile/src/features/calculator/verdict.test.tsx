@@ -62,7 +62,8 @@ test('one tap on a fix makes the trade Fair, and can be undone', async () => {
 
 test('gives shares, last week’s verdict and a hint about a falling item', async () => {
   await openCalculator({ give: [fr('owl', 3)], get: [fr('frost-dragon'), fr('owl')] })
-  expect(await screen.findByText('67% of this side')).toBeOnTheScreen()
+  await tap('A closer look')
+  expect(screen.getByText('67% of this side')).toBeOnTheScreen()
   expect(screen.getByTestId('week-ago')).toHaveTextContent(/7 days ago.*Fair/)
   expect(screen.getByText('Careful: FR Frost Dragon is down 20% in 7 days.')).toBeOnTheScreen()
 })

@@ -14,7 +14,6 @@ export const calculator = {
     waiting: 'Fair trade?',
     running: 'Verdict so far',
     pick: 'Tap an item to add it.',
-    band: '±{{percent}}%',
     win: 'You get {{amount}} more than you give.',
     lose: 'You give {{amount}} more than you get.',
     fair: 'You get within {{percent}}% of what you give.',
@@ -43,7 +42,6 @@ export const calculator = {
 
   fixes: {
     title: 'Even it out',
-    show: 'Fix it',
     missing: { give: 'Your side needs {{amount}} more', get: 'Their side needs {{amount}} more' },
     none: 'No simple change makes this Fair. Try different items.',
     add: { give: 'You add', get: 'Ask them to add' },
@@ -54,6 +52,7 @@ export const calculator = {
 
   context: {
     title: 'A closer look',
+    hint: 'What each item is worth',
     share: '{{percent}}% of this side',
     tinyShare: 'Under 1% of this side',
     weekAgo: '7 days ago this trade was',
@@ -65,7 +64,6 @@ export const calculator = {
 
   typed: {
     open: 'Type or paste',
-    openShort: 'Type',
     title: 'Type or paste a trade',
     field: 'The trade',
     placeholder: 'My items for their items…',

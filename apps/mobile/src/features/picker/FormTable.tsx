@@ -1,5 +1,5 @@
 import { FORMS, partsOf, VARIANTS, type Form, type FormValues } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Pressable from '@/components/Pressable'
@@ -15,7 +15,7 @@ interface FormTableProps {
 }
 
 /** A pet's twelve forms with their values, a row for each variant. */
-function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
+export default function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
   const { t } = useTranslation()
 
   const cell = (form: Form): ReactElement => {
@@ -28,7 +28,7 @@ function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
         aria-checked={chosen && isOn}
         aria-label={`${form}, ${valueText(values[form])}`}
         onPress={() => onChoose(form)}
-        className={cn('min-h-12 min-w-[22%] grow items-center justify-center rounded-lg p-1', isOn ? 'bg-fill' : 'bg-tint')}
+        className={cn('min-h-12 min-w-[22%] grow items-center justify-center rounded-lg p-1', isOn ? 'bg-fill' : 'bg-sunken')}
       >
         <Text variant="caption" className={cn(isOn && 'text-on-fill')}>
           {form}
@@ -50,5 +50,3 @@ function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
     </View>
   )
 }
-
-export default memo(FormTable)

@@ -1,26 +1,21 @@
-import type { Form, Item, ValueSet } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import IconButton from '@/components/IconButton'
 import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
-import { formedName, ItemTile, kindText, valueText } from '@/features/items'
-import AddedCount from './AddedCount'
+import { formedName, kindText, valueText } from '@/features/items'
+import ChoiceTile from './ChoiceTile'
 import FormTable from './FormTable'
+import type { Picking, ShownChoice } from './PickerCell'
 import { toggleFavourite, usePickerMemory } from './pickerMemory'
 
-interface PickerRowProps {
-  item: Item
-  form: Form
-  /** Null when only the item matters: no value and no forms. */
-  valueSet: ValueSet | null
+interface PickerRowProps extends ShownChoice, Picking {
   isOpen: boolean
   onOpen: (itemId: string | null) => void
-  onPick: (item: Item, form: Form) => void
 }
 
-function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowProps): ReactElement {
+export default function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowProps): ReactElement {
   const { t } = useTranslation()
   const isFavourite = usePickerMemory(({ favourites }) => favourites.includes(item.id))
   const value = valueSet && valueText(item[valueSet][form])
@@ -28,18 +23,10 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
   return (
     <View className="border-line bg-surface rounded-xl border">
       <View className="flex-row items-center">
-        <Pressable
-          repeats
-          role="button"
-          onPress={() => onPick(item, form)}
-          className="flex-1 flex-row items-center gap-3 py-2 pl-2"
-        >
-          <View className="relative">
-            <ItemTile item={item} form={valueSet ? form : 'NP'} size={44} />
-            <AddedCount itemId={item.id} form={form} />
-          </View>
+        <Pressable repeats onPress={() => onPick(item, form)} className="flex-1 flex-row items-center gap-3 py-2 pl-2">
+          <ChoiceTile item={item} form={form} size={44} />
           <View className="flex-1">
-            <Text variant="label">{value ? formedName(item, form) : item.name}</Text>
+            <Text variant="label">{formedName(item, form)}</Text>
             <Text variant="caption">
               {value && <Text variant="figure" className="text-base">{`${value}  `}</Text>}
               {kindText(item)}
@@ -71,5 +58,3 @@ function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowPr
     </View>
   )
 }
-
-export default memo(PickerRow)

@@ -1,47 +1,58 @@
-import { formFor, type Form, type Item, type ValueSet } from '@pet-trade/core'
+import { formFor, type Form } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useCatalogue } from '@/features/items'
-import { useHoldings } from './ownedItems'
+import { ScrollView, View } from 'react-native'
+import Text from '@/components/Text'
+import { isInGroup, useCatalogue, type Group } from '@/features/items'
+import PickerCell, { type Picking, type ShownChoice } from './PickerCell'
 import { usePickerMemory, type Choice } from './pickerMemory'
-import Shelf from './Shelf'
 
-interface ShelvesProps {
-  /** The form in which favourites are offered. */
-  form: Form
-  valueSet: ValueSet | null
-  petsOnly?: boolean
-  isOwn?: boolean
-  onPick: (item: Item, form: Form) => void
+/** A row of one-tap choices that scrolls sideways. */
+export function Shelf({ title, choices, ...picking }: Picking & { title: string; choices: ShownChoice[] }): ReactElement | null {
+  if (choices.length === 0) return null
+  return (
+    <View role="group" aria-label={title} className="border-line -mx-4 mb-2 gap-1 border-b pb-2">
+      <Text variant="label" className="text-muted px-4">
+        {title}
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-2"
+      >
+        {choices.map((choice) => (
+          <View key={`${choice.item.id}:${choice.form}`} className="w-[5.25rem]">
+            <PickerCell {...choice} {...picking} />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  )
 }
 
-/** The player's own shortcuts, above the whole list. */
-export default function Shelves({ form, valueSet, petsOnly, isOwn, onPick }: ShelvesProps): ReactElement {
+/** The player's own shortcuts, above the whole list. Favourites are offered in `form`. */
+export default function Shelves({ form, group, ...picking }: Picking & { form: Form; group: Group }): ReactElement {
   const { t } = useTranslation()
   const { byId } = useCatalogue()
-  const owned = useHoldings()
   // Read once, so that nothing moves under a finger that is about to tap again.
   const [{ recent, favourites }] = useState(usePickerMemory.getState)
 
-  const shelf = (name: 'recent' | 'favourites' | 'myPets', choices: Choice[]): ReactElement => {
-    const shown = new Map<string, { item: Item; form: Form }>()
+  const shownOf = (choices: Choice[]): ShownChoice[] => {
+    const shown = new Map<string, ShownChoice>()
     for (const choice of choices) {
       const item = byId.get(choice.itemId)
-      if (!item || (petsOnly && item.category !== 'pet')) continue
-      const shownForm = valueSet ? formFor(item, choice.form) : 'NP'
+      if (!item || !isInGroup(item, group)) continue
+      const shownForm = picking.valueSet ? formFor(item, choice.form) : 'NP'
       shown.set(`${item.id}:${shownForm}`, { item, form: shownForm })
     }
-    return <Shelf title={t(`picker.${name}`)} choices={[...shown.values()]} valueSet={valueSet} onPick={onPick} />
+    return [...shown.values()]
   }
 
   return (
     <>
-      {shelf('recent', recent)}
-      {shelf(
-        'favourites',
-        favourites.map((itemId) => ({ itemId, form }))
-      )}
-      {isOwn && shelf('myPets', owned)}
+      <Shelf title={t('picker.recent')} choices={shownOf(recent)} {...picking} />
+      <Shelf title={t('picker.favourites')} choices={shownOf(favourites.map((itemId) => ({ itemId, form })))} {...picking} />
     </>
   )
 }

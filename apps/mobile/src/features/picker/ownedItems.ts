@@ -1,5 +1,14 @@
-import { holdingsOf, type Holding, type OwnedStack, type TrackedItem } from '@pet-trade/core'
+import {
+  createPetFilter,
+  holdingsOf,
+  type Catalogue,
+  type Holding,
+  type Item,
+  type OwnedStack,
+  type TrackedItem,
+} from '@pet-trade/core'
 import { create } from 'zustand'
+import { useCatalogue } from '@/features/items'
 
 /** The tracker and My items use the picker, so they report to it here. */
 const useOwned = create<{ listed: OwnedStack[]; tracked: TrackedItem[] }>(() => ({ listed: [], tracked: [] }))
@@ -15,4 +24,20 @@ export const setListedItems = (listed: OwnedStack[]): void => useOwned.setState(
 export const useHoldings = (): Holding[] => {
   const { listed, tracked } = useOwned()
   return holdingsOf(listed, tracked)
+}
+
+export interface OwnedItem extends Holding {
+  item: Item
+}
+
+const ownedItemsOf = (holdings: Holding[], { byId }: Catalogue): OwnedItem[] =>
+  holdings
+    .flatMap((holding) => (holding.qty > 0 && byId.has(holding.itemId) ? { ...holding, item: byId.get(holding.itemId)! } : []))
+    .sort((a, b) => (b.item.values[b.form] ?? -1) - (a.item.values[a.form] ?? -1))
+
+/** What the player has, most valuable first, with a search of it by name or nickname. */
+export const useOwnedItems = (): { owned: OwnedItem[]; findOwned: (query: string) => OwnedItem[] } => {
+  const catalogue = useCatalogue()
+  const owned = ownedItemsOf(useHoldings(), catalogue)
+  return { owned, findOwned: createPetFilter(owned, { catalogue }) }
 }

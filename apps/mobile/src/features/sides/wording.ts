@@ -18,7 +18,8 @@ export const trade = {
   },
   side: {
     add: 'Add to {{side}}',
-    full: 'Full: {{max}} slots a side',
+    used: '{{used}} of {{max}}',
+    full: 'Full',
     quantity: 'Quantity',
     fewer: 'One fewer',
     more: 'One more',

@@ -99,16 +99,15 @@ function PostForm({ start: { origin, values }, onOpen }: { start: Unposted; onOp
       }
     >
       {allowance && (allowance.left > 0 || isAtLimit) && <PostsLeft allowance={allowance} />}
-      <View className="flex-row gap-2">
+      <View className="gap-2">
         {SIDES.map((side) => (
-          <View key={side} className="flex-1">
-            <SideGrid
-              title={t(`trade.sides.${side}`)}
-              lines={sides[side]}
-              isOwn={side === 'give'}
-              onChange={(lines) => form.setValue(side, lines)}
-            />
-          </View>
+          <SideGrid
+            key={side}
+            title={t(`trade.sides.${side}`)}
+            lines={sides[side]}
+            isOwn={side === 'give'}
+            onChange={(lines) => form.setValue(side, lines)}
+          />
         ))}
       </View>
       {give.length > 0 ? <VerdictBanner appraisal={appraisal} /> : <Notice message={t('trades.post.hint')} />}

@@ -12,12 +12,12 @@ import SearchField from '@/components/SearchField'
 import Spinner from '@/components/Spinner'
 import Text from '@/components/Text'
 import UnderlineTabs from '@/components/UnderlineTabs'
-import { FormStrip, itemKeys, ItemList, useCatalogue } from '@/features/items'
+import { FormStrip, GROUPS, itemKeys, ItemList, useCatalogue } from '@/features/items'
 import { goTo } from '@/lib/navigation'
 import { createSavedStore } from '@/lib/storage/savedStore'
 import FilterButton from './components/FilterButton'
 import ValueRow from './components/ValueRow'
-import { GROUPS, listingOf, NO_FILTERS } from './listing'
+import { listingOf, NO_FILTERS } from './listing'
 
 const useChosenForm = createSavedStore<{ form: Form }>('values-form', { form: 'FR' })
 const saveForm = (form: Form): void => void useChosenForm.setState({ form })
@@ -81,7 +81,7 @@ export default function ValuesScreen(): ReactElement {
           label={t('item.category')}
           options={GROUPS}
           value={filters.group}
-          labelOf={(group) => t(`values.groups.${group}`)}
+          labelOf={(group) => t(`item.groups.${group}`)}
           onChange={(group) => setFilters({ ...filters, group })}
         />
       }

@@ -1,26 +1,11 @@
 import { formFor, weekChangeOf, type Form, type Item, type Rarity } from '@pet-trade/core'
+import { isInGroup, type Group } from '@/features/items'
 
 export const SORTS = ['best', 'cheapest', 'name', 'rising', 'falling'] as const
 export type Sort = (typeof SORTS)[number]
 
-/** The categories, with the kinds taken out of `other`, most traded first. */
-export const GROUPS = [
-  'all',
-  'pet',
-  'egg',
-  'food',
-  'toy',
-  'pet_wear',
-  'vehicle',
-  'stroller',
-  'gift',
-  'sticker',
-  'house',
-  'other',
-] as const
-
 export interface Filters {
-  group: (typeof GROUPS)[number]
+  group: Group
   rarity: Rarity | 'all'
   sort: Sort
 }
@@ -42,9 +27,7 @@ const RANKS: Record<Sort, Rank> = {
 
 /** Filters and sorts search results. While searching, `best` keeps the search's own order. */
 export const listingOf = (found: Item[], { group, rarity, sort }: Filters, form: Form, isSearching: boolean): Item[] => {
-  const kept = found.filter(
-    (item) => (group === 'all' || (item.kind ?? item.category) === group) && (rarity === 'all' || item.rarity === rarity)
-  )
+  const kept = found.filter((item) => isInGroup(item, group) && (rarity === 'all' || item.rarity === rarity))
   if (isSearching && sort === 'best') return kept
   return kept
     .map((item) => ({ item, rank: RANKS[sort](item, formFor(item, form)) ?? Infinity }))

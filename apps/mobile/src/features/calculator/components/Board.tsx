@@ -1,11 +1,12 @@
-import { SIDES, type Side, type TradeLine } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
+import { isEmptyTrade, swapSides, type Side, type TradeLine } from '@pet-trade/core'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import IconButton from '@/components/IconButton'
+import { currentDraft, editDraft } from '@/features/calculator/draft'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/verdictText'
 import { SideCard } from '@/features/sides'
-import { useStableCallback } from '@/lib/hooks/useStableCallback'
 
 export interface SlotPlace {
   side: Side
@@ -18,32 +19,34 @@ interface BoardProps {
   onPressSlot: (place: SlotPlace) => void
 }
 
-function Column({ side, trade: { sides, explanation, reading }, onPressSlot }: BoardProps & { side: Side }): ReactElement {
+function DraftSide({ side, trade: { sides, explanation, reading }, onPressSlot }: BoardProps & { side: Side }): ReactElement {
   const { t } = useTranslation()
-  const press = useStableCallback((line: TradeLine | undefined) => onPressSlot({ side, line }))
   return (
-    <View className="flex-1">
-      <SideCard
-        isSquare
-        title={t(`trade.sides.${side}`)}
-        total={totalText(sides, side, explanation, reading)}
-        lines={sides[side]}
-        valueSet={reading.valueSet}
-        onPressSlot={press}
+    <SideCard
+      title={t(`trade.sides.${side}`)}
+      total={totalText(sides, side, explanation, reading)}
+      lines={sides[side]}
+      valueSet={reading.valueSet}
+      onPressSlot={(line) => onPressSlot({ side, line })}
+    />
+  )
+}
+
+/** Both sides, with the button that swaps them on their seam. */
+export default function Board(props: BoardProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View>
+      <DraftSide side="give" {...props} />
+      <IconButton
+        icon="swap-vertical"
+        color="brand"
+        label={t('calculator.swap')}
+        aria-disabled={isEmptyTrade(props.trade.sides)}
+        onPress={() => editDraft(swapSides(currentDraft()))}
+        className="border-line bg-surface z-10 -mt-1.5 -mb-7.5 self-center border"
       />
+      <DraftSide side="get" {...props} />
     </View>
   )
 }
-
-/** Both grids, side by side. */
-function Board(props: BoardProps): ReactElement {
-  return (
-    <View className="flex-row gap-2">
-      {SIDES.map((side) => (
-        <Column key={side} side={side} {...props} />
-      ))}
-    </View>
-  )
-}
-
-export default memo(Board)

@@ -1,5 +1,5 @@
 import { tradeUnitsOf } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Chip from '@/components/Chip'
@@ -9,12 +9,12 @@ import { whenPro } from '@/lib/gates'
 import { useIsPro } from '@/lib/session'
 
 /** The unit of the totals, and the Pro switch to the external values. */
-function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: Reading }): ReactElement {
+export default function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: Reading }): ReactElement {
   const { t } = useTranslation()
   const isPro = useIsPro()
   const isExternal = valueSet === 'externalValues'
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-1.5">
+    <View className="-my-1 flex-row flex-wrap justify-between gap-x-1.5">
       <ChipGroup
         label={t('calculator.units.label')}
         options={tradeUnitsOf(catalogue, valueSet)}
@@ -33,5 +33,3 @@ function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: 
     </View>
   )
 }
-
-export default memo(ReadingControls)

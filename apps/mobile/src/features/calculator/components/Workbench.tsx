@@ -1,37 +1,44 @@
-import { useCallback, useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import OfflineNotice from '@/components/OfflineNotice'
 import { useDraft } from '@/features/calculator/draft'
-import { usePricedTrade } from '@/features/calculator/pricedTrade'
+import { priceTrade } from '@/features/calculator/pricedTrade'
 import { useReading } from '@/features/calculator/reading'
 import { useVerdictFeedback } from '@/features/calculator/useVerdictFeedback'
-import type { SlotPlace } from './Board'
+import Board, { type SlotPlace } from './Board'
+import Details from './details/Details'
 import DraftPicker from './DraftPicker'
 import DraftSlotEditor from './DraftSlotEditor'
-import TradePage, { TradeOnPage } from './TradePage'
-import TypedTradeSheet from './typed/TypedTradeSheet'
+import ReadingControls from './ReadingControls'
+import RepricedNotice from './RepricedNotice'
+import Toolbar from './Toolbar'
+import VerdictCard from './verdict/VerdictCard'
 
 /** The draft on its page, and the sheets that change it. */
 export default function Workbench(): ReactElement {
+  const { t } = useTranslation()
+  const page = useRef<ScrollView>(null)
   const sides = useDraft((draft) => draft.sides)
-  const trade = usePricedTrade(sides, useReading())
+  const trade = priceTrade(sides, useReading())
   const [slot, setSlot] = useState<SlotPlace | null>(null)
-  const [isTyping, setIsTyping] = useState(false)
+  const closeSlot = (): void => setSlot(null)
   useVerdictFeedback(trade)
-
-  // Under a sheet the page keeps the trade that it had, so that a tap waits only for what is in view.
-  const [onPage, setOnPage] = useState(trade)
-  if (!slot && onPage !== trade) setOnPage(trade)
-
-  const startTyping = useCallback(() => setIsTyping(true), [])
-  const closeSlot = useCallback(() => setSlot(null), [])
 
   return (
     <>
-      <TradeOnPage value={onPage}>
-        <TradePage onPressSlot={setSlot} onType={startTyping} />
-      </TradeOnPage>
+      <ScrollView ref={page} tabIndex={0} contentContainerClassName="gap-2 px-3 pt-2 pb-6">
+        <OfflineNotice message={t('common.savedValues')} />
+        <RepricedNotice trade={trade} />
+        <VerdictCard trade={trade} />
+        <Board trade={trade} onPressSlot={setSlot} />
+        <Toolbar />
+        <ReadingControls reading={trade.reading} />
+        {/* A sheet covers the details, and each tap in it would work them out again. */}
+        {!slot && <Details trade={trade} onChanged={() => page.current?.scrollTo({ y: 0, animated: false })} />}
+      </ScrollView>
       {slot?.line && <DraftSlotEditor trade={trade} side={slot.side} line={slot.line} onClose={closeSlot} />}
       {slot && !slot.line && <DraftPicker trade={trade} firstSide={slot.side} onClose={closeSlot} />}
-      {isTyping && <TypedTradeSheet onClose={() => setIsTyping(false)} />}
     </>
   )
 }

@@ -23,17 +23,12 @@ export const fr = (itemId, qty) => lineOf(itemId, 'FR', qty)
 /** Opens the Calculator tab, on `sides` if given. */
 export const openCalculator = async (sides, options) => {
   const requests = await renderApp({ items: ITEMS, tab: 'Calculator', ...options })
-  if (!sides) return requests
-  await act(async () => setDraft(sides))
-  await screen.findByText('A closer look', {}, { timeout: 10_000 })
+  if (sides) await act(async () => setDraft(sides))
   return requests
 }
 
-/** Returns once the grids have followed. */
-export const tap = async (name, role = 'button', scope = screen) => {
-  await act(async () => void fireEvent.press(scope.getByRole(role, { name })))
-  await act(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))))
-}
+export const tap = (name, role = 'button', scope = screen) =>
+  act(async () => void fireEvent.press(scope.getByRole(role, { name })))
 
 export const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
 

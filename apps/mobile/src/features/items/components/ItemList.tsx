@@ -1,4 +1,3 @@
-import type { Item } from '@pet-trade/core'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import List from '@/components/List'
@@ -6,24 +5,27 @@ import List from '@/components/List'
 /** Every row that is drawn beyond the screen is drawn again on each keystroke. */
 const DRAW_DISTANCE = 100
 
-interface ItemListProps {
+interface ItemListProps<Item> {
   items: Item[]
   renderRow: (item: Item) => ReactElement
   /** The list returns to its top when this changes: the search text and the filters. */
   listing: string
   header?: ReactElement | null
-  empty: ReactElement
+  empty: ReactElement | null
+  columns?: number
   footer?: ReactElement
 }
 
 /** Search results, which change on every keystroke. Rows have no keys, so that each is reused in its place. */
-export default function ItemList({ items, renderRow, listing, header, empty, footer }: ItemListProps): ReactElement {
+export default function ItemList<Item>(props: ItemListProps<Item>): ReactElement {
+  const { items, renderRow, listing, header, empty, footer, columns } = props
   const list = useRef<FlashListRef<Item>>(null)
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing])
   return (
     <List
       ref={list}
       data={items}
+      numColumns={columns}
       drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => renderRow(item)}
       keyboardDismissMode="on-drag"

@@ -1,76 +1,64 @@
 import { MAX_LINES, type TradeLine, type ValueSet } from '@pet-trade/core'
-import { memo, useMemo, useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
-import { cn } from '@/lib/cn'
 import Slot from './Slot'
 
-const SMALLEST_SLOT = 44
-const LARGEST_SLOT = 84
-/** From this width, a card that has its row to itself sets five slots in a line. */
-const WIDE = 270
-/** A longer total is set smaller, to stay on the title's line. */
-const LONG_TOTAL = { narrow: 5, wide: 7 }
-const NARROW = 150
+const COLUMNS = 5
 
 interface SideCardProps {
   title: string
   total: string
   lines: TradeLine[]
   valueSet?: ValueSet
-  /** Three by three at any width, as the game's trade window is. */
-  isSquare?: boolean
   /** Undefined for a free slot. */
   onPressSlot: (line: TradeLine | undefined) => void
 }
 
-/** Measures the card's width. It stands beside the slots, so that a change to them leaves it alone. */
-const Ruler = memo(function Ruler({ onWidth }: { onWidth: (width: number) => void }): ReactElement {
-  return <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onWidth(layout.width)} className="w-full" />
-})
-
-/** A side's title, total and nine slots. */
-function SideCard({ title, total, lines, valueSet = 'values', isSquare, onPressSlot }: SideCardProps): ReactElement {
-  const { t } = useTranslation()
-  const [width, setWidth] = useState(3 * SMALLEST_SLOT)
-  const addLabel = useMemo(() => t('trade.side.add', { side: title }), [t, title])
-  const columns = width >= WIDE && !isSquare ? 5 : 3
-  const size = Math.min(Math.floor(width / columns), LARGEST_SLOT)
-
+/** The rest of a row, as one button. */
+function FreeSlots({ count, label, onPress }: { count: number; label: string; onPress: () => void }): ReactElement {
   return (
-    <View role="group" aria-label={title} className="bg-tint shrink grow rounded-2xl p-1">
-      <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-1.5 px-1.5">
-        <Text variant="label">{title}</Text>
-        <Text
-          variant="figure"
-          className={cn('shrink', total.length > LONG_TOTAL[width < NARROW ? 'narrow' : 'wide'] && 'text-sm')}
-        >
-          {total}
-        </Text>
+    <Pressable
+      aria-label={label}
+      onPress={onPress}
+      className="flex-row justify-around pt-1 pb-2.5"
+      style={{ width: `${(100 * count) / COLUMNS}%` }}
+    >
+      <View className="bg-tint border-brand-soft size-13 items-center justify-center rounded-xl border">
+        <Icon name="add" size={28} color="brand" />
       </View>
-      <View className="items-center">
-        <Ruler onWidth={setWidth} />
-        <View className="max-w-full flex-row flex-wrap" style={{ width: size * columns }}>
-          {Array.from({ length: MAX_LINES }, (_, at) => (
-            <Slot
-              key={at}
-              line={lines[at]}
-              addLabel={at === lines.length ? addLabel : undefined}
-              valueSet={valueSet}
-              size={size}
-              onPress={onPressSlot}
-            />
-          ))}
-        </View>
-      </View>
-      {lines.length === MAX_LINES && (
-        <Text variant="caption" className="px-1.5 py-0.5 text-center">
-          {t('trade.side.full', { max: MAX_LINES })}
-        </Text>
-      )}
-    </View>
+      {Array.from({ length: count - 1 }, (_, at) => (
+        <View key={at} className="border-line-strong size-13 rounded-xl border border-dashed" />
+      ))}
+    </Pressable>
   )
 }
 
-export default memo(SideCard)
+/** A side's title, total and nine slots. The second row opens when the first is full. */
+export default function SideCard({ title, total, lines, valueSet = 'values', onPressSlot }: SideCardProps): ReactElement {
+  const { t } = useTranslation()
+  const free = (lines.length < COLUMNS ? COLUMNS : MAX_LINES) - lines.length
+  return (
+    <Card role="group" aria-label={title} className="px-1 py-0">
+      <View className="min-h-9 flex-row flex-wrap content-center items-baseline gap-x-2 px-2">
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" className="grow">
+          {t(free > 0 ? 'trade.side.used' : 'trade.side.full', { used: lines.length, max: MAX_LINES })}
+        </Text>
+        <Text variant="figure">{total}</Text>
+      </View>
+      <View className="flex-row flex-wrap">
+        {lines.map((line, at) => (
+          <Slot key={at} line={line} valueSet={valueSet} onPress={onPressSlot} />
+        ))}
+        {free > 0 && (
+          <FreeSlots count={free} label={t('trade.side.add', { side: title })} onPress={() => onPressSlot(undefined)} />
+        )}
+      </View>
+    </Card>
+  )
+}

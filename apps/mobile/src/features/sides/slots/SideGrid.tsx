@@ -1,4 +1,4 @@
-import { addLine, appraise, displayValue, lineOf, type Form, type Item, type TradeLine } from '@pet-trade/core'
+import { addLine, appraise, displayValue, lineOf, type AddRefusal, type Form, type Item, type TradeLine } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
@@ -11,11 +11,11 @@ interface SideGridProps {
   title: string
   lines: TradeLine[]
   onChange: (lines: TradeLine[]) => void
-  /** The side that the player gives, for which their tracked pets are offered. */
+  /** The side that the player gives, for which their own items are offered. */
   isOwn?: boolean
 }
 
-/** One editable side of a trade: nine slots with their picker, editor and total. To set two in a row, wrap each in `flex-1`. */
+/** One editable side of a trade: nine slots with their picker, editor and total. */
 export default function SideGrid({ title, lines, onChange, isOwn }: SideGridProps): ReactElement {
   const { t } = useTranslation()
   const [open, setOpen] = useState<TradeLine | 'picker' | null>(null)
@@ -23,9 +23,9 @@ export default function SideGrid({ title, lines, onChange, isOwn }: SideGridProp
   const total = unlisted.length > 0 ? t('item.notListed') : displayValue(give)
   const close = (): void => setOpen(null)
 
-  const add = (item: Item, form: Form): void => {
+  const add = (item: Item, form: Form): AddRefusal | void => {
     const added = addLine(lines, lineOf(item.id, form))
-    if (Array.isArray(added)) onChange(added)
+    return Array.isArray(added) ? onChange(added) : added
   }
 
   return (

@@ -1,61 +1,36 @@
 import { lineValueOf, type TradeLine, type ValueSet } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
-import { Text, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import Icon from '@/components/Icon'
 import Pressable from '@/components/Pressable'
+import Text from '@/components/Text'
 import { lineText, shownItem, useCatalogue, valueText } from '@/features/items'
 import LineTile from '@/features/sides/LineTile'
 
-const MARGIN = 2.5
-/** Many pets share a picture, so each slot names its own. */
-const NAME_HEIGHT = 16
-
 interface SlotProps {
-  line: TradeLine | undefined
-  /** Names the first free slot. The other free ones do the same, so screen readers skip them. */
-  addLabel: string | undefined
+  line: TradeLine
   valueSet: ValueSet
-  /** The width that takes the tap. */
-  size: number
-  onPress: (line: TradeLine | undefined) => void
+  onPress: (line: TradeLine) => void
 }
 
-function Slot({ line, addLabel, valueSet, size, onPress }: SlotProps): ReactElement {
+export default function Slot({ line, valueSet, onPress }: SlotProps): ReactElement {
   const catalogue = useCatalogue()
-  const value = line && lineValueOf(line, catalogue, valueSet)
-  const label = line ? `${lineText(line, catalogue)}, ${valueText(value)}` : addLabel
-
+  const value = lineValueOf(line, catalogue, valueSet)
   return (
     <Pressable
-      {...(label ? { role: 'button', 'aria-label': label } : { 'aria-hidden': true, tabIndex: -1 })}
+      aria-label={`${lineText(line, catalogue)}, ${valueText(value)}`}
       onPress={() => onPress(line)}
-      style={{ width: size, height: size + NAME_HEIGHT, padding: MARGIN }}
+      className="w-1/5 items-center gap-1.5 px-0.5 pt-1 pb-1.5"
     >
-      {line ? (
-        <View className="bg-surface flex-1 justify-between rounded-t-xl rounded-b-lg">
-          <LineTile line={line} size={size - 2 * MARGIN} />
-          <Text
-            numberOfLines={1}
-            allowFontScaling={false}
-            className="text-ink font-strong px-px text-center text-[10px] leading-[13px]"
-          >
-            {shownItem(line.itemId, catalogue).name}
-          </Text>
-        </View>
-      ) : addLabel ? (
-        <View className="bg-fill flex-1 items-center justify-center rounded-xl">
-          <Icon name="add" size={26} color="on-fill" />
-        </View>
-      ) : (
-        <View className="border-tint-strong bg-surface flex-1 rounded-xl border border-dashed" />
-      )}
-      {line && value === undefined && (
-        <View className="bg-warn-soft absolute top-0 left-0 rounded-full">
+      <LineTile line={line} size={52} />
+      <Text numberOfLines={3} maxFontSizeMultiplier={1.2} className="max-w-full text-center text-[12px] leading-[14px]">
+        {shownItem(line.itemId, catalogue).name}
+      </Text>
+      {value === undefined && (
+        <View className="bg-warn-soft absolute top-0 left-1/2 -ml-8 rounded-full">
           <Icon name="help-circle" size={18} color="warn" />
         </View>
       )}
     </Pressable>
   )
 }
-
-export default memo(Slot)

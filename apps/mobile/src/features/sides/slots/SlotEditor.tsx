@@ -5,7 +5,6 @@ import {
   partsOf,
   replaceLine,
   withoutLine,
-  type Form,
   type TradeLine,
   type ValueSet,
 } from '@pet-trade/core'
@@ -20,7 +19,6 @@ import Text from '@/components/Text'
 import { shownItem, useCatalogue, valueText } from '@/features/items'
 import { FormTable } from '@/features/picker'
 import LineTile from '@/features/sides/LineTile'
-import { useStableCallback } from '@/lib/hooks/useStableCallback'
 
 interface SlotEditorProps {
   lines: TradeLine[]
@@ -56,8 +54,6 @@ export default function SlotEditor({
   const item = catalogue.byId.get(line.itemId)
 
   const change = (parts: Partial<TradeLine>): void => onChange(replaceLine(lines, slot, { ...line, ...parts }))
-
-  const chooseForm = useStableCallback((form: Form) => change(partsOf(form)))
 
   const remove = (): void => {
     onChange(withoutLine(lines, slot))
@@ -95,7 +91,9 @@ export default function SlotEditor({
           onChange={(qty) => change({ qty })}
         />
       </View>
-      {item?.category === 'pet' && <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={chooseForm} />}
+      {item?.category === 'pet' && (
+        <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={(form) => change(partsOf(form))} />
+      )}
       {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(slot)} />}
       {children}
     </Sheet>

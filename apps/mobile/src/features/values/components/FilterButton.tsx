@@ -24,7 +24,7 @@ export default function FilterButton({ filters, onChange }: { filters: Filters; 
               label={t('item.rarity')}
               options={['all', ...RARITIES]}
               value={filters.rarity}
-              labelOf={(rarity) => (rarity === 'all' ? t('values.groups.all') : t(`item.rarities.${rarity}`))}
+              labelOf={(rarity) => (rarity === 'all' ? t('item.groups.all') : t(`item.rarities.${rarity}`))}
               onChange={(rarity) => onChange({ ...filters, rarity })}
             />
           </Section>

@@ -1,28 +1,27 @@
 import { compareVerdicts, isEmptyTrade } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
-import Section from '@/components/Section'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
 import { useIsPro } from '@/lib/session'
-import Breakdown from './Breakdown'
+import CloserLook from './CloserLook'
 import Fixes from './Fixes'
 
 /** Everything under the grids and their controls. */
-function Details({ trade, onFixed }: { trade: PricedTrade; onFixed: () => void }): ReactElement {
+export default function Details({ trade, onChanged }: { trade: PricedTrade; onChanged: () => void }): ReactElement {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
   const isPro = useIsPro()
   const { ours, external, disagree } = compareVerdicts(trade.sides, trade.reading.catalogue)
 
   return (
-    <View className="gap-4">
+    <View className="gap-3">
       {isPro && disagree && (
         <Notice
           tone="brand"
@@ -33,7 +32,7 @@ function Details({ trade, onFixed }: { trade: PricedTrade; onFixed: () => void }
           })}
         />
       )}
-      <Fixes trade={trade} onApplied={onFixed} />
+      <Fixes trade={trade} onApplied={onChanged} />
       <View className="gap-2">
         <Button
           variant={trade.explanation.verdict ? 'primary' : 'soft'}
@@ -44,13 +43,7 @@ function Details({ trade, onFixed }: { trade: PricedTrade; onFixed: () => void }
         />
         <OfflineNotice message={t('calculator.postOffline')} />
       </View>
-      {!isEmptyTrade(trade.sides) && (
-        <Section title={t('calculator.context.title')}>
-          <Breakdown trade={trade} />
-        </Section>
-      )}
+      {!isEmptyTrade(trade.sides) && <CloserLook trade={trade} />}
     </View>
   )
 }
-
-export default memo(Details)

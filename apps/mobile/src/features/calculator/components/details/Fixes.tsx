@@ -3,7 +3,7 @@ import { type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Section from '@/components/Section'
 import Text from '@/components/Text'
-import { currentDraft, editDraft } from '@/features/calculator/draft'
+import { editDraft } from '@/features/calculator/draft'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { amountText } from '@/features/calculator/verdictText'
 import { useHoldings } from '@/features/picker'
@@ -19,8 +19,6 @@ export default function Fixes({ trade, onApplied }: { trade: PricedTrade; onAppl
   if (!shortfall) return null
 
   const apply = (fix: Fix): void => {
-    // The list is drawn a moment after the grids, so a second tap can land on a fix that is out of date.
-    if (currentDraft() !== sides) return
     editDraft(applyFix(sides, fix))
     onApplied()
   }

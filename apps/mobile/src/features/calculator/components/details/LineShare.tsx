@@ -1,7 +1,8 @@
 import { lineValueOf, type TradeLine } from '@pet-trade/core'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import ProgressBar from '@/components/ProgressBar'
 import Text from '@/components/Text'
 import type { Reading } from '@/features/calculator/reading'
 import { figureText, isEstimate } from '@/features/calculator/verdictText'
@@ -9,7 +10,15 @@ import { lineText } from '@/features/items'
 import { LineTile } from '@/features/sides'
 
 /** A line with its value and its part of its side, from 0 to 1. */
-function LineShare({ line, share, reading }: { line: TradeLine; share: number | null; reading: Reading }): ReactElement {
+export default function LineShare({
+  line,
+  share,
+  reading,
+}: {
+  line: TradeLine
+  share: number | null
+  reading: Reading
+}): ReactElement {
   const { t } = useTranslation()
   const value = lineValueOf(line, reading.catalogue, reading.valueSet)
   const percent = share === null ? null : Math.min(Math.round(100 * share), share < 1 ? 99 : 100)
@@ -30,13 +39,9 @@ function LineShare({ line, share, reading }: { line: TradeLine; share: number | 
             {value === undefined ? t('item.notListed') : figureText(value, reading)}
           </Text>
         </View>
-        <View className="bg-tint h-1.5 overflow-hidden rounded-full">
-          <View className="bg-brand-soft h-full rounded-full" style={{ width: `${percent ?? 0}%` }} />
-        </View>
+        <ProgressBar share={share ?? 0} color="brand-soft" />
         <Text variant="caption">{notes.filter(Boolean).join(' · ')}</Text>
       </View>
     </View>
   )
 }
-
-export default memo(LineShare)

@@ -19,12 +19,12 @@ export default function CheckPicture({ trade, ref }: { trade: PricedTrade; ref: 
   const notes = [dayText(serverNow()), usesEstimates(sides, reading) && t('calculator.verdict.estimated')]
 
   return (
-    <View ref={ref} testID="check-picture" collapsable={false} className="bg-tint-strong gap-2 p-3">
+    <View ref={ref} testID="check-picture" collapsable={false} className="bg-surface gap-2 p-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Text variant="display" className="text-brand text-xl">
           {t('common.appName')}
         </Text>
-        <Text variant="caption" className="text-brand shrink">
+        <Text variant="caption" className="shrink">
           {notes.filter(Boolean).join(' · ')}
         </Text>
       </View>
@@ -36,7 +36,7 @@ export default function CheckPicture({ trade, ref }: { trade: PricedTrade; ref: 
       </View>
       <View className="flex-row flex-wrap gap-2">
         {SIDES.map((side) => (
-          <View key={side} className="bg-surface w-[7.5rem] grow gap-2 rounded-xl p-2">
+          <View key={side} className="border-line w-[7.5rem] grow gap-2 rounded-xl border p-2">
             <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
               <Text variant="label">{t(`trade.sides.${side}`)}</Text>
               <Text variant="figure">{totalText(sides, side, explanation, reading)}</Text>

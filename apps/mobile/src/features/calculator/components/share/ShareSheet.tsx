@@ -43,7 +43,7 @@ export default function ShareSheet({ sides, onClose }: { sides: TradeSides; onCl
             <Button
               key={kind}
               size="sm"
-              variant={kind === 'link' ? 'primary' : 'soft'}
+              variant={kind === 'link' ? 'primary' : 'secondary'}
               icon={ICONS[kind]}
               label={t(`calculator.share.${kind}`)}
               onPress={() => share(kind)}
@@ -53,7 +53,7 @@ export default function ShareSheet({ sides, onClose }: { sides: TradeSides; onCl
         </View>
       }
     >
-      <View className="overflow-hidden rounded-2xl">
+      <View className="border-line-strong overflow-hidden rounded-2xl border">
         <CheckPicture ref={picture} trade={trade} />
       </View>
       <Notice icon="shield-checkmark-outline" message={t('calculator.share.why')} />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Text from '@/components/Text'
@@ -8,7 +8,7 @@ import { cn } from '@/lib/cn'
 import Gauge from './Gauge'
 import VerdictWord, { toneOf } from './VerdictWord'
 
-function VerdictCard({ trade }: { trade: PricedTrade }): ReactElement {
+export default function VerdictCard({ trade }: { trade: PricedTrade }): ReactElement {
   const { t } = useTranslation()
   const { sides, explanation, reading } = trade
   const isExternal = reading.valueSet === 'externalValues'
@@ -17,7 +17,7 @@ function VerdictCard({ trade }: { trade: PricedTrade }): ReactElement {
     <View
       role="status"
       aria-label={t('calculator.verdict.label')}
-      className={cn('gap-1 rounded-2xl px-3 py-2', toneOf(explanation).ground)}
+      className={cn('gap-1 rounded-xl px-4 pt-3 pb-2', toneOf(explanation).ground)}
     >
       <View className="flex-row flex-wrap items-center justify-evenly gap-x-2">
         <Gauge position={explanation.gauge} verdict={explanation.verdict} />
@@ -34,5 +34,3 @@ function VerdictCard({ trade }: { trade: PricedTrade }): ReactElement {
     </View>
   )
 }
-
-export default memo(VerdictCard)
