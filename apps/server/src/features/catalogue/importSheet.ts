@@ -17,7 +17,7 @@ const detailOf = (
   { external, replace }: ImportOptions
 ): string =>
   `${replace ? 'Replaced' : 'Imported'} ${external ? 'external values' : 'values'} from a sheet${valuesRescaled ? ' on a new scale' : ''}: ` +
-  `${valuesChanged} changed, ${valuesUnlisted} no longer listed, ${added.count} items added.`
+  `${valuesChanged} changed, ${valuesUnlisted} no longer listed, ${added.count} ${added.count === 1 ? 'item' : 'items'} added.`
 
 /**
  * Imports a value sheet in one transaction, or throws a `Refusal` that names the rows at fault or the open questions.

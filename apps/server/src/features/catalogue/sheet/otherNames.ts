@@ -8,6 +8,7 @@ const SAME_ITEMS = [
   ['Ride-A-Pet Potion', 'Ride A Pet Potion Forever', 'Ride Potion'],
   ['Fly-A-Pet Potion', 'Fly A Pet Potion Forever', 'Fly Potion'],
   ['The Black Dog', 'Black Dog'],
+  ['Princess Booties', 'Princess Botties'],
   ['Cloud', 'Cloud Car'],
   ['Skeleton Winged Glider', 'Skeleton Wing Glider'],
   ['Eco Brown Earth-Wizard Hat', 'Eco Brown Eath-Wizard Hat'],
