@@ -30,7 +30,7 @@ const addCaller = () => server.addPlayer({ pro: true, moderator: true })
 test.for(ACCESS_TABLE.filter(([route]) => !route.includes('(')))('bad input to %s', async ([route, , prepare]) => {
   const [method, pattern] = route.split(' ')
   const [player, peer] = [await addCaller(), await server.addPlayer()]
-  const { query = '', body, path, ...named } = (await prepare?.(thingsOf(server, player, peer))) ?? {}
+  const { query = '', body, path, ...named } = (await prepare?.(thingsOf(server, player, peer), player)) ?? {}
   const valid = { params: path ? { id: idsIn(path)[0] } : named, query, body }
   const ids = [...idsIn(valid), ...idsIn(valid), player.id, peer.id, randomUUID(), randomUUID()]
 
