@@ -116,7 +116,10 @@ for (const [reducedMotion, swing] of [
     await expect(needle).toHaveCSS('transition-duration', swing)
   })
 
-test('a link is priced again where it is opened, and a damaged one gets a message', async ({ server, device }) => {
+test('a link waits for the server’s values, even with a full stop after it, and a damaged one gets a message', async ({
+  server,
+  device,
+}) => {
   const sender = await device(null, '/calculator', CLIPBOARD)
   await typeTrade(sender, 'fr owl for fr crow')
   await expect(verdict(sender)).toHaveText('Win')
@@ -126,7 +129,14 @@ test('a link is priced again where it is opened, and a damaged one gets a messag
   const link = await sender.evaluate(() => navigator.clipboard.readText())
 
   await storeValues(server, { Crow: 101 })
-  const receiver = await device(null, link)
+  const receiver = await device(null, '/api/health')
+  const held = []
+  await receiver.route('**/api/items', (route) => held.push(route), { times: 1 })
+  await receiver.goto(`${link}.`)
+  await expect(receiver.getByRole('heading', { name: 'Shared trade' })).toBeVisible()
+  await expect.poll(() => held).toHaveLength(1)
+  await expect(verdict(receiver)).toHaveCount(0)
+  await held[0].continue()
   await expect(verdict(receiver)).toHaveText('Fair')
   await button(receiver, 'Open in calculator').tap()
   await expect(button(grid(receiver, 'You get'), 'FR Crow, 101')).toBeVisible()

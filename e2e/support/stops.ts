@@ -25,6 +25,8 @@ export const stopsOf = ({ pro, free, tradeOf, petId }: World): Record<'guest' | 
       ['/calculator', 'Recent checks'],
       [`/check/${CHECK}`],
       ['/check/damaged'],
+      ['/my-items'],
+      ['/my-items', 'Paste a list'],
       ['/trades/damaged'],
       ['/trades'],
       ['/boosted'],

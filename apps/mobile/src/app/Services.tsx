@@ -4,6 +4,7 @@ import { BoostService } from '@/features/boosts'
 import { ChatService } from '@/features/chat'
 import { InboxService } from '@/features/inbox'
 import { CatalogueService } from '@/features/items'
+import { MyItemsService } from '@/features/my-items'
 import { TrackerService } from '@/features/tracker'
 import { WishService } from '@/features/wishes'
 import { prepareOfflineStart } from '@/lib/platform/offlineStart'
@@ -22,6 +23,7 @@ export default function Services(): ReactElement {
       <CatalogueService />
       <AccountService />
       <TrackerService />
+      <MyItemsService />
       <WishService />
       <BoostService />
       <ChatService />

@@ -44,6 +44,7 @@ export const SCREENS = {
   ),
   WishList: route('wishes', () => require('@/features/wishes/WishListScreen').default),
   SharedCheck: route<{ code: string }>('check/:code', () => require('@/features/calculator/SharedCheckScreen').default),
+  MyItems: route('my-items', later('MyItems')),
 
   SignIn: route('sign-in', later('SignIn')),
   EditProfile: route('profile/edit', later('EditProfile'), only('player', 'account.edit.title', 'account.profile.guestHint')),

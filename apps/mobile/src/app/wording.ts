@@ -9,6 +9,7 @@ import { feed } from '@/features/feed/wording'
 import { inbox } from '@/features/inbox/wording'
 import { item } from '@/features/items/wording'
 import { moderation } from '@/features/moderation/wording'
+import { myItems } from '@/features/my-items/wording'
 import { picker } from '@/features/picker/wording'
 import { reporting } from '@/features/reporting/wording'
 import { scams } from '@/features/scams/wording'
@@ -31,6 +32,7 @@ const en = {
   inbox,
   item,
   moderation,
+  myItems,
   picker,
   reporting,
   scams,

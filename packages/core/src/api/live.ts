@@ -1,7 +1,8 @@
 /** Sent over the socket when server data changed. Each topic is the first part of the app's query keys for that data. */
 export const DATA_CHANGED = 'data:changed'
 
-export type Topic = 'catalogue' | 'me' | 'trades' | 'feed' | 'wishes' | 'inbox' | 'chat' | 'pets' | 'scams' | 'moderation'
+export type Topic =
+  'catalogue' | 'me' | 'trades' | 'feed' | 'wishes' | 'inbox' | 'chat' | 'pets' | 'owned' | 'scams' | 'moderation'
 
 /** The app sends this with every subject that it has on screen, whenever they change. */
 export const WATCH = 'subjects:watch'

@@ -12,6 +12,8 @@ export const moveLine = (sides: TradeSides, side: Side, slot: number): TradeSide
   return typeof across === 'string' ? across : { ...sides, [side]: withoutLine(sides[side], slot), [otherSide(side)]: across }
 }
 
+export const countOf = (lines: TradeLine[]): number => lines.reduce((count, { qty }) => count + qty, 0)
+
 export const hasBothSides = ({ give, get }: TradeSides): boolean => give.length > 0 && get.length > 0
 
 export const isEmptyTrade = ({ give, get }: TradeSides): boolean => give.length + get.length === 0

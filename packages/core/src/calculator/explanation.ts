@@ -3,6 +3,7 @@ import { appraise, lineValueOf, type Appraisal } from '../trades/appraisal'
 import { SIDES, type Side, type TradeLine, type TradeSides } from '../trades/lines'
 import type { Verdict } from '../values/verdict'
 import { gaugePositionOf, shortfallOf, shownPercentOf, type Shortfall } from './balance'
+import { cautionOf, type Caution } from './caution'
 
 /** A line is a main item from this share of its side, and falling from this drop in seven days. */
 const MAIN_SHARE = 0.25
@@ -26,6 +27,7 @@ export interface TradeExplanation extends Appraisal {
   gauge: number
   /** Null when Fair or without a verdict. */
   shortfall: Shortfall | null
+  caution: Caution | null
   /** Each line's part of its side, from 0 to 1, in the order of the lines. Null for a line that is not listed. */
   shares: Record<Side, (number | null)[]>
   /** Null unless history covers every line. Like `falling`, it is left out for the external set, which has no history. */
@@ -69,6 +71,7 @@ export const explainTrade = (sides: TradeSides, catalogue: Catalogue, set: Value
     percent: appraisal.verdict && shownPercentOf(appraisal),
     gauge: appraisal.verdict ? gaugePositionOf(appraisal) : 0,
     shortfall: appraisal.verdict && shortfallOf(appraisal),
+    caution: appraisal.verdict && cautionOf(sides, catalogue, set),
     shares,
     weekAgoVerdict: set === 'values' ? appraise(sides, catalogue, 'weekAgoValues').verdict : null,
     falling: set === 'values' ? fallingLines(sides, shares, catalogue) : [],

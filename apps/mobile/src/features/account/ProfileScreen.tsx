@@ -18,6 +18,7 @@ import PlanRow from './components/PlanRow'
 import ProfileCard from './components/ProfileCard'
 
 const PLACES = {
+  MyItems: { icon: 'bag-handle-outline', needsPro: false },
   WishList: { icon: 'star-outline', needsPro: false },
   Tracker: { icon: 'egg-outline', needsPro: true },
   SavedTrades: { icon: 'bookmark-outline', needsPro: true },
@@ -27,7 +28,7 @@ const PLACES = {
   Moderation: { icon: 'hammer-outline', needsPro: false },
 } as const
 
-const TOOLS = ['WishList', 'Tracker', 'SavedTrades', 'MyBoosts', 'Analytics', 'Scams'] as const
+const TOOLS = ['MyItems', 'WishList', 'Tracker', 'SavedTrades', 'MyBoosts', 'Analytics', 'Scams'] as const
 
 /** Other players change one's trade count and rating. */
 const refreshMe = (): void => void queryClient.invalidateQueries({ queryKey: meQuery.queryKey }, { cancelRefetch: false })

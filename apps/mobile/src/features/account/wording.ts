@@ -67,6 +67,7 @@ export const account = {
   },
 
   hub: {
+    MyItems: { label: 'My items', hint: 'What you have, and what it is worth' },
     WishList: { label: 'Wish list', hint: 'The items you starred' },
     Tracker: { label: 'Pet Tracker', hint: 'Growth and reminders' },
     SavedTrades: { label: 'Saved', hint: 'Trades to come back to' },
@@ -144,7 +145,7 @@ export const account = {
     delete: 'Delete account',
     deleteTitle: 'Delete your account for good?',
     deleteWhy:
-      'Your profile, trades, offers, saved trades and pets are deleted, and this cannot be undone. If you pay for Pro, cancel it in your app store too.',
+      'Your profile, trades, offers, saved trades, items and pets are deleted, and this cannot be undone. If you pay for Pro, cancel it in your app store too.',
     deleteAction: 'Delete for good',
     deleted: 'Your account is deleted',
     about: 'About',

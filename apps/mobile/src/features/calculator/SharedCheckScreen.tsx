@@ -7,9 +7,13 @@ import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
 import ChipGroup from '@/components/ChipGroup'
 import Screen from '@/components/Screen'
-import { useCatalogue } from '@/features/items'
+import Skeleton from '@/components/Skeleton'
+import { useCatalogueStore } from '@/features/items'
+import { useIsOffline } from '@/lib/connection'
 import { goToTab, type ScreenProps } from '@/lib/navigation'
 import Breakdown from './components/details/Breakdown'
+import Falling from './components/details/Falling'
+import CautionLine from './components/verdict/CautionLine'
 import VerdictCard from './components/verdict/VerdictCard'
 import { priceTrade } from './pricedTrade'
 import { plainReading } from './reading'
@@ -20,10 +24,18 @@ const VIEWPOINTS = ['sender', 'other'] as const
 /** A trade from a link, priced from current values. It touches the draft only when asked to. */
 export default function SharedCheckScreen({ route }: ScreenProps<'SharedCheck'>): ReactElement {
   const { t } = useTranslation()
-  const catalogue = useCatalogue()
+  const { catalogue, isChecked } = useCatalogueStore()
+  const isOffline = useIsOffline()
   const [viewpoint, setViewpoint] = useState<(typeof VIEWPOINTS)[number]>('sender')
   const decoded = decodeTrade(route.params.code, catalogue)
 
+  // A verdict from saved or starter values might change in front of the player.
+  if (decoded && !isChecked && !isOffline)
+    return (
+      <Screen title={t('calculator.link.title')}>
+        <Skeleton />
+      </Screen>
+    )
   if (!decoded || decoded.missing.length > 0) {
     const problem = decoded ? 'missing' : 'damaged'
     return (
@@ -58,6 +70,8 @@ export default function SharedCheckScreen({ route }: ScreenProps<'SharedCheck'>)
         className="-my-2"
       />
       <VerdictCard trade={trade} />
+      <CautionLine trade={trade} />
+      <Falling trade={trade} />
       <Breakdown trade={trade} />
       <Notice icon="shield-checkmark-outline" message={t('calculator.link.priced')} />
     </Screen>

@@ -6,8 +6,15 @@ const MAX_UNDOS = 30
 
 export const NO_SIDES: TradeSides = { give: [], get: [] }
 
-/** The trade in the calculator, and what it was before each change, the latest last. */
-export const useDraft = createSavedStore<{ sides: TradeSides; past: TradeSides[] }>('draft', { sides: NO_SIDES, past: [] })
+interface Draft {
+  sides: TradeSides
+  /** What it was before each change, the latest last. */
+  past: TradeSides[]
+  /** The words that it was typed from gave a pet's age, which its lines do not keep. */
+  hasAge?: boolean
+}
+
+export const useDraft = createSavedStore<Draft>('draft', { sides: NO_SIDES, past: [] })
 
 export const currentDraft = (): TradeSides => useDraft.getState().sides
 
@@ -24,6 +31,7 @@ export const setDraft = ({ give, get }: TradeSides): void => {
   rememberCheck(currentDraft())
   rememberCheck({ give, get })
   editDraft({ give, get })
+  useDraft.setState({ hasAge: undefined })
 }
 
 export const addToDraft = (side: Side, line: TradeLine): AddRefusal | null => {

@@ -43,21 +43,40 @@ describe('the picker', () => {
     expect(currentDraft().give).toEqual([lineOf('owl')])
   })
 
-  test('offers recent items and favourites after a restart, and own pets for the own side only', async () => {
+  test('offers recent items and wishes after a restart, and own pets for the own side only', async () => {
     await openCalculator()
     await tap('Add to You get')
-    expect(screen.queryByLabelText('My items')).toBeNull()
+    expect(screen.queryByRole('radio', { name: 'My items' })).toBeNull()
     await tap('FR Crow')
     await type('Search items', 'parrot')
-    await tap('Favourite Parrot', 'checkbox')
+    await tap('Wish for Parrot', 'checkbox')
 
     await openCalculator()
     await act(async () => setTrackedItems([{ itemId: 'turtle', form: 'N', nickname: 'Shelly' }]))
     await tap('Add to You give')
     await tap('FR Crow', 'button', inside('Recent'))
-    await tap('FR Parrot', 'button', inside('Favourites'))
-    await tap('N Turtle', 'button', inside('My items'))
+    await tap('FR Parrot', 'button', inside('Wish list'))
+    await tap('N Turtle')
     expect(currentDraft()).toEqual({ give: [fr('crow'), fr('parrot'), lineOf('turtle', 'N')], get: [fr('crow')] })
+  })
+
+  test('has a tab for each category, and finds own pets by nickname, most valuable first', async () => {
+    await openCalculator()
+    await act(async () =>
+      setTrackedItems([
+        { itemId: 'turtle', form: 'N', nickname: 'Shelly' },
+        { itemId: 'owl', form: 'NP' },
+      ])
+    )
+    await tap('Add to You give')
+    await tap('Food', 'radio')
+    expect(screen.queryByText('FR Owl')).toBeNull()
+    await tap('Ride Potion')
+    await tap('My items', 'radio')
+    expect(screen.getAllByText(/Owl|Turtle/).map(({ props }) => props.children)).toEqual(['Owl', 'N Turtle'])
+    await type('Search items', 'shel')
+    await act(async () => fireEvent(screen.getByLabelText('Search items'), 'submitEditing'))
+    expect(currentDraft().give).toEqual([lineOf('ride-potion'), lineOf('turtle', 'N')])
   })
 
   test('says why a full side takes no more', async () => {
@@ -93,6 +112,15 @@ test('a slot changes form and quantity, moves across, and is removed', async () 
   await tap('FR Crow, 106')
   await tap('Remove')
   expect(currentDraft()).toEqual({ give: [fr('turtle')], get: [lineOf('owl', 'NFR', 2)] })
+})
+
+test('editing one slot never changes another', async () => {
+  const sides = { give: [fr('owl'), lineOf('owl', 'NFR')], get: [fr('crow')] }
+  await openCalculator(sides)
+  await tap('FR Owl, 100')
+  await tap('NFR, 380', 'radio')
+  await tap('FR, 100', 'radio')
+  expect(currentDraft()).toEqual(sides)
 })
 
 test('swap and clear are undone one by one, after a restart too', async () => {

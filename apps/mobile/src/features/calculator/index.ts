@@ -1,1 +1,6 @@
+export { default as OfferBuilder } from './components/offers/OfferBuilder'
+export { default as TypedEntries } from './components/typed/TypedEntries'
+export { default as TypedForm } from './components/typed/TypedForm'
+export { default as TypedQuestion } from './components/typed/TypedQuestion'
 export { NO_SIDES, addToDraft, currentDraft, setDraft } from './draft'
+export { PlainReading } from './reading'

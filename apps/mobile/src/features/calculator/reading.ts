@@ -1,4 +1,5 @@
 import { tradeUnitsOf, type Catalogue, type TradeUnit, type ValueSet } from '@pet-trade/core'
+import { createContext, use } from 'react'
 import { useCatalogue } from '@/features/items'
 import { useIsPro } from '@/lib/session'
 import { createSavedStore } from '@/lib/storage/savedStore'
@@ -15,11 +16,15 @@ export const useReadingChoice = createSavedStore<{ unit: TradeUnit; isExternal: 
   isExternal: false,
 })
 
+/** Set where the calculator's parts serve another screen, which knows nothing of its switches. */
+export const PlainReading = createContext(false)
+
 /** The player's choice, as far as their plan and the listed values allow it. */
 export const useReading = (): Reading => {
   const catalogue = useCatalogue()
   const isPro = useIsPro()
   const { unit, isExternal } = useReadingChoice()
+  if (use(PlainReading)) return plainReading(catalogue)
   const valueSet = isPro && isExternal ? 'externalValues' : 'values'
   return { catalogue, valueSet, unit: tradeUnitsOf(catalogue, valueSet).includes(unit) ? unit : 'points' }
 }

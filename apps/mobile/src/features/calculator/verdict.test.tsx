@@ -3,11 +3,12 @@ import { act, screen } from '@testing-library/react-native'
 import { selectionAsync } from 'expo-haptics'
 import { AccessibilityInfo } from 'react-native'
 import { useCatalogueStore } from '@/features/items/store'
+import { setTrackedItems } from '@/features/picker'
 import { useConnection } from '@/lib/connection'
 import { navigationRef } from '@/lib/navigation'
 import { anItem, aPlayer } from '@/testing/renderApp'
 import { addToDraft, currentDraft } from './draft'
-import { fr, inside, ITEMS, openCalculator, tap, verdict } from './testing/openCalculator'
+import { fr, inside, ITEMS, openCalculator, tap, type, verdict } from './testing/openCalculator'
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }))
 
@@ -60,6 +61,38 @@ test('one tap on a fix makes the trade Fair, and can be undone', async () => {
   expect(currentDraft()).toEqual(sides)
 })
 
+test('with only the give side, one tap fills in what it could fairly get', async () => {
+  await openCalculator(forOwl())
+  await tap('Ask for FR Parrot, 104')
+  expect(verdict()).toBe('Fair')
+})
+
+test('offers and fixes use tracked pets, but none that is held for a goal', async () => {
+  const turtles = (...held) => act(async () => setTrackedItems(held.map((isHeld) => ({ itemId: 'turtle', form: 'FR', isHeld }))))
+  await openCalculator({ give: [], get: [fr('shark', 9), fr('shark', 9), fr('shark', 3)] })
+  await turtles(false, true)
+  await tap('Build my offer')
+  expect(screen.getByText('You are 20 points short')).toBeOnTheScreen()
+  await turtles(false, false, false)
+  await tap('FR Turtle ×2')
+  expect(verdict()).toBe('Fair')
+  await act(async () => addToDraft('get', fr('shark', 9)))
+  expect(screen.getAllByRole('button', { name: /^You add/ })).toHaveLength(1)
+  await tap('You add FR Turtle, 20')
+  expect(currentDraft().give).toEqual([fr('turtle', 3)])
+})
+
+test('one caution stands under the verdict', async () => {
+  await openCalculator()
+  await tap('Type or paste')
+  await type('The trade', 'full grown fr owl for fr parrot')
+  await tap('Check this trade')
+  expect(screen.getByText(/do not count age/)).toBeOnTheScreen()
+  await openCalculator(forOwl(fr('turtle', 5)))
+  expect(screen.getByText(/your Owl will be hard to get back/)).toBeOnTheScreen()
+  expect([verdict(), screen.queryByText(/do not count age/)]).toEqual(['Fair', null])
+})
+
 test('gives shares, last week’s verdict and a hint about a falling item', async () => {
   await openCalculator({ give: [fr('owl', 3)], get: [fr('frost-dragon'), fr('owl')] })
   await tap('A closer look')
@@ -90,6 +123,9 @@ describe('AMVGG', () => {
     await tap('AMVGG', 'checkbox')
     expect(verdict()).toBe('Lose')
     expect(inside('You give').getByText('0.85')).toBeOnTheScreen()
+    await tap('Share')
+    expect(screen.getByText(/uses Pet Trade values, not AMVGG/)).toBeOnTheScreen()
+    await tap('Close')
     await act(async () => addToDraft('get', lineOf('ride-potion')))
     expect(verdict()).toBeNull()
     expect(screen.getByText('Not available for all items. AMVGG has no value for Ride Potion.')).toBeOnTheScreen()

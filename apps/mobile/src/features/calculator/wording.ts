@@ -19,7 +19,7 @@ export const calculator = {
     fair: 'You get within {{percent}}% of what you give.',
     even: 'Both sides are worth exactly the same.',
     empty: 'Tap + to add items, or type the trade.',
-    emptyGive: 'Now add what you give.',
+    emptyGive: 'Add what you give, or tap Build my offer.',
     emptyGet: 'Now add what you get.',
     unlisted: 'No value is listed for {{names}}.',
     unavailable: 'Not available for all items. AMVGG has no value for {{names}}.',
@@ -41,13 +41,36 @@ export const calculator = {
   },
 
   fixes: {
-    title: 'Even it out',
-    missing: { give: 'Your side needs {{amount}} more', get: 'Their side needs {{amount}} more' },
+    titles: { get: 'Even it out', give: 'If they want more', ideas: 'What it could fairly get' },
+    askFor: 'Ask for',
+    missing: { give: '{{amount}} from Fair', get: 'Their side needs {{amount}} more' },
     none: 'No simple change makes this Fair. Try different items.',
     add: { give: 'You add', get: 'Ask them to add' },
     remove: { give: 'You take back', get: 'They take back' },
     label: '{{action}} {{names}}, {{worth}}',
-    owned: 'You have this',
+    listItems: 'Tell us what you have',
+    listItemsHint: 'Then we can find what you could add',
+  },
+
+  cautions: {
+    downgrade: 'Small items for one big one: your {{name}} will be hard to get back.',
+    lowDemand: '{{name}} is in low demand, so it may be hard to trade later.',
+    age: 'Values do not count age. A grown pet is often worth more.',
+  },
+
+  offers: {
+    build: 'Build my offer',
+    tip: 'Want a pet? Add it under You get, and we will build your offer from My items.',
+    intro: 'You get {{amount}}. Tap an offer to use it.',
+    aims: { cheapest: 'Cheapest', even: 'Even', most: 'Most you can give', only: 'Your best offer' },
+    leftOut: 'We never use locked items, or pets kept for a Neon or Mega.',
+    nothing: 'Nothing to offer yet',
+    nothingHint: 'Add the pets and items you could trade, and your offers will show here.',
+    short: 'You are {{amount}} short',
+    shortHint: 'That is with your best items in all 9 slots. Locked items and pets kept for a Neon or Mega are left out.',
+    noMix: 'Nothing adds up to Fair',
+    noMixHint: 'Each mix of your items is too much or too little. You could give a bigger item and ask them to add.',
+    toMyItems: 'Open My items',
   },
 
   context: {
@@ -117,6 +140,7 @@ export const calculator = {
     text: 'Text',
     link: 'Link',
     why: 'Pictures can be faked. A link cannot: it is priced again each time it is opened.',
+    ownValues: 'A shared check uses Pet Trade values, not AMVGG. Its verdict may differ from the one you saw.',
     failed: 'That could not be shared. Try again.',
   },
 

@@ -14,7 +14,7 @@ export default function CatalogueService(): null {
     if (!isPro) dropExternalValues()
   }, [isPro])
 
-  useQuery({
+  const { isFetched } = useQuery({
     queryKey: itemKeys.catalogue(isPro),
     queryFn: async ({ signal }) => {
       const fetched = await fetchCatalogue(useCatalogueStore.getState().etag, signal)
@@ -24,5 +24,6 @@ export default function CatalogueService(): null {
     staleTime: 0,
     refetchInterval: MINUTE_MS,
   })
+  useEffect(() => void (isFetched && useCatalogueStore.setState({ isChecked: true })), [isFetched])
   return null
 }

@@ -6,12 +6,15 @@ export interface HeldCatalogue {
   /** The server's tag for these values. The starter set that ships with the app has none. */
   etag: string | null
   hasExternalValues: boolean
+  /** The first request for values since the app started has ended, well or badly. */
+  isChecked: boolean
 }
 
 export const useCatalogueStore = create<HeldCatalogue>(() => ({
   catalogue: catalogueOf([]),
   etag: null,
   hasExternalValues: false,
+  isChecked: false,
 }))
 
 /** Every item and its values. Always there, offline too. A values update brings a new object. */

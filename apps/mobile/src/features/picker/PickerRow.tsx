@@ -5,10 +5,10 @@ import IconButton from '@/components/IconButton'
 import Pressable from '@/components/Pressable'
 import Text from '@/components/Text'
 import { formedName, kindText, valueText } from '@/features/items'
+import { WishStar } from '@/features/wishes'
 import ChoiceTile from './ChoiceTile'
 import FormTable from './FormTable'
 import type { Picking, ShownChoice } from './PickerCell'
-import { toggleFavourite, usePickerMemory } from './pickerMemory'
 
 interface PickerRowProps extends ShownChoice, Picking {
   isOpen: boolean
@@ -17,7 +17,6 @@ interface PickerRowProps extends ShownChoice, Picking {
 
 export default function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick }: PickerRowProps): ReactElement {
   const { t } = useTranslation()
-  const isFavourite = usePickerMemory(({ favourites }) => favourites.includes(item.id))
   const value = valueSet && valueText(item[valueSet][form])
 
   return (
@@ -41,14 +40,7 @@ export default function PickerRow({ item, form, valueSet, isOpen, onOpen, onPick
             onPress={() => onOpen(isOpen ? null : item.id)}
           />
         )}
-        <IconButton
-          role="checkbox"
-          aria-checked={isFavourite}
-          icon={isFavourite ? 'star' : 'star-outline'}
-          color={isFavourite ? 'brand' : 'subtle'}
-          label={t('picker.favourite', { name: item.name })}
-          onPress={() => toggleFavourite(item.id)}
-        />
+        <WishStar item={item} />
       </View>
       {valueSet && isOpen && (
         <View className="px-2 pb-2">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import Text from '@/components/Text'
 import { isInGroup, useCatalogue, type Group } from '@/features/items'
+import { wishedItemIds } from '@/features/wishes'
 import PickerCell, { type Picking, type ShownChoice } from './PickerCell'
 import { usePickerMemory, type Choice } from './pickerMemory'
 
@@ -31,12 +32,13 @@ export function Shelf({ title, choices, ...picking }: Picking & { title: string;
   )
 }
 
-/** The player's own shortcuts, above the whole list. Favourites are offered in `form`. */
+/** The player's own shortcuts, above the whole list. Wishes are offered in `form`. */
 export default function Shelves({ form, group, ...picking }: Picking & { form: Form; group: Group }): ReactElement {
   const { t } = useTranslation()
   const { byId } = useCatalogue()
   // Read once, so that nothing moves under a finger that is about to tap again.
-  const [{ recent, favourites }] = useState(usePickerMemory.getState)
+  const [{ recent }] = useState(usePickerMemory.getState)
+  const [wished] = useState(wishedItemIds)
 
   const shownOf = (choices: Choice[]): ShownChoice[] => {
     const shown = new Map<string, ShownChoice>()
@@ -52,7 +54,7 @@ export default function Shelves({ form, group, ...picking }: Picking & { form: F
   return (
     <>
       <Shelf title={t('picker.recent')} choices={shownOf(recent)} {...picking} />
-      <Shelf title={t('picker.favourites')} choices={shownOf(favourites.map((itemId) => ({ itemId, form })))} {...picking} />
+      <Shelf title={t('wishes.title')} choices={shownOf(wished.map((itemId) => ({ itemId, form })))} {...picking} />
     </>
   )
 }

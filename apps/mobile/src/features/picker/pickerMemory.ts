@@ -8,19 +8,11 @@ export interface Choice {
   form: Form
 }
 
-/** What the player picked lately and the ids of what they starred, the latest first. */
-export const usePickerMemory = createSavedStore<{ recent: Choice[]; favourites: string[] }>('picker', {
-  recent: [],
-  favourites: [],
-})
+/** What the player picked lately, the latest first. */
+export const usePickerMemory = createSavedStore<{ recent: Choice[] }>('picker', { recent: [] })
 
 export const rememberChoice = (choice: Choice): void =>
   usePickerMemory.setState(({ recent }) => {
     const others = recent.filter(({ itemId, form }) => itemId !== choice.itemId || form !== choice.form)
     return { recent: [choice, ...others].slice(0, MAX_RECENT) }
   })
-
-export const toggleFavourite = (itemId: string): void =>
-  usePickerMemory.setState(({ favourites }) => ({
-    favourites: favourites.includes(itemId) ? favourites.filter((id) => id !== itemId) : [itemId, ...favourites],
-  }))

@@ -1,6 +1,7 @@
 export { default as LineTile } from './LineTile'
 export { default as SidesSummary } from './SidesSummary'
 export { sideText } from './sideText'
+export { default as LineAmount } from './slots/LineAmount'
 export { default as SideCard } from './slots/SideCard'
 export { default as SideGrid } from './slots/SideGrid'
 export { default as SlotEditor } from './slots/SlotEditor'

@@ -8,6 +8,7 @@ import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
+import { OfferBuilder } from '@/features/calculator'
 import { linesText, useCatalogue } from '@/features/items'
 import { PlayerWarning } from '@/features/scams'
 import { SideGrid } from '@/features/sides'
@@ -48,6 +49,7 @@ function OfferEditor({ trade, items, onChange }: OfferEditorProps): ReactElement
       </Notice>
       <PlayerWarning userId={trade.owner.id} />
       <SideGrid title={t('trade.sides.give')} lines={items} onChange={onChange} isOwn />
+      {items.length === 0 && <OfferBuilder wanted={trade.give} onChoose={onChange} />}
       {items.length > 0 && <VerdictBanner appraisal={appraise({ give: items, get: trade.give }, catalogue)} />}
       <SideList title={t('trade.sides.get')} lines={trade.give} />
     </>

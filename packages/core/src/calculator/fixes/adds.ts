@@ -1,6 +1,7 @@
-import { lineOf, MAX_LINES, MAX_QUANTITY } from '../../trades/lines'
+import type { Catalogue, ValueSet } from '../../catalogue/item'
+import { lineOf, MAX_LINES, MAX_QUANTITY, type TradeSides } from '../../trades/lines'
 import { offCentre, type Gap, type RatedFix } from './fix'
-import { stockOf, type Stock, type StockRequest } from './stock'
+import { stockOf, type Stock } from './stock'
 
 /** How many of the most traded items are tried alone, and in pairs. They bound the work at any size of catalogue. */
 const SINGLES_TRIED = 150
@@ -8,8 +9,6 @@ const PAIRS_TRIED = 150
 
 const EXTRA_COPY_COST = 1.5
 const SECOND_LINE_COST = 2
-/** Above any other cost, so that a fix from the user's own pets always comes first. */
-const NOT_OWNED_COST = 1000
 
 /** The fewest copies that close the gap, or 0 when they overshoot it or do not fit. */
 const copiesFor = (value: number, min: number, max: number, room: number): number => {
@@ -19,22 +18,16 @@ const copiesFor = (value: number, min: number, max: number, room: number): numbe
 
 const costOf = (stock: Stock, copies: number): number => stock.oddity + (copies - 1) * EXTRA_COPY_COST
 
-/** Every good way to close the gap with one or two added lines. */
-export const addsFor = (request: StockRequest, gap: Gap): RatedFix[] => {
-  const { side, sides } = request
-  const findStock = stockOf(request)
-  const oneSlotLeft = MAX_LINES - sides[side].length < 2
+/** Every good way to close the gap with one or two lines added to the get side. */
+export const addsFor = (sides: TradeSides, catalogue: Catalogue, valueSet: ValueSet, gap: Gap): RatedFix[] => {
+  const findStock = stockOf(sides, catalogue, valueSet)
+  const oneSlotLeft = MAX_LINES - sides.get.length < 2
 
   const rate = (...parts: [Stock, number][]): RatedFix => {
     const units = parts.reduce((total, [{ value }, copies]) => total + value * copies, 0)
-    const owned = parts.every(([stock]) => stock.owned)
     const lines = parts.map(([{ itemId, form }, copies]) => lineOf(itemId, form, copies))
     const cost = parts.reduce((total, part) => total + costOf(...part), (parts.length - 1) * SECOND_LINE_COST)
-    const notOwned = Number(!owned) + Number(parts.every(([stock]) => !stock.owned))
-    return {
-      fix: { action: 'add', side, lines, units, owned },
-      cost: cost + offCentre(units, gap) + (request.owned.length > 0 ? notOwned * NOT_OWNED_COST : 0),
-    }
+    return { fix: { action: 'add', side: 'get', lines, units }, cost: cost + offCentre(units, gap) }
   }
 
   const singles = findStock((value) => copiesFor(value, gap.min, gap.max, MAX_QUANTITY) > 0, SINGLES_TRIED).flatMap((stock) => {
@@ -51,8 +44,8 @@ export const addsFor = (request: StockRequest, gap: Gap): RatedFix[] => {
     let bestCost = Infinity
     for (const top of parts) {
       const copies = top.value <= main.value ? copiesFor(top.value, gap.min - filled, gap.max - filled, top.room) : 0
-      if (copies === 0 || top === main || (oneSlotLeft && main.needsSlot && top.needsSlot)) continue
-      const cost = costOf(top, copies) + offCentre(filled + copies * top.value, gap) + (top.owned ? 0 : NOT_OWNED_COST)
+      if (copies === 0 || top === main || (oneSlotLeft && mainCopies > main.topUp && copies > top.topUp)) continue
+      const cost = costOf(top, copies) + offCentre(filled + copies * top.value, gap)
       if (cost >= bestCost) continue
       best = [top, copies]
       bestCost = cost

@@ -1,14 +1,12 @@
-import { addLine, lineKeyOf, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
+import { addLine, lineKeyOf, MAX_QUANTITY, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
 
 export interface Fix {
   action: 'add' | 'remove'
   side: Side
-  /** One or two lines to add, or one to take away. `qty` is how many are added or taken, which may be part of a stack. */
+  /** Lines to add, or one to take away. `qty` is how many are added or taken, which may be part of a stack. */
   lines: TradeLine[]
   /** What those lines are worth. */
   units: number
-  /** All that it adds comes from the user's own pets. */
-  owned: boolean
 }
 
 /** A fix with what it costs to suggest. Lower is better. */
@@ -25,6 +23,16 @@ export interface Gap {
 
 /** From 0 in the middle of the gap to 1 at its ends, where the trade is only just Fair. */
 export const offCentre = (units: number, { min, max }: Gap): number => Math.abs(2 * units - min - max) / Math.max(max - min, 1)
+
+/** For each item and form on a side, by `lineKeyOf`: how many there are, and how many more their slots can take. */
+export const placedIn = (lines: TradeLine[]): Map<string, { qty: number; topUp: number }> => {
+  const placed = new Map<string, { qty: number; topUp: number }>()
+  for (const line of lines) {
+    const { qty = 0, topUp = 0 } = placed.get(lineKeyOf(line)) ?? {}
+    placed.set(lineKeyOf(line), { qty: qty + line.qty, topUp: topUp + MAX_QUANTITY - line.qty })
+  }
+  return placed
+}
 
 const removeLine = (lines: TradeLine[], removed: TradeLine): TradeLine[] | null => {
   const kept = [...lines]

@@ -39,21 +39,31 @@ test('a line can be removed or lowered', () => {
   expect(applyFix(sides, suggestFixes(sides, catalogue).at(-1))).toEqual({ give: [owl], get: [crow, cow] })
 })
 
-test("the user's own pets come first, on their own side only", () => {
-  const owned = [lineOf('mole'), lineOf('mole')]
-  const [first] = suggestFixes({ give: [crow], get: [owl] }, catalogue, { owned })
-  expect(first).toMatchObject({ side: 'give', lines: [lineOf('mole', 'NP', 2)], owned: true })
-  expect(suggestFixes({ give: [owl], get: [crow] }, catalogue, { owned }).some((fix) => fix.owned)).toBe(false)
+test('the player is asked to add only what they own', () => {
+  const sides = { give: [crow], get: [owl] }
+  expect(suggestFixes(sides, catalogue, { owned: [lineOf('mole', 'NP', 2)] }).map(show)).toEqual(['add give 2x NP Mole'])
+  expect(suggestFixes(sides, catalogue, { owned: [lineOf('mole')] })).toEqual([])
+})
+
+test('with only the give side, they are what it could fairly get', () => {
+  const sides = { give: [owl], get: [] }
+  const verdicts = suggestFixes(sides, catalogue).map((fix) => appraise(applyFix(sides, fix), catalogue).verdict)
+  expect(verdicts).toEqual(Array(5).fill('fair'))
+})
+
+test('a full stack runs on', () => {
+  const sides = { give: [owl], get: [{ ...cow, qty: 9 }] }
+  expect(suggestFixes(sides, catalogue).map(show)).toContain('add get FR Cow')
 })
 
 test('the external set has fixes of its own', () => {
-  expect(suggestFixes({ give: [owl], get: [crow] }, catalogue, { set: 'externalValues' }).map(show)).toContain(
-    'add give FR Parrot'
+  expect(suggestFixes({ give: [crow], get: [owl] }, catalogue, { valueSet: 'externalValues' }).map(show)).toContain(
+    'add get FR Parrot'
   )
 })
 
-test('a Fair trade, or one with no verdict, has none', () => {
-  for (const get of [[owl], [], [lineOf('owl', 'M')]]) expect(suggestFixes({ give: [owl], get }, catalogue)).toEqual([])
+test('a Fair trade, or one with a value that is not listed, has none', () => {
+  for (const get of [[owl], [lineOf('owl', 'M')]]) expect(suggestFixes({ give: [owl], get }, catalogue)).toEqual([])
 })
 
 test('a fix that no longer fits changes nothing', () => {
@@ -74,7 +84,7 @@ test('every fix lands on Fair, fits the slots, stays within what is owned, and d
   let checked = 0
 
   fc.assert(
-    fc.property(values, side, side, fc.array(line), (listed, give, get, owned) => {
+    fc.property(values, side, side, fc.uniqueArray(line, { selector: lineKeyOf }), (listed, give, get, owned) => {
       const priced = aCatalogue(...ids.map((id, at) => anItem(id, {}, { values: listed[at] })))
       const fixes = suggestFixes({ give, get }, priced, { owned })
       expect(fixes.length).toBeLessThanOrEqual(5)
@@ -84,11 +94,11 @@ test('every fix lands on Fair, fits the slots, stays within what is owned, and d
         expect(appraise(fixed, priced).verdict).toBe('fair')
         expect(fixed[fix.side].length <= 9 && fixed[fix.side].every(({ qty }) => qty >= 1 && qty <= 9)).toBe(true)
         const added = fix.side === 'give' && fix.action === 'add' ? fix.lines.map(lineKeyOf) : []
-        for (const key of added) expect(countIn(fixed.give, key)).toBeLessThanOrEqual(countIn(owned, key) || 9)
+        for (const key of added) expect(countIn(fixed.give, key)).toBeLessThanOrEqual(countIn(owned, key))
         checked++
       }
     }),
     { numRuns: 1000 }
   )
-  expect(checked).toBeGreaterThan(1000)
+  expect(checked).toBeGreaterThan(500)
 })

@@ -1,21 +1,17 @@
-import type { Catalogue, ValueSet } from '../../catalogue/item'
+import type { Catalogue } from '../../catalogue/item'
 import { appraise, lineValueOf } from '../../trades/appraisal'
 import { otherSide, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
 import { fairRangeOf, shortfallOf, type Totals } from '../balance'
+import { buildOffers, type OfferRequest } from '../offers/buildOffers'
 import { addsFor } from './adds'
 import { offCentre, type Fix, type RatedFix } from './fix'
 
 const MAX_FIXES = 5
 const MAX_REMOVALS = 2
+const MAX_NEW_SLOTS = 2
 
 /** What it costs to name an item that an earlier fix has named. */
 const REPEAT_COST = 4
-
-export interface FixOptions {
-  /** The user's pets. They come first among adds to the give side, and never beyond their count, less those in the trade. */
-  owned?: TradeLine[]
-  set?: ValueSet
-}
 
 const removalsFor = (sides: TradeSides, side: Side, totals: Totals, valueOf: (line: TradeLine) => number): Fix[] => {
   const range = fairRangeOf(totals, side)
@@ -26,7 +22,7 @@ const removalsFor = (sides: TradeSides, side: Side, totals: Totals, valueOf: (li
       const qty = Math.ceil(gap.min / value)
       const removable = sides[side].length > 1 ? line.qty : line.qty - 1
       if (qty > removable || qty * value > gap.max) return []
-      return [{ action: 'remove', side, lines: [{ ...line, qty }], units: qty * value, owned: false }]
+      return [{ action: 'remove', side, lines: [{ ...line, qty }], units: qty * value }]
     })
     .sort((a, b) => offCentre(a.units, gap) - offCentre(b.units, gap))
     .slice(0, MAX_REMOVALS)
@@ -52,18 +48,19 @@ const pickVaried = (rated: RatedFix[], count: number): Fix[] => {
 
 /**
  * Up to five different ways to make the trade Fair: adds to the lighter side, best first, then removals from the heavier.
- * Empty when the trade is Fair, has no verdict, or cannot be evened in one such step.
+ * The player's side gets only what they own. With nothing on the get side yet, these are what the give side could fairly get.
  */
-export const suggestFixes = (sides: TradeSides, catalogue: Catalogue, options: FixOptions = {}): Fix[] => {
-  // Not destructured: Hermes cannot parse a default for a property named `set`.
-  const [owned, set] = [options.owned ?? [], options.set ?? 'values']
-  const totals = appraise(sides, catalogue, set)
-  const shortfall = totals.verdict && shortfallOf(totals)
+export const suggestFixes = (sides: TradeSides, catalogue: Catalogue, options: Partial<OfferRequest> = {}): Fix[] => {
+  const { owned = [], valueSet = 'values' } = options
+  const totals = appraise(sides, catalogue, valueSet)
+  const shortfall = sides.give.length > 0 && totals.unlisted.length === 0 && shortfallOf(totals)
   if (!shortfall) return []
 
-  const { side } = shortfall
-  const gap = { min: shortfall.units, max: fairRangeOf(totals, side).max - totals[side] }
-  const adds = addsFor({ sides, side, catalogue, set, owned: side === 'give' ? owned : [] }, gap)
-  const removals = removalsFor(sides, otherSide(side), totals, (line) => lineValueOf(line, catalogue, set)!)
+  const { side, units } = shortfall
+  const valueOf = (line: TradeLine): number => lineValueOf(line, catalogue, valueSet)!
+  const removals = totals.verdict ? removalsFor(sides, otherSide(side), totals, valueOf) : []
+  if (side === 'give')
+    return [...buildOffers(sides, catalogue, { owned, valueSet, maxNewSlots: MAX_NEW_SLOTS }).offers, ...removals]
+  const adds = addsFor(sides, catalogue, valueSet, { min: units, max: fairRangeOf(totals, side).max - totals.get })
   return [...pickVaried(adds, MAX_FIXES - removals.length), ...removals]
 }

@@ -8,7 +8,8 @@ import { FORMS, formOf } from '../../values/forms'
  * Links outlive releases, so the letters below never change.
  */
 const FORM_LETTERS = 'ABCDEFGHIJKL'
-const CODE = /^(1([A-La-z\d_-]*)X([A-La-z\d_-]*)Z)([a-z\d]{7})$/
+/** Chat apps take the punctuation after a link for part of it. */
+const CODE = /^(1([A-La-z\d_-]*)X([A-La-z\d_-]*)Z)([a-z\d]{7})[^\w-]*$/
 const LINE = /^([A-L])([1-9])((?:[a-z\d-]|_[a-f\d]{4})+)$/
 
 export const MAX_CODE_LENGTH = 3000

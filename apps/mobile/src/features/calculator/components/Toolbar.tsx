@@ -6,6 +6,7 @@ import Button from '@/components/Button'
 import IconButton from '@/components/IconButton'
 import { NO_SIDES, undoDraft, useDraft } from '@/features/calculator/draft'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
+import { goTo } from '@/lib/navigation'
 import TypedTradeSheet from './typed/TypedTradeSheet'
 
 const TOOL = { variant: 'secondary', size: 'sm', className: 'grow gap-1.5 px-2' } as const
@@ -18,6 +19,7 @@ export default function Toolbar(): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-1.5">
       <Button {...TOOL} icon="flash-outline" label={t('calculator.typed.open')} onPress={() => setIsTyping(true)} />
+      <Button {...TOOL} icon="bag-handle-outline" label={t('picker.mine')} onPress={() => goTo('MyItems')} />
       <View className="flex-row">
         <IconButton icon="arrow-undo-outline" label={t('calculator.undo')} disabled={!canUndo} onPress={undoDraft} />
         <IconButton

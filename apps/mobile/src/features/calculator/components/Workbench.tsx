@@ -1,11 +1,13 @@
+import { holdsAgedPet, type TradeSides } from '@pet-trade/core'
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import OfflineNotice from '@/components/OfflineNotice'
-import { useDraft } from '@/features/calculator/draft'
+import { editDraft, useDraft } from '@/features/calculator/draft'
 import { priceTrade } from '@/features/calculator/pricedTrade'
 import { useReading } from '@/features/calculator/reading'
 import { useVerdictFeedback } from '@/features/calculator/useVerdictFeedback'
+import { useHoldings } from '@/features/picker'
 import Board, { type SlotPlace } from './Board'
 import Details from './details/Details'
 import DraftPicker from './DraftPicker'
@@ -13,17 +15,24 @@ import DraftSlotEditor from './DraftSlotEditor'
 import ReadingControls from './ReadingControls'
 import RepricedNotice from './RepricedNotice'
 import Toolbar from './Toolbar'
+import CautionLine from './verdict/CautionLine'
 import VerdictCard from './verdict/VerdictCard'
 
 /** The draft on its page, and the sheets that change it. */
 export default function Workbench(): ReactElement {
   const { t } = useTranslation()
   const page = useRef<ScrollView>(null)
-  const sides = useDraft((draft) => draft.sides)
+  const { sides, hasAge } = useDraft()
+  const holdings = useHoldings()
   const trade = priceTrade(sides, useReading())
   const [slot, setSlot] = useState<SlotPlace | null>(null)
   const closeSlot = (): void => setSlot(null)
   useVerdictFeedback(trade)
+
+  const changeAndShow = (changed: TradeSides): void => {
+    editDraft(changed)
+    page.current?.scrollTo({ y: 0, animated: false })
+  }
 
   return (
     <>
@@ -31,11 +40,12 @@ export default function Workbench(): ReactElement {
         <OfflineNotice message={t('common.savedValues')} />
         <RepricedNotice trade={trade} />
         <VerdictCard trade={trade} />
+        <CautionLine trade={trade} hasAge={hasAge || holdsAgedPet(sides.give, holdings)} />
         <Board trade={trade} onPressSlot={setSlot} />
         <Toolbar />
         <ReadingControls reading={trade.reading} />
         {/* A sheet covers the details, and each tap in it would work them out again. */}
-        {!slot && <Details trade={trade} onChanged={() => page.current?.scrollTo({ y: 0, animated: false })} />}
+        {!slot && <Details trade={trade} onChange={changeAndShow} />}
       </ScrollView>
       {slot?.line && <DraftSlotEditor trade={trade} side={slot.side} line={slot.line} onClose={closeSlot} />}
       {slot && !slot.line && <DraftPicker trade={trade} firstSide={slot.side} onClose={closeSlot} />}

@@ -1,24 +1,12 @@
-import {
-  formOf,
-  lineValueOf,
-  MAX_QUANTITY,
-  partsOf,
-  replaceLine,
-  withoutLine,
-  type TradeLine,
-  type ValueSet,
-} from '@pet-trade/core'
+import { formOf, MAX_QUANTITY, partsOf, replaceLine, withoutLine, type TradeLine, type ValueSet } from '@pet-trade/core'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Badge from '@/components/Badge'
 import Button from '@/components/Button'
 import Sheet from '@/components/Sheet'
-import Stepper from '@/components/Stepper'
-import Text from '@/components/Text'
-import { shownItem, useCatalogue, valueText } from '@/features/items'
+import { shownItem, useCatalogue } from '@/features/items'
 import { FormTable } from '@/features/picker'
-import LineTile from '@/features/sides/LineTile'
+import LineAmount from './LineAmount'
 
 interface SlotEditorProps {
   lines: TradeLine[]
@@ -74,23 +62,7 @@ export default function SlotEditor({
         </>
       }
     >
-      <View className="flex-row flex-wrap items-center gap-3 pt-1">
-        <LineTile line={line} size={60} />
-        <View className="grow items-start">
-          <Text variant="figure" className="text-2xl">
-            {valueText(lineValueOf(line, catalogue, valueSet))}
-          </Text>
-          {valueSet === 'values' && item?.estimatedForms.includes(formOf(line)) && <Badge label={t('item.estimate')} />}
-        </View>
-        <Stepper
-          label={t('trade.side.quantity')}
-          fewerLabel={t('trade.side.fewer')}
-          moreLabel={t('trade.side.more')}
-          value={line.qty}
-          max={maxQuantity}
-          onChange={(qty) => change({ qty })}
-        />
-      </View>
+      <LineAmount line={line} valueSet={valueSet} max={maxQuantity} onChange={(qty) => change({ qty })} />
       {item?.category === 'pet' && (
         <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={(form) => change(partsOf(form))} />
       )}

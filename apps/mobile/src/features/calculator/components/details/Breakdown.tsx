@@ -1,32 +1,19 @@
-import { formOf, SIDES } from '@pet-trade/core'
+import { SIDES } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
-import Notice from '@/components/Notice'
 import Text from '@/components/Text'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/verdictText'
-import { formedName, shownItem } from '@/features/items'
 import { VerdictBadge } from '@/features/sides'
 import LineShare from './LineShare'
 
-/** What lies behind the verdict: falling items, last week's verdict, and every line's value and share. */
+/** What lies behind the verdict: last week's verdict and every line's value and share. */
 export default function Breakdown({ trade: { sides, explanation, reading } }: { trade: PricedTrade }): ReactElement {
   const { t } = useTranslation()
   return (
     <>
-      {explanation.falling.map(({ side, line, percent }, at) => (
-        <Notice
-          key={at}
-          tone={side === 'get' ? 'warn' : 'brand'}
-          icon="trending-down"
-          message={t(`calculator.context.falling.${side}`, {
-            name: formedName(shownItem(line.itemId, reading.catalogue), formOf(line)),
-            percent,
-          })}
-        />
-      ))}
       {explanation.weekAgoVerdict && (
         <Card testID="week-ago" className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="meta">{t('calculator.context.weekAgo')}</Text>

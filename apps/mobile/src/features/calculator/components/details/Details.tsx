@@ -1,30 +1,54 @@
-import { compareVerdicts, isEmptyTrade } from '@pet-trade/core'
+import { compareVerdicts, isEmptyTrade, type TradeSides } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
+import OfferBuilder from '@/features/calculator/components/offers/OfferBuilder'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
 import { useIsPro } from '@/lib/session'
 import CloserLook from './CloserLook'
+import Falling from './Falling'
 import Fixes from './Fixes'
 
-/** Everything under the grids and their controls. */
-export default function Details({ trade, onChanged }: { trade: PricedTrade; onChanged: () => void }): ReactElement {
+function PostButton({ isMain }: { isMain: boolean }): ReactElement {
   const { t } = useTranslation()
-  const isOffline = useIsOffline()
+  return (
+    <>
+      <Button
+        variant={isMain ? 'primary' : 'secondary'}
+        icon="storefront-outline"
+        label={t('calculator.post')}
+        disabled={useIsOffline()}
+        onPress={() => whenSignedIn(() => goTo('CreateTrade', { from: 'calculator' }))}
+      />
+      <OfflineNotice message={t('calculator.postOffline')} />
+    </>
+  )
+}
+
+/** What to do with the trade as it stands, the likeliest step first. */
+export default function Details({
+  trade,
+  onChange,
+}: {
+  trade: PricedTrade
+  onChange: (sides: TradeSides) => void
+}): ReactElement {
+  const { t } = useTranslation()
   const isPro = useIsPro()
-  const { ours, external, disagree } = compareVerdicts(trade.sides, trade.reading.catalogue)
+  const { sides, reading, explanation } = trade
+  const { ours, external, disagree } = compareVerdicts(sides, reading.catalogue)
+  const isGood = explanation.verdict === 'win' || explanation.verdict === 'fair'
 
   return (
     <View className="gap-3">
       {isPro && disagree && (
         <Notice
-          tone="brand"
           icon="git-compare-outline"
           message={t('calculator.external.disagree', {
             ours: t(`trade.verdicts.${ours!}`),
@@ -32,18 +56,15 @@ export default function Details({ trade, onChanged }: { trade: PricedTrade; onCh
           })}
         />
       )}
-      <Fixes trade={trade} onApplied={onChanged} />
-      <View className="gap-2">
-        <Button
-          variant={trade.explanation.verdict ? 'primary' : 'soft'}
-          icon="storefront-outline"
-          label={t('calculator.post')}
-          disabled={isOffline}
-          onPress={() => whenSignedIn(() => goTo('CreateTrade', { from: 'calculator' }))}
-        />
-        <OfflineNotice message={t('calculator.postOffline')} />
-      </View>
-      {!isEmptyTrade(trade.sides) && <CloserLook trade={trade} />}
+      <Falling trade={trade} />
+      {explanation.noVerdict === 'emptyGive' && (
+        <OfferBuilder wanted={sides.get} reading={reading} onChoose={(give) => onChange({ ...sides, give })} />
+      )}
+      {isGood && <PostButton isMain />}
+      <Fixes trade={trade} onChange={onChange} />
+      {isEmptyTrade(sides) && <Notice icon="sparkles-outline" message={t('calculator.offers.tip')} />}
+      {!isGood && <PostButton isMain={false} />}
+      {!isEmptyTrade(sides) && <CloserLook trade={trade} />}
     </View>
   )
 }

@@ -1,8 +1,7 @@
-import { lineKeyOf, type Fix } from '@pet-trade/core'
+import type { Fix } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Badge from '@/components/Badge'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
@@ -11,9 +10,15 @@ import { figureText } from '@/features/calculator/verdictText'
 import { lineText } from '@/features/items'
 import { LineTile } from '@/features/sides'
 
-export default function FixCard({ fix, reading, onPress }: { fix: Fix; reading: Reading; onPress: () => void }): ReactElement {
+interface FixCardProps {
+  fix: Fix
+  action: string
+  reading: Reading
+  onPress: () => void
+}
+
+export default function FixCard({ fix, action, reading, onPress }: FixCardProps): ReactElement {
   const { t } = useTranslation()
-  const action = t(`calculator.fixes.${fix.action}.${fix.side}`)
   const names = fix.lines.map((line) => lineText(line, reading.catalogue)).join(' + ')
   const worth = figureText(fix.units, reading)
   return (
@@ -23,14 +28,13 @@ export default function FixCard({ fix, reading, onPress }: { fix: Fix; reading: 
       className="flex-row flex-wrap items-center gap-x-3 gap-y-1 p-2"
     >
       <View className="flex-row gap-1.5">
-        {fix.lines.map((line) => (
-          <LineTile key={lineKeyOf(line)} line={line} size={44} />
+        {fix.lines.map((line, at) => (
+          <LineTile key={at} line={line} size={44} />
         ))}
       </View>
       <View className="w-[7rem] grow items-start">
         <Text variant="caption">{action}</Text>
         <Text variant="label">{names}</Text>
-        {fix.owned && <Badge tone="win" icon="paw" label={t('calculator.fixes.owned')} />}
       </View>
       <View className="flex-row items-center gap-1.5">
         <Text variant="figure" className="text-base">

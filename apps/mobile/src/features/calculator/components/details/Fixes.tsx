@@ -1,41 +1,57 @@
-import { applyFix, lineKeyOf, roundedUp, spareLinesOf, suggestFixes, type Fix } from '@pet-trade/core'
-import { type ReactElement } from 'react'
+import { applyFix, roundedUp, spareLinesOf, suggestFixes, type TradeSides } from '@pet-trade/core'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import MenuCard from '@/components/MenuCard'
+import MenuRow from '@/components/MenuRow'
 import Section from '@/components/Section'
 import Text from '@/components/Text'
-import { editDraft } from '@/features/calculator/draft'
 import type { PricedTrade } from '@/features/calculator/pricedTrade'
 import { amountText } from '@/features/calculator/verdictText'
 import { useHoldings } from '@/features/picker'
+import { goTo } from '@/lib/navigation'
 import FixCard from './FixCard'
 
-/** "Even it out": what is missing, and the ways to Fair that take one tap. */
-export default function Fixes({ trade, onApplied }: { trade: PricedTrade; onApplied: () => void }): ReactElement | null {
+interface FixesProps {
+  trade: PricedTrade
+  onChange: (sides: TradeSides) => void
+}
+
+/** What is missing, and the ways to Fair that take one tap. With only the give side, they are what it could get. */
+export default function Fixes({ trade: { sides, reading, explanation }, onChange }: FixesProps): ReactElement | null {
   const { t } = useTranslation()
-  const { sides, reading } = trade
-  const { shortfall } = trade.explanation
+  const { shortfall, noVerdict } = explanation
   const owned = spareLinesOf(useHoldings())
-  const fixes = suggestFixes(sides, reading.catalogue, { owned, set: reading.valueSet })
-  if (!shortfall) return null
+  if (!shortfall && noVerdict !== 'emptyGet') return null
 
-  const apply = (fix: Fix): void => {
-    editDraft(applyFix(sides, fix))
-    onApplied()
-  }
-
+  const fixes = suggestFixes(sides, reading.catalogue, { owned, valueSet: reading.valueSet })
+  const missing =
+    shortfall && t(`calculator.fixes.missing.${shortfall.side}`, { amount: amountText(roundedUp(shortfall.units), reading) })
   return (
     <Section
-      title={t('calculator.fixes.title')}
-      aside={
-        <Text variant="meta">
-          {t(`calculator.fixes.missing.${shortfall.side}`, { amount: amountText(roundedUp(shortfall.units), reading) })}
-        </Text>
-      }
+      title={t(`calculator.fixes.titles.${shortfall?.side ?? 'ideas'}`)}
+      aside={missing && <Text variant="meta">{missing}</Text>}
     >
-      {fixes.map((fix) => (
-        <FixCard key={fix.action + fix.lines.map(lineKeyOf).join()} fix={fix} reading={reading} onPress={() => apply(fix)} />
+      {fixes.map((fix, at) => (
+        <FixCard
+          key={at}
+          fix={fix}
+          action={t(shortfall ? `calculator.fixes.${fix.action}.${fix.side}` : 'calculator.fixes.askFor')}
+          reading={reading}
+          onPress={() => onChange(applyFix(sides, fix))}
+        />
       ))}
-      {fixes.length === 0 && <Text variant="meta">{t('calculator.fixes.none')}</Text>}
+      {shortfall?.side === 'give' && owned.length === 0 ? (
+        <MenuCard>
+          <MenuRow
+            icon="bag-handle-outline"
+            label={t('calculator.fixes.listItems')}
+            hint={t('calculator.fixes.listItemsHint')}
+            onPress={() => goTo('MyItems')}
+          />
+        </MenuCard>
+      ) : (
+        fixes.length === 0 && <Text variant="meta">{t('calculator.fixes.none')}</Text>
+      )}
     </Section>
   )
 }

@@ -7,9 +7,8 @@ import Notice from '@/components/Notice'
 import Sheet from '@/components/Sheet'
 import { rememberCheck } from '@/features/calculator/checks'
 import { priceTrade } from '@/features/calculator/pricedTrade'
-import { plainReading } from '@/features/calculator/reading'
+import { plainReading, useReading } from '@/features/calculator/reading'
 import { spokenOf } from '@/features/calculator/verdictText'
-import { useCatalogue } from '@/features/items'
 import { shareText } from '@/lib/platform/share'
 import { shareImage } from '@/lib/platform/shareImage'
 import { urlOf } from '@/lib/serverUrl'
@@ -21,7 +20,7 @@ const ICONS = { image: 'image-outline', text: 'text-outline', link: 'link-outlin
 
 export default function ShareSheet({ sides, onClose }: { sides: TradeSides; onClose: () => void }): ReactElement {
   const { t } = useTranslation()
-  const catalogue = useCatalogue()
+  const { catalogue, valueSet } = useReading()
   const picture = useRef<View>(null)
   const trade = priceTrade(sides, plainReading(catalogue))
 
@@ -53,6 +52,9 @@ export default function ShareSheet({ sides, onClose }: { sides: TradeSides; onCl
         </View>
       }
     >
+      {valueSet === 'externalValues' && (
+        <Notice tone="warn" icon="git-compare-outline" message={t('calculator.share.ownValues')} />
+      )}
       <View className="border-line-strong overflow-hidden rounded-2xl border">
         <CheckPicture ref={picture} trade={trade} />
       </View>

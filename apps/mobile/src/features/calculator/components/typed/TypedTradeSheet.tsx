@@ -5,6 +5,7 @@ import {
   isEmptyTrade,
   MAX_LINES,
   moveEntry,
+  namesAge,
   otherSide,
   readTypedTrade,
   SIDES,
@@ -20,6 +21,7 @@ import Notice from '@/components/Notice'
 import Section from '@/components/Section'
 import Sheet from '@/components/Sheet'
 import RunningVerdict from '@/features/calculator/components/verdict/RunningVerdict'
+import { useDraft } from '@/features/calculator/draft'
 import { priceTrade } from '@/features/calculator/pricedTrade'
 import { useReading } from '@/features/calculator/reading'
 import { replaceDraft } from '@/features/calculator/replaceDraft'
@@ -57,6 +59,7 @@ function TypedTradeForm({ onClose }: TypedTradeSheetProps): ReactElement {
 
   const confirm = (confirmed: TradeSides): void => {
     replaceDraft(confirmed)
+    useDraft.setState({ hasAge: namesAge(text) })
     type('')
     onClose()
   }
