@@ -83,14 +83,14 @@ test('a page whose second script went with a release gets the new one', async ({
   await expect(page.getByLabel('E-mail address')).toBeVisible()
 })
 
-const firstPicture = (page) => page.getByTestId('value-row').first().locator('img')
+const firstPicture = (page) => page.getByTestId('value-row').first().locator('img').first()
 
 test('a pet that was never in view has its picture offline', async ({ device }) => {
   const page = await device(null, 'about:blank')
   const missing = new Set(filesUnder(WEB_BUILD_DIR).flatMap((file) => (file.endsWith('.webp') ? basename(file) : [])))
-  page.on('requestfinished', (request) => missing.delete(basename(request.url())))
+  page.context().on('requestfinished', (request) => missing.delete(basename(request.url())))
   await page.goto('/')
-  await expect.poll(() => [...missing], { timeout: 30_000 }).toEqual([])
+  await expect.poll(() => missing.size, { timeout: 30_000 }).toBe(0)
 
   await page.context().setOffline(true)
   await page.getByRole('searchbox').fill('penguin')

@@ -59,7 +59,7 @@ test('a slow form is sent once however often it is tapped, and keeps its text wh
 test('a list whose reload fails keeps its rows, says so, and can be tried again', async ({ device }) => {
   const page = await device(null, '/trades')
   await expect(page.getByTestId('trade-card').first()).toBeVisible()
-  await page.route(/\/api\/trades(\?|$)/, (route) => route.fulfill({ status: 429, json: {} }))
+  await page.route(/\/api\/trades(\?|$)/, (route) => route.fulfill({ status: 502 }))
   for (const name of ['Values', 'Trades']) await page.getByRole('tab', { name }).click()
   await expect(page.getByRole('alert')).toContainText('Could not reload')
   await expect(page.getByTestId('trade-card').first()).toBeVisible()

@@ -5,9 +5,11 @@ import { NetworkOnly } from 'workbox-strategies'
 
 /** The page, and the script, styles and fonts that it starts with. The browser's own cache holds the rest once it has been used. */
 declare const SHELL: PrecacheEntry[]
-declare const self: { skipWaiting: () => Promise<void> }
+declare const PICTURES: string[]
+declare const self: EventTarget & { skipWaiting: () => Promise<void> }
 
 const PAGE_WAIT_SECONDS = 3
+const PICTURES_AFTER_MS = 5000
 
 /** The server's page comes first, so that a release shows at the next visit. */
 const pages = new NetworkOnly({
@@ -22,3 +24,7 @@ const pages = new NetworkOnly({
 registerRoute(new NavigationRoute(pages, { denylist: [/^\/api\//] }))
 precacheAndRoute(SHELL)
 void self.skipWaiting()
+
+// A phone has the item pictures inside the app. Here they go into the browser's cache, once the first screen has had the network.
+const keep = (url: string): Promise<unknown> => fetch(url, { priority: 'low' }).then((reply) => reply.blob())
+self.addEventListener('activate', () => setTimeout(() => Promise.allSettled(PICTURES.map(keep)), PICTURES_AFTER_MS))

@@ -23,14 +23,25 @@ export const useConnectionWatch = (): void => {
       useConnection.setState({ isDeviceOffline: isConnected === false })
     )
     const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
+    let timer: ReturnType<typeof setTimeout> | undefined
+    let refreshedAt = 0
+    const refreshAll = (): void => {
+      refreshedAt = Date.now()
+      void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
+    }
     const stopWatching = useConnection.subscribe((now, before) => {
       const isBack = (before.isDeviceOffline && !now.isDeviceOffline) || (before.isServerUnreachable && !now.isServerUnreachable)
-      if (isBack) void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
+      if (!isBack) return
+      // Where one route gets no answer and the others do, each refresh sets off the next.
+      clearTimeout(timer)
+      if (Date.now() - refreshedAt < RETRY_MS) timer = setTimeout(refreshAll, RETRY_MS)
+      else refreshAll()
     })
     return () => {
       stopNetInfo()
       appState.remove()
       stopWatching()
+      clearTimeout(timer)
     }
   }, [])
 }
