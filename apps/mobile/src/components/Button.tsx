@@ -40,7 +40,7 @@ export default function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       className={cn(
-        'flex-row items-center justify-center gap-2 rounded-lg py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-lg py-2',
         size === 'md' ? 'min-h-12 px-4' : 'min-h-11 min-w-11 px-3',
         look.box,
         disabled && 'opacity-50',

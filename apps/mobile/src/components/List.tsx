@@ -49,6 +49,7 @@ export default function List<Row>(props: ListProps<Row>): ReactElement {
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_TOP}
+      tabIndex={0}
       {...useCommitted(props)}
     />
   )

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { View } from 'react-native'
 import Pressable from './Pressable'
 
 let start = 0
@@ -20,7 +21,7 @@ test.each([
 test('a control that repeats, but goes away when tapped, does not let the second tap through', () => {
   const [onPick, onBeneath] = [jest.fn(), jest.fn()]
   const tapAt = (timestamp) => fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX: 9, pageY: 9, timestamp } })
-  render(<Pressable key="row" repeats onPress={onPick} />)
+  render(<Pressable key="row" repeats onPress={onPick} />, { wrapper: View })
   tapAt(100_000)
   screen.rerender(<Pressable key="beneath" onPress={onBeneath} />)
   tapAt(100_150)
