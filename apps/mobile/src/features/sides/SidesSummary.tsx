@@ -43,7 +43,8 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
       <View className="flex-row gap-2">
         <Tiles lines={sides.give} />
         <Tiles lines={sides.get} />
-        <View className={`absolute inset-0 items-center justify-center rounded-lg ${finished ? 'bg-backdrop' : ''}`}>
+        {finished && <View className="bg-backdrop absolute inset-0 rounded-lg opacity-60" />}
+        <View className="absolute inset-0 items-center justify-center">
           {finished ? (
             <StatusBadge status={finished} />
           ) : (

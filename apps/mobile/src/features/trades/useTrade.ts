@@ -15,8 +15,11 @@ export interface LoadedTrade {
 
 export const useTrade = (tradeId: string): LoadedTrade => {
   const query = useQuery(tradeQuery(tradeId))
-  useRefetchOn(query.data ? `trade:${query.data.id}` : null, query.refetch)
-  useRefetchOn(query.data ? `player:${query.data.owner.id}` : null, query.refetch)
+  const { data, refetch } = query
+  const deal = data?.offers.find(({ status }) => status === 'accepted')
+  useRefetchOn(data ? `trade:${data.id}` : null, refetch)
+  useRefetchOn(data ? `player:${data.owner.id}` : null, refetch)
+  useRefetchOn(deal ? `player:${deal.from.id}` : null, refetch)
   const isGone = query.error instanceof ApiError && [400, 404].includes(query.error.status)
   return { trade: isGone ? undefined : query.data, isGone, query }
 }
