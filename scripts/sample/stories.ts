@@ -24,11 +24,12 @@ const ownTrades: Story = ({ at, call }, { pro, free, others, scammer, newcomer }
 }
 
 const boosts: Story = ({ at, call, dice, now }, { pro, others, otherPros }, market) => {
+  const guests = Array.from({ length: 80 }, () => randomUUID())
   const planViews = (trade: SampleTrade, count: number, fromAgoMs: number, toAgoMs: number): void => {
     for (let view = 0; view < count; view++) {
       const isOpened = dice.between(0, 1) < 0.3
       at(dice.between(toAgoMs, fromAgoMs), () =>
-        call(null, 'POST /boosts/views', { deviceId: randomUUID(), views: [{ tradeId: trade.id, isOpened }] })
+        call(null, 'POST /boosts/views', { deviceId: dice.pick(guests), views: [{ tradeId: trade.id, isOpened }] })
       )
     }
   }

@@ -72,7 +72,12 @@ const expectCommunityIn = async (settings) => {
   expect((await read('/scammers?username=sample_scammer')).results).toMatchObject([{ status: 'confirmed' }])
   expect((await read('/blocks')).players).toMatchObject([{ displayName: 'Sample Scammer' }])
   expect((await read('/boosts')).boosts).toHaveLength(2)
-  expect((await read('/trades')).pinnedCount).toBe(4)
+  const feed = await read('/trades')
+  expect(feed.pinnedCount).toBe(4)
+  for (const { id, give, get, boostedUntil } of feed.trades) {
+    const filter = `has=${give[0].itemId}&wants=${get.at(-1).itemId}&boosted=${boostedUntil !== null}`
+    expect((await read(`/trades?${filter}`)).trades).toContainEqual(expect.objectContaining({ id }))
+  }
   const { trades } = await read('/trades?mine=true')
   expect(trades.some(({ agreed }) => agreed)).toBe(true)
   for (const { id, give, agreed } of trades) {

@@ -7,7 +7,10 @@ export interface Table {
   columns: string[]
 }
 
-/** Every table, each after the tables it refers to. Read from the database, so that a new table cannot be missed. */
+/**
+ * Every table, each after the tables it refers to. Read from the database, so that a new table cannot be missed.
+ * `trade_items` is left out, since a trigger fills it as the trades are restored.
+ */
 export const tablesOf = async (db: Db): Promise<Table[]> => {
   const { rows } = await db.execute<{ name: string; columns: string[]; parents: string[] }>(sql`
     select relname as name,
@@ -15,7 +18,7 @@ export const tablesOf = async (db: Db): Promise<Table[]> => {
         where attrelid = c.oid and attnum > 0 and not attisdropped and attgenerated = '' order by attnum) as columns,
       array(select confrelid::regclass::text from pg_constraint
         where conrelid = c.oid and contype = 'f' and confrelid <> c.oid) as parents
-    from pg_class c where relkind = 'r' and relnamespace = 'public'::regnamespace order by relname`)
+    from pg_class c where relkind = 'r' and relnamespace = 'public'::regnamespace and relname <> 'trade_items' order by relname`)
 
   const ordered = new Map<string, Table>()
   const place = ({ name, columns, parents }: (typeof rows)[number]): void => {

@@ -12,6 +12,7 @@ import { scamsFeature } from '#features/scams'
 import { systemFeature } from '#features/system'
 import { trackerFeature } from '#features/tracker'
 import { tradesFeature } from '#features/trades'
+import { wishesFeature } from '#features/wishes'
 
 export const features: Feature[] = [
   systemFeature,
@@ -19,6 +20,7 @@ export const features: Feature[] = [
   accountsFeature,
   billingFeature,
   tradesFeature,
+  wishesFeature,
   feedFeature,
   boostsFeature,
   trackerFeature,

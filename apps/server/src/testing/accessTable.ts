@@ -48,6 +48,7 @@ const aBlock = (my) => secretAfter(my, 'PUT /blocks/{id}', my.peer.id)
  */
 export const ACCESS_TABLE = [
   ['GET /health', ANYONE],
+  ['GET /benefits', ANYONE],
   ['GET /openapi.json', ANYONE],
   ['GET /images/{id}', ANYONE, async (my) => ({ path: await my.avatar() })],
   ['GET /legal/terms', ANYONE],
@@ -87,6 +88,7 @@ export const ACCESS_TABLE = [
 
   ['GET /trades', ANYONE],
   ['GET /trades (mine)', SIGNED_IN, async (my) => ({ query: 'mine=true', secret: await my.trade() })],
+  ['GET /feed/news', ANYONE, () => ({ query: 'since=0' })],
   ['POST /trades', TRADERS, withBody(SIDES)],
   ['GET /trades/{id}', ANYONE, aTrade],
   [
@@ -124,6 +126,12 @@ export const ACCESS_TABLE = [
   ['POST /notifications/read', SIGNED_IN, withBody({ id: 1 })],
 
   ['POST /trades/{id}/boost', PRO_OWNER(403), aTrade],
+  ['GET /trades/{id}/wishers', [200, 200, 200, 200, 401, 404, 404], aTrade],
+  [
+    'POST /wishes',
+    SIGNED_IN,
+    async (my) => ({ body: {}, secret: (await my.call(my.player, 'POST /wishes', { add: ['giraffe'] })).itemIds[0] }),
+  ],
   ['GET /boosts', SIGNED_IN, aBoost],
   ['GET /boosts/allowance', SIGNED_IN, aBoost],
   ['GET /boosts/busy-hours', SIGNED_IN],

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { MAX_VIEWS_IN_BATCH } from '../boosts/rules'
+import { MAX_VIEW_AGE_MS, MAX_VIEWS_IN_BATCH } from '../boosts/rules'
 import { cursorQuerySchema, timeSchema } from './common'
 import { tradeSummarySchema } from './tradeSummary'
 
@@ -21,6 +21,10 @@ const boostSchema = boostTimesSchema.extend({
   isFirst: z.boolean(),
   before: tallySchema,
   during: tallySchema,
+  /** The people that a typical unboosted trade reached in the same hours. Null when there are too few such trades. */
+  typical: z.int().nullable(),
+  /** For a boost stopped by a deal or a moderator: the end that it will run on to if the trade opens again. */
+  resumesUntil: timeSchema.nullable(),
 })
 export type Boost = z.infer<typeof boostSchema>
 
@@ -42,11 +46,14 @@ export type BoostAllowance = z.infer<typeof boostAllowanceSchema>
 export const busyHoursSchema = z.object({ busiest: z.object({ from: timeSchema, to: timeSchema }).nullable() })
 export type BusyHours = z.infer<typeof busyHoursSchema>
 
+export const wishersSchema = z.object({ count: z.int() })
+export type Wishers = z.infer<typeof wishersSchema>
+
 export const viewBatchSchema = z.object({
-  /** A random id that a guest's device keeps. A signed-in viewer is counted by account. */
+  /** A random id that a guest's device keeps. Sent with a session, it makes that guest and the player one person. */
   deviceId: z.uuid().optional(),
   views: z
-    .array(z.object({ tradeId: z.uuid(), isOpened: z.boolean() }))
+    .array(z.object({ tradeId: z.uuid(), isOpened: z.boolean(), agoMs: z.int().min(0).max(MAX_VIEW_AGE_MS).optional() }))
     .min(1)
     .max(MAX_VIEWS_IN_BATCH),
 })

@@ -2,9 +2,15 @@ import * as z from 'zod'
 import { itemIdSchema } from './common'
 import { tradeSummarySchema } from './tradeSummary'
 
-export const feedQuerySchema = z.object({
+const itemFilterSchema = z.object({
+  /** Only trades whose owner gives this item. */
+  has: itemIdSchema.optional(),
   /** Only trades whose owner asks for this item. */
   wants: itemIdSchema.optional(),
+})
+export type ItemFilter = z.infer<typeof itemFilterSchema>
+
+export const feedQuerySchema = itemFilterSchema.extend({
   /** Every running boost, newest first. */
   boosted: z.stringbool().optional(),
   /** The caller's own trades, whatever their status. */
@@ -28,3 +34,8 @@ export const feedPageSchema = z.object({
   nextCursor: z.string().nullable(),
 })
 export type FeedPage = z.infer<typeof feedPageSchema>
+
+/** `since` is in epoch milliseconds: the `latestArrivalOf` the first page that the reader holds. */
+export const feedNewsQuerySchema = itemFilterSchema.extend({ since: z.coerce.number().int().min(0) })
+export const feedNewsSchema = z.object({ hasNew: z.boolean() })
+export type FeedNews = z.infer<typeof feedNewsSchema>

@@ -7,6 +7,8 @@ export const NOTICE_KINDS = [
   'deal_completed',
   'trade_hidden',
   'trade_unhidden',
+  'boost_ended',
+  'wish_boosted',
   'report_confirmed',
   'report_rejected',
   'flag_upheld',
@@ -18,4 +20,7 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number]
 export interface NoticeFacts {
   itemId?: string
   conversationId?: string
+  boostId?: string
+  reached?: number
+  offers?: number
 }

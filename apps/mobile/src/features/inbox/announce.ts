@@ -29,8 +29,8 @@ export const announce = async (rows: InboxRow[], open?: (row: InboxRow) => void)
     .filter(({ id }) => !before.includes(id))
     .slice(0, MAX_AT_ONCE)
     .reverse()) {
-    const { title, body, path = '/inbox' } = noticeOf(row)
-    if (!isInFront) await pushGateway.send(me.id, title, body, undefined, { kind: 'inbox', id: `notice-${row.id}`, path })
+    const { title, body, path = '/inbox', setting = 'inbox' } = noticeOf(row)
+    if (!isInFront) await pushGateway.send(me.id, title, body, undefined, { kind: setting, id: `notice-${row.id}`, path })
     // For older news, the bell is enough.
     else if (serverNow() - Date.parse(row.createdAt) < MINUTE_MS)
       toast.info(title, open && { label: i18n.t('inbox.open'), run: () => open(row) })

@@ -4,12 +4,15 @@ import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/components/tones'
 import { currentCatalogue, shownItem } from '@/features/items'
 import { i18n } from '@/lib/i18n'
+import type { NotificationKind } from '@/lib/platform/pushTypes'
 
 interface Look {
   icon: IconName
   tone: Tone
   /** The link that it opens. A notice about a trade or a chat opens that. */
   path?: string
+  /** The switch in Settings that silences it, if not the inbox's own. */
+  setting?: NotificationKind
 }
 
 const LOOKS: Record<NoticeKind, Look> = {
@@ -21,6 +24,8 @@ const LOOKS: Record<NoticeKind, Look> = {
   deal_completed: { icon: 'star-outline', tone: 'win' },
   trade_hidden: { icon: 'eye-off-outline', tone: 'lose' },
   trade_unhidden: { icon: 'eye-outline', tone: 'neutral' },
+  boost_ended: { icon: 'rocket-outline', tone: 'boost', setting: 'boosts' },
+  wish_boosted: { icon: 'star', tone: 'boost' },
   report_confirmed: { icon: 'shield-checkmark-outline', tone: 'win', path: '/scams/mine' },
   report_rejected: { icon: 'shield-outline', tone: 'neutral', path: '/scams/mine' },
   flag_upheld: { icon: 'flag-outline', tone: 'win' },
@@ -40,6 +45,11 @@ export const noticeOf = (
     path: tradeId ? `/trades/${tradeId}` : chatPath,
     ...LOOKS[kind],
     title: count > 1 ? i18n.t('inbox.repeated', { title, total: count }) : title,
-    body: i18n.t(`inbox.kinds.${kind}.body`, { ...facts, item: shownItem(facts.itemId ?? '', catalogue).name }),
+    body: i18n.t(`inbox.kinds.${kind}.body`, {
+      reached: 0,
+      offers: 0,
+      ...facts,
+      item: shownItem(facts.itemId ?? '', catalogue).name,
+    }),
   }
 }

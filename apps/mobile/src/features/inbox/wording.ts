@@ -18,6 +18,11 @@ export const inbox = {
     deal_completed: { title: 'Your deal is done', body: 'The {{item}} trade is completed. How did it go?' },
     trade_hidden: { title: 'A trade was hidden', body: 'A moderator hid the {{item}} trade.' },
     trade_unhidden: { title: 'A trade is back', body: 'A moderator put the {{item}} trade back.' },
+    boost_ended: {
+      title: 'Your boost has ended',
+      body: 'It was for {{item}}. People reached: {{reached}}. Offers: {{offers}}.',
+    },
+    wish_boosted: { title: 'Something you wish for!', body: 'A boosted trade has {{item}}. Take a look.' },
     report_confirmed: { title: 'Your scam report was confirmed', body: 'Thank you. Other players can now see the warning.' },
     report_rejected: { title: 'Your scam report was not confirmed', body: 'A moderator did not find enough proof.' },
     flag_upheld: { title: 'Thanks for your report', body: 'A moderator agreed, and dealt with it.' },

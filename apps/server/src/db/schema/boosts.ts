@@ -14,11 +14,16 @@ export const boosts = pgTable(
     ownerId: ownedBy(),
     idempotencyKey: text(),
     startedAt: time().notNull(),
+    /** Comes forward when the trade stops being open, and goes back if it opens again. */
     endsAt: time().notNull(),
+    /** Whether the owner has been told of the end. */
+    isAnnounced: boolean().notNull().default(false),
+    /** The people that a typical unboosted trade reached in the same hours, taken as the end is announced. */
+    typical: integer(),
     isFirst: boolean().notNull(),
     /** The time before the trade's first boost. */
     before: jsonb().$type<Tally>().notNull(),
-    /** Written once the boost has ended, as its viewers are forgotten. */
+    /** Written once it can no longer change, as the viewers are forgotten. */
     during: jsonb().$type<Tally>(),
   },
   (table) => [
@@ -34,7 +39,7 @@ export const boosts = pgTable(
 export type BoostRow = typeof boosts.$inferSelect
 
 /**
- * Who has been counted, so that nobody counts twice. No row outlives its boost, or 24 hours.
+ * Who has been counted, so that nobody counts twice. A row lasts for about a day.
  * There are no foreign keys, since checking one would lock the very trades that the feed reads most.
  */
 export const viewerMarks = pgTable(
@@ -49,6 +54,13 @@ export const viewerMarks = pgTable(
     expiresAt: time().notNull(),
   },
   (table) => [primaryKey({ columns: [table.subjectId, table.mark] }), index().on(table.expiresAt)]
+)
+
+/** The guests' devices whose views count, each as a hash of its id and its network address. */
+export const admittedGuests = pgTable(
+  'admitted_guests',
+  { keyHash: text().primaryKey(), expiresAt: time().notNull() },
+  (table) => [index().on(table.expiresAt)]
 )
 
 /** Traders active in each UTC hour of the day over the last week. Empty while there are too few to tell. */

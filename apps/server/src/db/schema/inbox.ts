@@ -1,8 +1,11 @@
 import { NOTICE_KINDS, type NoticeFacts } from '@pet-trade/core'
-import { jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { sequence, time } from './columns'
 
-/** One index and no foreign keys, so that telling thousands of players is one quick statement that locks none of their accounts. */
+export const isWishNotice = sql`kind = 'wish_boosted'`
+
+/** No foreign keys, so that telling thousands of players is one quick statement that locks none of their accounts. */
 export const notices = pgTable(
   'notices',
   {
@@ -14,5 +17,8 @@ export const notices = pgTable(
     createdAt: time().notNull(),
     readAt: time(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.seq] })]
+  (table) => [
+    primaryKey({ columns: [table.userId, table.seq] }),
+    index('notices_wish_index').on(table.createdAt).where(isWishNotice),
+  ]
 )

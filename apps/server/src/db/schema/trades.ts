@@ -1,19 +1,11 @@
-import { MAX_LINES, OFFER_STATUSES, TRADE_STATUSES, VERDICTS, type TradeLine } from '@pet-trade/core'
-import { sql, type SQL } from 'drizzle-orm'
-import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { OFFER_STATUSES, SIDES, TRADE_STATUSES, VERDICTS, type TradeLine } from '@pet-trade/core'
+import { sql } from 'drizzle-orm'
+import { bigint, boolean, date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { ownedBy, users } from './accounts'
 import { sequence, time, units } from './columns'
 import { person } from './people'
 
 const lines = () => jsonb().$type<TradeLine[]>().notNull()
-
-export const SLOTS = Array.from({ length: MAX_LINES }, (_, slot) => slot)
-
-/**
- * The item that a trade wants in one of its slots. Each slot has indexes of its own, in the feed's order, so a page of
- * any item's trades is a short merge of them. One GIN index would have to fetch and sort every trade of a common item.
- */
-export const wantedIn = (slot: number): SQL => sql.raw(`("get" -> ${slot} ->> 'itemId')`)
 
 export const trades = pgTable(
   'trades',
@@ -51,18 +43,29 @@ export const trades = pgTable(
     index('trades_boosted_index')
       .on(table.boostedUntil, table.seq)
       .where(sql`${table.status} = 'open' and ${table.boostedUntil} is not null`),
-    ...SLOTS.flatMap((slot) => {
-      const isListed = sql`${table.status} = 'open' and ${wantedIn(slot)} is not null`
-      return [
-        index(`trades_feed_slot_${slot}_index`).on(wantedIn(slot), table.seq).where(isListed),
-        index(`trades_boosted_slot_${slot}_index`)
-          .on(wantedIn(slot), table.boostedUntil, table.seq)
-          .where(sql`${isListed} and ${table.boostedUntil} is not null`),
-      ]
-    }),
   ]
 )
 export type TradeRow = typeof trades.$inferSelect & { ownerId: string }
+
+/**
+ * The items on each side of the open trades, in the feed's two orders. It serves as an index, so the database keeps it, with
+ * the trigger `list_trade_items`. A GIN index on the sides would have to fetch and sort every trade of a common item.
+ */
+export const tradeItems = pgTable(
+  'trade_items',
+  {
+    itemId: text().notNull(),
+    side: text({ enum: SIDES }).notNull(),
+    seq: bigint({ mode: 'number' }).notNull(),
+    boostedUntil: time(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.itemId, table.side, table.seq] }),
+    index('trade_items_boosted_index')
+      .on(table.itemId, table.side, table.boostedUntil, table.seq)
+      .where(sql`${table.boostedUntil} is not null`),
+  ]
+)
 
 export const tradeRef = () =>
   uuid()

@@ -12,10 +12,11 @@ const server = serverForTests()
 /** What a deletion does to each table's rows. A table that is missing here fails the test. */
 const FATES = {
   deleted: `blocks boosts conversation_members flags images moderation_cases notices offers pet_edit_receipts pet_trackers pets
-    partner_ratings ratings saved_trades scam_evidence scam_statements sessions subscriptions trades username_history users`,
+    partner_ratings ratings saved_trades scam_evidence scam_statements sessions subscriptions trades username_history users
+    trade_items wish_lists`,
   anonymised: 'conversations messages moderation_log scam_reports',
   // These hold hashes alone, and are dropped when their time is up.
-  expiring: 'daily_counters rate_windows sign_in_codes viewer_marks',
+  expiring: 'admitted_guests daily_counters rate_windows sign_in_codes viewer_marks',
   // These are kept by person for as long as they apply: see moderation/returning.test.ts.
   outlasting: 'departed_children refused_texts suspensions',
   impersonal: `activity_snapshot catalogue_state growth_rows hourly_activity item_values items job_runs last_import person_key
@@ -48,6 +49,8 @@ const liveALife = async (my) => {
   await call(player, `PUT /trades/${peerTradeId}/saved`)
   await call(peer, `PUT /trades/${tradeId}/saved`)
   await call(player, 'POST /boosts/views', { views: [{ tradeId: peerTradeId, isOpened: true }] })
+  await call(player, 'POST /wishes', { add: ['owl'] })
+  await server.call('POST /boosts/views', { body: { deviceId: randomUUID(), views: [{ tradeId, isOpened: true }] } })
   await my.offerReceived()
   const agreed = await my.offerMade('accept')
   const completed = await my.offerMade('accept', 'complete')

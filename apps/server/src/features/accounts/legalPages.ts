@@ -28,12 +28,13 @@ const TERMS: Sections = {
 
 const PRIVACY: Sections = {
   'What we keep': [
-    'As a guest you need no account. Your calculator stays on your device.',
+    'As a guest you need no account. Your calculator and wish list stay on your device.',
     'With an account: your e-mail address, your names and earlier game usernames, and your picture, bio and banner colour.',
     `We ask for your month and year of birth once. If you are under ${CHILD_UNDER_AGE}, we keep the month in which you turn ${CHILD_UNDER_AGE}, until it has passed. Otherwise we keep only that you are old enough.`,
     'A text that our safety check refuses is kept for a day. After three in a day, they go to the moderators as a case.',
     'What you do here: trades, offers, ratings, boosts, saved trades, messages, blocks, reports and tracked pets.',
-    'To count how many people a trade reached, we keep a scrambled mark of your account or device for a day. Its owner sees only the total.',
+    'Your wish list, with the last hour in which you used the app. A trade’s owner sees only how many players wish for its items.',
+    'To count how many people a trade reached, we keep a scrambled mark of your account or device for about a day. Its owner sees only the total.',
     'If you buy Pro: the store’s reference for the purchase and when it ends. We never see card details.',
     'To slow down abuse, we count requests under a scrambled form of your e-mail or network address, for about a day.',
   ],
@@ -52,7 +53,7 @@ const PRIVACY: Sections = {
   ],
   'Deleting your data': [
     'Signing out removes your data from that device.',
-    'Delete account, in Settings, removes your profile, picture, trades, offers, saved trades and pets at once.',
+    'Delete account, in Settings, removes your profile, picture, trades, offers, saved trades, wishes and pets at once.',
     'Messages you sent stay with the other player, from “Deleted user”. So does a trade that you completed with them, without your name.',
     'Scam reports that others made about a game username stay.',
     'A backup keeps its copy until that backup is deleted.',

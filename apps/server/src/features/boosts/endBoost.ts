@@ -1,36 +1,85 @@
-import { and, eq, gt, inArray } from 'drizzle-orm'
-import type { Db } from '#server/db/database'
+import { BOOST_MS, boostEndOf, MAX_VIEW_AGE_MS, MINUTE_MS } from '@pet-trade/core'
+import { and, eq, gt, inArray, isNull, lte, type SQLWrapper } from 'drizzle-orm'
+import { lockTrade, publishTrade } from '#features/trades'
+import type { Context, Job } from '#server/context'
 import { usernameHistory, users } from '#server/db/schema/accounts'
-import { boosts } from '#server/db/schema/boosts'
-import { trades } from '#server/db/schema/trades'
-import { forgetViewers, settleBoosts } from './tallies'
+import { admittedGuests, boosts, viewerMarks, type BoostRow } from '#server/db/schema/boosts'
+import { trades, type TradeRow } from '#server/db/schema/trades'
+import { inTransaction } from '#server/plumbing/transaction'
+import { announceEnd, recountEnded, takeBackEnd } from './endNotice'
 
-export const endBoost = async (tx: Db, tradeId: string, now: Date): Promise<void> => {
-  await tx
-    .update(trades)
-    .set({ boostedUntil: now })
-    .where(and(eq(trades.id, tradeId), gt(trades.boostedUntil, now)))
-  await tx
+/** Ends the boost of a trade that has stopped being open. The trade keeps its `boostedUntil`, in case it opens again. */
+export const stopBoost = async (context: Context, tradeId: string, at: Date): Promise<void> => {
+  const stopped = await context.db
     .update(boosts)
-    .set({ endsAt: now })
-    .where(and(eq(boosts.tradeId, tradeId), gt(boosts.endsAt, now)))
-  await settleBoosts(tx, now, tradeId)
-  await forgetViewers(tx, tradeId)
+    .set({ endsAt: at })
+    .where(and(eq(boosts.tradeId, tradeId), gt(boosts.endsAt, at)))
+    .returning()
+  for (const boost of stopped) await announceEnd(context, boost)
 }
 
-/** Ends the running boosts of everyone who has had this game username. Returns their accounts. */
-export const endBoostsOfUsername = async (tx: Db, usernameKey: string, now: Date): Promise<string[]> => {
-  const holders = tx
+/** The end that a stopped boost would run on to if its trade opened again now, or null if it is over for good. */
+export const resumedEndOf = (boost: BoostRow, trade: Pick<TradeRow, 'boostedUntil' | 'closesAt'>, now: Date): Date | null => {
+  const end = new Date(boostEndOf(boost.startedAt.getTime(), trade.closesAt.getTime()))
+  const isKept = trade.boostedUntil?.getTime() === boost.startedAt.getTime() + BOOST_MS
+  return isKept && end > now ? end : null
+}
+
+export const resumeBoost = async (context: Context, tradeId: string, at: Date): Promise<void> => {
+  const { db } = context
+  for (const boost of await db.select().from(boosts).where(eq(boosts.tradeId, tradeId))) {
+    const endsAt = resumedEndOf(boost, await lockTrade(db, tradeId, at), at)
+    if (!endsAt) continue
+    await db.update(boosts).set({ endsAt, isAnnounced: false }).where(eq(boosts.id, boost.id))
+    await takeBackEnd(context, boost)
+  }
+}
+
+/** Ends these players' boosts for good, running or stopped. */
+export const cancelBoosts = async (context: Context, ownerIds: string[] | SQLWrapper): Promise<void> => {
+  const { db, clock } = context
+  const boosted = await db
+    .select({ id: trades.id, ownerId: trades.ownerId })
+    .from(trades)
+    .where(and(inArray(trades.ownerId, ownerIds), gt(trades.boostedUntil, clock.now())))
+    .orderBy(trades.id)
+    .for('no key update')
+  for (const { id, ownerId } of boosted) {
+    await db.update(trades).set({ boostedUntil: clock.now() }).where(eq(trades.id, id))
+    await stopBoost(context, id, clock.now())
+    await publishTrade(context, { id, ownerId: ownerId! })
+  }
+}
+
+/** The accounts of everyone who has had this game username. */
+export const holdersOf = ({ db }: Context, usernameKey: string): SQLWrapper =>
+  db
     .select({ id: users.id })
     .from(usernameHistory)
     .innerJoin(users, eq(users.personId, usernameHistory.personId))
     .where(eq(usernameHistory.usernameKey, usernameKey))
-  const boosted = await tx
-    .select({ id: trades.id, ownerId: trades.ownerId })
-    .from(trades)
-    .where(and(inArray(trades.ownerId, holders), gt(trades.boostedUntil, now)))
-    .orderBy(trades.id)
-    .for('no key update')
-  for (const { id } of boosted) await endBoost(tx, id, now)
-  return boosted.map(({ ownerId }) => ownerId!)
+
+/** This long after its start, a boost can neither run again nor gain a view. */
+export const COUNTING_MS = BOOST_MS + MAX_VIEW_AGE_MS
+
+/** Announces the boosts whose time is up, keeps the numbers that are final, and forgets who the viewers were. */
+export const settleEndedBoosts: Job = {
+  name: 'settle-ended-boosts',
+  everyMs: MINUTE_MS,
+  run: async (context) => {
+    const { db, clock } = context
+    const now = clock.now()
+    for (const boost of await db
+      .select()
+      .from(boosts)
+      .where(and(isNull(boosts.during), lte(boosts.endsAt, now)))) {
+      if (!boost.isAnnounced) await inTransaction(context, (inside) => announceEnd(inside, boost))
+      if (now.getTime() - boost.startedAt.getTime() >= COUNTING_MS)
+        await db
+          .update(boosts)
+          .set({ during: await recountEnded(context, boost) })
+          .where(eq(boosts.id, boost.id))
+    }
+    for (const table of [viewerMarks, admittedGuests]) await db.delete(table).where(lte(table.expiresAt, now))
+  },
 }

@@ -5,27 +5,28 @@ import {
   boostTimesSchema,
   busyHoursSchema,
   viewBatchSchema,
+  wishersSchema,
 } from '@pet-trade/core/api/boosts'
-import { doneSchema, idempotencyHeadersSchema, idParamsSchema } from '@pet-trade/core/api/common'
+import { doneSchema, idempotencyHeadersSchema, idParamsSchema as params } from '@pet-trade/core/api/common'
 import type { Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { busyHours, countActivity } from './activity'
-import { endBoost, endBoostsOfUsername } from './endBoost'
+import { cancelBoosts, holdersOf, resumeBoost, settleEndedBoosts, stopBoost } from './endBoost'
 import { allowanceOf, listBoosts, timesOf } from './ownBoosts'
 import { startBoost } from './startBoost'
-import { countViews, settleEndedBoosts } from './views'
+import { countViews } from './views'
+import { countWishers } from './wishers'
 
 /** A boost outlasts Pro, and so do its results. Free players also see the preview. */
-const signedIn = { access: 'signedIn' } as const
+const config = { access: 'signedIn' } as const
 
 export const boostsFeature: Feature = {
   jobs: [settleEndedBoosts, countActivity],
   on: {
-    tradeStatusChanged: async ({ db }, { tradeId, status, at }) => {
-      if (status !== 'open') await endBoost(db, tradeId, at)
-    },
-    reportDecided: async ({ db, clock, live }, { usernameKey, status }) => {
-      if (status === 'confirmed') live.refresh(await endBoostsOfUsername(db, usernameKey, clock.now()), 'trades')
+    tradeStatusChanged: (context, { tradeId, status, at }) => (status === 'open' ? resumeBoost : stopBoost)(context, tradeId, at),
+    playerSuspended: (context, { userId }) => cancelBoosts(context, [userId]),
+    reportDecided: async (context, { usernameKey, status }) => {
+      if (status === 'confirmed') await cancelBoosts(context, holdersOf(context, usernameKey))
     },
   },
   routes: (api, context) => {
@@ -33,34 +34,65 @@ export const boostsFeature: Feature = {
       '/trades/:id/boost',
       {
         config: { access: 'pro' },
-        schema: { params: idParamsSchema, headers: idempotencyHeadersSchema, response: { 200: boostTimesSchema } },
+        schema: {
+          summary: 'Boost one of the caller’s open trades, and tell those who wish for its items',
+          description:
+            'A refusal spends nothing: `not_pro`, `not_yours` or `confirmed_scammer` (403), `not_open` or `already_boosted` (409), `boost_used` (429).',
+          params,
+          headers: idempotencyHeadersSchema,
+          response: { 200: boostTimesSchema },
+        },
       },
-      async (request) => {
-        const userId = viewerOf(request).id
-        const tradeId = request.params.id.toLowerCase()
-        const boost = await startBoost(context, { userId, tradeId, idempotencyKey: request.headers['idempotency-key'] })
-        context.live.refresh([userId], 'trades')
-        return timesOf(boost)
-      }
+      async (request) =>
+        timesOf(await startBoost(context, viewerOf(request), request.params.id, request.headers['idempotency-key']))
+    )
+
+    api.get(
+      '/trades/:id/wishers',
+      {
+        config,
+        schema: {
+          summary: 'How many recently active players wish for something that the caller’s trade gives',
+          params,
+          response: { 200: wishersSchema },
+        },
+      },
+      async (request) => ({ count: await countWishers(context, viewerOf(request), request.params.id) })
     )
 
     api.get(
       '/boosts',
-      { config: signedIn, schema: { querystring: boostListQuerySchema, response: { 200: boostListSchema } } },
+      {
+        config,
+        schema: {
+          summary: 'The caller’s boosts with their results',
+          querystring: boostListQuerySchema,
+          response: { 200: boostListSchema },
+        },
+      },
       (request) => listBoosts(context, viewerOf(request).id, request.query)
     )
 
-    api.get('/boosts/allowance', { config: signedIn, schema: { response: { 200: boostAllowanceSchema } } }, (request) =>
-      allowanceOf(context, viewerOf(request).id)
+    api.get(
+      '/boosts/allowance',
+      { config, schema: { summary: 'The boosts left today', response: { 200: boostAllowanceSchema } } },
+      (request) => allowanceOf(context, viewerOf(request).id)
     )
 
-    api.get('/boosts/busy-hours', { config: signedIn, schema: { response: { 200: busyHoursSchema } } }, () => busyHours(context))
+    api.get(
+      '/boosts/busy-hours',
+      { config, schema: { summary: 'The next three busiest hours', response: { 200: busyHoursSchema } } },
+      () => busyHours(context)
+    )
 
     api.post(
       '/boosts/views',
-      { config: { access: 'guest', whileSuspended: true }, schema: { body: viewBatchSchema, response: { 200: doneSchema } } },
+      {
+        config: { access: 'guest', whileSuspended: true },
+        schema: { summary: 'Count the caller as a viewer of these trades', body: viewBatchSchema, response: { 200: doneSchema } },
+      },
       async ({ viewer, ip, body }) => {
-        await countViews(context, { userId: viewer?.id ?? null, address: ip }, body)
+        await countViews(context, viewer, ip, body)
         return { ok: true } as const
       }
     )

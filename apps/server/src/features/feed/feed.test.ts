@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS, lineOf, TRADE_LIFETIME_MS } from '@pet-trade/core'
+import { DAY_MS, HOUR_MS, latestArrivalOf, lineOf, TRADE_LIFETIME_MS } from '@pet-trade/core'
 import { feedPageSchema } from '@pet-trade/core/api/feed'
 import { eq } from 'drizzle-orm'
 import { beforeEach, expect, test } from 'vitest'
 import { blocks } from '#server/db/schema/chat'
-import { offers, trades } from '#server/db/schema/trades'
+import { offers, tradeItems, trades } from '#server/db/schema/trades'
 import { feedPage, idsOf, walkFeed } from '#server/testing/feedWalk'
 import { serverForTests } from '#server/testing/serverForTests'
 
@@ -43,16 +43,40 @@ test('a full last page has no cursor', async () => {
   expect(await feedPage(server)).toMatchObject({ nextCursor: null, pinnedCount: 2, hasMoreBoosted: false })
 })
 
-test('the filter finds the wanted item in any slot, once, and not among the items given', async () => {
+test.each([
+  ['wants', 'get', 'give'],
+  ['has', 'give', 'get'],
+])('"%s" finds the item in any slot, once, and not on the other side', async (filter, side, other) => {
   const filler = (count) => Array.from({ length: count }, (_, n) => lineOf(`other-${n}`))
-  const wanting = await addTrades(27, (n) => ({ get: [...filler(n % 9), lineOf('crow')] }))
-  const twice = await addTrades(25, () => ({ get: [lineOf('crow', 'FR'), lineOf('crow', 'NFR')] }))
-  await server.addTrade(owner, { give: [lineOf('crow')], ...boostedAt(2) })
-  const boosted = await server.addTrade(owner, { get: [...filler(7), lineOf('crow'), lineOf('crow', 'M')], ...boostedAt(1) })
+  const once = await addTrades(27, (n) => ({ [side]: [...filler(n % 9), lineOf('crow')] }))
+  const twice = await addTrades(25, () => ({ [side]: [lineOf('crow', 'FR'), lineOf('crow', 'NFR')] }))
+  await server.addTrade(owner, { [other]: [lineOf('crow')], ...boostedAt(2) })
+  const boosted = await server.addTrade(owner, { [side]: [...filler(7), lineOf('crow'), lineOf('crow', 'M')], ...boostedAt(1) })
 
-  expect(idsOf(await walkFeed(server, { wants: 'crow' }))).toEqual(idsOf([boosted, ...twice, ...wanting]))
-  expect(idsOf(await walkFeed(server, { wants: 'crow', boosted: true }))).toEqual([boosted.id])
-  expect(await walkFeed(server, { wants: 'no-such-item' })).toEqual([])
+  expect(idsOf(await walkFeed(server, { [filter]: 'crow' }))).toEqual(idsOf([boosted, ...twice, ...once]))
+  expect(idsOf(await walkFeed(server, { [filter]: 'crow', mine: true }, owner))).toEqual(idsOf([boosted, ...twice, ...once]))
+  expect(idsOf(await walkFeed(server, { [filter]: 'crow', boosted: true }))).toEqual([boosted.id])
+  expect(await walkFeed(server, { [filter]: 'no-such-item' })).toEqual([])
+})
+
+test('both filters together find a swap, and the table of items holds open trades alone', async () => {
+  const sidesOf = (n) => ({ give: [lineOf(n % 2 ? 'cat' : 'dog')], get: n % 3 ? [lineOf('crow')] : [] })
+  const all = await addTrades(75, sidesOf)
+  const swaps = all.filter(({ give, get }) => give[0].itemId === 'cat' && get.length > 0)
+  const found = async () => idsOf(await walkFeed(server, { has: 'cat', wants: 'crow' }))
+  const change = (columns) =>
+    server.db
+      .update(trades)
+      .set(columns)
+      .where(eq(trades.id, swaps.at(-1).id))
+  expect(await found()).toEqual(idsOf(swaps))
+
+  await change({ status: 'pending', ...boostedAt(0) })
+  expect([await found(), await server.db.$count(tradeItems)]).toEqual([idsOf(swaps.slice(0, -1)), 123])
+  await change({ status: 'open' })
+  expect(await found()).toEqual(idsOf([swaps.at(-1), ...swaps.slice(0, -1)]))
+  await server.db.delete(trades)
+  expect(await server.db.$count(tradeItems)).toBe(0)
 })
 
 test('a block hides trades in both directions, boosted or not', async () => {
@@ -126,6 +150,50 @@ test.each([
   expect(shown.get(newest.id)).toBe(1000)
   // The mean is 4,000 / 199, or 20.1.
   expect(new Set(others.map(({ id }) => shown.get(id)))).toEqual(new Set([20, 21]))
+})
+
+test.each([6, 7, 8, 9, 13])('of %i boosts, each but the newest has each other place equally often', async (count) => {
+  const [newest, ...others] = idsOf(await addTrades(count, boostedAt))
+  const pages = []
+  while (pages.length < others.length) pages.push(idsOf((await feedPage(server)).trades))
+  const inPlace = (place) => pages.map((ids) => ids[place]).toSorted()
+  expect(new Set(inPlace(0))).toEqual(new Set([newest]))
+  for (const place of [1, 2, 3, 4]) expect(inPlace(place)).toEqual(others.toSorted())
+})
+
+test('a boost is always pinned for a player who wishes for its item, after the newest and within the filter', async () => {
+  const wisher = await server.addPlayer()
+  await server.call('POST /wishes', { as: wisher, body: { add: ['cat', 'dog'] } })
+  await feedPage(server)
+  const sidesOf = (n) => [{ give: [lineOf('crow'), lineOf('cat', 'N')] }, { give: [lineOf('dog')], get: [] }][n]
+  const boosted = idsOf(await addTrades(20, (n) => ({ give: [lineOf('crow')], ...sidesOf(n), ...boostedAt(n) })))
+  const [dog, cat] = boosted.slice(-2)
+  for (const query of [{}, { wants: 'owl' }, { has: 'crow' }])
+    for (let visit = 0; visit < 4; visit++) {
+      const pins = idsOf((await feedPage(server, query, wisher)).trades.slice(0, 5))
+      expect([pins[0], new Set(pins).size, pins.includes(cat), pins.includes(dog)]).toEqual([
+        boosted[0],
+        5,
+        true,
+        !query.has && !query.wants,
+      ])
+    }
+})
+
+test('there is news once a trade within the filter is posted or boosted, and not when one ends', async () => {
+  const [newest, oldest] = await addTrades(2)
+  const since = latestArrivalOf((await feedPage(server)).trades)
+  const hasNew = async (filter = '') => (await server.call(`GET /feed/news?since=${since}${filter}`)).body.hasNew
+  server.clock.advance(1)
+  await server.call(`POST /trades/${newest.id}/close`, { as: owner })
+  expect(await hasNew()).toBe(false)
+  await server.addTrade(owner, { get: [] })
+  expect([await hasNew(), await hasNew('&wants=owl')]).toEqual([true, false])
+  await server.db
+    .update(trades)
+    .set({ boostedUntil: inMs(DAY_MS) })
+    .where(eq(trades.id, oldest.id))
+  expect(await hasNew('&wants=owl')).toBe(true)
 })
 
 test('boosts that start after the turns were laid out soon get theirs', async () => {

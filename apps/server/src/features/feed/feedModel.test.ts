@@ -75,7 +75,7 @@ const openFeed = async (model, n) => {
   const all = listed(model, wants)
   const boosted = byNewestBoost(all)
   const pinnedIds = idsOf(page.trades.slice(0, page.pinnedCount))
-  const pinned = boosted.filter(({ id }) => pinnedIds.includes(id))
+  const pinned = boosted.length > MAX_PINNED ? pinnedIds.map((id) => boosted.find((trade) => trade.id === id)) : boosted
   const rest = all.filter((trade) => !pinned.includes(trade))
 
   expect([pinned.length, pinned[0], page.hasMoreBoosted]).toEqual([

@@ -1,32 +1,34 @@
-import { MAX_PINNED } from '@pet-trade/core'
-import type { FeedPage, FeedTrade } from '@pet-trade/core/api/feed'
-import { and, desc, eq, lt, sql } from 'drizzle-orm'
+import { latestArrivalOf, MAX_PINNED } from '@pet-trade/core'
+import type { FeedPage, FeedTrade, ItemFilter } from '@pet-trade/core/api/feed'
+import { and, desc, eq, lt, sql, type Column, type SQL } from 'drizzle-orm'
 import { tradeSummaryColumns, tradeSummaryOf } from '#features/trades'
 import type { Db } from '#server/db/database'
 import { users } from '#server/db/schema/accounts'
 import { offers, trades } from '#server/db/schema/trades'
+import { PAGE_SIZE } from '#server/plumbing/paging'
 import { cursorOf, readCursor } from './cursor'
-import type { Place, Rotation } from './rotation'
-import { PAGE_SIZE, readBoostedPage, readFirstPage, readLaterPage, type FeedArguments } from './statements'
+import type { Rotation } from './rotation'
+import { readBoostedPage, readFirstPage, readLaterPage, type FeedArguments } from './statements'
 
-const BEFORE_ALL_BOOSTS: Place = { until: '9999-01-01T00:00:00Z', seq: 0 }
-const AFTER_ALL_BOOSTS: Place = { until: '1970-01-01T00:00:00Z', seq: 0 }
+const BEFORE_ALL_BOOSTS = { until: '9999-01-01T00:00:00Z', seq: 0 }
 
 export interface PageRequest {
   db: Db
   now: Date
   viewerId: string | null
-  wants: string | null
-  cursor: string | undefined
+  filter: ItemFilter
+  cursor?: string
 }
 
-const argumentsOf = ({ now, viewerId, wants }: PageRequest, place: Partial<Place>, skipped: number[] = []): FeedArguments => ({
+const argumentsOf = ({ now, viewerId, filter }: PageRequest, place?: Partial<FeedArguments>): FeedArguments => ({
   now: now.toISOString(),
   viewerId,
-  wants,
-  until: place.until ?? null,
-  seq: place.seq ?? null,
-  skipped,
+  give: filter.has ?? null,
+  get: filter.wants ?? null,
+  until: null,
+  seq: null,
+  pins: [],
+  ...place,
 })
 
 const pageOf = <Row>(rows: Row[], tradeOf: (row: Row) => FeedTrade, cursorAfter: (last: Row) => string): FeedPage => ({
@@ -41,21 +43,20 @@ const pageOf = <Row>(rows: Row[], tradeOf: (row: Row) => FeedTrade, cursorAfter:
  * A boost that starts or ends therefore moves nothing in a list that someone is part-way down.
  */
 export const openPage = async (request: PageRequest, rotation: Rotation): Promise<FeedPage> => {
-  const { db, now, wants, cursor } = request
+  const { db, now, cursor } = request
   if (cursor !== undefined) {
-    const [seq, ...skipped] = readCursor('open', cursor)
-    const rows = await readLaterPage(db, argumentsOf(request, { seq }, skipped))
+    const [seq, ...pins] = readCursor('open', cursor)
+    const rows = await readLaterPage(db, argumentsOf(request, { seq, pins }))
     return pageOf(
       rows,
       (row) => tradeSummaryOf(row, now),
-      (last) => cursorOf('open', [last.seq, ...skipped])
+      (last) => cursorOf('open', [last.seq, ...pins])
     )
   }
 
-  const rows = await readFirstPage(db, argumentsOf(request, (await rotation.nextTurn(wants, now)) ?? AFTER_ALL_BOOSTS))
+  const rows = await rotation(request, (pins) => readFirstPage(db, argumentsOf(request, { pins })))
   const pinned = rows.filter(({ found }) => found > 0)
   const hasMoreBoosted = pinned.some(({ found }) => found > MAX_PINNED)
-  if (hasMoreBoosted) rotation.notice(pinned)
   const page = pageOf(
     rows,
     (row) => tradeSummaryOf(row, now),
@@ -68,6 +69,11 @@ export const openPage = async (request: PageRequest, rotation: Rotation): Promis
   return { ...page, pinnedCount: pinned.length, hasMoreBoosted }
 }
 
+export const hasNewTrades = async (request: PageRequest, since: number): Promise<boolean> => {
+  const rows = await readFirstPage(request.db, argumentsOf(request))
+  return latestArrivalOf(rows.map((row) => tradeSummaryOf(row, request.now))) > since
+}
+
 export const boostedPage = async (request: PageRequest): Promise<FeedPage> => {
   const [until, seq = 0] = request.cursor === undefined ? [] : readCursor('boosted', request.cursor)
   const place = until === undefined ? BEFORE_ALL_BOOSTS : { until: new Date(until).toISOString(), seq }
@@ -78,7 +84,10 @@ export const boostedPage = async (request: PageRequest): Promise<FeedPage> => {
   )
 }
 
-export const ownPage = async ({ db, now, wants, cursor }: PageRequest, ownerId: string): Promise<FeedPage> => {
+const holds = (side: Column, itemId?: string): SQL | undefined =>
+  itemId ? sql`${side} @> ${JSON.stringify([{ itemId }])}::text::jsonb` : undefined
+
+export const ownPage = async ({ db, now, filter, cursor }: PageRequest, ownerId: string): Promise<FeedPage> => {
   const waitingOffers = db.$count(offers, and(eq(offers.tradeId, trades.id), eq(offers.status, 'pending')))
   const rows = await db
     .select({ ...tradeSummaryColumns, waitingOffers })
@@ -88,7 +97,8 @@ export const ownPage = async ({ db, now, wants, cursor }: PageRequest, ownerId: 
       and(
         eq(trades.ownerId, ownerId),
         cursor === undefined ? undefined : lt(trades.seq, readCursor('mine', cursor)[0]),
-        wants ? sql`${trades.get} @> jsonb_build_array(jsonb_build_object('itemId', ${wants}::text))` : undefined
+        holds(trades.give, filter.has),
+        holds(trades.get, filter.wants)
       )
     )
     .orderBy(desc(trades.seq))

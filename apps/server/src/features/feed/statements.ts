@@ -1,26 +1,25 @@
-import { MAX_PINNED } from '@pet-trade/core'
+import { MAX_PINNED, type Side } from '@pet-trade/core'
 import { eq, sql, type SQL } from 'drizzle-orm'
 import { tradeSummaryColumns, type TradeSummaryRow } from '#features/trades'
 import type { Db } from '#server/db/database'
 import { prepared } from '#server/db/prepared'
 import { users } from '#server/db/schema/accounts'
-import { SLOTS, trades, wantedIn } from '#server/db/schema/trades'
-
-export const PAGE_SIZE = 20
+import { trades } from '#server/db/schema/trades'
+import { PAGE_SIZE } from '#server/plumbing/paging'
 
 /** A page is read with one row more, which tells whether another follows. */
 const ROWS = sql.raw(String(PAGE_SIZE + 1))
 const PINS = sql.raw(String(MAX_PINNED))
 
-export interface FeedArguments {
+/** `give` and `get` each name an item that the trade must have on that side. */
+export interface FeedArguments extends Record<Side, string | null> {
   now: string
   viewerId: string | null
-  wants: string | null
-  /** A place in the list: where a later page starts, or where the first page takes its turn of boosts. */
+  /** The place in the list where a later page starts. */
   until: string | null
   seq: number | null
-  /** The trades that the first page pinned. */
-  skipped: number[]
+  /** The trades that a first page is to pin if it can, or that it did pin. */
+  pins: number[]
 }
 
 export interface FeedRow extends TradeSummaryRow {
@@ -32,75 +31,77 @@ const argument = (name: keyof FeedArguments, type: string): SQL => sql`${sql.pla
 
 /** Behind this the planner cannot see the arguments, so it keeps one plan and never trades the ordered indexes for a sort. */
 const ASKED = sql`asked as materialized (
-  select ${argument('now', 'timestamptz')} as now, ${argument('wants', 'text')} as wants,
-    ${argument('until', 'timestamptz')} as until, ${argument('seq', 'bigint')} as seq, ${argument('skipped', 'bigint[]')} as skipped,
+  select ${argument('now', 'timestamptz')} as now, ${argument('give', 'text')} as give, ${argument('get', 'text')} as get,
+    ${argument('until', 'timestamptz')} as until, ${argument('seq', 'bigint')} as seq, ${argument('pins', 'bigint[]')} as pins,
     array(
       select blocked_id from account_blocks where blocker_id = ${argument('viewerId', 'uuid')}
       union all select blocker_id from account_blocks where blocked_id = ${argument('viewerId', 'uuid')}
     ) as blocked
 )`
 
-interface Order {
-  key: SQL
-  by: SQL
+const NEWEST = sql`listed.seq desc`
+const NEWEST_BOOST = sql`listed.boosted_until desc, listed.seq desc`
+const IS_BOOSTED = sql`listed.boosted_until > asked.now`
+
+const VISIBLE = sql`select ctid as address, seq, boosted_until from trades
+  where status = 'open' and closes_at > asked.now and owner_id <> all(asked.blocked)`
+
+const visibleTrade = (seq: SQL): SQL => sql`lateral (${VISIBLE} and seq = ${seq} limit 1)`
+
+const isOn = (table: string, side: Side): SQL => sql.raw(`${table}.item_id = asked.${side} and ${table}.side = '${side}'`)
+
+/** The open trades that the viewer may see and that hold the items asked for on these sides. */
+const sourceOf = ([side, other]: Side[]): SQL => {
+  if (!side) return sql`select listed.* from (${VISIBLE}) listed where true`
+  const both = other && sql`join trade_items other on other.seq = listed.seq and ${isOn('other', other)}`
+  return sql`select trade.* from trade_items listed ${both}, ${visibleTrade(sql`listed.seq`)} trade where ${isOn('listed', side)}`
 }
 
-const NEWEST: Order = { key: sql`seq`, by: sql`seq desc` }
-const NEWEST_BOOST: Order = { key: sql`boosted_until, seq`, by: sql`boosted_until desc, seq desc` }
-const IS_BOOSTED = sql`boosted_until > asked.now`
+const firstOpen = (sides: Side[], condition: SQL, order: SQL, limit: SQL): SQL =>
+  sql`select listed.* from asked, lateral (${sourceOf(sides)} and ${condition} order by ${order} limit ${limit}) listed`
 
-/** The first open trades in an index's order that the viewer may see. A filter merges the indexes of the nine slots. */
-const firstOpen = (isFiltered: boolean, condition: SQL, order: Order, limit: SQL): SQL => {
-  const scan = (wanted: SQL): SQL => sql`(
-    select ctid as address, seq, boosted_until from trades
-    where status = 'open' and closes_at > asked.now and owner_id <> all(asked.blocked) and ${wanted} and ${condition}
-    order by ${order.by} limit ${limit})`
-  const scans = SLOTS.map((slot) => scan(sql`${wantedIn(slot)} = asked.wants`))
-  const merged = sql`(
-    select distinct on (${order.key}) *
-    from (${sql.join(scans, sql` union all `)}) slots order by ${order.by} limit ${limit})`
-  return sql`select listed.* from asked, lateral ${isFiltered ? merged : scan(sql`true`)} listed`
-}
-
-/** The newest boost, then those from the turn's place onwards, wrapping round to the newest; then the rest by age. */
-const firstPage = (isFiltered: boolean): SQL => sql`
-  with ${ASKED}, pins as (
-    select address, running.seq, boosted_until, count(*) over ()::int as found from asked, (
-      ${firstOpen(isFiltered, IS_BOOSTED, NEWEST_BOOST, sql`${PINS} + 1`)} union
-      ${firstOpen(isFiltered, sql`${IS_BOOSTED} and (boosted_until, seq) <= (asked.until, asked.seq)`, NEWEST_BOOST, PINS)}
-    ) running
-    order by row_number() over (order by boosted_until desc, running.seq desc) > 1,
-      (boosted_until, running.seq) > (asked.until, asked.seq), ${NEWEST_BOOST.by}
-    limit ${PINS}
+/** The newest boost, then those proposed, then the next newest if places are left; then the other trades by age. */
+const firstPage = (sides: Side[]): SQL => sql`
+  with ${ASKED}, running as (
+    select *, count(*) over ()::int as found, row_number() over (order by ${NEWEST_BOOST}) as age from (
+      ${firstOpen(sides, IS_BOOSTED, NEWEST_BOOST, sql`${PINS} + 1`)} union
+      select listed.* from asked, unnest(asked.pins) proposed, ${visibleTrade(sql`proposed`)} listed where ${IS_BOOSTED}
+    ) listed
+  ), pinned as (
+    select address, running.seq, row_number() over (order by age > 1, array_position(asked.pins, running.seq), age) as place, found
+    from asked, running order by place limit ${PINS}
   )
-  select address, seq, boosted_until as rank, found from pins union all
-  select address, seq, null, 0 from (${firstOpen(isFiltered, sql`true`, NEWEST, ROWS)}) rest where seq not in (select seq from pins)
-  order by rank desc nulls last, seq desc limit ${ROWS}`
+  select * from pinned union all
+  select address, seq, null, 0 from (${firstOpen(sides, sql`true`, NEWEST, ROWS)}) rest where seq not in (select seq from pinned)
+  order by place, seq desc limit ${ROWS}`
 
-const laterPage = (isFiltered: boolean): SQL => sql`
-  with ${ASKED} select address, seq, null as rank, 0 as found
-  from (${firstOpen(isFiltered, sql`seq < asked.seq and seq <> all(asked.skipped)`, NEWEST, ROWS)}) rest`
+const laterPage = (sides: Side[]): SQL => sql`
+  with ${ASKED} select address, seq, 0 as place, 0 as found
+  from (${firstOpen(sides, sql`listed.seq < asked.seq and listed.seq <> all(asked.pins)`, NEWEST, ROWS)}) listed`
 
-const boostedPage = (isFiltered: boolean): SQL => sql`
-  with ${ASKED} select address, seq, boosted_until as rank, 0 as found
-  from (${firstOpen(isFiltered, sql`${IS_BOOSTED} and (boosted_until, seq) < (asked.until, asked.seq)`, NEWEST_BOOST, ROWS)}) rest`
+const IS_OLDER_BOOST = sql`${IS_BOOSTED} and (listed.boosted_until, listed.seq) < (asked.until, asked.seq)`
+
+const boostedPage = (sides: Side[]): SQL => sql`
+  with ${ASKED} select address, seq, row_number() over (order by ${NEWEST_BOOST}) as place, 0 as found
+  from (${firstOpen(sides, IS_OLDER_BOOST, NEWEST_BOOST, ROWS)}) listed`
 
 type ReadRows = (db: Db, asked: FeedArguments) => Promise<FeedRow[]>
 
-const readerOf = (name: string, pageOf: (isFiltered: boolean) => SQL): ReadRows => {
-  const statementOf = (isFiltered: boolean) =>
+/** One statement for each set of filters. */
+const readerOf = (name: string, pageOf: (sides: Side[]) => SQL): ReadRows => {
+  const statementOf = (...sides: Side[]) =>
     prepared((db) =>
       db
         .select({ ...tradeSummaryColumns, found: sql<number>`page.found` })
-        .from(sql`(${pageOf(isFiltered)}) page`)
+        .from(sql`(${pageOf(sides)}) page`)
         // Within one statement a row's address is as sure as its id, and needs no index.
         .innerJoin(trades, sql`${trades}.ctid = page.address`)
         .innerJoin(users, eq(users.id, trades.ownerId))
-        .orderBy(sql`page.rank desc nulls last, page.seq desc`)
-        .prepare(isFiltered ? `${name}_filtered` : name)
+        .orderBy(sql`page.place, page.seq desc`)
+        .prepare([name, ...sides].join('_'))
     )
-  const [whole, filtered] = [statementOf(false), statementOf(true)]
-  return (db, asked) => (asked.wants ? filtered : whole)(db).execute({ ...asked })
+  const [all, has, wants, both] = [statementOf(), statementOf('give'), statementOf('get'), statementOf('give', 'get')]
+  return (db, asked) => (asked.give ? (asked.get ? both : has) : asked.get ? wants : all)(db).execute({ ...asked })
 }
 
 export const readFirstPage = readerOf('feed_first', firstPage)

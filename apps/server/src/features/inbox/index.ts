@@ -1,2 +1,2 @@
-export { notify, type Notice } from './notify'
+export { notify, reviseNotice, takeBackNotice, type Notice } from './notify'
 export { inboxFeature } from './routes'

@@ -80,7 +80,7 @@ test('a suspended player can change only what reaches nobody else', async () => 
     const account = await server.addPlayer({ pro: true, email: email.replace('@', `+${randomUUID()}@`) })
     if ((await call(account, route.replace(/{\w+}/g, randomUUID()))).body.code !== 'suspended') allowed.push(route)
   }
-  const isPrivate = /^DELETE \/me$|^\w+ \/(auth|billing|blocks|pets|notifications|boosts\/views)\b/
+  const isPrivate = /^DELETE \/me$|^\w+ \/(auth|billing|blocks|pets|notifications|wishes|boosts\/views)\b/
   expect(allowed.filter((route) => !isPrivate.test(route))).toEqual([])
   expect(allowed).toEqual(expect.arrayContaining(['POST /auth/sign-out', 'DELETE /me', 'PUT /blocks/{id}', 'PUT /pets']))
 })

@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@pet-trade/core/api/common'
-import { healthSchema } from '@pet-trade/core/api/system'
+import { benefitsSchema, healthSchema } from '@pet-trade/core/api/system'
 import { and, eq, sql } from 'drizzle-orm'
 import type { Feature } from '#server/context'
 import { images } from '#server/db/schema/system'
@@ -11,11 +11,22 @@ const anonymous = { access: 'anonymous' } as const
 
 export const systemFeature: Feature = {
   jobs: [dropOldRateWindows],
-  routes: (api, { db, config }) => {
+  routes: (api, { db, config, catalogue }) => {
     api.get('/health', { config: anonymous, schema: { response: { 200: healthSchema } } }, async () => {
       await db.execute(sql`select 1`)
       return { ok: true, sampleData: config.SAMPLE_DATA } as const
     })
+
+    api.get(
+      '/benefits',
+      {
+        config: anonymous,
+        schema: { summary: 'The parts of Pro that depend on this server’s data', response: { 200: benefitsSchema } },
+      },
+      async () => ({
+        hasExternalValues: (await catalogue.current()).items.some((item) => Object.keys(item.externalValues).length > 0),
+      })
+    )
 
     api.get('/openapi.json', { config: anonymous }, () => api.swagger())
 

@@ -52,6 +52,6 @@ export const postTrade = async (
     if (!first || !isDeepStrictEqual(first.content, content)) throw keyReused()
     return { id: first.id }
   })
-  context.live.refresh([viewer.id], 'trades')
+  for (const topic of ['trades', 'feed'] as const) context.live.refresh([viewer.id], topic)
   return created
 }

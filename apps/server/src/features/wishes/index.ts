@@ -1,0 +1,2 @@
+export { wishesFeature } from './routes'
+export { isWisher, wishedItemIds } from './wishLists'
