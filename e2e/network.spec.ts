@@ -3,7 +3,7 @@ import { test } from './support/sampleWorld'
 import { stopsOf } from './support/stops'
 
 /** Screens that have nothing of their own on the device. */
-const NEEDS_SERVER = /^\/(trades|boost|my-trades|players|sign-in|blocked|scams[/?](mine|username)|moderation\/(?!import))/
+const NEEDS_SERVER = /^\/(trades|find|boost|my-trades|players|sign-in|blocked|scams[/?](mine|username)|moderation\/(?!import))/
 
 const shown = (locator) => locator.filter({ visible: true })
 const loading = (page) => shown(page.getByLabel('Loading', { exact: true }))

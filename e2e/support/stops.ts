@@ -30,6 +30,7 @@ export const stopsOf = ({ pro, free, tradeOf, petId }: World): Record<'guest' | 
       ['/trades/damaged'],
       ['/trades'],
       ['/boosted'],
+      ['/find?has=frost-dragon'],
       ['/wishes'],
       [theirs, 'Make Offer'],
       ['/chat'],

@@ -1,3 +1,4 @@
+import type { ItemFilter } from '@pet-trade/core/api/feed'
 import type { ParseKeys } from 'i18next'
 import type { Access } from '@/features/players'
 import type { ScreenLoader, TabName } from '@/lib/navigation'
@@ -62,7 +63,8 @@ export const SCREENS = {
   MakeOffer: route<{ tradeId: string }>('trades/:tradeId/offer', later('MakeOffer')),
   SavedTrades: route('saved', later('SavedTrades'), only('pro', 'trades.saved.title', 'trades.saved.proHint')),
 
-  BoostedTrades: route<{ wants?: string } | undefined>('boosted', () => require('@/features/feed/BoostedTradesScreen').default),
+  FindTrades: route<ItemFilter | undefined>('find', () => require('@/features/feed/FindTradesScreen').default),
+  BoostedTrades: route<ItemFilter | undefined>('boosted', () => require('@/features/feed/BoostedTradesScreen').default),
   MyTrades: route('my-trades', later('MyTrades'), only('player', 'feed.mine.trades', 'feed.signInHint')),
   MyBoosts: route('boosts', later('MyBoosts'), only('player', 'boosts.mine.title', 'boosts.mine.signInHint')),
 

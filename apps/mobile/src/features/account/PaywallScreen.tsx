@@ -8,6 +8,7 @@ import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
+import { useHasExternalValues } from '@/lib/api/system'
 import { whenSignedIn } from '@/lib/gates'
 import { goBack } from '@/lib/navigation'
 import { useMe } from '@/lib/session'
@@ -33,6 +34,7 @@ const BENEFITS = [
 export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation()
   const me = useMe()
+  const hasExternalValues = useHasExternalValues()
   const restoring = useMutation({
     mutationFn: billing.restore,
     onSuccess: ({ isPro }) => (isPro ? toast.success(t('account.pro.restored')) : toast.info(t('account.pro.nothingToRestore'))),
@@ -42,7 +44,7 @@ export default function PaywallScreen(): ReactElement {
     <Screen title={t('account.pro.title')}>
       <Intro icon="star" title={t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')} text={planText(me)} />
       <Card className="gap-3 rounded-2xl p-4">
-        {BENEFITS.map(([name, icon]) => (
+        {BENEFITS.filter(([name]) => name !== 'external' || hasExternalValues).map(([name, icon]) => (
           <View key={name} className="flex-row items-center gap-3">
             <Icon name={icon} color="brand" />
             <Text className="flex-1">{t(`account.pro.benefits.${name}`, DAILY_POSTS)}</Text>

@@ -114,3 +114,15 @@ describe('Settings', () => {
     expect(currentMe()).not.toBeNull()
   })
 })
+
+test.each([false, true])(
+  'the paywall offers a second verdict only where the server has its values: %s',
+  async (hasExternalValues) => {
+    await renderApp({
+      open: ['Paywall'],
+      api: { 'GET /benefits': { hasExternalValues }, 'GET /billing/stores': { stores: ['local'] } },
+    })
+    await screen.findAllByRole('radio')
+    expect(screen.queryAllByText(/AMVGG/)).toHaveLength(Number(hasExternalValues))
+  }
+)

@@ -8,7 +8,7 @@ import PostButton from './components/PostButton'
 export default function MyTradesScreen(): ReactElement {
   const { t } = useTranslation()
   return (
-    <Screen title={t('feed.mine.trades')} scrolls={false} footer={<PostButton />}>
+    <Screen title={t('feed.mine.trades')} scrolls={false} floating={<PostButton />}>
       <OwnTrades />
     </Screen>
   )

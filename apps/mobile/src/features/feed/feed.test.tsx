@@ -1,8 +1,11 @@
 import { DAY_MS } from '@pet-trade/core'
+import { DATA_CHANGED } from '@pet-trade/core/api/live'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { queryClient } from '@/lib/api/queryClient'
 import { useConnection } from '@/lib/connection'
 import { goToTab } from '@/lib/navigation'
-import { aPage, aTrade, inMs, press, pro, stranger } from '@/testing/boostSamples'
+import { aPage, aTrade, inMs, press, pro, sentTo, stranger } from '@/testing/boostSamples'
+import { socketServer } from '@/testing/fakeSocket'
 import { renderApp } from '@/testing/renderApp'
 
 const openFeed = (answer, me = undefined) => renderApp({ me, tab: 'Trades', api: { 'GET /trades': answer } })
@@ -24,25 +27,40 @@ test('"Show all boosted" follows the pins when there are more, and lists them', 
   expect(await screen.findByText('Note c')).toBeOnTheScreen()
 })
 
-test('filters by a wanted item, and says so when nobody wants it', async () => {
-  await openFeed(({ params }) => aPage(params.wants === 'crow' ? [] : [aTrade('t1', stranger)]))
-  await press('Filter by wanted item')
+test.each([
+  ['has', 'Has Crow'],
+  ['wants', 'Wants Crow'],
+])('filters by what a trade %s, and says so when none does', async (side, chip) => {
+  await openFeed(({ params }) => aPage(params[side] === 'crow' ? [] : [aTrade('t1', stranger)]))
+  await press(`Who ${side}…`)
   fireEvent.changeText(await screen.findByLabelText('Search items'), 'crow')
   await press(/^Crow/)
-  expect(await screen.findByText('Nobody wants Crow right now')).toBeOnTheScreen()
+  expect(await screen.findByText('No trades like that right now')).toBeOnTheScreen()
 
-  await press('Clear the filter')
+  await press(chip)
   expect(await screen.findByTestId('trade-card')).toBeOnTheScreen()
 })
 
-test('fetches again on coming back to the tab', async () => {
-  const trades = []
-  await openFeed(() => aPage([...trades]))
-  await screen.findByText('No open trades yet')
+test('holds still until the reader asks for new trades, or posts one', async () => {
+  let note = 'First'
+  const api = {
+    'GET /trades': () => aPage([aTrade(note, stranger, { note })]),
+    'GET /feed/news': () => ({ hasNew: note !== 'First' }),
+  }
+  const requests = await renderApp({ me: pro, tab: 'Trades', api })
+  await screen.findByText('First')
   await act(async () => goToTab('Values'))
-  trades.push(aTrade('t1', stranger))
+  note = 'Second'
+  await act(() => queryClient.invalidateQueries())
   await act(async () => goToTab('Trades'))
-  expect(await screen.findByTestId('trade-card')).toBeOnTheScreen()
+  await screen.findByText('New trades')
+  expect(sentTo(requests, 'GET /trades')).toHaveLength(1)
+
+  await press('New trades')
+  await screen.findByText('Second')
+  note = 'Own'
+  await act(async () => socketServer.push(DATA_CHANGED, 'feed'))
+  expect(await screen.findByText('Own')).toBeOnTheScreen()
 })
 
 test('Mine asks a guest to sign in, and shows a player their waiting offers', async () => {

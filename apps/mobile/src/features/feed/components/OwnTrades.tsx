@@ -8,7 +8,7 @@ import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import QueryList from '@/components/QueryList'
 import { boostEndTimeOf, BoostSheet, Countdown, useIsBoosted } from '@/features/boosts'
-import { feedQuery } from '@/features/feed/api'
+import { ownTradesQuery } from '@/features/feed/api'
 import { TradeCard } from '@/features/trades'
 import { goTo } from '@/lib/navigation'
 
@@ -16,7 +16,7 @@ function OwnTrade({ trade, onBoost }: { trade: FeedTrade; onBoost: () => void })
   const { t } = useTranslation()
   const isBoosted = useIsBoosted(trade)
   return (
-    <View className="bg-tint rounded-xl">
+    <View className="bg-sunken rounded-xl">
       <TradeCard trade={trade} />
       {trade.status === 'open' && (
         <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-3">
@@ -43,7 +43,7 @@ function OwnTrade({ trade, onBoost }: { trade: FeedTrade; onBoost: () => void })
 
 export default function OwnTrades(): ReactElement {
   const { t } = useTranslation()
-  const query = useInfiniteQuery(feedQuery({ mine: true }))
+  const query = useInfiniteQuery(ownTradesQuery)
   const [boosting, setBoosting] = useState<FeedTrade>()
   return (
     <>
