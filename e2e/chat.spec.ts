@@ -89,7 +89,7 @@ test('a player says she is ten, and haggles with phrases', async ({ server, devi
   await page.getByRole('dialog').getByLabel('Search items').fill('crow')
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: /^Crow\b/ })
+    .getByRole('button', { name: /\bCrow\b/ })
     .first()
     .click()
   await expect(page.getByText('You can send more once this player replies.')).toBeVisible()
