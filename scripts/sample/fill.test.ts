@@ -7,7 +7,7 @@ import { users } from '../../apps/server/src/db/schema/accounts'
 import { trades } from '../../apps/server/src/db/schema/trades'
 import { startTestServer } from '../../apps/server/src/testing/testServer'
 import { fillWithSamples, sampleSettings } from './fill'
-import { PRO_EMAIL } from './stage'
+import { CHILD_EMAIL, MODERATOR_EMAIL, PRO_EMAIL } from './stage'
 
 test('the demo holds sample traders, trades in every state, boosts and history', { timeout: 240_000 }, async () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'pet-trade-test-'))
@@ -17,6 +17,9 @@ test('the demo holds sample traders, trades in every state, boosts and history',
   onTestFinished(stop)
 
   expect((await db.select().from(users)).filter(({ displayName }) => !displayName.startsWith('Sample '))).toEqual([])
+  const players = await db.select().from(users)
+  expect(players.filter(({ childUntil }) => childUntil > new Date(0))).toMatchObject([{ email: CHILD_EMAIL }])
+  expect(players.filter(({ hasModeratorMark }) => hasModeratorMark)).toMatchObject([{ email: MODERATOR_EMAIL }])
   expect(new Set((await db.select().from(trades)).map(({ status }) => status))).toEqual(new Set(TRADE_STATUSES))
   expect((await call('GET /trades')).body.trades[0].boostedUntil).toEqual(expect.any(String))
   expect((await call('GET /items/frost-dragon/history?range=1y')).body.series.FR.length).toBeGreaterThan(5)
