@@ -12,6 +12,9 @@ export default defineConfig({
           include: ['packages/core/src/**/*.test.ts', 'apps/server/src/**/*.test.ts', 'scripts/**/*.test.ts'],
           exclude: [SLOW],
           setupFiles,
+          // A worker loads the server and compiles the database's WebAssembly once, for all of its files.
+          isolate: false,
+          unstubEnvs: true,
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },
