@@ -95,10 +95,10 @@ test('one caution stands under the verdict', async () => {
 
 test('gives shares, last week’s verdict and a hint about a falling item', async () => {
   await openCalculator({ give: [fr('owl', 3)], get: [fr('frost-dragon'), fr('owl')] })
+  expect(screen.getByText('Careful: FR Frost Dragon is down 20% in 7 days.')).toBeOnTheScreen()
   await tap('A closer look')
   expect(screen.getByText('67% of this side')).toBeOnTheScreen()
   expect(screen.getByTestId('week-ago')).toHaveTextContent(/7 days ago.*Fair/)
-  expect(screen.getByText('Careful: FR Frost Dragon is down 20% in 7 days.')).toBeOnTheScreen()
 })
 
 test('Sharks and Frosts change the figures and not the verdict', async () => {
