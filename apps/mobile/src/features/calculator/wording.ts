@@ -19,7 +19,7 @@ export const calculator = {
     fair: 'You get within {{percent}}% of what you give.',
     even: 'Both sides are worth exactly the same.',
     empty: 'Tap + to add items, or type the trade.',
-    emptyGive: 'Add what you give, or tap Build my offer.',
+    emptyGive: 'Now add what you give.',
     emptyGet: 'Now add what you get.',
     unlisted: 'No value is listed for {{names}}.',
     unavailable: 'Not available for all items. AMVGG has no value for {{names}}.',

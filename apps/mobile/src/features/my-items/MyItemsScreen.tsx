@@ -1,4 +1,5 @@
 import { lineOf, stackKeyOf, type Form, type Item } from '@pet-trade/core'
+import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
@@ -6,6 +7,7 @@ import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
 import FloatingButton from '@/components/FloatingButton'
 import List from '@/components/List'
+import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import SearchField from '@/components/SearchField'
 import Text from '@/components/Text'
@@ -17,11 +19,13 @@ import OwnedRow from './components/OwnedRow'
 import PasteSheet from './components/PasteSheet'
 import Worth from './components/Worth'
 import { changeMyItems } from './store'
+import { syncQuery } from './sync'
 
 export default function MyItemsScreen(): ReactElement {
   const { t } = useTranslation()
   const { owned, findOwned } = useOwnedItems()
   const [isGuest, isOffline] = [useMe() === null, useIsOffline()]
+  const syncing = useQuery({ ...syncQuery, enabled: !isGuest })
   const [query, setQuery] = useState('')
   const [open, setOpen] = useState<OwnedItem | 'picker' | 'paste'>()
   const close = (): void => setOpen(undefined)
@@ -48,7 +52,7 @@ export default function MyItemsScreen(): ReactElement {
         />
       }
       search={hasAny && <SearchField label={t('myItems.search')} value={query} onChangeText={setQuery} />}
-      floating={hasAny && <FloatingButton {...adding} />}
+      floating={(hasAny || syncing.isLoadingError) && <FloatingButton {...adding} />}
     >
       <List
         data={findOwned(query)}
@@ -65,7 +69,9 @@ export default function MyItemsScreen(): ReactElement {
         ListEmptyComponent={
           hasAny ? (
             <EmptyState icon="search-outline" title={t('item.noMatch')} hint={t('item.noMatchHint')} />
-          ) : (
+          ) : !isGuest && syncing.data === undefined ? (
+<QueryState query={syncing} />
+) : (
             <EmptyState icon="bag-handle-outline" title={t('myItems.empty')} hint={t('myItems.emptyHint')}>
               <Button {...adding} />
             </EmptyState>

@@ -25,7 +25,7 @@ export interface Target {
 const SIZES = [...Array.from({ length: 18 }, (_, at) => at + 1), MAX_LINES * MAX_QUANTITY]
 
 /** For each size. That is every mix of a dozen items; a large collection has so many good mixes that a few tries find one. */
-const triesFor = (piles: number): number => Math.max(500, 50_000 / piles)
+const triesFor = (piles: number): number => Math.max(300, 50_000 / piles)
 
 const slotsFor = (qty: number, { topUp }: Pile): number => Math.ceil(Math.max(qty - topUp, 0) / MAX_QUANTITY)
 

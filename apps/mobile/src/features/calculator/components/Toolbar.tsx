@@ -11,11 +11,15 @@ import TypedTradeSheet from './typed/TypedTradeSheet'
 
 const TOOL = { variant: 'secondary', size: 'sm', className: 'grow gap-1.5 px-2' } as const
 
-export default function Toolbar(): ReactElement {
+export default function Toolbar({ onTyped }: { onTyped: () => void }): ReactElement {
   const { t } = useTranslation()
   const [isTyping, setIsTyping] = useState(false)
   const isEmpty = useDraft(({ sides }) => isEmptyTrade(sides))
   const canUndo = useDraft(({ past }) => past.length > 0)
+  const stopTyping = (): void => {
+    setIsTyping(false)
+    onTyped()
+  }
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-1.5">
       <Button {...TOOL} icon="flash-outline" label={t('calculator.typed.open')} onPress={() => setIsTyping(true)} />
@@ -29,7 +33,7 @@ export default function Toolbar(): ReactElement {
           onPress={() => replaceDraft(NO_SIDES)}
         />
       </View>
-      {isTyping && <TypedTradeSheet onClose={() => setIsTyping(false)} />}
+      {isTyping && <TypedTradeSheet onClose={stopTyping} />}
     </View>
   )
 }

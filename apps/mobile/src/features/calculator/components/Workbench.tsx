@@ -29,9 +29,10 @@ export default function Workbench(): ReactElement {
   const closeSlot = (): void => setSlot(null)
   useVerdictFeedback(trade)
 
+  const showVerdict = (): void => page.current?.scrollTo({ y: 0, animated: false })
   const changeAndShow = (changed: TradeSides): void => {
     editDraft(changed)
-    page.current?.scrollTo({ y: 0, animated: false })
+    showVerdict()
   }
 
   return (
@@ -42,7 +43,7 @@ export default function Workbench(): ReactElement {
         <VerdictCard trade={trade} />
         <CautionLine trade={trade} hasAge={hasAge || holdsAgedPet(sides.give, holdings)} />
         <Board trade={trade} onPressSlot={setSlot} />
-        <Toolbar />
+        <Toolbar onTyped={showVerdict} />
         <ReadingControls reading={trade.reading} />
         {/* A sheet covers the details, and each tap in it would work them out again. */}
         {!slot && <Details trade={trade} onChange={changeAndShow} />}

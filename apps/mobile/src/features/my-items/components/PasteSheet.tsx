@@ -11,19 +11,21 @@ import {
 } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { create } from 'zustand'
 import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
 import { PlainReading, TypedEntries, TypedForm, TypedQuestion } from '@/features/calculator'
 import { useCatalogue } from '@/features/items'
 import { changeMyItems } from '@/features/my-items/store'
-import { createSavedStore } from '@/lib/storage/savedStore'
+import { useDepartures } from '@/lib/session'
 import { toast } from '@/lib/toasts'
 import Worth from './Worth'
 
 const PREVIEWED = 50
 
 /** Outside the sheet, so that closing it loses no words. */
-const usePasted = createSavedStore('my-items-text', { text: '' })
+const usePasted = create(() => ({ text: '' }))
+useDepartures.subscribe(() => usePasted.setState({ text: '' }))
 
 function PasteForm({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation()
