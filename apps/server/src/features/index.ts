@@ -8,6 +8,7 @@ import { chatFeature } from '#features/chat'
 import { feedFeature } from '#features/feed'
 import { inboxFeature } from '#features/inbox'
 import { moderationFeature } from '#features/moderation'
+import { ownedFeature } from '#features/owned'
 import { scamsFeature } from '#features/scams'
 import { systemFeature } from '#features/system'
 import { trackerFeature } from '#features/tracker'
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   feedFeature,
   boostsFeature,
   trackerFeature,
+  ownedFeature,
   chatFeature,
   scamsFeature,
   moderationFeature,

@@ -27,6 +27,7 @@ const aConversation = async (my) => ({ id: (await my.messageReceived()).conversa
 const anOfferReceived = async (my) => ({ id: (await my.offerReceived()).offerId })
 const thePeer = (my) => ({ id: my.peer.id })
 const theOwl = () => ({ id: 'owl' })
+const anItemEdit = () => ({ body: { edits: [{ id: randomUUID(), changes: [{ itemId: 'secret-pet', form: 'FR', by: 1 }] }] } })
 const anImport = async (my, moderator) => {
   const last = async () => (await my.call(moderator, 'GET /moderation/sheets/last')).lastImport
   if (!(await last())) await my.call(moderator, 'POST /moderation/sheets', fileForm('sheet', 'name,NP\nTest Kite,2'))
@@ -140,6 +141,16 @@ export const ACCESS_TABLE = [
     ANYONE,
     async (my) => ({ body: { deviceId: randomUUID(), views: [{ tradeId: await my.trade(), isOpened: true }] } }),
   ],
+
+  [
+    'GET /my-items',
+    SIGNED_IN,
+    async (my) => {
+      await my.call(my.player, 'POST /my-items/edits', anItemEdit().body)
+      return { secret: 'secret-pet' }
+    },
+  ],
+  ['POST /my-items/edits', SIGNED_IN, anItemEdit],
 
   ['GET /pets', SIGNED_IN, async (my) => ({ secret: (await my.pet()).id })],
   ['PUT /pets', PRO_OWNER(404), async (my) => ({ body: aPet({ id: (await my.pet()).id }) })],

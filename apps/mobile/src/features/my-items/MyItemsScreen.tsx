@@ -70,8 +70,8 @@ export default function MyItemsScreen(): ReactElement {
           hasAny ? (
             <EmptyState icon="search-outline" title={t('item.noMatch')} hint={t('item.noMatchHint')} />
           ) : !isGuest && syncing.data === undefined ? (
-<QueryState query={syncing} />
-) : (
+            <QueryState query={syncing} />
+          ) : (
             <EmptyState icon="bag-handle-outline" title={t('myItems.empty')} hint={t('myItems.emptyHint')}>
               <Button {...adding} />
             </EmptyState>

@@ -32,7 +32,7 @@ const PRIVACY: Sections = {
     'With an account: your e-mail address, your names and earlier game usernames, and your picture, bio and banner colour.',
     `We ask for your month and year of birth once. If you are under ${CHILD_UNDER_AGE}, we keep the month in which you turn ${CHILD_UNDER_AGE}, until it has passed. Otherwise we keep only that you are old enough.`,
     'A text that our safety check refuses is kept for a day. After three in a day, they go to the moderators as a case.',
-    'What you do here: trades, offers, ratings, boosts, saved trades, messages, blocks, reports and tracked pets.',
+    'What you do here: trades, offers, ratings, boosts, saved trades, messages, blocks, reports, My items and tracked pets.',
     'Your wish list, with the last hour in which you used the app. A trade’s owner sees only how many players wish for its items.',
     'To count how many people a trade reached, we keep a scrambled mark of your account or device for about a day. Its owner sees only the total.',
     'If you buy Pro: the store’s reference for the purchase and when it ends. We never see card details.',

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import Chip from '@/components/Chip'
 import ChipGroup from '@/components/ChipGroup'
 import { useReadingChoice, type Reading } from '@/features/calculator/reading'
+import { useHasExternalValues } from '@/lib/api/system'
 import { whenPro } from '@/lib/gates'
 import { useIsPro } from '@/lib/session'
 
@@ -13,6 +14,7 @@ export default function ReadingControls({ reading: { catalogue, valueSet, unit }
   const { t } = useTranslation()
   const isPro = useIsPro()
   const isExternal = valueSet === 'externalValues'
+  const isOffered = useHasExternalValues() || isExternal
   return (
     <View className="-my-1 flex-row flex-wrap justify-between gap-x-1.5">
       <ChipGroup
@@ -23,13 +25,15 @@ export default function ReadingControls({ reading: { catalogue, valueSet, unit }
         onChange={(chosen) => useReadingChoice.setState({ unit: chosen })}
         className="shrink"
       />
-      <Chip
-        role="checkbox"
-        icon={!isPro ? 'lock-closed-outline' : isExternal ? 'checkmark-circle' : 'ellipse-outline'}
-        label={t('calculator.external.name')}
-        isOn={isExternal}
-        onPress={() => whenPro(() => useReadingChoice.setState({ isExternal: !isExternal }))}
-      />
+      {isOffered && (
+        <Chip
+          role="checkbox"
+          icon={!isPro ? 'lock-closed-outline' : isExternal ? 'checkmark-circle' : 'ellipse-outline'}
+          label={t('calculator.external.name')}
+          isOn={isExternal}
+          onPress={() => whenPro(() => useReadingChoice.setState({ isExternal: !isExternal }))}
+        />
+      )}
     </View>
   )
 }

@@ -1,0 +1,1 @@
+export { ownedFeature } from './routes'
