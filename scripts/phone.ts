@@ -11,7 +11,9 @@ if (!host) throw new Error('This computer is on no network. Join the same Wi-Fi 
 const server = await startServer(readConfig({ LOCAL_MODE: 'true', ...process.env, HOST: host }))
 console.log(`The server is at ${server.url}, in local mode. Sign-in codes appear in this log.`)
 
-const metro = spawnExpo(['start', ...process.argv.slice(2)], {
+const options = process.argv.slice(2)
+// Left to itself, Expo sees expo-dev-client and prints a code that only a development build opens.
+const metro = spawnExpo(['start', ...options, ...(options.includes('--dev-client') ? [] : ['--go'])], {
   EXPO_PUBLIC_SERVER_URL: server.url,
   REACT_NATIVE_PACKAGER_HOSTNAME: host,
 })

@@ -1,5 +1,14 @@
 const [BROWN, WHITE, DARK] = ['#825500', '#ffffff', '#221c16']
 const APP_ID = process.env.APP_ID ?? 'app.pettrade'
+const server = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL)
+
+/** Google sign-in comes back to the Android app by this App Link. */
+const signInLink = ({ hostname }) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host: hostname, path: '/android-sign-in' }],
+})
 
 module.exports = {
   name: 'Pet Trade',
@@ -17,8 +26,7 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BROWN,
     },
-    // Google sign-in comes back to the app by its id.
-    intentFilters: [{ action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: APP_ID }] }],
+    intentFilters: server?.protocol === 'https:' ? [signInLink(server)] : [],
     permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
@@ -27,6 +35,8 @@ module.exports = {
   plugins: [
     './build/withIosSourceMap',
     'expo-background-task',
+    // An app built with the iOS 27 SDK dies at launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-secure-store',
     'expo-web-browser',

@@ -6,6 +6,7 @@ import { Platform } from 'react-native'
 import { openSignIn } from '@/lib/gates'
 import { goToTab } from '@/lib/navigation'
 import { readToken } from '@/lib/platform/tokenStorage'
+import { urlOf } from '@/lib/serverUrl'
 import { currentMe } from '@/lib/session'
 import { fakeApi, refusal } from '@/testing/fakeApi'
 import { press } from '@/testing/press'
@@ -121,7 +122,7 @@ test('a server with no way to sign in on this platform says so', async () => {
   expect(await screen.findByText('Sign-in is not set up here yet')).toBeOnTheScreen()
 })
 
-test('Google sign-in uses this platform’s client with PKCE, and backing out is no error', async () => {
+test('Google sign-in uses this platform’s client and way back, and backing out is no error', async () => {
   const requests = await renderApp({
     open: ['SignIn'],
     api: {
@@ -139,17 +140,27 @@ test('Google sign-in uses this platform’s client with PKCE, and backing out is
   let asked
   openAuthSessionAsync.mockImplementationOnce(async (url, back) => {
     asked = Object.fromEntries(new URL(url).searchParams)
-    return { type: 'success', url: `${back}?code=granted&state=${asked.state}` }
+    return {
+      type: 'success',
+      url: `${back}${asked.response_type === 'code' ? '?code=granted' : '#id_token=signed'}&state=${asked.state}`,
+    }
   })
   exchangeCodeAsync.mockResolvedValue({ idToken: 'signed' })
   await press('Continue with Google')
   expect(await screen.findByText('Signed in as Player One')).toBeOnTheScreen()
 
+  expect(requests.find(({ route }) => route === 'POST /auth/google').body).toEqual({ idToken: 'signed' })
+  if (Platform.OS === 'android')
+    return expect(asked).toMatchObject({
+      client_id: 'android-app',
+      redirect_uri: urlOf('/android-sign-in'),
+      nonce: expect.any(String),
+    })
   const [{ code, extraParams }] = exchangeCodeAsync.mock.calls[0]
-  expect(asked).toMatchObject({
-    client_id: `${Platform.OS}-app`,
+  expect({ ...asked, code }).toMatchObject({
+    code: 'granted',
+    client_id: 'ios-app',
     redirect_uri: 'app.pettrade:/oauthredirect',
     code_challenge: require('node:crypto').hash('sha256', extraParams.code_verifier, 'base64url'),
   })
-  expect([code, requests.find(({ route }) => route === 'POST /auth/google').body]).toEqual(['granted', { idToken: 'signed' }])
 })

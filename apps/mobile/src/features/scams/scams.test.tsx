@@ -1,13 +1,13 @@
 import '@/testing/phoneFormData'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { ImageManipulator } from 'expo-image-manipulator'
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker'
+import { launchImageLibraryAsync } from 'expo-image-picker'
 import { Linking } from 'react-native'
 import { useConnection } from '@/lib/connection'
 import { refusal } from '@/testing/fakeApi'
 import { aPlayer, renderApp } from '@/testing/renderApp'
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn(), requestMediaLibraryPermissionsAsync: jest.fn() }))
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -43,7 +43,6 @@ const openForm = async (answer = { id: 'r1', status: 'pending' }) => {
 /** Makes the picker return photos of these sizes, and returns the list of sizes that they get shrunk to. */
 const offerPhotos = (...sizes) => {
   const resizes = []
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true })
   launchImageLibraryAsync.mockResolvedValue({
     assets: sizes.map(([width, height], n) => ({ uri: `file:///${n}`, width, height })),
   })
@@ -56,7 +55,7 @@ const offerPhotos = (...sizes) => {
 }
 
 test('with photo access denied, the form says how to allow it and still submits', async () => {
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false })
+  launchImageLibraryAsync.mockRejectedValue(new Error('User rejected permissions'))
   const requests = await openForm()
   await press('Add screenshots')
   expect(await screen.findByText(/Photo access is off.*allow Photos/)).toBeOnTheScreen()

@@ -1,12 +1,20 @@
-import { applicationId } from 'expo-application'
-import { exchangeCodeAsync } from 'expo-auth-session'
-import { askGoogle, GOOGLE_ENDPOINTS } from './googleRequest'
+import { ResponseType } from 'expo-auth-session'
+import { randomUUID } from 'expo-crypto'
+import { Platform } from 'react-native'
+import { urlOf } from '@/lib/serverUrl'
+import { askGoogle } from './googleRequest'
 
-/** An installed app gets a code, and trades it for the token with PKCE. Null when the player backs out. */
+/**
+ * A web client has no secret here to trade a code with, so it asks for the token itself. Android uses one too, with an App Link
+ * (see app.config.js), because Google does not return to an Android app's own scheme. Null when the player backs out.
+ */
 export const getGoogleIdToken = async (clientId: string): Promise<string | null> => {
-  const app = { clientId, redirectUri: `${applicationId}:/oauthredirect` }
-  const answer = await askGoogle(app)
-  if (!answer) return null
-  const exchange = { ...app, code: answer.params.code!, extraParams: { code_verifier: answer.codeVerifier! } }
-  return (await exchangeCodeAsync(exchange, GOOGLE_ENDPOINTS)).idToken!
+  const answer = await askGoogle({
+    clientId,
+    redirectUri: Platform.OS === 'web' ? `${window.location.origin}/sign-in` : urlOf('/android-sign-in'),
+    responseType: ResponseType.IdToken,
+    usePKCE: false,
+    extraParams: { nonce: randomUUID() },
+  })
+  return answer && answer.params.id_token!
 }

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker'
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker'
 
 /** JPEG turns see-through parts black, so a small picture stays a PNG. A large one would be slow to send. */
 const MAX_PNG_SIDE = 800
@@ -18,14 +18,15 @@ const shrink = async ({ uri, width, height, mimeType }: ImagePickerAsset, maxSid
 
 /** Lets the player choose pictures and shrinks them. Returns their URIs, none on cancel. Throws on a file that is no picture. */
 export const pickImages = async ({ limit, maxSide }: { limit: number; maxSide: number }): Promise<string[] | 'denied'> => {
-  if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied'
-  const { assets } = await launchImageLibraryAsync({
+  // The system's picker hands over only what is chosen, so the app asks for no permission. A phone may still refuse it.
+  const picked = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
-  })
+  }).catch((error: Error) => (/permission/i.test(error.message) ? null : Promise.reject(error)))
+  if (!picked) return 'denied'
   const uris: string[] = []
   // One at a time: a decoded photo takes some 50 MB.
-  for (const asset of (assets ?? []).slice(0, limit)) uris.push(await shrink(asset, maxSide))
+  for (const asset of (picked.assets ?? []).slice(0, limit)) uris.push(await shrink(asset, maxSide))
   return uris
 }
