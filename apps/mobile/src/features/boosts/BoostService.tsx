@@ -1,9 +1,9 @@
-import { useBoostNotifications } from './useBoostNotifications'
+import { useReadyNotification } from './useReadyNotification'
 import { useViewBatches } from './useViewBatches'
 
 /** Runs for as long as the app does. */
 export default function BoostService(): null {
   useViewBatches()
-  useBoostNotifications()
+  useReadyNotification()
   return null
 }

@@ -19,6 +19,7 @@ function Boosts(): ReactElement {
       keyExtractor={(boost) => boost.id}
       renderItem={({ item, index }) => <BoostRow key={item.id} boost={item} isLatest={index === 0} />}
       ListHeaderComponent={NextBoost}
+      ListHeaderComponentStyle={{ paddingTop: 8, paddingBottom: 16 }}
       empty={<EmptyState icon="rocket-outline" title={t('boosts.mine.none')} hint={t('boosts.mine.noneHint')} />}
     />
   )

@@ -1,36 +1,51 @@
-import { HOUR_MS } from '@pet-trade/core'
-import type { ViewBatch } from '@pet-trade/core/api/boosts'
+import { MAX_VIEW_AGE_MS, MAX_VIEWS_IN_BATCH, MINUTE_MS } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
+import { randomUUID } from 'expo-crypto'
+import { ApiError } from '@/lib/api/errors'
+import { isOffline } from '@/lib/connection'
 import { currentMe } from '@/lib/session'
+import { PUBLIC_PREFIX } from '@/lib/storage/deviceStorage'
+import { createSavedStore } from '@/lib/storage/savedStore'
+import { sendViews } from './api'
 
-export type TradeView = ViewBatch['views'][number]
+/** Scrolling up and down within this time sends nothing new. */
+const SAME_VIEW_MS = MINUTE_MS
 
-/** Views not yet sent: whether each trade was opened. They are kept in memory only. */
-const waiting = new Map<string, boolean>()
-/** What has been noted in this hour, so that scrolling up and down sends nothing new. */
-let noted = { hour: 0, keys: new Set<string>() }
+/** The views that the server would still take, in memory only. */
+const views = new Map<string, { tradeId: string; isOpened: boolean; at: number; isSent: boolean }>()
 
-export const queueView = ({ tradeId, isOpened }: TradeView): void => void waiting.set(tradeId, isOpened || !!waiting.get(tradeId))
+/** A random id that lets a guest be counted once, even if they then sign in. */
+const useGuest = createSavedStore<{ deviceId: string | null }>(`${PUBLIC_PREFIX}guest`, { deviceId: null })
 
 /** Counts the player as someone who saw, or opened, another player's open trade. */
 export const noteView = (trade: TradeSummary, isOpened: boolean): void => {
   if (trade.status !== 'open' || trade.owner.id === currentMe()?.id) return
-  const hour = Math.floor(Date.now() / HOUR_MS)
-  if (noted.hour !== hour) noted = { hour, keys: new Set() }
   // A boost counts its viewers afresh.
-  const key = `${trade.id}:${trade.boostedUntil}:${isOpened}`
-  if (noted.keys.has(key)) return
-  noted.keys.add(key)
-  queueView({ tradeId: trade.id, isOpened })
+  const [key, at] = [`${trade.id}:${trade.boostedUntil}:${isOpened}`, Date.now()]
+  if (at - (views.get(key)?.at ?? 0) > SAME_VIEW_MS) views.set(key, { tradeId: trade.id, isOpened, at, isSent: false })
 }
 
-export const takeViews = (limit: number): TradeView[] => {
-  const views = [...waiting].slice(0, limit).map(([tradeId, isOpened]) => ({ tradeId, isOpened }))
-  for (const { tradeId } of views) waiting.delete(tradeId)
-  return views
+export const sendBatch = async (): Promise<void> => {
+  const now = Date.now()
+  for (const [key, { at }] of views) if (at > now || now - at > MAX_VIEW_AGE_MS) views.delete(key)
+  const batch = [...views.values()].filter(({ isSent }) => !isSent).slice(0, MAX_VIEWS_IN_BATCH)
+  if (batch.length === 0 || isOffline()) return
+  if (!useGuest.getState().deviceId) useGuest.setState({ deviceId: randomUUID() })
+
+  for (const view of batch) view.isSent = true
+  try {
+    const dated = batch.map(({ tradeId, isOpened, at }) => ({ tradeId, isOpened, agoMs: now - at }))
+    await sendViews({ deviceId: useGuest.getState().deviceId!, views: dated })
+  } catch (error) {
+    // The server counts a viewer once, so sending again is safe.
+    if (error instanceof ApiError && error.isPassing) for (const view of batch) view.isSent = false
+  }
 }
 
-export const forgetViews = (): void => {
-  waiting.clear()
-  noted.keys.clear()
+/** Sends a guest's views again as the player that they have signed in as, which makes the two one person. */
+export const claimViews = (): Promise<void> => {
+  for (const view of views.values()) view.isSent = false
+  return sendBatch()
 }
+
+export const forgetViews = (): void => views.clear()

@@ -1,13 +1,36 @@
 import { DAILY_BOOSTS } from '@pet-trade/core'
 import type { BoostAllowance } from '@pet-trade/core/api/boosts'
+import type { Me } from '@pet-trade/core/api/users'
 import { useQuery } from '@tanstack/react-query'
+import { dayAndClockText } from '@/lib/dates'
 import { useIsBefore } from '@/lib/hooks/useIsBefore'
+import { i18n } from '@/lib/i18n'
 import { useMe } from '@/lib/session'
 import { boostAllowanceQuery } from './api'
 
-/** The signed-in player's allowance, once it has loaded. It refills by itself at 00:00 UTC. */
-export const useBoostAllowance = (): BoostAllowance | undefined => {
-  const { data } = useQuery({ ...boostAllowanceQuery, enabled: useMe() !== null })
+type Obstacle = Record<'title' | 'hint', string>
+
+/** Another boost is promised only to a player who will still have Pro when it comes. */
+export const isNextBoostSure = (me: Me, { isBarred, resetsAt }: BoostAllowance): boolean =>
+  !isBarred && me.proExpiresAt !== null && me.proExpiresAt > resetsAt
+
+const obstacleOf = (me: Me, allowance: BoostAllowance): Obstacle | undefined => {
+  const { t } = i18n
+  if (allowance.isBarred) return { title: t('boosts.barred'), hint: t('boosts.barredWhy') }
+  if (allowance.left > 0) return undefined
+  const time = dayAndClockText(allowance.resetsAt)
+  return {
+    title: t('boosts.used'),
+    hint: t(isNextBoostSure(me, allowance) ? 'boosts.nextReady' : 'boosts.proEndsFirst', { time }),
+  }
+}
+
+/** The signed-in player's allowance once it has loaded, with why they cannot boost now, if so. It refills by itself at 00:00 UTC. */
+export const useBoostAllowance = (): (BoostAllowance & { obstacle?: Obstacle }) | undefined => {
+  const me = useMe()
+  const { data } = useQuery({ ...boostAllowanceQuery, enabled: me !== null })
   const isSameDay = useIsBefore(data?.resetsAt)
-  return data && !isSameDay ? { ...data, left: DAILY_BOOSTS } : data
+  if (!me || !data) return undefined
+  const allowance = isSameDay ? data : { ...data, left: DAILY_BOOSTS }
+  return { ...allowance, obstacle: obstacleOf(me, allowance) }
 }

@@ -1,4 +1,3 @@
-import { nextUtcMidnight } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
@@ -8,7 +7,7 @@ import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
 import { boostAllowanceQuery, startBoost } from '@/features/boosts/api'
 import { useBoostAllowance } from '@/features/boosts/useBoostAllowance'
-import { ApiError, messageOf } from '@/lib/api/errors'
+import { messageOf } from '@/lib/api/errors'
 import { refresh } from '@/lib/api/queries'
 import { queryClient } from '@/lib/api/queryClient'
 import { confirm } from '@/lib/confirm'
@@ -18,16 +17,9 @@ import { useIsBefore } from '@/lib/hooks/useIsBefore'
 import { i18n } from '@/lib/i18n'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
-import { serverNow } from '@/lib/serverClock'
 import { toast } from '@/lib/toasts'
 
-const usedText = (): string => i18n.t('boosts.sheet.used', { time: dayAndClockText(nextUtcMidnight(new Date(serverNow()))) })
-
-/** The server cannot know the player's time zone, so that one refusal is worded here. */
-const refusalText = (error: unknown): string =>
-  error instanceof ApiError && error.code === 'boost_used' ? usedText() : messageOf(error)
-
-/** The first boost is the moment to ask. Each new reading of the allowance sets the notifications, so one follows the answer. */
+/** The first boost is the moment to ask. Each new reading of the allowance sets the notification, so one follows the answer. */
 const askToNotify = async (userId: string): Promise<void> => {
   if (useNotificationSettings.getState().boosts && (await pushGateway.register(userId)))
     await queryClient.invalidateQueries(boostAllowanceQuery)
@@ -79,8 +71,8 @@ export default function BoostAction({ trade, shortLength, onDone }: BoostActionP
       </>
     )
 
-  const obstacle = allowance?.isBarred ? t('boosts.sheet.barred') : allowance?.left === 0 && !boost.isPending && usedText()
-  const problem = obstacle || (boost.error && !isOffline && refusalText(boost.error))
+  const obstacle = !boost.isPending && allowance?.obstacle
+  const problem = obstacle ? `${obstacle.title}. ${obstacle.hint}` : boost.error && !isOffline && messageOf(boost.error)
   return (
     <>
       <OfflineNotice message={t('boosts.sheet.offline')} />

@@ -1,63 +1,74 @@
-import { BOOST_MS } from '@pet-trade/core'
+import { BOOST_MS, MEASURES, totalOf, type Measure } from '@pet-trade/core'
 import type { Boost } from '@pet-trade/core/api/boosts'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
+import Notice from '@/components/Notice'
 import Text from '@/components/Text'
+import { lengthText } from '@/features/boosts/lengthText'
 import { cn } from '@/lib/cn'
 import { dayAndClockText } from '@/lib/dates'
 import { useIsBefore } from '@/lib/hooks/useIsBefore'
+import Comparison from './Comparison'
 import Countdown from './Countdown'
+import Counts from './Counts'
 import HourlyChart from './HourlyChart'
-import ResultsTable from './ResultsTable'
 
 interface BoostResultsProps {
   boost: Boost
-  /** Names the trade, where it is not on screen. */
-  subject?: string
+  /** False leaves the chart out until a count is tapped. */
   hasChart?: boolean
-  children?: ReactNode
+  footer?: ReactNode
 }
 
-/** What a boost has done, in plain counts. */
-export default function BoostResults({ boost, subject, hasChart = true, children }: BoostResultsProps): ReactElement {
+export default function BoostResults({ boost, hasChart = true, footer }: BoostResultsProps): ReactElement {
   const { t } = useTranslation()
+  const [charted, setCharted] = useState<Measure | null>(hasChart ? 'reached' : null)
   const isRunning = useIsBefore(boost.endsAt)
   const wasShort = Date.parse(boost.endsAt) - Date.parse(boost.startedAt) < BOOST_MS
+  const before = MEASURES.some((measure) => totalOf(boost.before, measure) > 0) ? boost.before : null
 
   return (
-    <Card testID="boost-results" className={cn('gap-3', isRunning && 'border-boost-line bg-boost-soft')}>
-      <View className="gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="shrink flex-row items-center gap-1.5">
-            <Icon name={isRunning ? 'rocket' : 'rocket-outline'} size={18} color={isRunning ? 'boost' : 'muted'} />
-            <Text variant="heading" role="heading" aria-level={2} className={cn('shrink', isRunning && 'text-boost')}>
-              {t(`boosts.results.${isRunning ? 'running' : wasShort ? 'endedEarly' : 'ended'}`)}
-            </Text>
-          </View>
-          {isRunning && <Countdown endsAt={boost.endsAt} />}
-        </View>
-        {subject ? (
-          <Text variant="label" numberOfLines={2}>
-            {subject}
-          </Text>
-        ) : null}
-        <Text variant="caption">
-          {t('boosts.results.period', { from: dayAndClockText(boost.startedAt), to: dayAndClockText(boost.endsAt) })}
+    <Card testID="boost-results" className={cn('overflow-hidden p-0', isRunning && 'border-boost-line')}>
+      <View
+        className={cn(
+          'min-h-11 flex-row flex-wrap content-center items-center gap-x-1.5 px-3 py-2',
+          isRunning ? 'bg-boost-soft' : 'bg-sunken'
+        )}
+      >
+        <Icon name={isRunning ? 'rocket' : 'rocket-outline'} size={18} color={isRunning ? 'boost' : 'muted'} />
+        <Text variant="label" role="heading" aria-level={2} className={cn('shrink grow', isRunning && 'text-boost')}>
+          {t(`boosts.results.${isRunning ? 'running' : wasShort ? 'endedEarly' : 'ended'}`)}
         </Text>
-      </View>
-      <ResultsTable before={boost.before} during={boost.during} />
-      {hasChart && (
-        <>
-          <HourlyChart boost={boost} isRunning={isRunning} />
-          <Text variant="caption">
-            {[t('boosts.results.how'), !boost.isFirst && t('boosts.results.beforeFirst')].filter(Boolean).join(' ')}
+        {isRunning ? (
+          <Countdown endsAt={boost.endsAt} />
+        ) : (
+          <Text variant="caption" className="text-muted">
+            {dayAndClockText(boost.endsAt)}
           </Text>
-        </>
-      )}
-      {children}
+        )}
+      </View>
+      <View className="gap-3 p-3">
+        <Comparison boost={boost} isRunning={isRunning} />
+        <Counts during={boost.during} before={before} charted={charted} onChart={setCharted} />
+        {boost.resumesUntil && (
+          <Notice
+            tone="boost"
+            icon="refresh"
+            message={t('boosts.results.resumes', { time: dayAndClockText(boost.resumesUntil) })}
+          />
+        )}
+        {charted && <HourlyChart boost={boost} measure={charted} />}
+        {charted && (
+          <Text variant="caption">
+            {t('boosts.results.how')}
+            {before && ` ${t('boosts.results.beforeWas', { length: lengthText(before.ms) })}`}
+          </Text>
+        )}
+      </View>
+      {footer}
     </Card>
   )
 }

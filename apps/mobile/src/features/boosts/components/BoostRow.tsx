@@ -1,38 +1,35 @@
+import { formOf, sidesFor } from '@pet-trade/core'
 import type { Boost } from '@pet-trade/core/api/boosts'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Button from '@/components/Button'
-import { linesText, useCatalogue } from '@/features/items'
+import Icon from '@/components/Icon'
+import Pressable from '@/components/Pressable'
+import Text from '@/components/Text'
+import { ItemTile, linesText, shownItem, useCatalogue } from '@/features/items'
+import { sideText } from '@/features/sides'
 import { goTo } from '@/lib/navigation'
 import BoostResults from './BoostResults'
 
 export default function BoostRow({ boost, isLatest }: { boost: Boost; isLatest: boolean }): ReactElement {
   const { t } = useTranslation()
   const catalogue = useCatalogue()
-  const [hasChart, setHasChart] = useState(isLatest)
-  const subject = t('boosts.mine.trade', {
-    give: linesText(boost.trade.give, catalogue),
-    get: linesText(boost.trade.get, catalogue),
-  })
+  const { trade, tradeId } = boost
+  const { give, get } = sidesFor(trade, trade.owner.id)
 
-  return (
-    <BoostResults boost={boost} subject={subject} hasChart={hasChart}>
-      <View className="-mx-2 -my-2 flex-row flex-wrap justify-between">
-        <Button
-          variant="ghost"
-          size="sm"
-          label={t(hasChart ? 'boosts.mine.hideHours' : 'boosts.mine.hours')}
-          aria-expanded={hasChart}
-          onPress={() => setHasChart(!hasChart)}
-        />
-        <Button
-          variant="ghost"
-          size="sm"
-          label={t('boosts.mine.open')}
-          onPress={() => goTo('TradeDetail', { tradeId: boost.tradeId })}
-        />
+  const link = (
+    <Pressable onPress={() => goTo('TradeDetail', { tradeId })} className="border-line flex-row items-center gap-3 border-t p-3">
+      <ItemTile item={shownItem(give[0]!.itemId, catalogue)} form={formOf(give[0]!)} size={40} />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={1}>
+          {linesText(give, catalogue)}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {t('boosts.mine.for', { get: sideText(get, catalogue, trade.status) })}
+        </Text>
       </View>
-    </BoostResults>
+      <Icon name="chevron-forward" size={18} color="subtle" />
+    </Pressable>
   )
+  return <BoostResults boost={boost} hasChart={isLatest} footer={link} />
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, lineOf, MINUTE_MS, nextUtcMidnight } from '@pet-trade/core'
+import { DAY_MS, HOUR_MS, lineOf, MINUTE_MS } from '@pet-trade/core'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { currentDraft } from '@/features/calculator/draft'
 import { useConnection } from '@/lib/connection'
@@ -21,6 +21,7 @@ const openSheet = async ({ me = pro, trade = {}, api = {} } = {}) => {
       'GET /trades': aPage([aTrade('t1', me, trade)]),
       'GET /boosts/allowance': anAllowance(),
       'GET /boosts/busy-hours': { busiest: null },
+      'GET /trades/t1/wishers': { count: 12 },
       [BOOST]: started,
       ...api,
     },
@@ -30,19 +31,20 @@ const openSheet = async ({ me = pro, trade = {}, api = {} } = {}) => {
   return requests
 }
 
-test('previews the card as visitors see it, boosts, and then sets both notifications', async () => {
+test('previews the card as visitors see it, boosts, and then sets a notification for the next', async () => {
   let allowance = anAllowance()
   const boost = () => (allowance = anAllowance({ left: 0, recent: [started()] })).recent[0]
   await openSheet({ api: { 'GET /boosts/allowance': () => allowance, [BOOST]: boost } })
   expect(screen.getByTestId('boost-preview')).toHaveTextContent(/Boosted.*Win/)
   expect(await screen.findByText('1 of 1')).toBeOnTheScreen()
+  expect(await screen.findByText('12 players wish for what you give')).toBeOnTheScreen()
   expect(screen.queryByText('Busiest hours')).toBeNull()
   expect(phone.prompts).toBe(0)
 
   await press('Boost now')
   expect(await screen.findByText('Boosted! Your trade is at the top.')).toBeOnTheScreen()
   expect(screen.queryByTestId('boost-preview')).toBeNull()
-  await waitFor(() => expect([...phone.scheduled.keys()].sort()).toEqual(['boost-ended-b1', 'boost-ready']))
+  await waitFor(() => expect([...phone.scheduled.keys()].sort()).toEqual(['boost-ready']))
 })
 
 test('a Lose for visitors leads to the calculator with the trade in it', async () => {
@@ -72,9 +74,11 @@ test('a free player sees the same preview, with the busiest hours, and then the 
 })
 
 test("the server's refusal of a second boost names the local time of the next", async () => {
-  await openSheet({ api: { [BOOST]: refusal(429, 'boost_used', 'Ready at 00:00 UTC.') } })
+  let allowance = anAllowance()
+  const refuse = () => ((allowance = anAllowance({ left: 0 })), refusal(429, 'boost_used', 'Ready at 00:00 UTC.'))
+  await openSheet({ api: { 'GET /boosts/allowance': () => allowance, [BOOST]: refuse } })
   await press('Boost now')
-  const time = dayAndClockText(nextUtcMidnight(new Date()))
+  const time = dayAndClockText(allowance.resetsAt)
   expect(await screen.findByText(`You have used today's boost. The next is ready ${time}.`)).toBeOnTheScreen()
 })
 

@@ -15,6 +15,7 @@ import BoostAction from './BoostAction'
 import BoostedBadge from './BoostedBadge'
 import BoostFacts from './BoostFacts'
 import VisitorVerdict from './VisitorVerdict'
+import Wishers from './Wishers'
 
 /** All that a player should know before spending a boost. Free players see the same, and a way to Pro. */
 export default function BoostSheet({ trade, onClose }: { trade: TradeSummary; onClose: () => void }): ReactElement {
@@ -35,6 +36,7 @@ export default function BoostSheet({ trade, onClose }: { trade: TradeSummary; on
       {shortLength && (
         <Notice tone="warn" icon="hourglass-outline" message={t('boosts.sheet.closesFirst', { length: shortLength })} />
       )}
+      <Wishers tradeId={trade.id} />
       <Section title={t('boosts.sheet.preview')}>
         <TradeFace testID="boost-preview" trade={trade} viewerId={undefined} boostBadge={<BoostedBadge />} />
         <VisitorVerdict trade={trade} onLeave={onClose} />

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Text from '@/components/Text'
 import { countdownText } from '@/features/boosts/lengthText'
-import { cn } from '@/lib/cn'
 import { useNow } from '@/lib/hooks/useNow'
 
-export default function Countdown({ endsAt, className }: { endsAt: string; className?: string }): ReactElement {
+export default function Countdown({ endsAt }: { endsAt: string }): ReactElement {
   const { t } = useTranslation()
   const time = countdownText(Date.parse(endsAt) - useNow(SECOND_MS))
   return (
-    <Text role="timer" variant="figure" className={cn('text-boost', className)}>
+    <Text role="timer" variant="figure" className="text-boost text-sm">
       {t('boosts.results.timeLeft', { time })}
     </Text>
   )

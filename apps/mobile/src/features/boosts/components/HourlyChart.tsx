@@ -1,91 +1,40 @@
-import { hoursIn, MEASURES, type Measure } from '@pet-trade/core'
+import { hoursIn, type Measure } from '@pet-trade/core'
 import type { Boost } from '@pet-trade/core/api/boosts'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Svg, { Line, Rect } from 'react-native-svg'
-import ChipGroup from '@/components/ChipGroup'
 import Text from '@/components/Text'
+import { cn } from '@/lib/cn'
 import { clockText } from '@/lib/dates'
-import { usePalette } from '@/styles/palette'
 
-const HEIGHT = 88
-/** An hour with nothing in it shows as a sliver, which an hour still to come lacks. */
-const SLIVER = 2
 /** The chart is never shorter than this, so that one person is not drawn as a tower. */
 const MIN_SCALE = 4
-const MIN_SLOTS = 12
 
-function Key({ color, label }: { color: string; label: string }): ReactElement {
-  return (
-    <View className="max-w-full flex-row items-center gap-1">
-      <View className="size-2.5 rounded-sm" style={{ backgroundColor: color }} />
-      <Text variant="caption" className="shrink">
-        {label}
-      </Text>
-    </View>
-  )
-}
-
-/** A bar for each hour, those before the boost and then its own. */
-export default function HourlyChart({ boost, isRunning }: { boost: Boost; isRunning: boolean }): ReactElement {
+/** A bar for each of the boost's hours. Those still to come are grey. */
+export default function HourlyChart({ boost, measure }: { boost: Boost; measure: Measure }): ReactElement {
   const { t } = useTranslation()
-  const palette = usePalette()
-  const [measure, setMeasure] = useState<Measure>('reached')
-  const [before, during] = [boost.before[measure], boost.during[measure]]
-  const counts = [...before, ...during]
+  const counts = boost.during[measure]
   const most = Math.max(...counts)
-  const slots = Math.max(MIN_SLOTS, before.length + hoursIn(Date.parse(boost.endsAt) - Date.parse(boost.startedAt)))
-  const across = (slot: number): `${number}%` => `${(100 * slot) / slots}%`
-  const [beforeColor, duringColor] = [palette['line-strong'], palette.brand]
+  const name = t(`boosts.results.measures.${measure}`)
 
   return (
-    <View className="gap-1">
-      <ChipGroup
-        label={t('boosts.results.chartOf')}
-        options={MEASURES}
-        value={measure}
-        labelOf={(option) => t(`boosts.results.short.${option}`)}
-        onChange={setMeasure}
-      />
-      <Text variant="caption">
-        {most > 0 ? t('boosts.results.peak', { most }) : t(isRunning ? 'boosts.results.nothing' : 'boosts.results.nothingAtAll')}
-      </Text>
-      <View
-        accessible
-        role="img"
-        aria-label={t('boosts.results.chart', { measure: t(`boosts.results.measures.${measure}`), counts: during.join(', ') })}
-      >
-        <Svg width="100%" height={HEIGHT}>
-          <Line x1="0" x2="100%" y1={HEIGHT - 0.5} y2={HEIGHT - 0.5} stroke={beforeColor} />
-          <Line
-            x1={across(before.length)}
-            x2={across(before.length)}
-            y1={0}
-            y2={HEIGHT}
-            stroke={beforeColor}
-            strokeDasharray="3 3"
+    <View accessible role="img" aria-label={t('boosts.results.chart', { name, counts: counts.join(', ') })} className="gap-1">
+      <Text variant="caption">{t('boosts.results.peak', { name, most })}</Text>
+      <View className="h-16 flex-row items-end justify-around gap-0.5">
+        {Array.from({ length: hoursIn(Date.parse(boost.endsAt) - Date.parse(boost.startedAt)) }, (_, hour) => (
+          <View
+            key={hour}
+            className={cn(
+              'min-h-0.5 max-w-10 flex-1 rounded-t-sm',
+              hour >= counts.length ? 'bg-line' : most > 0 && counts[hour] === most ? 'bg-boost' : 'bg-boost-line'
+            )}
+            style={{ height: `${(100 * (counts[hour] ?? 0)) / Math.max(most, MIN_SCALE)}%` }}
           />
-          {counts.map((count, slot) => {
-            const height = SLIVER + ((HEIGHT - SLIVER) * count) / Math.max(most, MIN_SCALE)
-            const fill = slot < before.length ? beforeColor : duringColor
-            return (
-              <Rect
-                key={slot}
-                x={across(slot + 0.15)}
-                width={across(0.7)}
-                y={HEIGHT - height}
-                height={height}
-                rx={1.5}
-                fill={fill}
-              />
-            )
-          })}
-        </Svg>
+        ))}
       </View>
-      <View className="flex-row flex-wrap gap-x-3">
-        <Key color={beforeColor} label={t('boosts.results.before')} />
-        <Key color={duringColor} label={t('boosts.results.since', { time: clockText(boost.startedAt) })} />
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text variant="caption">{clockText(boost.startedAt)}</Text>
+        <Text variant="caption">{clockText(boost.endsAt)}</Text>
       </View>
     </View>
   )

@@ -1,4 +1,4 @@
-import { appraise, swapSides } from '@pet-trade/core'
+import { appraise, isTakingOffers, swapSides } from '@pet-trade/core'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,7 +9,7 @@ import { useCatalogue } from '@/features/items'
 import { VERDICT_ICONS } from '@/features/sides'
 import { goToTab } from '@/lib/navigation'
 
-export default function VisitorVerdict({ trade, onLeave }: { trade: TradeSummary; onLeave: () => void }): ReactElement {
+export default function VisitorVerdict({ trade, onLeave }: { trade: TradeSummary; onLeave: () => void }): ReactElement | null {
   const { t } = useTranslation()
   const { verdict } = appraise(swapSides(trade), useCatalogue())
 
@@ -19,6 +19,7 @@ export default function VisitorVerdict({ trade, onLeave }: { trade: TradeSummary
     goToTab('Calculator')
   }
 
+  if (isTakingOffers(trade)) return null
   if (!verdict) return <Notice tone="neutral" message={t('boosts.sheet.verdicts.none')} />
   return (
     <Notice tone={verdict} icon={VERDICT_ICONS[verdict]} message={t(`boosts.sheet.verdicts.${verdict}`)}>

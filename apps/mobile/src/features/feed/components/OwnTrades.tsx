@@ -22,7 +22,7 @@ function OwnTrade({ trade, onBoost }: { trade: FeedTrade; onBoost: () => void })
         <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-3">
           <View className="shrink grow flex-row flex-wrap items-center gap-x-2">
             {trade.waitingOffers ? <Badge tone="warn" label={t('feed.waitingOffers', { count: trade.waitingOffers })} /> : null}
-            {isBoosted && <Countdown endsAt={boostEndTimeOf(trade)!} className="text-sm" />}
+            {isBoosted && <Countdown endsAt={boostEndTimeOf(trade)!} />}
           </View>
           {isBoosted ? (
             <Button
