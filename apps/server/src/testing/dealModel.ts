@@ -2,7 +2,7 @@
  * What should happen to one trade, written apart from the server's code. The `owner` posted it; the `visitor` and the `moderator`
  * may offer. A step changes the state and returns the notices that it causes, as `[player, kind]`, or returns null for a refusal.
  */
-export const newDeal = () => ({ status: 'open', isHidden: false, isLate: false, isBlocked: false, offers: [], out: {} })
+export const newDeal = () => ({ status: 'open', isHidden: false, isLate: false, isBlocked: false, offers: [], boosts: [], out: {} })
 
 export const dealOf = ({ offers }) => offers.find(({ status }) => status === 'accepted')
 export const shownStatusOf = (deal) => (deal.isHidden ? 'hidden' : deal.status)
@@ -11,6 +11,10 @@ const is = (deal, ...statuses) => statuses.includes(shownStatusOf(deal))
 const waiting = ({ offers }, by) => offers.filter(({ status, from }) => status === 'pending' && (!by || from === by))
 const mark = (offers, status) => offers.forEach((offer) => (offer.status = status))
 const parties = (deal) => ['owner', dealOf(deal)?.from].filter(Boolean)
+
+/** A boost that has time left runs whenever its trade is open. Each of the others has one notice of its end. */
+export const runningBoostOf = (deal) => (is(deal, 'open') ? deal.boosts.find(({ isOver }) => !isOver) : undefined)
+const endBoosts = (deal) => deal.boosts.forEach((boost) => (boost.isOver = true))
 
 const decline = (offers) => {
   mark(offers, 'declined')
@@ -35,6 +39,7 @@ const close = (deal, by) => {
 
 const leave = (how) => (deal, by) => {
   deal.out[by] = how
+  if (by === 'owner') endBoosts(deal)
   if (by === 'owner') return close(deal, by)
   mark(waiting(deal, by), 'withdrawn')
   return dealOf(deal)?.from === by ? callOff(deal, by) : []
@@ -45,6 +50,7 @@ export const DEAL_STEPS = {
     const isBarred = by === 'owner' || (by === 'visitor' && deal.isBlocked)
     if (isBarred || !is(deal, 'open') || waiting(deal, by).some((offer) => offer.items === items)) return null
     deal.offers.push({ from: by, items, status: 'pending', wasAccepted: false })
+    runningBoostOf(deal)?.offered.push(by)
     return [['owner', 'offer_received']]
   },
   accept: (deal, by, { offer }) => {
@@ -85,8 +91,20 @@ export const DEAL_STEPS = {
   },
   expire: (deal) => {
     deal.isLate = true
+    endBoosts(deal)
     return deal.isHidden ? [] : close(deal)
   },
+  /** The visitor wishes for what the trade gives. */
+  boost: (deal, by) => {
+    if (by !== 'owner' || !is(deal, 'open') || runningBoostOf(deal)) return null
+    deal.boosts.push({ isOver: false, saw: [], opened: [], offered: [] })
+    return deal.isBlocked || deal.out.visitor ? [] : [['visitor', 'wish_boosted']]
+  },
+  view: (deal, by, { isOpened }) => {
+    if (by !== 'owner') runningBoostOf(deal)?.[isOpened ? 'opened' : 'saw'].push(by)
+    return []
+  },
+  day: (deal) => (endBoosts(deal), []),
   block: (deal) => {
     deal.isBlocked = true
     return decline(waiting(deal, 'visitor'))
