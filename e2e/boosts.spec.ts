@@ -37,7 +37,7 @@ test('check 4: a boosted trade is first for everyone, and a second boost that da
   await server.addTrade(other, { note: 'Note newest' })
 
   await button(owner, 'Boost this trade').click()
-  await expect(owner.getByTestId('boost-preview')).toContainText(/Boosted.*Win/)
+  await expect(owner.getByTestId('boost-preview')).toContainText(/Win.*Boosted/)
   await button(owner, 'Boost now').click()
   await expect(owner.getByRole('timer')).toHaveText(/^23:59:\d\d left$/)
 

@@ -2,7 +2,15 @@
  * What should happen to one trade, written apart from the server's code. The `owner` posted it; the `visitor` and the `moderator`
  * may offer. A step changes the state and returns the notices that it causes, as `[player, kind]`, or returns null for a refusal.
  */
-export const newDeal = () => ({ status: 'open', isHidden: false, isLate: false, isBlocked: false, offers: [], boosts: [], out: {} })
+export const newDeal = () => ({
+  status: 'open',
+  isHidden: false,
+  isLate: false,
+  isBlocked: false,
+  offers: [],
+  boosts: [],
+  out: {},
+})
 
 export const dealOf = ({ offers }) => offers.find(({ status }) => status === 'accepted')
 export const shownStatusOf = (deal) => (deal.isHidden ? 'hidden' : deal.status)

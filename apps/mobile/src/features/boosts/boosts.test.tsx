@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pet-trade/core'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { refresh } from '@/lib/api/queries'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
@@ -43,7 +43,7 @@ describe('My boosts', () => {
     expect(earlier).toHaveTextContent(/Boost ended early.*too little to tell.*Reached11Opens3Offers1/)
     expect(await screen.findByText(/^The next is ready/)).toBeOnTheScreen()
 
-    await press(/^Offers ?1 ?Before/, 'radio')
+    fireEvent.press(within(now).getByRole('radio', { name: 'Offers' }))
     expect(screen.getByLabelText('Offers in each boosted hour: 0, 1')).toBeOnTheScreen()
   })
 
@@ -102,7 +102,7 @@ describe('views', () => {
     )
   beforeEach(() => AppState.addEventListener.mockClear())
 
-  test("go in one batch, each trade once, without one's own", async () => {
+  test("go in one batch, each view once, without one's own", async () => {
     const requests = await renderApp({ me: pro, api: { [VIEWS]: { ok: true } } })
     for (const id of ['a', 'b', 'a']) noteView(aTrade(id, stranger), false)
     noteView(aTrade('b', stranger), true)
@@ -113,6 +113,7 @@ describe('views', () => {
 
     const views = [
       { tradeId: 'a', isOpened: false },
+      { tradeId: 'b', isOpened: false },
       { tradeId: 'b', isOpened: true },
     ]
     expect(sentTo(requests, VIEWS).map(({ body }) => body)).toMatchObject([{ views }])

@@ -16,7 +16,7 @@ export const boosts = {
     wishers_zero: 'Nobody wishes for this yet',
     wishers_one: '{{count}} player wishes for what you give',
     wishers_other: '{{count}} players wish for what you give',
-    wishersHint: 'They were here this week. We pin your boost for them, and tell those we can.',
+    wishersHint: 'They were here this week. A boost pins your trade for them, and can send them a notice.',
     preview: 'How visitors will see it',
     verdicts: {
       win: 'Visitors will see a Win, so they get more than they give.',

@@ -51,8 +51,10 @@ export const setWished = (itemId: string, isWished: boolean): void => {
 
 const send = async (): Promise<null> => {
   const [userId, sent] = [currentMe()?.id, useWishes.getState().unsent]
+  if (!userId) return null
   const saved = await dataOf(client.post<WishList>('/wishes', sent))
-  if (userId === currentMe()?.id) useWishes.setState(({ unsent }) => ({ saved, unsent: unsent === sent ? {} : unsent }))
+  if (userId !== currentMe()?.id || JSON.stringify(useWishes.getState().unsent) !== JSON.stringify(sent)) return send()
+  useWishes.setState({ saved, unsent: {} })
   return null
 }
 

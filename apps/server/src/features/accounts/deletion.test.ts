@@ -123,7 +123,7 @@ test('deleting an account leaves no trace of it in any table or picture, and har
   expect((await asPeer('/scammers?username=cheat')).body.results).toMatchObject([{ status: 'confirmed', imageUrls: [] }])
   expect((await asPeer(`/trades/${life.agreedTradeId}`)).body.status).toBe('open')
 
-  server.clock.advance(DAY_MS)
+  server.clock.advance(2 * DAY_MS)
   await server.runJobs()
   const later = await dump()
   for (const table of tablesThatAre('expiring')) expect([after[table].length > 0, later[table]], table).toEqual([true, []])

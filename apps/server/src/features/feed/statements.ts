@@ -48,17 +48,24 @@ const VISIBLE = sql`select ctid as address, seq, boosted_until from trades
 
 const visibleTrade = (seq: SQL): SQL => sql`lateral (${VISIBLE} and seq = ${seq} limit 1)`
 
-const isOn = (table: string, side: Side): SQL => sql.raw(`${table}.item_id = asked.${side} and ${table}.side = '${side}'`)
+const holding = (item: SQL): SQL => sql`select seq, boosted_until from trade_items where (item_id, side) = (${item})`
 
-/** The open trades that the viewer may see and that hold the items asked for on these sides. */
-const sourceOf = ([side, other]: Side[]): SQL => {
-  if (!side) return sql`select listed.* from (${VISIBLE}) listed where true`
-  const both = other && sql`join trade_items other on other.seq = listed.seq and ${isOn('other', other)}`
-  return sql`select trade.* from trade_items listed ${both}, ${visibleTrade(sql`listed.seq`)} trade where ${isOn('listed', side)}`
+/** Of two items, the one whose trades lie further apart is the quicker to go through. */
+const RARER = sql`lateral (
+  select * from (values (asked.give, 'give', asked.get, 'get'), (asked.get, 'get', asked.give, 'give')) one (id, at, other_id, other_at)
+  order by (select seq from (${holding(sql`one.id, one.at`)}) listed order by ${NEWEST} offset 50 limit 1) nulls first limit 1
+) rarer`
+
+/** The first open trades, in an index's order, that the viewer may see and that hold the items asked for on these sides. */
+const firstOpen = ([side, other]: Side[], condition: SQL, order: SQL, limit: SQL): SQL => {
+  const first = (source: SQL): SQL => sql`lateral (${source} where ${condition} order by ${order} limit ${limit}) listed`
+  if (!side) return sql`select listed.* from asked, ${first(sql`select * from (${VISIBLE}) listed`)}`
+  const withOne = sql`select trade.* from (${holding(sql.raw(`asked.${side}, '${side}'`))}) listed, ${visibleTrade(sql`listed.seq`)} trade`
+  const withBoth = sql`select trade.* from (${holding(sql`rarer.id, rarer.at`)}) listed,
+    lateral (select seq from (${holding(sql`other_id, other_at`)}) other where seq = listed.seq limit 1) paired,
+    ${visibleTrade(sql`paired.seq`)} trade`
+  return sql`select listed.* from asked, ${other ? sql`${RARER}, ${first(withBoth)}` : first(withOne)}`
 }
-
-const firstOpen = (sides: Side[], condition: SQL, order: SQL, limit: SQL): SQL =>
-  sql`select listed.* from asked, lateral (${sourceOf(sides)} and ${condition} order by ${order} limit ${limit}) listed`
 
 /** The newest boost, then those proposed, then the next newest if places are left; then the other trades by age. */
 const firstPage = (sides: Side[]): SQL => sql`

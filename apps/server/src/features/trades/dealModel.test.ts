@@ -122,7 +122,11 @@ const anyStep = fc.oneof(
   stepOf('expire', 1, ['moderator']),
   ...['block', 'suspend', 'delete'].map((name) => stepOf(name, 1, EITHER))
 )
-const aBoostStep = fc.oneof(stepOf('boost', 4, ['owner'], 'visitor'), stepOf('view', 4, ['visitor', 'moderator'], 'owner'), stepOf('day', 1, ['moderator']))
+const aBoostStep = fc.oneof(
+  stepOf('boost', 4, ['owner'], 'visitor'),
+  stepOf('view', 4, ['visitor', 'moderator'], 'owner'),
+  stepOf('day', 1, ['moderator'])
+)
 
 test('whatever two players and a moderator do, every route agrees on the trade, and each event gives one notice', async () => {
   const [kindsSeen, boostRanAfter] = [new Set(), new Set()]
@@ -133,7 +137,10 @@ test('whatever two players and a moderator do, every route agrees on the trade, 
     async (get, steps, boostSteps) => {
       const [scene, deal, notices] = [await setScene(get), newDeal(), []]
       const between = [{ name: get.length > 0 ? 'boost' : 'view', by: 'owner', pick: 0 }, ...boostSteps]
-      const all = [{ name: 'offer', by: 'visitor', pick: 0 }, ...steps].flatMap((step, n) => [...between.splice(0, (n + 1) % 2), step])
+      const all = [{ name: 'offer', by: 'visitor', pick: 0 }, ...steps].flatMap((step, n) => [
+        ...between.splice(0, (n + 1) % 2),
+        step,
+      ])
       for (const { name, by, pick } of all) {
         const wasRunning = runningBoostOf(deal)
         const step = { name, by, isOpened: pick > 0, items: OFFERED[pick], offer: deal.offers.at(-1 - pick) ?? deal.offers[0] }

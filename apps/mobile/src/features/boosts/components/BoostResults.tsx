@@ -20,10 +20,11 @@ interface BoostResultsProps {
   boost: Boost
   /** False leaves the chart out until a count is tapped. */
   hasChart?: boolean
-  footer?: ReactNode
+  /** Names the trade, where it is not on screen. */
+  subject?: ReactNode
 }
 
-export default function BoostResults({ boost, hasChart = true, footer }: BoostResultsProps): ReactElement {
+export default function BoostResults({ boost, hasChart = true, subject }: BoostResultsProps): ReactElement {
   const { t } = useTranslation()
   const [charted, setCharted] = useState<Measure | null>(hasChart ? 'reached' : null)
   const isRunning = useIsBefore(boost.endsAt)
@@ -50,6 +51,7 @@ export default function BoostResults({ boost, hasChart = true, footer }: BoostRe
           </Text>
         )}
       </View>
+      {subject}
       <View className="gap-3 p-3">
         <Comparison boost={boost} isRunning={isRunning} />
         <Counts during={boost.during} before={before} charted={charted} onChart={setCharted} />
@@ -68,7 +70,6 @@ export default function BoostResults({ boost, hasChart = true, footer }: BoostRe
           </Text>
         )}
       </View>
-      {footer}
     </Card>
   )
 }

@@ -18,7 +18,7 @@ export default function BoostRow({ boost, isLatest }: { boost: Boost; isLatest: 
   const { give, get } = sidesFor(trade, trade.owner.id)
 
   const link = (
-    <Pressable onPress={() => goTo('TradeDetail', { tradeId })} className="border-line flex-row items-center gap-3 border-t p-3">
+    <Pressable onPress={() => goTo('TradeDetail', { tradeId })} className="border-line flex-row items-center gap-3 border-b p-3">
       <ItemTile item={shownItem(give[0]!.itemId, catalogue)} form={formOf(give[0]!)} size={40} />
       <View className="flex-1">
         <Text variant="label" numberOfLines={1}>
@@ -31,5 +31,5 @@ export default function BoostRow({ boost, isLatest }: { boost: Boost; isLatest: 
       <Icon name="chevron-forward" size={18} color="subtle" />
     </Pressable>
   )
-  return <BoostResults boost={boost} hasChart={isLatest} footer={link} />
+  return <BoostResults boost={boost} hasChart={isLatest} subject={link} />
 }

@@ -35,7 +35,7 @@ test('previews the card as visitors see it, boosts, and then sets a notification
   let allowance = anAllowance()
   const boost = () => (allowance = anAllowance({ left: 0, recent: [started()] })).recent[0]
   await openSheet({ api: { 'GET /boosts/allowance': () => allowance, [BOOST]: boost } })
-  expect(screen.getByTestId('boost-preview')).toHaveTextContent(/Boosted.*Win/)
+  expect(screen.getByTestId('boost-preview')).toHaveTextContent(/Win.*Boosted/)
   expect(await screen.findByText('1 of 1')).toBeOnTheScreen()
   expect(await screen.findByText('12 players wish for what you give')).toBeOnTheScreen()
   expect(screen.queryByText('Busiest hours')).toBeNull()

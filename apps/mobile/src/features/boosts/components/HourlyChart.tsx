@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Text from '@/components/Text'
 import { cn } from '@/lib/cn'
-import { clockText } from '@/lib/dates'
+import { dayAndClockText } from '@/lib/dates'
 
 /** The chart is never shorter than this, so that one person is not drawn as a tower. */
 const MIN_SCALE = 4
@@ -33,8 +33,8 @@ export default function HourlyChart({ boost, measure }: { boost: Boost; measure:
         ))}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Text variant="caption">{clockText(boost.startedAt)}</Text>
-        <Text variant="caption">{clockText(boost.endsAt)}</Text>
+        <Text variant="caption">{dayAndClockText(boost.startedAt)}</Text>
+        <Text variant="caption">{dayAndClockText(boost.endsAt)}</Text>
       </View>
     </View>
   )
