@@ -1,7 +1,7 @@
 import { FIRMNESS } from './claims'
 import type { CuedGroup } from './cues'
 import { isDefinite, PIVOTS, TALK } from './groups'
-import { holds, isKnown, isOne, SENTENCE_ENDS, since, type Mention } from './parts'
+import { holds, isKnown, isOne, OWNERS, PEOPLE, SENTENCE_ENDS, since, type Mention } from './parts'
 
 /** A group outside the two lists that make the trade. */
 export interface Aside {
@@ -18,8 +18,10 @@ export type Role = 'added' | 'repeat' | 'talk' | 'stray'
 export const isTalk = ({ lead, tail }: CuedGroup): boolean =>
   holds([...since(lead, SENTENCE_ENDS), ...tail], [...TALK, 'ask', 'not'])
 
+/** Only a bare statement is sure: "they add a cow", but not "do I add a cow" or "I told him to add a cow". */
 const isHedged = ({ lead, tail }: CuedGroup): boolean =>
-  holds(since(lead, SENTENCE_ENDS), ['hedge', 'has', 'wants']) || tail.some(({ keys }) => keys[0] === 'if')
+  since(lead, SENTENCE_ENDS).some((part) => isOne(part, ['hedge', 'has', 'wants', 'link']) && part.keys[0] !== 'but') ||
+  tail.some(({ keys }) => keys[0] === 'if')
 
 /** "And they add a cow", "plus my cow", "cow - me". */
 const isAddition = ({ lead, labels, mentions, tag }: CuedGroup): boolean =>
@@ -33,15 +35,19 @@ export const roleOf = (
   isTraded: boolean,
   couldBeItem: () => boolean
 ): Role => {
-  const isAdded = runsOn || isAddition(group)
+  const isPutIn = !isTitle && mention.tokens[0]!.type === 'vague' && isOne(group.labels.at(-1), [...PEOPLE, 'gives'])
+  const isAdded = runsOn || isPutIn || isAddition(group)
   const isSubject = isOne(group.tail[0], ['copula', 'has']) && !holds(group.lead, ['plus'])
   // Only marks part it from the list before, so it may be that list's last item.
   const isListed =
     !isTitle &&
     !holds(group.lead, [...TALK, ...PIVOTS]) &&
     !(holds(group.lead, SENTENCE_ENDS) && holds(group.tail, [...TALK, ...PIVOTS]))
+  // "They gave me a crow" after the trade may be one more.
+  const isHandedOver = isTraded && !isTitle && holds(group.labels, ['gives']) && !isOne(group.labels.at(-1), OWNERS)
   const isRemark =
     !isAdded &&
+    !isHandedOver &&
     (!group.isHeaded || group.tag.length > 0) &&
     (isTalk(group) || holds([...group.lead, ...group.tail], [...PIVOTS, 'stop']))
 

@@ -42,7 +42,7 @@ const NOISE = anyOf(
   /[([][ ~]*\d+\.\d+ *[)\]]|(?:[=:-] *)?\b\d+\.\d+(?= *(?:$|[,+]|for\b))/,
   /\b(?:i['’]?m|i am|i was|age) (?:only )?(?:[6-9]|1\d)\b(?! ?x\b)(?!(?: \w+){1,3}s\b)|\b(?:from|since|in) 20\d\d\b/,
   // Bullets, rules and quotation marks at the start of a line.
-  /^ *(?:>+|[•·]|[-*–—](?![->]))(?![^\s*]+\*)(?= )|^>|^[-=_~—]{3,}$/
+  /^ *(?:>+|[•·]|\*(?![->]))(?![^\s*]+\*)(?= )|^>|^[-=_~—]{3,}$/
 )
 
 /** A server's own emoji may be a form or a pet, so those keep their names. */
@@ -69,6 +69,7 @@ export const cleanText = (typed: string, isTradeWord: (word: string) => boolean)
       .replace(/\*([^\s*][^*\n]*)\*/g, '$1')
       .replace(/\bw\/o\b/gi, 'without')
       .replace(/\+ *[+?]+/g, '+ more')
+      .replace(/\(\?+\)/g, '(maybe)')
       .replace(LETTER_EMOJI, letterOf)
       .replace(NAMED_EMOJI, (_, own?: string, common?: string) => (isTradeWord((own ?? common)!) ? ` ${own ?? common} ` : ' '))
       .replace(VERDICT_LINE, '')

@@ -28,7 +28,7 @@ const HEADING_MARKS: PartType[] = ['colon', 'dash', 'arrow', 'bar', ...NEW_LINES
 
 /** In "does anyone know" they are the readers, and no trader. */
 const READERS = /^(?:any|some|who|you$|u$)/
-const HANDS_OVER = /^(?:offer|got|giv|gave|rec)/
+const handsOver = ({ keys }: Part): boolean => /^(?:offer|got|giv|gave|rec|sent)/.test(keys.at(-1)!)
 
 const sentenceOf = ({ lead }: Group): Part[] => {
   const own = since(lead, SENTENCE_ENDS)
@@ -51,14 +51,18 @@ const cueOf = (group: Group, at: number): Cue => {
 }
 
 /** What is said of a group that has no label of its own. `later` is the rest of its sentence. */
-const indirectClaimOf = ({ opposed, sentence }: Cue, later: Part[], sideOf: SideOf): Claim => {
+const indirectClaimOf = ({ opposed, sentence }: Cue, earlier: Part[], later: Part[], sideOf: SideOf): Claim => {
   const { side, firmness } = claimOf(opposed, sideOf)
   if (firmness) return { side: otherSide(side), firmness }
-  // "crow for owl is what they offered", "crow for owl (them/me)"
+  // "crow for owl is what they offered", "crow for owl (them/me)", "crow for owl, he said"
   const after = labelsIn(later)
-  const tellsOrder = after.some(({ keys }) => HANDS_OVER.test(keys.at(-1)!))
-  const claim = claimOf(tellsOrder ? after : holds(later, ['slash']) ? after.slice(0, 1) : [], sideOf)
+  const tellsOrder = after.some(handsOver)
+  const claim = claimOf(tellsOrder ? after : holds(later, ['slash', 'says', 'their']) ? after.slice(0, 1) : [], sideOf)
   if (claim.side === 'get') return asHint(claim)
+  // "Look what he offered me! Crow for owl"
+  const told = labelsIn(earlier)
+  const offer = claimOf(told.slice(0, told.findLastIndex(handsOver) + 1), sideOf)
+  if (later.length > 0 && offer.side === 'get') return asHint(offer)
   const before = labelsIn(sentence)
   return before.every(({ keys }) => READERS.test(keys[0]!)) ? NO_CLAIM : asHint(claimOf(before, sideOf))
 }
@@ -115,7 +119,7 @@ export const withCues = (groups: Group[]): CuedGroup[] => {
     const [cue, next] = [cues[at]!, groups[at + 1]]
     const { labels } = cue
     const later = next && followsPivot(next) ? [...group.tail, ...next.tail] : []
-    const direct = labels.length > 0 ? claimOf(labels, sideOf, implied) : indirectClaimOf(cue, later, sideOf)
+    const direct = labels.length > 0 ? claimOf(labels, sideOf, implied) : indirectClaimOf(cue, group.lead, later, sideOf)
     const claim = headsTrade(cue, next) || isPassing(cue) ? asHint(direct) : direct
     const tagged = claimOf(labelsIn(group.tag), sideOf)
     // A subject reaches over a full stop or a new line only from a heading: "They offer: crow / Want: owl".

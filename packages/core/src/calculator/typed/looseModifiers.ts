@@ -1,6 +1,19 @@
 import { isSameItem } from './groups'
 import { has, takesForm } from './mentions'
-import { beside, BREAKS, holds, isBreak, isKnown, isMention, isModifier, isOne, LABELS, OWNERS, SENTENCE_ENDS } from './parts'
+import {
+  beside,
+  BREAKS,
+  holds,
+  isBreak,
+  isKnown,
+  isMention,
+  isModifier,
+  isOne,
+  LABELS,
+  OWNERS,
+  PEOPLE,
+  SENTENCE_ENDS,
+} from './parts'
 import type { Mention, Modifier, Part, PartType } from './parts'
 import { mentionOf } from './phrases'
 
@@ -52,8 +65,10 @@ const settleRun = (parts: Part[], at: number, run: Modifier[]): Part[] => {
     const standsOut = earlier.length === 0 && (later.length === 0 || after?.type === 'colon')
     const isChat =
       CHAT.includes(key) && !standsOut && !isOne(earlier[0], [...BEFORE_STATEMENTS, 'mention']) && !isMention(later[0])
+    // "He went up to 7" may be about what was counted before.
+    const mayRecount = holds(earlier, PEOPLE) && parts.some((part) => isKnown(part) && has(part.modifiers, 'count'))
     const countsOtherThings =
-      !near && !has(run, 'form') && earlier[0]?.type !== 'copula' && holds([...earlier, ...later], ['remark'])
+      !near && !mayRecount && !has(run, 'form') && earlier[0]?.type !== 'copula' && holds([...earlier, ...later], ['remark'])
     if (isChat || countsOtherThings || key === 'one') return []
 
     const suited = parts.filter(isKnown).filter((mention) => suits(mention, run))
@@ -70,6 +85,7 @@ const offerToList = (parts: Part[], at: number, mention: Mention): void => {
     parts[at - 1]?.type === 'all' || (parts[end]?.type === 'all' && isMention(parts[end - 1]) && isBreak(parts[end + 1]))
   const shared = mention.modifiers.filter(({ bracketed }) => isForAll || (mention.bracketed && !bracketed))
   if (shared.length === 0) return
+  mention.isUnsure ||= parts[end]?.keys[0] === 'each' && has(shared, 'count')
   const list = ([-1, 1] as const).flatMap((step) => beside(parts, at, step, isForAll ? [] : [...LABELS, 'pivot'])).filter(isKnown)
   for (const other of list) if (isForAll || other.bracketed) other.doubtful.push(...shared.filter((one) => lacks(other, [one])))
 }

@@ -5,6 +5,7 @@ import type { CuedGroup } from './cues'
 import { firstSideOf, isNumbered, isWithin, mentionsOf, namesItems, type Deal, type Layout } from './deals'
 import { isSameItem } from './groups'
 import { holds, isOne, SENTENCE_ENDS, type Mention, type Span } from './parts'
+import { isQualified, mayTakeOut } from './qualifiers'
 
 export interface Placed {
   mention: Mention
@@ -22,13 +23,13 @@ export interface Placing {
 }
 
 /** An item that is named again adds nothing, but what is said of it there may change it. */
-const passOn = (again: Mention, twins: Placed[], traded: Placed[]): void => {
+const passOn = (again: Mention, mayBeOut: boolean, twins: Placed[], traded: Placed[]): void => {
   const spelling = ({ modifiers }: Mention): string => modifiers.flatMap(({ keys }) => keys).join()
   const isRestated = twins.some(({ mention }) => spelling(mention) === spelling(again))
   for (const { mention, side } of twins) {
     mention.doubtful.push(...again.doubtful, ...(isRestated ? [] : again.modifiers))
     // "Should I keep my frost?" cannot take away all that a side has.
-    mention.isUnsure ||= again.isUnsure && traded.some((other) => other.side === side && other.mention !== mention)
+    mention.isUnsure ||= mayBeOut && traded.some((other) => other.side === side && other.mention !== mention)
   }
 }
 
@@ -56,7 +57,11 @@ const wordsOf = (deal: Deal): Span[] => [
  * Puts the items of a text on their sides. One pair of lists is the trade. An item outside it is added if the words plainly say
  * so, and passed over if it only repeats one or is mere talk. Any other is asked about.
  */
-export const placeMentions = ({ parts, groups, deals }: Layout, couldBeItem: (mention: Mention) => boolean): Placing => {
+export const placeMentions = (
+  { parts, groups, deals }: Layout,
+  text: string,
+  couldBeItem: (mention: Mention) => boolean
+): Placing => {
   const [deal, ...others] = tradesOf(deals)
   const lists = deal ?? [groups.find(namesItems) ?? groups[0] ?? []].flat()
   if (!lists[0]) return { placed: [], isUnsure: false, others: [] }
@@ -80,7 +85,7 @@ export const placeMentions = ({ parts, groups, deals }: Layout, couldBeItem: (me
       const role = roleOf(mention, aside, twins.length > 0, () => couldBeItem(mention))
       if (role === 'added' || role === 'stray') placing.placed.push({ mention, side, isStray: role === 'stray' })
       if (role !== 'repeat') continue
-      passOn(mention, twins, traded)
+      passOn(mention, mention.isUnsure || mayTakeOut(mention, aside, parts), twins, traded)
       placing.isUnsure ||=
         isFirm(group) &&
         (mention.isUnsure
@@ -91,5 +96,9 @@ export const placeMentions = ({ parts, groups, deals }: Layout, couldBeItem: (me
   // With one side empty, that is the question to ask.
   if (placing.placed.every(({ side }) => side === first.side)) for (const placed of placing.placed) placed.isStray = false
   placing.placed.sort((a, b) => a.mention.start - b.mention.start)
+  for (const { mention, side } of placing.placed) {
+    const fellows = placing.placed.flatMap((other) => (other.side === side ? other.mention : []))
+    mention.isUnsure ||= isQualified(mention, fellows, parts, text)
+  }
   return placing
 }

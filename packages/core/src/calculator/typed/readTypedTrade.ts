@@ -46,9 +46,8 @@ const readText = (typed: string, catalogue: Catalogue): TypedTrade | TypedRefusa
   )
     return 'tooManyItems'
 
-  const { placed, isUnsure, others } = placeMentions(tradeLayoutOf(tokens, text, catalogue), (mention) =>
-    couldBeItem(mention, catalogue)
-  )
+  const layout = tradeLayoutOf(tokens, text, catalogue)
+  const { placed, isUnsure, others } = placeMentions(layout, text, (mention) => couldBeItem(mention, catalogue))
   const entryFor = (mention: Mention, isStray?: boolean): TypedEntry =>
     entryOf(withoutPrice(mention), text, catalogue, isStray ? 'whichSide' : undefined)
   const sided = (entries: TypedEntry[]): TypedTrade => bySide((side) => entries.filter((_, at) => placed[at]!.side === side))

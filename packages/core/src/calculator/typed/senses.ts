@@ -37,6 +37,7 @@ export type Sense = (place: Place) => Meaning | Exclude<Token['type'], 'name' | 
 
 const SIZES = ['big', 'small', 'huge', 'little', 'tiny']
 const GETTING = ['won', 'found', 'find', 'love', 'like', 'prefer']
+const FURTHER = ['another', 'more', 'something', 'some']
 const SOMEBODY = ['bro', 'dude', 'man', 'noob', 'ppl', 'people']
 const isHeading = ({ after, token }: Place): boolean => isOne(after, ['colon', 'dash']) || token.bracketed
 
@@ -160,9 +161,19 @@ const getting: Sense = ({ key, before, after, leadsItem }) => {
   return isNew && GETTING.includes(key) && isOne(before, ['i', 'hedge']) && 'reversal'
 }
 
+/** What is put in without a name: "he put another", "they gave a second crow", "and a second one". */
+const unnamed: Sense = ({ key, leadsItem, tokens, at }) =>
+  (key === 'second' || (!leadsItem && FURTHER.includes(key))) &&
+  isOne(
+    beside(tokens, at, -1, SENTENCE_ENDS).find((token) => !isOne(token, ['glue', 'link', 'i'])),
+    ['gives', 'adds', 'plus']
+  ) &&
+  'vague'
+
 export const SENSES: Sense[] = [
   titleNumbers,
   getting,
+  unnamed,
   subjects,
   textSpeak,
   shortHeadings,

@@ -38,10 +38,12 @@ const TRADE_WORDS = {
 
   /** These put in doubt whether the item beside them is in the trade. */
   not: `no not non never without wo except excluding minus dont doesnt didnt wont isnt arent wasnt cant wouldnt nft keep keeping kept
-    maybe mby possibly perhaps optional unless forget drop skip leave_out almost either any_of pick choose`,
+    maybe mby possibly perhaps optional unless forget drop skip leave_out almost either any_of pick choose
+    used_to worth_of in_value`,
   or: 'or instead rather what_about how_about otherwise replace replaced replacing',
   correction: `nvm nevermind never_mind jk kidding oops whoops typo meant i_mean no_wait wait_no scratch_that correction
-    remove removes removed removing took_out take_out took_off take_off took_away took_back changed anymore ignore gone`,
+    remove removes removed removing took_out take_out took_off take_off took_away took_back changed anymore ignore gone
+    took_it_out took_it_off took_it_away took_it_back`,
   /** These may turn the whole trade round. */
   reversal:
     'other_way other_way_round other_way_around vice_versa reverse reversed opposite backwards flipped flip switched switch_sides swap_sides wrong_way pov',
