@@ -18,21 +18,19 @@ const swipe = async (page, { x, y }, xDistance, yDistance) => {
 
 test('Tab follows a long list from top to bottom, and back', async ({ server, device }) => {
   const player = await server.addPlayer({ pro: true })
-  await addPets(server, player, 25, { stage: 'full_grown' })
+  await addPets(server, player, 26)
   const page = await device(player, '/pets')
-  await page.getByRole('button', { name: 'Reminder for Pet 24' }).focus()
+  const rowOf = (n) => page.getByRole('button').filter({ has: page.getByText(`Pet ${n}`, { exact: true }) })
+  await rowOf(24).focus()
 
   for (const [key, numbers] of [
     ['Tab', Array.from({ length: 24 }, (_, n) => 23 - n)],
     ['Shift+Tab', Array.from({ length: 24 }, (_, n) => n + 1)],
   ])
     for (const n of numbers) {
-      const bell = page.getByRole('button', { name: `Reminder for Pet ${n}`, exact: true })
-      await expect(bell).toBeAttached()
-      // Each card has two buttons.
+      await expect(rowOf(n)).toBeAttached()
       await page.keyboard.press(key)
-      await page.keyboard.press(key)
-      await expect(bell).toBeFocused({ timeout: 2000 })
+      await expect(rowOf(n)).toBeFocused({ timeout: 2000 })
     }
 })
 

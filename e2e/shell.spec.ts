@@ -1,5 +1,4 @@
 import { expect, test } from './support/fixtures'
-import { addPets } from './support/pets'
 
 test('each tab opens, and has its own link', async ({ server, device }) => {
   const page = await device(await server.addPlayer())
@@ -16,12 +15,12 @@ test('each tab opens, and has its own link', async ({ server, device }) => {
 
 test('a half-typed date is refused with a reason, and the form keeps its text', async ({ server, device }) => {
   const player = await server.addPlayer({ pro: true })
-  const [pet] = await addPets(server, player, 1)
-  const page = await device(player, `/pets/${pet.id}/edit`)
+  const page = await device(player, '/pets/new')
+  await page.getByRole('button', { name: 'Close' }).click()
   await page.getByLabel('Nickname').fill('Frosty')
   await page.getByRole('radio', { name: 'Pick a time' }).click()
   for (const key of ['0', '1', 'Backspace']) await page.getByLabel('Date and time').press(key)
-  await page.getByRole('button', { name: 'Save' }).click()
+  await page.getByRole('button', { name: 'Add pet' }).click()
   await expect(page.getByText('Choose both a date and a time.')).toBeVisible()
   await expect(page.getByLabel('Nickname')).toHaveValue('Frosty')
   await page.getByRole('button', { name: 'Back' }).click()

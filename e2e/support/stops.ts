@@ -79,7 +79,7 @@ export const stopsOf = ({ pro, free, tradeOf, petId }: World): Record<'guest' | 
       ['/boosts'],
       ['/analytics'],
       ['/pets'],
-      ['/pets', 'Projects'],
+      ['/pets/goals/turtle?variant=neon'],
       ['/pets/new'],
       [`/pets/${petId}`],
       [`/pets/${petId}/edit`],

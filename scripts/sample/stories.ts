@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pet-trade/core'
+import { DAY_MS, HOUR_MS, MINUTE_MS, utcDayOf } from '@pet-trade/core'
 import { sendMessage } from '../../apps/server/src/features/chat/sending'
 import { findViewer } from '../../apps/server/src/features/players'
 import type { Market, SampleTrade } from './market'
@@ -98,6 +98,12 @@ const trackedPets: Story = ({ at, call, now }, { pro }) => {
     ...['full_grown', 'full_grown', 'full_grown', 'post_teen'].map((stage) => ({ itemId: 'turtle', stage })),
   ]
   for (const pet of pets) at(DAY_MS, () => call(pro, 'PUT /pets', { id: randomUUID(), ...pet }))
+  const edit = {
+    type: 'goal',
+    goal: { itemId: 'turtle', variant: 'neon' },
+    fields: { finishOn: utcDayOf(new Date(now + 7 * DAY_MS)) },
+  }
+  at(DAY_MS, () => call(pro, 'POST /pets/edits', { edits: [{ id: randomUUID(), edit }] }))
 }
 
 export const STORIES: Story[] = [ownTrades, boosts, conversations, reports, trackedPets]

@@ -70,8 +70,9 @@ export const SCREENS = {
 
   Tracker: route('pets', later('Tracker')),
   AddPet: route('pets/new', later('AddPet')),
-  Pet: route<{ id: string }>('pets/:id', later('Pet'), only('player', 'tracker.pet.title', 'tracker.emptyHint')),
-  EditPet: route<{ id: string }>('pets/:id/edit', later('EditPet'), only('player', 'tracker.pet.title', 'tracker.emptyHint')),
+  Pet: route<{ id: string }>('pets/:id', later('Pet'), only('player', 'tracker.pet.title')),
+  EditPet: route<{ id: string }>('pets/:id/edit', later('EditPet'), only('player', 'tracker.pet.title')),
+  Goal: route<{ variant: string; itemId: string }>('pets/goals/:itemId', later('Goal'), only('player', 'tracker.goal.title')),
   GrowthTable: route('moderation/growth', later('GrowthTable'), only('moderator', 'tracker.table.title')),
 
   Thread: route<{ conversationId?: string; userId?: string; tradeId?: string }>(

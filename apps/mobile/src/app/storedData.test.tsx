@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { useChecks } from '@/features/calculator/checks'
 import { usePetQueue, useTracked } from '@/features/tracker/store'
 import { goTo } from '@/lib/navigation'
+import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { writeToken } from '@/lib/platform/tokenStorage'
 import { socketServer } from '@/testing/fakeSocket'
 import { renderApp } from '@/testing/renderApp'
@@ -35,10 +36,12 @@ test('the stored pets open with their waiting edits applied and still queued', a
   expect(await screen.findByText('Sample Frosty')).toBeOnTheScreen()
 
   const { pets } = useTracked.getState()
-  expect(pets.map(({ id }) => id)).toEqual(saved('pets').pets.map(({ id }) => id))
+  expect(pets).toMatchObject(saved('pets').pets.map(({ tasks, ...kept }) => kept))
+  expect(pets.map(({ number }) => number)).toEqual([1, 1, 1, 2, 3, 4])
   const isFrosty = ({ nickname }) => nickname === 'Sample Frosty'
   expect(pets.find(isFrosty).tasks).toBe(saved('pets').pets.find(isFrosty).tasks + 6)
-  expect(usePetQueue.getState().edits).toEqual(saved('pet-edits').edits)
+  expect(usePetQueue.getState().edits).toMatchObject(saved('pet-edits').edits)
+  expect(useNotificationSettings.getState()).toMatchObject(saved('notification-settings'))
 })
 
 test('the stored unsent message shows, and goes out under its own id once the server is back', async () => {

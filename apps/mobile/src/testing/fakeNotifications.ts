@@ -17,6 +17,8 @@ const freshPhone = () => ({
   prompts: 0,
   /** How many of the coming schedule and cancel calls fail. */
   failures: 0,
+  /** Expo Go on Android rejects the channel calls. */
+  isExpoGo: false,
   scheduleCalls: [] as Request[],
   scheduled: new Map<string, Request>(),
   shown: new Map<string, Request>(),
@@ -41,10 +43,16 @@ const failIfAsked = (): void => {
   throw new Error('The system refused.')
 }
 
-/** Shows what is due by `now`. */
+/** Both systems match a repeating trigger against the local calendar, where Sunday is weekday 1. */
+const repeatsAt = ({ trigger }: Request, time: Date): boolean =>
+  Boolean(trigger && 'hour' in trigger && trigger.hour === time.getHours() && trigger.minute === time.getMinutes()) &&
+  (!('weekday' in trigger!) || trigger.weekday === time.getDay() + 1)
+
+/** Shows what is due by `now`, and what repeats in that minute. */
 export const deliverDue = (now = Date.now()): void => {
   for (const [id, request] of phone.scheduled) {
-    if (timeOf(request)! > now) continue
+    if (repeatsAt(request, new Date(now))) phone.shown.set(id, request)
+    if ((timeOf(request) ?? Infinity) > now) continue
     phone.scheduled.delete(id)
     phone.shown.set(id, request)
   }
@@ -77,7 +85,7 @@ export const scheduleNotificationAsync: Api['scheduleNotificationAsync'] = async
   const time = timeOf(request)
   phone.scheduleCalls.push(request)
   if (time !== null && time <= Date.now()) throw new Error('The time interval must be greater than 0.')
-  if (time === null) phone.shown.set(request.identifier, request)
+  if (!(request.trigger && 'type' in request.trigger)) phone.shown.set(request.identifier, request)
   else if (phone.scheduled.size < IOS_LIMIT || phone.scheduled.has(request.identifier))
     phone.scheduled.set(request.identifier, request)
   return request.identifier
@@ -96,11 +104,13 @@ export const getPresentedNotificationsAsync: Api['getPresentedNotificationsAsync
 
 export const dismissNotificationAsync: Api['dismissNotificationAsync'] = async (id) => void phone.shown.delete(id)
 
-export const getNotificationChannelAsync: Api['getNotificationChannelAsync'] = async (id) =>
-  (phone.channels.get(id) as NotificationChannel | undefined) ?? null
+export const getNotificationChannelAsync: Api['getNotificationChannelAsync'] = async (id) => {
+  if (phone.isExpoGo) throw new Error('The call has been rejected.')
+  return (phone.channels.get(id) as NotificationChannel | undefined) ?? null
+}
 
 export const setNotificationChannelAsync: Api['setNotificationChannelAsync'] = (id, channel) => {
-  phone.channels.set(id, channel)
+  if (!phone.isExpoGo) phone.channels.set(id, channel)
   return getNotificationChannelAsync(id)
 }
 

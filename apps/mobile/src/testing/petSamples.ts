@@ -7,6 +7,7 @@ export const petsReply = (pets, fields) => ({
   revision: randomUUID(),
   isWhole: true,
   pets,
+  goals: [],
   removedIds: [],
   taskDays: {},
   refused: [],

@@ -162,6 +162,8 @@ export const ACCESS_TABLE = [
       return { body: { edits: [{ id: randomUUID(), edit }] }, secret: 'Hootie' }
     },
   ],
+  ['GET /pen-rates', ANYONE],
+  ['PUT /pen-rates', MODERATORS, withBody({ online: 9, offline: 2 })],
   ['GET /growth-table', ANYONE],
   ['PUT /growth-table', MODERATORS, withBody({ common: [3, 6, 11, 16, 21] })],
 

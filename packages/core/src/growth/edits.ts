@@ -1,106 +1,147 @@
-import { withTasksOn, type TaskDays } from './pace'
-import { MAX_PETS, sizesOf, variantOf, type GrowthRules, type Pet } from './pet'
-import { combinedForm, goalOf } from './projects'
-import { grownBy, STAGES, type Stage } from './stages'
+import { endsReminder, isDismissal, type EditRefusal, type FieldChange, type PetEdit, type QueuedEdit } from './editTypes'
+import { findGoal, goalFrom, madeFrom, MAX_GOALS, PETS_TO_COMBINE, planOf, type Goal } from './goals'
+import { findKept, withoutEdit, withPet, withStep, type KeptPet, type Ledger, type PetMove } from './ledger'
+import { withTasksOn } from './pace'
+import { MAX_PETS, petFrom, sizesOf, variantOf, type GrowthRules, type NewPet } from './pet'
 
-export const MAX_EDITS_PER_SYNC = 50
-
-/** Everything the tracker keeps for a player. Pets are in the order they were added. */
-export interface Tracked {
-  pets: Pet[]
-  taskDays: TaskDays
-}
-
-export type PetFields = Partial<Omit<Pet, 'id'>>
-
-/** An edit says what the player did and not what came of it, so that edits from two devices add up. */
-export type PetEdit =
-  | { type: 'add'; pets: Pet[] }
-  | { type: 'change'; petId: string; fields: PetFields }
-  /** Negative tasks are an undo. Only tasks with a `day` were played for, and count towards the pace. */
-  | { type: 'log'; petId: string; tasks: number; day?: string }
-  /** Moves up to a stage, so that two devices finishing the same stage finish it once. */
-  | { type: 'reach'; petId: string; stage: Stage }
-  | { type: 'remove'; petId: string }
-  /** Undoes a removal, or with `insteadOf` a combination. */
-  | { type: 'restore'; pets: Pet[]; insteadOf?: string }
-  | { type: 'combine'; petIds: string[]; resultId: string }
-
-export const EDIT_REFUSALS = ['gone', 'full', 'taken', 'not_a_pet', 'not_ready', 'no_rarity'] as const
-export type EditRefusal = (typeof EDIT_REFUSALS)[number]
-
-type Outcome = Pet[] | EditRefusal
-
-/** A Mega does not grow. */
-const settled = (pet: Pet): Pet => (variantOf(pet) === 'mega' ? { ...pet, stage: 'full_grown', tasks: 0 } : pet)
+type Outcome = Ledger | EditRefusal
+type EditOf<Shape> = Extract<PetEdit, Shape>
+type Moves = (readonly [KeptPet, PetMove])[]
 
 const isPetItem = (itemId: string, { catalogue }: GrowthRules): boolean => catalogue.byId.get(itemId)?.category === 'pet'
 
-const withAdded = (pets: Pet[], added: Pet[]): Outcome => {
-  const all = [...pets, ...added.map(settled)]
-  if (new Set(all.map(({ id }) => id)).size < all.length) return 'taken'
-  return all.length > MAX_PETS ? 'full' : all
+const unmade = (pet: NewPet): KeptPet => ({ ...petFrom(pet), fate: { isUnmade: true } })
+
+const withMoves = (start: Ledger, editId: string, moves: Moves): Ledger =>
+  moves.reduce((ledger, [before, move]) => withStep(ledger, { editId, before, move }), start)
+
+const withGoals = (ledger: Ledger, change: (goal: Goal) => Partial<Goal> | false): Ledger => {
+  const changes = ledger.goals.map(change)
+  return changes.some(Boolean)
+    ? { ...ledger, goals: ledger.goals.map((goal, index) => ({ ...goal, ...changes[index] })) }
+    : ledger
 }
 
-const withChanged = (pets: Pet[], petId: string, change: (pet: Pet) => PetFields | EditRefusal): Outcome => {
-  const index = pets.findIndex(({ id }) => id === petId)
-  const fields = index < 0 ? 'gone' : change(pets[index]!)
-  if (typeof fields === 'string') return fields
-  const changed = [...pets]
-  changed[index] = settled({ ...pets[index]!, ...fields })
-  return changed
+/** The database does not keep the order of an object's keys. */
+const textOf = (value: unknown): string => JSON.stringify(value, Object.keys(value ?? {}).sort())
+
+/** Overwrites nothing that the device had not seen. Ending a reminder that has since been replaced is no clash: it is over. */
+const safeFields = <Fields extends object>(now: NoInfer<Fields>, { fields, was }: FieldChange<Fields>): Fields | 'changed' => {
+  const differs = ([name, value]: [string, unknown]): boolean => textOf(now[name as keyof Fields]) !== textOf(value)
+  const unseen = Object.entries(was ?? {}).flatMap((seen) =>
+    differs(seen) && now[seen[0] as keyof Fields] !== null ? seen[0] : []
+  )
+  const changes = Object.entries(fields).filter((change) => !(endsReminder(change) && unseen.includes(change[0])))
+  return changes.some((change) => differs(change) && unseen.includes(change[0]))
+    ? 'changed'
+    : (Object.fromEntries(changes) as Fields)
 }
 
-const withRestored = (pets: Pet[], restored: Pet[], insteadOf: string | undefined): Outcome => {
-  const others = pets.filter(({ id }) => id !== insteadOf)
-  if (insteadOf && others.length === pets.length) return 'gone'
-  const missing = restored.filter((pet) => !others.some(({ id }) => id === pet.id))
-  return withAdded(others, missing)
+const moveFor = (pet: KeptPet, edit: EditOf<{ petId: string }>, rules: GrowthRules): PetMove | EditRefusal => {
+  if (edit.type === 'remove') return { type: 'leave', fate: {} }
+  if (edit.type === 'reach') return { type: 'reach', stage: edit.stage }
+  if (edit.type === 'log') {
+    const sizes = sizesOf(pet.itemId, rules)
+    return sizes ? { type: 'log', tasks: edit.tasks, sizes, day: edit.day } : 'no_rarity'
+  }
+  const fields = safeFields(pet, edit)
+  if (fields === 'changed') return fields
+  const { itemId = pet.itemId, stage = pet.stage } = fields
+  if (itemId !== pet.itemId && !isPetItem(itemId, rules)) return 'not_a_pet'
+  return { type: 'set', fields: stage === pet.stage ? fields : { tasks: 0, ...fields } }
 }
 
-const withCombined = (pets: Pet[], petIds: string[], id: string): Outcome => {
-  const parts = pets.filter((pet) => petIds.includes(pet.id))
-  const goal = goalOf(parts)
-  if (!goal) return 'not_ready'
-  const form = combinedForm(parts, goal)
-  const result: Pet = { id, itemId: parts[0]!.itemId, form, nickname: null, stage: 'newborn', tasks: 0, remindAt: null }
-  const others = pets.filter((pet) => !parts.includes(pet))
-  return petIds.includes(id) ? 'taken' : withAdded(others, [result])
+const withCombined = (ledger: Ledger, editId: string, { petIds, resultId }: EditOf<{ type: 'combine' }>): Outcome => {
+  const parts = [...new Set(petIds.flatMap((id) => findKept(ledger, id) ?? []))]
+  const inside = (id: string | undefined): KeptPet[] => parts.filter(({ fate }) => id && fate?.partOf === id)
+  // A pet goes into one Neon only. If most of these are in one already, another device has told of this very Neon.
+  const earlierId = parts.map(({ fate }) => fate?.partOf).find((id) => inside(id).length > PETS_TO_COMBINE / 2)
+  const [earlier, known] = [earlierId ? findKept(ledger, earlierId) : undefined, findKept(ledger, resultId)]
+  const made = earlier ?? (parts.some(({ fate }) => fate) ? null : madeFrom(parts))
+  if (!made) return 'not_ready'
+  if (known && known !== earlier && !known.fate?.isUnmade) return 'taken'
+
+  const fields = { itemId: made.itemId, form: made.form }
+  const variant = variantOf(made)
+  const result = earlier ?? known ?? unmade({ id: resultId, ...fields, stage: variant === 'mega' ? 'full_grown' : 'newborn' })
+  const named = known || !earlier ? ledger : withPet(ledger, { ...result, id: resultId, fate: { sameAs: result.id } })
+  const leaving: Moves = (earlier ? inside(earlierId) : parts).map((part) => [
+    part,
+    { type: 'leave', fate: { partOf: result.id } },
+  ])
+  const finished = findGoal(ledger.goals, { ...fields, variant })
+  return withGoals(
+    withMoves(named, editId, [...leaving, [result, { type: 'make', fields }]]),
+    (goal) => goal === finished && !goal.madeId && { madeId: result.id }
+  )
 }
 
-const petsAfter = (pets: Pet[], edit: PetEdit, rules: GrowthRules): Outcome => {
+const withGoal = (ledger: Ledger, edit: EditOf<{ type: 'goal' }>, rules: GrowthRules): Outcome => {
+  const goal = findGoal(ledger.goals, edit.goal)
+  if (goal) {
+    const fields = safeFields(goal, edit)
+    return fields === 'changed' ? fields : withGoals(ledger, (other) => other === goal && fields)
+  }
+  if (isDismissal({ edit })) return ledger
+  if (!isPetItem(edit.goal.itemId, rules)) return 'not_a_pet'
+  const goals = [...ledger.goals, { ...goalFrom(edit.goal), ...edit.fields }]
+  return goals.length > MAX_GOALS ? 'too_many_goals' : { ...ledger, goals }
+}
+
+const withEdit = (ledger: Ledger, { id, edit }: QueuedEdit, rules: GrowthRules): Outcome => {
   switch (edit.type) {
-    case 'add':
-      return edit.pets.every(({ itemId }) => isPetItem(itemId, rules)) ? withAdded(pets, edit.pets) : 'not_a_pet'
-    case 'change':
-      return withChanged(pets, edit.petId, (pet) => {
-        const { itemId = pet.itemId, stage = pet.stage } = edit.fields
-        if (itemId !== pet.itemId && !isPetItem(itemId, rules)) return 'not_a_pet'
-        return { tasks: stage === pet.stage ? pet.tasks : 0, ...edit.fields }
-      })
-    case 'log':
-      return withChanged(pets, edit.petId, (pet) => {
-        const sizes = sizesOf(pet.itemId, rules)
-        return sizes ? grownBy(pet, edit.tasks, sizes) : 'no_rarity'
-      })
-    case 'reach':
-      return withChanged(pets, edit.petId, ({ stage }) =>
-        STAGES.indexOf(stage) < STAGES.indexOf(edit.stage) ? { stage: edit.stage, tasks: 0 } : {}
-      )
-    case 'remove':
-      return pets.filter(({ id }) => id !== edit.petId)
-    case 'restore':
-      return edit.pets.every(({ itemId }) => rules.catalogue.byId.has(itemId))
-        ? withRestored(pets, edit.pets, edit.insteadOf)
-        : 'not_a_pet'
+    case 'goal':
+      return withGoal(ledger, edit, rules)
+    case 'dropGoal':
+      return { ...ledger, goals: ledger.goals.filter((goal) => !findGoal([goal], edit.goal)) }
     case 'combine':
-      return withCombined(pets, edit.petIds, edit.resultId)
+      return withCombined(ledger, id, edit)
+    case 'add': {
+      if (!edit.pets.every(({ itemId }) => isPetItem(itemId, rules))) return 'not_a_pet'
+      const [known] = edit.pets.flatMap((pet) => findKept(ledger, pet.id) ?? [])
+      const moves: Moves = edit.pets.map((pet) => [unmade(pet), { type: 'make', fields: {} }])
+      return known ? (known.fate ? 'gone' : 'taken') : withMoves(ledger, id, moves)
+    }
+    case 'restore': {
+      if (!edit.pets.every(({ itemId }) => rules.catalogue.byId.has(itemId))) return 'not_a_pet'
+      const result = ledger.pets.find((pet) => pet.id === edit.insteadOf)
+      if (edit.insteadOf && !result) return 'gone'
+      const moves: Moves = edit.pets.map((pet) => [findKept(ledger, pet.id) ?? unmade(pet), { type: 'return' }])
+      return withMoves(ledger, id, result ? [[result, { type: 'leave', fate: { isUnmade: true } }], ...moves] : moves)
+    }
+    default: {
+      const pet = findKept(ledger, edit.petId)
+      if (!pet) return edit.type === 'remove' ? ledger : 'gone'
+      const move = moveFor(pet, edit, rules)
+      if (typeof move === 'string') return move
+      const taskDays = move.type === 'log' && move.day ? withTasksOn(ledger.taskDays, move.day, move.tasks) : ledger.taskDays
+      return withMoves({ ...ledger, taskDays }, id, [[pet, move]])
+    }
   }
 }
 
-/** The state after an edit, or why it is refused. The server and the offline app both go through this. */
-export const applyEdit = ({ pets, taskDays }: Tracked, edit: PetEdit, rules: GrowthRules): Tracked | EditRefusal => {
-  const after = petsAfter(pets, edit, rules)
-  if (typeof after === 'string') return after
-  return { pets: after, taskDays: edit.type === 'log' && edit.day ? withTasksOn(taskDays, edit.day, edit.tasks) : taskDays }
+/** Today's share of a goal is measured from before the day's first edit. */
+const withDayBegun = (ledger: Ledger, day: string, rules: GrowthRules): Ledger =>
+  withGoals(ledger, (goal) => {
+    if (!goal.finishOn) return goal.dayStart !== null && { dayStart: null }
+    return day > (goal.dayStart?.day ?? '') && { dayStart: { day, tasks: planOf(goal, ledger.pets, rules).left?.tasks ?? 0 } }
+  })
+
+/**
+ * The ledger after an edit. The server and the offline app both go through this. A refused edit changes nothing that shows:
+ * one for a pet that has left is still kept with that pet, in case it is brought back.
+ */
+export const applyEdit = (
+  start: Ledger,
+  queued: QueuedEdit,
+  rules: GrowthRules
+): { ledger: Ledger; refusal: EditRefusal | null } => {
+  const { edit, undoes, day, table = rules.table } = queued
+  const begun = day ? withDayBegun(start, day, rules) : start
+  const after = undoes ? (withoutEdit(begun, undoes) ?? 'in_use') : withEdit(begun, queued, { ...rules, table })
+  if (typeof after === 'string') return { ledger: start, refusal: after }
+  if (after.pets.length > MAX_PETS) return { ledger: start, refusal: 'full' }
+  const isHidden = !undoes && 'petId' in edit && edit.type !== 'remove' && findKept(after, edit.petId)?.fate
+  const ledger = withGoals(after, ({ madeId }) => Boolean(madeId && after.gone[madeId]?.fate?.isUnmade) && { madeId: null })
+  return { ledger, refusal: isHidden ? 'gone' : null }
 }

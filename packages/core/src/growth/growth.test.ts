@@ -27,7 +27,12 @@ const rules = {
 }
 const BORN = { stage: 'newborn', tasks: 0 }
 const grown = (total, fields) => Array.from({ length: total }, () => aPet({ stage: 'full_grown', ...fields }))
-const after = (pets, ...edits) => edits.reduce((state, edit) => applyEdit(state, edit, rules), { pets, taskDays: {} })
+const next = (state, edit, day) => {
+  const { ledger, refusal } = applyEdit(state, { id: crypto.randomUUID(), edit, day }, rules)
+  return refusal ?? ledger
+}
+const after = (pets, ...edits) =>
+  edits.reduce((state, edit) => next(state, edit), core.ledgerOf({ pets, goals: [], taskDays: {} }))
 
 describe('growth', () => {
   const anySizes = fc.oneof(
@@ -35,10 +40,10 @@ describe('growth', () => {
     fc.array(fc.integer({ min: 1, max: 999 }), { minLength: 5, maxLength: 5 })
   )
 
-  test('each rarity takes its tasks, and a Legendary is 10 potions', () => {
-    expect(RARITIES.map((rarity) => tasksUntil('full_grown', BORN, table[rarity]))).toEqual([56, 80, 120, 160, 275])
-    expect([core.potionsFor(275), core.potionsFor(30), core.potionsFor(31)]).toEqual([10, 1, 2])
-    expect(grownBy(BORN, core.POTION_TASKS, table.common)).toEqual({ stage: 'teen', tasks: 10 })
+  test('each rarity takes its tasks, and a Legendary is 7 potions', () => {
+    expect(RARITIES.map((rarity) => tasksUntil('full_grown', BORN, table[rarity]))).toEqual([25, 36, 54, 107, 183])
+    expect([core.potionsFor(183), core.potionsFor(30), core.potionsFor(31)]).toEqual([7, 1, 2])
+    expect(grownBy(BORN, core.POTION_TASKS, table.rare)).toEqual({ stage: 'teen', tasks: 9 })
   })
 
   test('tasks add up however they are split, and an undo takes back exactly its own', () =>
@@ -100,31 +105,57 @@ describe('edits', () => {
   })
 })
 
-describe('projects', () => {
-  test('a Mega from nothing is 20 growths: 5,500 tasks for a Legendary', () => {
-    expect(core.planProject('owl', 'mega', [], rules)).toMatchObject({ tasksToGo: 5500, missing: 16 })
-    for (const rarity of RARITIES) {
-      const catalogue = aCatalogue(anItem('Any', 1, { rarity }))
-      expect(core.planProject('any', 'mega', [], { table, catalogue }).tasksToGo).toBe(20 * core.sumOf(table[rarity]))
-    }
+describe('goals', () => {
+  const [NEON, MEGA] = core.GOAL_VARIANTS.map((variant) => core.goalFrom({ itemId: 'owl', variant }))
+
+  test('a Mega from nothing is 20 growths', () =>
+    expect(core.planOf(MEGA, [], rules)).toMatchObject({
+      missing: 16,
+      progress: 0,
+      left: { tasks: 3660, potions: 140, penTasks: 915 },
+    }))
+
+  test('progress counts all growth so far, and combining does not change it', () => {
+    const pets = grown(4)
+    const plan = core.planOf(MEGA, pets, rules)
+    expect(plan).toMatchObject({ progress: 0.2, ready: pets, missing: 12 })
+    expect(core.planOf(MEGA, after(pets, core.combineEdit(pets)).pets, rules)).toMatchObject({ progress: 0.2, left: plan.left })
   })
 
-  test('three of four Full Grown, 118 tasks to go, with the parts beside the result', () => {
-    const [project] = core.projectsOf([...grown(3), aPet({ stage: 'post_teen', tasks: 1 })], rules)
-    expect(project).toMatchObject({
-      tasksToGo: 118,
-      missing: 0,
+  test('takes the four furthest along in the order they were added, and never a spare', () => {
+    const [young, last, three] = [aPet(), aPet({ stage: 'post_teen', tasks: 1 }), grown(3)]
+    expect(core.planOf(NEON, [young, last, ...three, ...grown(1, { isSpare: true })], rules)).toMatchObject({
+      normals: [last, ...three],
+      next: last,
+      ready: undefined,
+      left: { tasks: 78, potions: 3, penTasks: 78 },
       partsValue: 400 * UNITS_PER_POINT,
       resultValue: 470 * UNITS_PER_POINT,
     })
-    expect(project.ready).toHaveLength(3)
   })
 
-  test('ready projects lead, then the best gain per task, and an unlisted value gives no gain', () => {
-    const pets = [aPet(), aPet({ itemId: 'cat' }), aPet({ itemId: 'cat', form: 'N' }), ...grown(4, { itemId: 'mystery' })]
-    const projects = core.projectsOf(pets, rules)
-    expect(projects.map(({ itemId, goal }) => `${goal} ${itemId}`)).toEqual(['neon mystery', 'neon cat', 'neon owl', 'mega cat'])
-    expect([core.bestProject(projects), core.gainOf(projects[3])]).toEqual([projects[1], undefined])
+  test('is done by combining, and open again after the undo', () => {
+    const before = after(grown(4), core.goalEdit(NEON, {}), core.goalEdit(MEGA, {}))
+    const combine = { id: 'combine', edit: core.combineEdit(before.pets) }
+    const isDone = (...edits) => core.withWaiting(before, edits, rules).goals.map(({ madeId }) => madeId !== null)
+    expect(isDone(combine)).toEqual([true, false])
+    expect(isDone(combine, { id: 'undo', ...core.undoOf(before, combine, rules) })).toEqual([false, false])
+  })
+
+  test("today's share holds still all day, then shrinks for one who is ahead and grows for one behind", () => {
+    const pets = [...grown(3), aPet({ stage: 'post_teen', tasks: 39 })]
+    const shareOn = (day, state) => core.todaysShare(state.goals[0], core.planOf(NEON, state.pets, rules).left.tasks, day)
+    const start = after(pets, core.goalEdit(NEON, { finishOn: '2027-03-15' }))
+    const played = next(start, { type: 'log', petId: pets[3].id, tasks: 25 }, '2027-03-12')
+    expect([shareOn('2027-03-12', start), shareOn('2027-03-12', played)]).toEqual([
+      { tasks: 10, done: 0 },
+      { tasks: 10, done: 25 },
+    ])
+    expect([shareOn('2027-03-13', played).tasks, shareOn('2027-03-14', start).tasks, shareOn('2027-03-16', start)]).toEqual([
+      5,
+      20,
+      null,
+    ])
   })
 
   test('the collection counts unlisted pets apart', () =>
@@ -134,19 +165,48 @@ describe('projects', () => {
     }))
 })
 
+test('a stay in the Pen lasts for the rest of one age', () => {
+  const pet = aPet({ stage: 'junior', tasks: 1 })
+  const penned = { ...pet, pen: core.penStayFrom(0, pet, core.DEFAULT_PEN_RATES.online, rules) }
+  expect([penned, { ...penned, stage: 'pre_teen' }].map(core.penTime)).toEqual([2 * core.HOUR_MS, Infinity])
+})
+
+test('unsent edits of the first format leave a pet at the stage that the player saw', () => {
+  const pets = core.petsFromFirstFormat([aPet({ stage: 'teen', tasks: 40 }), aPet()])
+  const edits = [30, 5, -5].map((tasks, id) => ({ id: `${id}`, edit: { type: 'log', petId: pets[0].id, tasks } }))
+  expect(core.withWaiting(after(pets), core.editsFromFirstFormat(edits), rules).pets).toMatchObject([
+    { stage: 'teen', tasks: 70, number: 1 },
+    { number: 2 },
+  ])
+})
+
 describe('the list', () => {
-  const now = Date.parse('2027-01-06T12:00:00Z')
   const due = aPet({ itemId: 'cat', nickname: 'Zoë', remindAt: '2027-01-06T11:00:00.000Z' })
   const soon = aPet({ itemId: 'mystery', stage: 'junior', nickname: '🦄', remindAt: '2027-01-06T13:00:00.000Z' })
   const [done, teen] = [aPet({ form: 'NFR', stage: 'full_grown' }), aPet({ stage: 'teen' })]
   const pets = [done, due, soon, teen]
 
-  test('due pets lead under every sort', () =>
-    expect(core.PET_SORTS.map((sort) => core.sortPets(pets, sort, rules, now))).toEqual([
+  test('each sort has its order', () =>
+    expect(core.PET_SORTS.map((sort) => core.sortPets(pets, sort, rules))).toEqual([
       [due, soon, teen, done],
-      [due, teen, soon, done],
-      [due, done, teen, soon],
+      [done, teen, soon, due],
+      [done, teen, soon, due],
     ]))
+
+  test('search reads ages, whole or begun', () => {
+    const [reborn, old] = [aPet({ form: 'N' }), aPet({ itemId: 'cat', stage: 'full_grown' })]
+    const find = core.createPetFilter([...pets, reborn, old], rules)
+    expect(['full grown', 'Full Gr', 'cat fullgrown', 'luminous', 'lumi', 'reborn owl', 'teen', 'pre-teen'].map(find)).toEqual([
+      [done, old],
+      [done, old],
+      [old],
+      [done],
+      [done],
+      [reborn],
+      [teen],
+      [],
+    ])
+  })
 
   test('search reads nicknames, species and forms', () =>
     expect(['zoe', 'owl', 'neon owl', '🦄', 'zzz'].map(core.createPetFilter(pets, rules))).toEqual([

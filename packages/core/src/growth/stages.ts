@@ -10,13 +10,13 @@ export const MAX_STAGE_TASKS = 999
 export type StageSizes = number[]
 export type GrowthTable = Record<Rarity, StageSizes>
 
-/** Community figures from July 2026, used until a moderator changes them. */
+/** The game's chart of September 2025, for each rarity that no moderator has changed. */
 export const DEFAULT_GROWTH_TABLE: GrowthTable = {
-  common: [3, 6, 11, 16, 20],
-  uncommon: [5, 9, 15, 20, 31],
-  rare: [10, 14, 21, 30, 45],
-  ultra_rare: [10, 15, 25, 41, 69],
-  legendary: [15, 26, 43, 72, 119],
+  common: [2, 3, 4, 6, 10],
+  uncommon: [3, 5, 7, 9, 12],
+  rare: [5, 7, 9, 13, 20],
+  ultra_rare: [7, 10, 17, 27, 46],
+  legendary: [10, 17, 29, 48, 79],
 }
 
 export interface Growth {
@@ -28,6 +28,8 @@ export interface Growth {
 export const sumOf = (numbers: readonly number[]): number => numbers.reduce((sum, number) => sum + number, 0)
 
 export const nextStage = (stage: Stage): Stage | undefined => STAGES[STAGES.indexOf(stage) + 1]
+
+export const isYounger = (stage: Stage, than: Stage): boolean => STAGES.indexOf(stage) < STAGES.indexOf(than)
 
 export const potionsFor = (tasks: number): number => Math.ceil(tasks / POTION_TASKS)
 

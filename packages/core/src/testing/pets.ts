@@ -7,6 +7,10 @@ export const aPet = (fields = {}) => ({
   nickname: null,
   stage: 'newborn',
   tasks: 0,
+  number: 1,
+  isSpare: false,
   remindAt: null,
+  repeat: null,
+  pen: null,
   ...fields,
 })

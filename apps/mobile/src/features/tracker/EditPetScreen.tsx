@@ -1,25 +1,22 @@
-import type { Pet } from '@pet-trade/core'
+import { petEdit, type Pet } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { goBack, type ScreenProps } from '@/lib/navigation'
 import { toast } from '@/lib/toasts'
-import MissingPet from './components/MissingPet'
+import Missing from './components/Missing'
 import PetForm from './components/PetForm'
-import { askToRing, editPets } from './editPets'
-import { findPet, forgetUndo } from './logGrowth'
+import { editPets } from './editPets'
 import { changedFields, formValuesOf, type PetFormValues } from './petFormValues'
-import { useTracked } from './store'
+import { usePet } from './store'
 
 function Editor({ pet }: { pet: Pet }): ReactElement {
   const { t } = useTranslation()
-  const [initial] = useState(() => formValuesOf(pet))
+  const [opened] = useState(pet)
+  const initial = formValuesOf(opened)
 
   const save = (values: PetFormValues): boolean => {
-    const fields = changedFields(initial, values)
-    if (!editPets({ type: 'change', petId: pet.id, fields })) return false
-    if (fields.stage || fields.itemId) forgetUndo(pet.id)
+    if (!editPets(petEdit(pet, changedFields(initial, values)))) return false
     toast.success(t('tracker.form.saved'))
-    if (fields.remindAt) void askToRing()
     return true
   }
 
@@ -27,6 +24,6 @@ function Editor({ pet }: { pet: Pet }): ReactElement {
 }
 
 export default function EditPetScreen({ route }: ScreenProps<'EditPet'>): ReactElement {
-  const pet = useTracked(({ pets }) => findPet(pets, route.params.id))
-  return pet ? <Editor key={pet.id} pet={pet} /> : <MissingPet />
+  const pet = usePet(route.params.id)
+  return pet ? <Editor key={pet.id} pet={pet} /> : <Missing what="pet" />
 }

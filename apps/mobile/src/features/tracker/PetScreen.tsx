@@ -1,45 +1,88 @@
+import { goalsByPet, lineOf, petEdit, petName, petValue, variantOf, type Pet } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import IconButton from '@/components/IconButton'
+import MenuCard from '@/components/MenuCard'
+import MenuRow from '@/components/MenuRow'
 import Screen from '@/components/Screen'
 import Section from '@/components/Section'
-import Text from '@/components/Text'
-import { useCatalogue } from '@/features/items'
-import { goTo, type ScreenProps } from '@/lib/navigation'
+import SwitchRow from '@/components/SwitchRow'
+import { addToDraft } from '@/features/calculator'
+import { formedName, shownItem, useCatalogue, valueText } from '@/features/items'
+import { goTo, goToTab, type ScreenProps } from '@/lib/navigation'
 import { useIsPro } from '@/lib/session'
 import { toast } from '@/lib/toasts'
-import LapsedNotice from './components/LapsedNotice'
-import MissingPet from './components/MissingPet'
+import AgeChoices from './components/AgeChoices'
+import DueCard from './components/DueCard'
+import Missing from './components/Missing'
+import PenRow from './components/PenRow'
 import PetCard from './components/PetCard'
-import ReminderSetter from './components/ReminderSetter'
-import { editPets } from './editPets'
-import { currentPace, findPet } from './logGrowth'
-import { petName, tasksText } from './petText'
+import PetOutlook from './components/PetOutlook'
+import ReminderRow from './components/ReminderRow'
+import TrackerNotices from './components/TrackerNotices'
+import { editPets, editWithUndo } from './editPets'
+import { openGoal } from './goalActions'
+import { setAge } from './logGrowth'
+import { goalName } from './petText'
 import { showAllPets } from './showAllPets'
-import { useTracked } from './store'
-import { useDueClock } from './usePetList'
+import { usePet, useTracked } from './store'
+import { useDueClock } from './useDueClock'
 import { useGrowthTableSync } from './usePetSync'
+
+function PetMenu({ pet }: { pet: Pet }): ReactElement {
+  const { t } = useTranslation()
+  const catalogue = useCatalogue()
+  const canEdit = useIsPro()
+  const goal = useTracked(({ goals, pets, rules }) => goalsByPet(goals, pets, rules).get(pet.id))
+
+  const check = (): void => {
+    const refusal = addToDraft('give', lineOf(pet.itemId, pet.form))
+    if (refusal) toast.error(t(`trade.refusals.${refusal}`))
+    goToTab('Calculator')
+  }
+
+  return (
+    <MenuCard>
+      <ReminderRow subject={pet} name={petName(pet, catalogue)} editFor={(fields) => petEdit(pet, fields)} />
+      <PenRow suggested={[pet]} />
+      <MenuRow
+        icon="calculator-outline"
+        label={t('tracker.pet.check')}
+        hint={`${formedName(shownItem(pet.itemId, catalogue), pet.form)} · ${valueText(petValue(pet, catalogue))}`}
+        onPress={check}
+      />
+      {goal && (
+        <MenuRow
+          icon="sparkles-outline"
+          label={t('tracker.pet.partOf', { name: goalName(goal, catalogue) })}
+          onPress={() => openGoal(goal)}
+        />
+      )}
+      {canEdit && (goal || pet.isSpare) && (
+        <SwitchRow
+          label={t('tracker.pet.spare')}
+          isOn={pet.isSpare}
+          onChange={(isSpare) => editPets(petEdit(pet, { isSpare }))}
+        />
+      )}
+    </MenuCard>
+  )
+}
 
 export default function PetScreen({ route }: ScreenProps<'Pet'>): ReactElement {
   const { t } = useTranslation()
-  const pet = useTracked(({ pets }) => findPet(pets, route.params.id))
-  const pace = useTracked(({ taskDays }) => currentPace(taskDays))
+  const pet = usePet(route.params.id)
   const catalogue = useCatalogue()
   const canEdit = useIsPro()
   const now = useDueClock()
   useGrowthTableSync()
-  if (!pet) return <MissingPet />
+  if (!pet) return <Missing what="pet" />
 
   const name = petName(pet, catalogue)
   const remove = (): void => {
-    if (!editPets({ type: 'remove', petId: pet.id })) return
-    showAllPets()
-    toast.success(t('tracker.pet.deleted', { name }), {
-      label: t('common.undo'),
-      run: () => editPets({ type: 'restore', pets: [pet] }),
-    })
+    if (editWithUndo({ type: 'remove', petId: pet.id }, t('tracker.pet.deleted', { name }))) showAllPets()
   }
 
   return (
@@ -61,19 +104,16 @@ export default function PetScreen({ route }: ScreenProps<'Pet'>): ReactElement {
         )
       }
     >
-      <LapsedNotice />
-      <PetCard id={pet.id} now={now} />
-      {canEdit && (
-        <Section title={t('tracker.reminder.title')}>
-          <ReminderSetter key={pet.id} pet={pet} />
+      <TrackerNotices />
+      <DueCard id={pet.id} now={now} />
+      <PetCard id={pet.id} />
+      {canEdit && variantOf(pet) !== 'mega' && (
+        <Section title={t('tracker.age')}>
+          <AgeChoices form={pet.form} value={pet.stage} onChange={(stage) => setAge(pet, stage)} />
         </Section>
       )}
-      <View className="gap-1">
-        <Text variant="meta">
-          {pace ? t('tracker.pet.pace', { tasks: tasksText(Math.max(1, Math.round(pace))) }) : t('tracker.pet.noPace')}
-        </Text>
-        <Text variant="meta">{t('tracker.pet.estimates')}</Text>
-      </View>
+      <PetMenu pet={pet} />
+      <PetOutlook pet={pet} />
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import { usePushResponses } from '@/lib/platform/usePushResponses'
-import { snoozePet } from './editPets'
+import { snoozeRing } from './editPets'
 import { useReminderSchedule } from './reminderSchedule'
 import { usePetSync } from './usePetSync'
 
@@ -7,6 +7,6 @@ import { usePetSync } from './usePetSync'
 export default function TrackerService(): null {
   usePetSync()
   useReminderSchedule()
-  usePushResponses(snoozePet)
+  usePushResponses(snoozeRing)
   return null
 }

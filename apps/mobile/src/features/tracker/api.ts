@@ -1,5 +1,5 @@
-import type { GrowthTable } from '@pet-trade/core'
-import type { PetsReply, QueuedEdit } from '@pet-trade/core/api/pets'
+import type { GrowthTable, PenRates, QueuedEdit } from '@pet-trade/core'
+import type { PetsReply } from '@pet-trade/core/api/pets'
 import { client, dataOf } from '@/lib/api/client'
 import { keyOf } from '@/lib/api/queries'
 
@@ -11,6 +11,17 @@ export const fetchPets = (revision: string | undefined): Promise<PetsReply> =>
 export const sendPetEdits = (edits: QueuedEdit[], revision: string | undefined): Promise<PetsReply> =>
   dataOf(client.post('/pets/edits', { edits, revision }))
 
-export const fetchGrowthTable = (): Promise<GrowthTable> => dataOf(client.get('/growth-table'))
+export interface GrowthFigures {
+  table: GrowthTable
+  pen: PenRates
+}
 
-export const saveGrowthTable = (change: Partial<GrowthTable>): Promise<GrowthTable> => dataOf(client.put('/growth-table', change))
+export const fetchFigures = async (): Promise<GrowthFigures> => {
+  const [table, pen] = await Promise.all([client.get<GrowthTable>('/growth-table'), client.get<PenRates>('/pen-rates')])
+  return { table: table.data, pen: pen.data }
+}
+
+export const saveFigures = async ({ table, pen }: { table: Partial<GrowthTable>; pen: PenRates }): Promise<GrowthFigures> => ({
+  table: await dataOf(client.put('/growth-table', table)),
+  pen: await dataOf(client.put('/pen-rates', pen)),
+})

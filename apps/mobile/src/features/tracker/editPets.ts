@@ -1,41 +1,69 @@
-import { applyEdit, SECOND_MS, SNOOZE_MS, type PetEdit } from '@pet-trade/core'
+import {
+  applyEdit,
+  isDismissal,
+  MINUTE_MS,
+  nameInEdit,
+  petEdit,
+  reminderTime,
+  SECOND_MS,
+  SNOOZE_MS,
+  undoOf,
+  type Pet,
+  type PetEdit,
+  type QueuedEdit,
+} from '@pet-trade/core'
 import { randomUUID } from 'expo-crypto'
 import { refresh } from '@/lib/api/queries'
 import { dayAndClockText } from '@/lib/dates'
 import { i18n } from '@/lib/i18n'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
+import { serverNow } from '@/lib/serverClock'
 import { currentMe } from '@/lib/session'
 import { toast } from '@/lib/toasts'
-import { refusalText } from './petText'
+import { localDay, refusalText } from './petText'
 import { usePetQueue, useTracked } from './store'
 
-/** Keeps the queue's row well inside what Android can read back. */
 const MAX_WAITING_EDITS = 5000
 /** A run of taps travels as one request, once the thumb rests. */
 const SEND_AFTER_MS = 0.7 * SECOND_MS
 
 let sendTimer: ReturnType<typeof setTimeout> | undefined
 
-const refusalOf = (edit: PetEdit): string | null => {
-  if (!currentMe()?.isPro) return refusalText('not_pro')
-  if (usePetQueue.getState().edits.length >= MAX_WAITING_EDITS) return refusalText('queue_full')
+const refusalOf = (queued: QueuedEdit): Parameters<typeof refusalText>[0] | null => {
+  if (!currentMe()?.isPro && !isDismissal(queued)) return 'not_pro'
+  if (usePetQueue.getState().edits.length >= MAX_WAITING_EDITS) return 'queue_full'
   const tracked = useTracked.getState()
-  const after = applyEdit(tracked, edit, tracked.rules)
-  return typeof after === 'string' ? refusalText(after) : null
+  return applyEdit(tracked, queued, tracked.rules).refusal
 }
 
-/** Shows the edit at once and queues it on disk for the server. Returns false, having said why, if it is refused. */
-export const editPets = (edit: PetEdit): boolean => {
-  const refusal = refusalOf(edit)
+const enqueue = (given: Omit<QueuedEdit, 'id'>): QueuedEdit | null => {
+  const queued = { ...given, id: randomUUID(), day: localDay(serverNow()) }
+  const refusal = refusalOf(queued)
   if (refusal) {
-    toast.error(refusal)
-    return false
+    toast.error(refusalText(refusal))
+    return null
   }
-  usePetQueue.setState(({ edits }) => ({ edits: [...edits, { id: randomUUID(), edit }] }))
+  usePetQueue.setState(({ edits }) => ({ edits: [...edits, queued] }))
   clearTimeout(sendTimer)
   sendTimer = setTimeout(() => void refresh('pets'), SEND_AFTER_MS)
-  return true
+  return queued
+}
+
+/** Takes an edit back, and says whether it could. */
+export type Undo = () => boolean
+
+/** Shows the edit at once and queues it on disk for the server. Returns its undo or, having said why it is refused, null. */
+export const editPets = (edit: PetEdit): Undo | null => {
+  const before = useTracked.getState()
+  const queued = enqueue({ edit, name: nameInEdit(before, edit, before.rules) })
+  return queued && (() => enqueue(undoOf(before, queued, before.rules)) !== null)
+}
+
+export const editWithUndo = (edit: PetEdit, message: string): boolean => {
+  const undo = editPets(edit)
+  if (undo) toast.success(message, { label: i18n.t('common.undo'), run: undo })
+  return undo !== null
 }
 
 /** Call it when the player has set a reminder. The first one asks for permission, and any is kept without it. */
@@ -45,10 +73,18 @@ export const askToRing = async (): Promise<void> => {
   if (!willRing) toast.info(i18n.t('tracker.reminder.keptSilent'))
 }
 
-export const setReminder = (petId: string, remindAt: string | null): void => {
-  if (!editPets({ type: 'change', petId, fields: { remindAt } }) || !remindAt) return
-  toast.success(i18n.t('tracker.reminder.saved', { time: dayAndClockText(remindAt) }))
+export const confirmReminder = (time: string): void => {
+  toast.success(i18n.t('tracker.reminder.saved', { time }))
   void askToRing()
 }
 
-export const snoozePet = (petId: string): void => setReminder(petId, new Date(Date.now() + SNOOZE_MS).toISOString())
+export const snoozeEnd = (): string => new Date(Date.now() + SNOOZE_MS).toISOString()
+
+export const snoozePets = (pets: Pet[]): void => {
+  const remindAt = snoozeEnd()
+  if (pets.length > 0 && pets.every((pet) => editPets(petEdit(pet, { remindAt })))) confirmReminder(dayAndClockText(remindAt))
+}
+
+/** Snoozes all that rang together at this time. */
+export const snoozeRing = (at: number): void =>
+  snoozePets(useTracked.getState().pets.filter((pet) => Math.floor(reminderTime(pet) / MINUTE_MS) === Math.floor(at / MINUTE_MS)))

@@ -1,24 +1,22 @@
-import { FORMS, STAGES, type Pet, type PetFields } from '@pet-trade/core'
+import { FORMS, MAX_NICKNAME_LENGTH, STAGES, type NewPet, type Pet, type PetFields } from '@pet-trade/core'
 import { nicknameSchema } from '@pet-trade/core/api/pets'
 import { randomUUID } from 'expo-crypto'
 import * as z from 'zod'
 import { i18n } from '@/lib/i18n'
-import { problemWith, remindAtOf, type ReminderChoice } from './reminderChoice'
+import { problemWith, reminderFields, type ReminderChoice } from './reminderChoice'
 
-/** A reminder that is left as it was may have passed. */
-export const petFormSchema = (keptReminder: ReminderChoice) =>
-  z.object({
-    itemId: z.string().min(1, i18n.t('tracker.form.chooseFirst')),
-    form: z.enum(FORMS),
-    nickname: nicknameSchema,
-    stage: z.enum(STAGES),
-    count: z.int(),
-    reminder: z.custom<ReminderChoice>().superRefine((choice, context) => {
-      const message = choice === keptReminder ? undefined : problemWith(choice)
-      if (message) context.addIssue({ code: 'custom', message })
-    }),
-  })
-export type PetFormValues = z.infer<ReturnType<typeof petFormSchema>>
+export const petFormSchema = z.object({
+  itemId: z.string().min(1, i18n.t('tracker.form.chooseFirst')),
+  form: z.enum(FORMS),
+  nickname: nicknameSchema,
+  stage: z.enum(STAGES),
+  count: z.int(),
+  reminder: z.custom<ReminderChoice>().superRefine((choice, context) => {
+    const message = problemWith(choice)
+    if (message) context.addIssue({ code: 'custom', message })
+  }),
+})
+export type PetFormValues = z.infer<typeof petFormSchema>
 
 export const formValuesOf = (pet?: Pet): PetFormValues => ({
   itemId: pet?.itemId ?? '',
@@ -26,24 +24,20 @@ export const formValuesOf = (pet?: Pet): PetFormValues => ({
   nickname: pet?.nickname ?? '',
   stage: pet?.stage ?? 'newborn',
   count: 1,
-  reminder: pet?.remindAt ? Date.parse(pet.remindAt) : null,
+  reminder: null,
 })
 
-const fieldsOf = ({ itemId, form, nickname, stage, reminder }: PetFormValues): Omit<Pet, 'id' | 'tasks'> => ({
-  itemId,
-  form,
-  stage,
-  nickname: nickname || null,
-  remindAt: remindAtOf(reminder),
-})
+const fieldsOf = ({ itemId, form, nickname }: PetFormValues): Omit<NewPet, 'id'> => ({ itemId, form, nickname: nickname || null })
 
-/** Pets that are added together ring once: the one that is listed first carries the reminder. */
-export const newPets = (values: PetFormValues): Pet[] =>
-  Array.from({ length: values.count }, (_, index) => ({
-    ...fieldsOf(index === values.count - 1 ? values : { ...values, reminder: null }),
-    id: randomUUID(),
-    tasks: 0,
-  }))
+/** Each pet of a batch carries the reminder, which rings once for them all. A shared nickname gets numbers, where they fit. */
+export const newPets = (values: PetFormValues): NewPet[] => {
+  const shared = { ...fieldsOf(values), ...reminderFields(values.reminder), stage: values.stage, tasks: 0 }
+  return Array.from({ length: values.count }, (_, index) => {
+    const numbered = `${values.nickname} #${index + 1}`
+    const isNumbered = values.nickname && index > 0 && numbered.length <= MAX_NICKNAME_LENGTH
+    return { ...shared, id: randomUUID(), ...(isNumbered && { nickname: numbered }) }
+  })
+}
 
 /** Only what the player changed, so that the rest keeps whatever another device did meanwhile. */
 export const changedFields = (before: PetFormValues, after: PetFormValues): PetFields => {

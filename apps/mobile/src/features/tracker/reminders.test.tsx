@@ -35,15 +35,15 @@ const press = async (role, name) => {
   const control = await screen.findByRole(role, { name })
   await act(async () => fireEvent.press(control))
 }
-const schedule = () => [...phone.scheduled.values()].map(({ identifier, trigger }) => `${trigger.date} ${identifier}`).sort()
+const schedule = () => [...phone.scheduled.values()].map(({ trigger }) => trigger.date).sort()
 const soonest = (pets) =>
-  pets
-    .filter(({ remindAt }) => Date.parse(remindAt) > now)
-    .map(({ id, remindAt }) => `${Date.parse(remindAt)} ${id}`)
+  [...new Set(pets.map(({ remindAt }) => Date.parse(remindAt)))]
+    .filter((time) => time > now)
     .sort()
-    .slice(0, 61)
+    .slice(0, 60)
 
 const pickTime = async (time) => {
+  await press('button', /^Reminder/)
   await press('radio', 'Pick a time')
   if (Platform.OS === 'ios') return act(async () => screen.getByLabelText('Date and time').props.onValueChange({}, time))
   await press('button', /^\w{3}, \w{3} \d/)
@@ -64,22 +64,64 @@ test('check 9: a reminder one minute ahead makes exactly one native schedule cal
   await act(reconcileReminders.bind(null, false))
   expect(phone.scheduleCalls).toMatchObject([
     {
-      content: { title: 'Time to check on Hoot', body: 'Next stage: Twinkle.' },
+      content: { title: 'Time to check on Hoot', body: 'Next age: Twinkle.' },
       trigger: { type: 'date', date: START + MINUTE_MS, channelId: 'reminders' },
     },
   ])
   expect(phone.channels.has('reminders')).toBe(Platform.OS === 'android')
 
   deliverDue((now += MINUTE_MS))
-  await act(async () => tapNotification(pet.id, 'snooze'))
-  await waitFor(() => expect(schedule()).toEqual([`${START + 16 * MINUTE_MS} ${pet.id}`]))
+  await act(async () => tapNotification([...phone.shown.keys()][0], 'snooze'))
+  await waitFor(() => expect(schedule()).toEqual([START + 16 * MINUTE_MS]))
+})
+
+test('pets that are due together ring once with all their names, and deleting one keeps the others', async () => {
+  const pets = [1, 2, 3].map((number) => aPet({ number, remindAt: inMinutes(5) }))
+  const words = () => [...phone.scheduled.values()].map(({ content }) => [content.title, content.body])
+  phone.permission = 'granted'
+  await launch(pets)
+  await waitFor(() => expect(words()).toEqual([['Time to check on 3 pets', 'Owl, Owl #2 and Owl #3']]))
+  await act(async () => editPets({ type: 'remove', petId: pets[2].id }))
+  await waitFor(() => expect(words()).toEqual([['Time to check on 2 pets', 'Owl and Owl #2']]))
+})
+
+test('the Pet Pen rings for the first pet, and its new age is offered and not assumed', async () => {
+  const pets = [aPet({ nickname: 'Slow', stage: 'teen' }), aPet({ nickname: 'Quick', tasks: 2 })]
+  const stages = () => useTracked.getState().pets.map(({ stage }) => stage)
+  await launch(pets, ['Pet', { id: pets[1].id }])
+  await press('button', /^Pet Pen/)
+  await press('switch', 'Slow')
+  await press('button', 'Set reminder')
+  await waitFor(() => expect(schedule()).toEqual([START + HOUR_MS]))
+
+  deliverDue((now += HOUR_MS))
+  await screen.findByText('Check the Pet Pen. Is Quick Junior now?', {}, { timeout: 5000 })
+  expect(stages()).toEqual(['teen', 'newborn'])
+  await press('button', 'Yes')
+  expect(stages()).toEqual(['teen', 'junior'])
+  await waitFor(() => expect(schedule()).toEqual([START + 6 * HOUR_MS]))
+})
+
+test('a pet can ring on chosen weekdays', async () => {
+  const pet = aPet()
+  phone.permission = 'granted'
+  await launch([pet], ['Pet', { id: pet.id }])
+  await press('button', /^Reminder/)
+  await press('radio', 'Repeat')
+  for (const day of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri']) await press('checkbox', day)
+  await press('button', 'Set reminder')
+  expect(screen.getByText('Every Sun and Sat at 5:00 PM')).toBeOnTheScreen()
+  await waitFor(() => expect(phone.scheduleCalls).toMatchObject([1, 7].map(() => ({ trigger: { type: 'weekly', hour: 17 } }))))
+  expect(phone.scheduleCalls.map(({ trigger }) => trigger.weekday).sort()).toEqual([1, 7])
 })
 
 test('a denied permission keeps the reminder and leads to the system settings', async () => {
   const [pet, openSettings] = [aPet(), jest.spyOn(Linking, 'openSettings').mockResolvedValue()]
   phone.answer = 'denied'
   await launch([pet], ['Pet', { id: pet.id }])
+  await press('button', /^Reminder/)
   await press('radio', '1 hour')
+  await press('button', /^Reminder/)
   await press('button', 'Open system settings')
   expect([useTracked.getState().pets[0].remindAt, schedule(), openSettings.mock.calls.length]).toEqual([
     expect.any(String),
@@ -119,16 +161,18 @@ test('a fresh install schedules the soonest of 70 reminders, and tops up', async
   deliverDue((now += 5 * MINUTE_MS))
   await launch(pets)
   await waitFor(() => expect(schedule()).toEqual(soonest(pets)))
-  expect([phone.scheduled.size, phone.shown.size]).toEqual([61, 5])
+  expect([phone.scheduled.size, phone.shown.size]).toEqual([60, 5])
 })
 
-test('after Pro ends the pets show, with no way to change them', async () => {
-  await launch([aPet({ nickname: 'Hoot' })], ['Tracker'], false)
+test('after Pro ends the pets show, and all that can be done is to dismiss a reminder', async () => {
+  await launch([aPet({ nickname: 'Hoot', remindAt: inMinutes(-1) })], ['Tracker'], false)
   await screen.findByText('Hoot')
   expect([
     screen.queryByRole('button', { name: '+1 task' }),
     screen.queryAllByRole('button', { name: 'Renew Pro' }).length,
   ]).toEqual([null, 1])
+  await press('button', 'Done')
+  expect([screen.queryByText('Time to check on Hoot'), useTracked.getState().pets[0].remindAt]).toEqual([null, null])
 })
 
 test('any edits, restarts and failures leave the schedule equal to the soonest future reminders', async () => {
@@ -141,7 +185,7 @@ test('any edits, restarts and failures leave the schedule equal to the soonest f
     move: (n) => editPets({ type: 'change', petId: petAt(n), fields: { remindAt: n % 4 ? inMinutes(n) : null } }),
     grow: (n) => editPets({ type: 'log', petId: petAt(n), tasks: 30 }),
     remove: (n) => editPets({ type: 'remove', petId: petAt(n) }),
-    wait: (n) => deliverDue((now += (n * HOUR_MS) / 240)),
+    wait: (n) => deliverDue((now += (n % 30) * MINUTE_MS)),
     fail: (n) => (phone.failures = n % 3),
     restart: () => usePetQueue.written().then(restoreDevice),
   }
@@ -154,11 +198,11 @@ test('any edits, restarts and failures leave the schedule equal to the soonest f
       for (const [name, n] of series) {
         await steps[name](n)
         await reconcileReminders()
-        expect(phone.scheduled.size).toBeLessThanOrEqual(61)
+        expect(phone.scheduled.size).toBeLessThanOrEqual(60)
       }
       while (!(await reconcileReminders()));
       expect(schedule()).toEqual(soonest(useTracked.getState().pets))
     }),
-    { numRuns: 25 }
+    { seed: 17, numRuns: 25 }
   )
 })

@@ -1,5 +1,5 @@
-import { MAX_EDITS_PER_SYNC, type Pet } from '@pet-trade/core'
-import type { PetsReply, QueuedEdit } from '@pet-trade/core/api/pets'
+import { isDismissal, MAX_EDITS_PER_SYNC, nameInEdit, withReply, type QueuedEdit } from '@pet-trade/core'
+import type { PetsReply } from '@pet-trade/core/api/pets'
 import { ApiError } from '@/lib/api/errors'
 import { refresh } from '@/lib/api/queries'
 import { i18n } from '@/lib/i18n'
@@ -7,14 +7,16 @@ import { currentMe, useToken } from '@/lib/session'
 import { toast } from '@/lib/toasts'
 import { fetchPets, sendPetEdits } from './api'
 import { refusalText } from './petText'
-import { usePetQueue, usePetSnapshot } from './store'
+import { usePetQueue, usePetSnapshot, useTracked, useUnsaved } from './store'
 
-const report = (reason: string): void => toast.error(i18n.t('tracker.notSaved', { reason }))
-
-const merged = (pets: Pet[], reply: PetsReply): Pet[] => {
-  const byId = new Map([...(reply.isWhole ? [] : pets), ...reply.pets].map((pet) => [pet.id, pet]))
-  for (const id of reply.removedIds) byId.delete(id)
-  return [...byId.values()]
+const report = ({ edit, name }: QueuedEdit, reason: string): void => {
+  const tracked = useTracked.getState()
+  const line = i18n.t('tracker.notSaved', {
+    name: name ?? nameInEdit(tracked, edit, tracked.rules) ?? i18n.t('tracker.aPet'),
+    reason,
+  })
+  useUnsaved.setState(({ lines }) => ({ lines: [...new Set([...lines, line])] }))
+  toast.error(line)
 }
 
 const dequeue = (ids: string[]): void =>
@@ -22,11 +24,15 @@ const dequeue = (ids: string[]): void =>
 
 /** The snapshot is on disk before its edits leave the queue, so that a stop in between loses nothing. */
 const settle = async (reply: PetsReply, sent: QueuedEdit[]): Promise<void> => {
-  const { pets, revision } = usePetSnapshot.getState()
-  if (sent.length === 0 && reply.revision === revision) return
+  const held = usePetSnapshot.getState()
+  if (sent.length === 0 && reply.revision === held.revision) return
+  for (const { id, reason } of reply.refused)
+    report(
+      sent.find((queued) => queued.id === id)!,
+      refusalText(reason)
+    )
   const settledIds = sent.map(({ id }) => id)
-  usePetSnapshot.setState({ pets: merged(pets, reply), taskDays: reply.taskDays, revision: reply.revision, settledIds })
-  if (reply.refused[0]) report(refusalText(reply.refused[0].reason))
+  usePetSnapshot.setState({ ...withReply(held, reply), revision: reply.revision, settledIds })
   if (sent.length === 0) return
   // On a full device the edits are still safe on the server.
   await usePetSnapshot.written().catch(() => {})
@@ -42,7 +48,7 @@ const exchange = async (): Promise<void> => {
   let batchSize = MAX_EDITS_PER_SYNC
   do {
     const batch = usePetQueue.getState().edits.slice(0, batchSize)
-    if (!token || (batch.length > 0 && !currentMe()?.isPro)) return
+    if (!token || !(currentMe()?.isPro || batch.every(isDismissal))) return
     const { revision } = usePetSnapshot.getState()
     try {
       const reply = await (batch.length > 0 ? sendPetEdits(batch, revision) : fetchPets(revision))
@@ -54,8 +60,8 @@ const exchange = async (): Promise<void> => {
       // An edit that the server cannot read spoils its batch. Sent one by one, only that edit is dropped.
       batchSize = 1
       if (batch.length > 1) continue
+      report(batch[0]!, error.message)
       dequeue([batch[0]!.id])
-      report(error.message)
     }
   } while (usePetQueue.getState().edits.length > 0)
 }

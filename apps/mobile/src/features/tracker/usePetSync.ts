@@ -2,8 +2,8 @@ import { SECOND_MS } from '@pet-trade/core'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { keyOf } from '@/lib/api/queries'
 import { useMe } from '@/lib/session'
-import { fetchGrowthTable, GROWTH_TABLE_KEY } from './api'
-import { useGrowthTable, usePetQueue } from './store'
+import { fetchFigures, GROWTH_TABLE_KEY } from './api'
+import { useGrowthFigures, usePetQueue } from './store'
 import { syncPets } from './syncPets'
 
 const RETRY_MS = 10 * SECOND_MS
@@ -25,8 +25,8 @@ export const useGrowthTableSync = (refetchOnMount: true | 'always' = true): UseQ
     queryKey: GROWTH_TABLE_KEY,
     refetchOnMount,
     queryFn: async () => {
-      const table = await fetchGrowthTable()
-      if (JSON.stringify(table) !== JSON.stringify(useGrowthTable.getState().table)) useGrowthTable.setState({ table })
+      const figures = await fetchFigures()
+      if (JSON.stringify(figures) !== JSON.stringify(useGrowthFigures.getState())) useGrowthFigures.setState(figures)
       return null
     },
   })

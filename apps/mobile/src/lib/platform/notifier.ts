@@ -32,26 +32,30 @@ const declareKinds = async (): Promise<void> => {
   ])
 }
 
-let isDeclared = false
+let declaring: Promise<void> | undefined
 
-const prepare = async (): Promise<void> => {
-  if (!isDeclared) await declareKinds()
-  isDeclared = true
-}
+/** Expo Go on Android rejects the channel calls. A notification whose channel is missing shows on the library's own. */
+const prepare = (): Promise<void> => (declaring ??= declareKinds().catch(() => (declaring = undefined)))
 
 /** The whole push travels in `data`, because iOS hands a date trigger back as an interval. */
 const pushOf = ({ identifier, content }: Notifications.NotificationRequest): Push => ({ ...content.data, id: identifier }) as Push
 
-const triggerOf = ({ at, kind: channelId }: Push): Notifications.NotificationTriggerInput => {
+/** The system repeats by its own calendar, so the time on the wall holds across a clock change with the app closed. */
+const triggerOf = ({ at, repeat, kind: channelId }: Push): Notifications.NotificationTriggerInput => {
+  const { DAILY, WEEKLY, DATE } = Notifications.SchedulableTriggerInputTypes
+  if (repeat) {
+    const { weekdays, ...time } = repeat
+    return { ...time, channelId, ...(weekdays.length > 1 ? { type: DAILY } : { type: WEEKLY, weekday: weekdays[0]! + 1 }) }
+  }
   if (at <= Date.now()) return isAndroid ? { channelId } : null
-  return { type: Notifications.SchedulableTriggerInputTypes.DATE, date: Math.max(at, Date.now() + SHORTEST_WAIT_MS), channelId }
+  return { type: DATE, date: Math.max(at, Date.now() + SHORTEST_WAIT_MS), channelId }
 }
 
 export const notifier: Notifier = {
   permission: async (kind) => {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
     if (!granted) return canAskAgain ? 'askable' : 'denied'
-    const channel = isAndroid ? await Notifications.getNotificationChannelAsync(kind) : null
+    const channel = isAndroid ? await Notifications.getNotificationChannelAsync(kind).catch(() => null) : null
     return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted'
   },
   ask: async () => {
@@ -63,7 +67,7 @@ export const notifier: Notifier = {
   shown: async () => (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => pushOf(request)),
   post: async (push) => {
     await prepare()
-    const { id, kind, title, body, path } = push
+    const { id, kind, title, body, path, canSnooze } = push
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
@@ -71,7 +75,7 @@ export const notifier: Notifier = {
         body,
         sound: true,
         data: { ...push, path: path ?? '' },
-        ...(kind === 'reminders' && { categoryIdentifier: kind }),
+        ...(canSnooze && { categoryIdentifier: kind }),
       },
       trigger: triggerOf(push),
     })

@@ -1,6 +1,6 @@
-import { SECOND_MS } from '@pet-trade/core'
+import { nextRing, SECOND_MS } from '@pet-trade/core'
 import { i18n } from '@/lib/i18n'
-import { toast } from '@/lib/toasts'
+import { toast, useToast } from '@/lib/toasts'
 import type { Notifier, Push, PushResponse } from './pushTypes'
 
 /** Timers stand still while a computer sleeps and overflow after 24 days, so a long wait is made of short ones. */
@@ -22,7 +22,10 @@ const show = (push: Push): void => {
     showing.set(push.id, { push, notification })
   } catch {
     // Browsers on phones grant the permission, yet let no page show a notification by itself.
-    toast.info(`${push.title}. ${push.body}`, { label: i18n.t('tracker.open'), run: open })
+    // A toast replaces the one before it, so it repeats any notification that is still up.
+    const [label, { current }] = [i18n.t('tracker.open'), useToast.getState()]
+    const earlier = current?.action?.label === label ? `${current.message}\n` : ''
+    toast.info(`${earlier}${push.title}. ${push.body}`, { label, run: open })
   }
 }
 
@@ -34,8 +37,10 @@ const unschedule = (id: string): void => {
 const showWhenDue = (push: Push): void => {
   unschedule(push.id)
   const wait = push.at - Date.now()
-  if (wait <= 0) show(push)
-  else waiting.set(push.id, { push, timer: setTimeout(() => showWhenDue(push), Math.min(wait, LONGEST_WAIT_MS)) })
+  if (wait > 0)
+    return void waiting.set(push.id, { push, timer: setTimeout(() => showWhenDue(push), Math.min(wait, LONGEST_WAIT_MS)) })
+  show(push)
+  if (push.repeat) showWhenDue({ ...push, at: nextRing(push.repeat, Date.now()) })
 }
 
 /** Browser notifications, which last only as long as the page is open. */

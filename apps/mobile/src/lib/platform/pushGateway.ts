@@ -6,8 +6,10 @@ import type { NotificationKind, Push, PushPermission } from './pushTypes'
 
 export type { NotificationKind }
 
-/** iOS keeps 64 pending notifications. Three are left for boosts: two that overlap, and the next one due. */
-const MAX_SCHEDULED_REMINDERS = 61
+/** iOS keeps this many waiting notifications, of all kinds. A repeating one counts once. */
+const MAX_SCHEDULED = 64
+/** Reminders leave these for whatever the other kinds schedule next. */
+const SPARE_PLACES = 4
 
 export interface PushOptions {
   kind: NotificationKind
@@ -65,28 +67,34 @@ const askOnce = async (): Promise<boolean> => {
   return (await readPermission()) === 'granted'
 }
 
-const isSame = (a: Reminder, b: Reminder | undefined): boolean => a.at === b?.at && a.title === b.title && a.body === b.body
+const isSameTime = (a: Reminder, b: Reminder | undefined): b is Reminder =>
+  b !== undefined && (Boolean(a.repeat) || a.at === b.at)
+
+const isSame = (a: Reminder, b: Reminder | undefined): boolean =>
+  isSameTime(a, b) && a.title === b.title && a.body === b.body && a.path === b.path
 
 const reconcile = async (userId: string, reminders: Reminder[], rearm: boolean): Promise<void> => {
   const owner = { userId, kind: 'reminders' } as const
   const all = (await mayPost(owner)) ? reminders : []
-  const now = Date.now()
-  const soonest = all
-    .filter(({ at }) => at > now)
-    .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
-    .slice(0, MAX_SCHEDULED_REMINDERS)
-  const timeOf = new Map(all.map(({ id, at }) => [id, at]))
-  const isDue = ({ id, at }: Push): boolean => at <= now && timeOf.get(id) === at
+  const wanted = new Map(all.map((reminder) => [reminder.id, reminder]))
   const isReminder = ({ kind }: Push): boolean => kind === owner.kind
 
-  const scheduled = new Map((await notifier.scheduled()).filter(isReminder).map((push) => [push.id, push]))
+  const waiting = await notifier.scheduled()
+  const scheduled = new Map(waiting.filter(isReminder).map((push) => [push.id, push]))
+  const now = Date.now()
+  const soonest = all
+    .filter(({ at, repeat }) => repeat || at > now)
+    .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
+    .slice(0, Math.max(0, MAX_SCHEDULED - SPARE_PLACES - (waiting.length - scheduled.size)))
+
   const kept = new Set(soonest.map(({ id }) => id))
   // One that is due and still waiting is about to ring: Android may deliver late.
+  const isDue = (push: Push): boolean => !push.repeat && push.at <= now && isSameTime(push, wanted.get(push.id))
   for (const push of scheduled.values()) if (!kept.has(push.id) && !isDue(push)) await notifier.unschedule(push.id)
   for (const reminder of soonest)
     if (rearm || !isSame(reminder, scheduled.get(reminder.id))) await notifier.post({ ...reminder, ...owner })
   for (const push of (await notifier.shown()).filter(isReminder))
-    if (timeOf.get(push.id) !== push.at) await notifier.dismiss(push.id)
+    if (!isSameTime(push, wanted.get(push.id))) await notifier.dismiss(push.id)
 }
 
 export const pushGateway: PushGateway = {

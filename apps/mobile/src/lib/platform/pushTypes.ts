@@ -1,3 +1,5 @@
+import type { Repeat } from '@pet-trade/core'
+
 export const NOTIFICATION_KINDS = ['inbox', 'reminders', 'boosts', 'chat'] as const
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
 
@@ -12,6 +14,9 @@ export interface Push {
   body: string
   /** When it shows, in epoch milliseconds on the device's clock. */
   at: number
+  /** Every day, or on one weekday. `at` is then its next time. */
+  repeat?: Repeat
+  canSnooze?: boolean
   path: string | undefined
 }
 

@@ -16,7 +16,7 @@ const whenNavigable = (action: () => void): void => {
 }
 
 /** Opens the link of a tapped notification, and clears notifications on sign-out or when their kind is switched off. */
-export const usePushResponses = (onSnooze: (id: string) => void): void => {
+export const usePushResponses = (onSnooze: (at: number) => void): void => {
   const linkTo = useLinkTo()
   const userId = useMe()?.id
   const settings = useNotificationSettings()
@@ -29,9 +29,9 @@ export const usePushResponses = (onSnooze: (id: string) => void): void => {
 
   useEffect(
     () =>
-      notifier.listen(({ push: { id, path, userId }, isSnooze }) => {
+      notifier.listen(({ push: { at, path, userId }, isSnooze }) => {
         if (userId !== currentMe()?.id) return
-        if (isSnooze) onSnooze(id)
+        if (isSnooze) onSnooze(at)
         if (path) whenNavigable(() => linkTo(path))
       }),
     [linkTo, onSnooze]

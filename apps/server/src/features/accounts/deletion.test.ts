@@ -11,7 +11,8 @@ const server = serverForTests()
 
 /** What a deletion does to each table's rows. A table that is missing here fails the test. */
 const FATES = {
-  deleted: `blocks boosts conversation_members flags images moderation_cases notices offers pet_edit_receipts pet_trackers pets
+  deleted: `blocks boosts conversation_members flags images moderation_cases notices offers pet_edit_receipts pet_steps
+    pet_trackers pets
     owned_edit_receipts owned_lists
     partner_ratings ratings saved_trades scam_evidence scam_statements sessions subscriptions trades username_history users
     trade_items wish_lists`,
@@ -21,7 +22,7 @@ const FATES = {
   // These are kept by person for as long as they apply: see moderation/returning.test.ts.
   outlasting: 'departed_children refused_texts suspensions',
   impersonal: `activity_snapshot catalogue_state growth_rows hourly_activity item_values items job_runs last_import person_key
-    socket_io_attachments value_points`,
+    pen_rates socket_io_attachments value_points`,
 }
 const tablesThatAre = (...fates) => fates.flatMap((fate) => FATES[fate].split(/\s+/)).sort()
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { Pet, TaskDays, Tracked } from '@pet-trade/core'
+import type { KeptPet, Ledger, Pet, Tracked } from '@pet-trade/core'
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm'
 import type { Db } from '#server/db/database'
 import { pets, petTrackers } from '#server/db/schema/pets'
@@ -7,28 +7,18 @@ import { Refusal } from '#server/http/errors'
 
 type PetRow = typeof pets.$inferSelect
 
-export interface Head {
+interface Head extends Omit<Tracked, 'pets'> {
   revision: string
-  taskDays: TaskDays
-}
-
-export interface Changes {
-  pets: Pet[]
-  removedIds: string[]
 }
 
 /** The head of a player who has never had a pet. */
-const FIRST_HEAD: Head = { revision: '00000000-0000-0000-0000-000000000000', taskDays: {} }
-const HEAD = { revision: petTrackers.revision, taskDays: petTrackers.taskDays }
+const FIRST_HEAD: Head = { revision: '00000000-0000-0000-0000-000000000000', goals: [], taskDays: {} }
+const HEAD = { revision: petTrackers.revision, goals: petTrackers.goals, taskDays: petTrackers.taskDays }
 
-export const petOf = ({ id, itemId, form, nickname, stage, tasks, remindAt }: PetRow): Pet => ({
-  id,
-  itemId,
-  form,
-  nickname,
-  stage,
-  tasks,
+export const petOf = ({ seq, userId, deletedAt, fate, remindAt, ...fields }: PetRow): KeptPet => ({
+  ...fields,
   remindAt: remindAt?.toISOString() ?? null,
+  ...(deletedAt && { fate: fate ?? {} }),
 })
 
 export const readHead = async (db: Db, userId: string): Promise<Head> =>
@@ -57,11 +47,18 @@ export const readPets = async (db: Db, userId: string): Promise<Pet[]> => {
 export const findRows = async (db: Db, ids: string[]): Promise<Map<string, PetRow>> =>
   new Map((ids.length > 0 ? await db.select().from(pets).where(inArray(pets.id, ids)) : []).map((row) => [row.id, row]))
 
-const upsert = async (tx: Db, userId: string, written: Pet[], deletedAt: Date | null): Promise<void> => {
+const upsert = async (tx: Db, userId: string, written: KeptPet[], now: Date): Promise<void> => {
   if (written.length === 0) return
   const saved = await tx
     .insert(pets)
-    .values(written.map((pet) => ({ ...pet, userId, remindAt: pet.remindAt ? new Date(pet.remindAt) : null, deletedAt })))
+    .values(
+      written.map((pet) => ({
+        ...pet,
+        userId,
+        remindAt: pet.remindAt ? new Date(pet.remindAt) : null,
+        deletedAt: pet.fate ? now : null,
+      }))
+    )
     .onConflictDoUpdate({
       target: pets.id,
       set: {
@@ -71,7 +68,12 @@ const upsert = async (tx: Db, userId: string, written: Pet[], deletedAt: Date | 
         stage: sql`excluded.stage`,
         tasks: sql`excluded.tasks`,
         remindAt: sql`excluded.remind_at`,
-        deletedAt,
+        number: sql`excluded.number`,
+        isSpare: sql`excluded.is_spare`,
+        repeat: sql`excluded.repeat`,
+        pen: sql`excluded.pen`,
+        deletedAt: sql`excluded.deleted_at`,
+        fate: sql`excluded.fate`,
       },
       // Two players can send one new id at the same moment, and neither sees the other's row beforehand.
       setWhere: eq(pets.userId, userId),
@@ -80,17 +82,17 @@ const upsert = async (tx: Db, userId: string, written: Pet[], deletedAt: Date | 
   if (saved.length < written.length) throw new Refusal(409, 'taken', 'id: That id belongs to another pet.')
 }
 
-/** Stores a player's new state under a new revision. `removed` are the pets as they were when they left it. */
+/** Stores what has changed under a new revision, and returns that. */
 export const saveTracked = async (
   tx: Db,
   userId: string,
-  { before, after, removed, now }: { before: Pet[]; after: Tracked; removed: Pet[]; now: Date }
-): Promise<Changes & Head> => {
-  const untouched = new Set(before)
-  const changed = after.pets.filter((pet) => !untouched.has(pet))
-  await upsert(tx, userId, changed, null)
-  await upsert(tx, userId, removed, now)
-  const head = { revision: randomUUID(), taskDays: after.taskDays }
+  { before, after, now }: { before: Ledger; after: Ledger; now: Date }
+): Promise<Head & { pets: Pet[]; removedIds: string[] }> => {
+  const untouched = new Set([...before.pets, ...Object.values(before.gone)])
+  const isTouched = (pet: Pet): boolean => !untouched.has(pet)
+  const [changed, removed] = [after.pets.filter(isTouched), Object.values(after.gone).filter(isTouched)]
+  await upsert(tx, userId, [...changed, ...removed], now)
+  const head = { revision: randomUUID(), goals: after.goals, taskDays: after.taskDays }
   await tx.update(petTrackers).set(head).where(eq(petTrackers.userId, userId))
   return { ...head, pets: changed, removedIds: removed.map(({ id }) => id) }
 }

@@ -1,7 +1,8 @@
-import { DAY_MS, MINUTE_MS } from '@pet-trade/core'
+import { DAY_MS, isDismissal, MAX_EDITS_PER_SYNC, MINUTE_MS } from '@pet-trade/core'
 import {
   growthChangeSchema,
   growthTableSchema,
+  penRatesSchema,
   petEditsSchema,
   petSchema,
   petsQuerySchema,
@@ -12,10 +13,10 @@ import {
 import { lte } from 'drizzle-orm'
 import type { Api, Context, Feature, Job } from '#server/context'
 import type { Db } from '#server/db/database'
-import { petEditReceipts, pets } from '#server/db/schema/pets'
-import { viewerOf } from '#server/http/access'
+import { petEditReceipts, pets, petSteps } from '#server/db/schema/pets'
+import { requireAccess, viewerOf } from '#server/http/access'
 import { limitRate, type Rate } from '#server/plumbing/rateLimit'
-import { changeGrowthTable, readGrowthTable } from './growthTable'
+import { changeGrowthTable, changePenRates, readGrowthTable, readPenRates } from './growthTable'
 import { readHead, readPets } from './petRows'
 import { putPet } from './putPet'
 import { syncEdits } from './syncEdits'
@@ -32,6 +33,7 @@ const forgetOldEdits: Job = {
   run: async ({ db, clock }) => {
     const cutoff = new Date(clock.now().getTime() - MEMORY_MS)
     await db.delete(petEditReceipts).where(lte(petEditReceipts.at, cutoff))
+    await db.delete(petSteps).where(lte(petSteps.at, cutoff))
     await db.delete(pets).where(lte(pets.deletedAt, cutoff))
   },
 }
@@ -46,14 +48,26 @@ const listPets = async (db: Db, userId: string, held: string | undefined): Promi
 const petRoutes = (api: Api, context: Context): void => {
   const response = { 200: petsReplySchema }
 
-  // Pets stay readable after Pro ends.
-  api.get('/pets', { config: { access: 'signedIn' }, schema: { querystring: petsQuerySchema, response } }, (request) =>
-    listPets(context.db, viewerOf(request).id, request.query.revision)
+  api.get(
+    '/pets',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'One’s pets and goals, also after Pro ends', querystring: petsQuerySchema, response },
+    },
+    (request) => listPets(context.db, viewerOf(request).id, request.query.revision)
   )
 
   api.put(
     '/pets',
-    { config: { access: 'pro', whileSuspended: true }, schema: { body: putPetSchema, response: { 200: petSchema } } },
+    {
+      config: { access: 'pro', whileSuspended: true },
+      schema: {
+        summary: 'Add or replace one pet',
+        description: 'A new `remindAt` must be ahead.',
+        body: putPetSchema,
+        response: { 200: petSchema },
+      },
+    },
     async (request) => {
       const { id } = viewerOf(request)
       await limitRate(context, PUTS, id)
@@ -65,9 +79,20 @@ const petRoutes = (api: Api, context: Context): void => {
 
   api.post(
     '/pets/edits',
-    { config: { access: 'pro', whileSuspended: true }, bodyLimit: MAX_SYNC_BYTES, schema: { body: petEditsSchema, response } },
+    {
+      config: { access: 'signedIn', whileSuspended: true },
+      bodyLimit: MAX_SYNC_BYTES,
+      schema: {
+        summary: `Apply up to ${MAX_EDITS_PER_SYNC} edits to pets and goals, in order and once each`,
+        description:
+          'Needs Pro, unless the edits only end reminders. An edit’s id is remembered for a year, and `undoes` names one to take back.',
+        body: petEditsSchema,
+        response,
+      },
+    },
     async (request) => {
       const { id } = viewerOf(request)
+      if (!request.body.edits.every(isDismissal)) requireAccess(request.viewer, 'pro')
       await limitRate(context, SYNCS, id)
       const reply = await syncEdits(context, id, request.body.edits, request.body.revision)
       context.live.refresh([id], 'pets')
@@ -79,15 +104,37 @@ const petRoutes = (api: Api, context: Context): void => {
 const growthRoutes = (api: Api, context: Context): void => {
   const response = { 200: growthTableSchema }
 
-  api.get('/growth-table', { config: { access: 'anonymous' }, schema: { response } }, () => readGrowthTable(context.db))
+  api.get(
+    '/growth-table',
+    { config: { access: 'anonymous' }, schema: { summary: 'The tasks in each stage, by rarity', response } },
+    () => readGrowthTable(context.db)
+  )
 
   api.put(
     '/growth-table',
-    { config: { access: 'moderator' }, schema: { body: growthChangeSchema, response } },
+    { config: { access: 'moderator' }, schema: { summary: 'Change the rarities given', body: growthChangeSchema, response } },
     async (request) => {
       const table = await changeGrowthTable(context, viewerOf(request).id, request.body)
       context.live.refresh('everyone', 'catalogue')
       return table
+    }
+  )
+}
+
+const penRoutes = (api: Api, context: Context): void => {
+  const response = { 200: penRatesSchema }
+
+  api.get('/pen-rates', { config: { access: 'anonymous' }, schema: { summary: 'The Pet Pen’s tasks an hour', response } }, () =>
+    readPenRates(context.db)
+  )
+
+  api.put(
+    '/pen-rates',
+    { config: { access: 'moderator' }, schema: { summary: 'Change the Pet Pen’s rates', body: penRatesSchema, response } },
+    async (request) => {
+      await changePenRates(context, viewerOf(request).id, request.body)
+      context.live.refresh('everyone', 'catalogue')
+      return request.body
     }
   )
 }
@@ -97,5 +144,6 @@ export const trackerFeature: Feature = {
   routes: (api, context) => {
     petRoutes(api, context)
     growthRoutes(api, context)
+    penRoutes(api, context)
   },
 }

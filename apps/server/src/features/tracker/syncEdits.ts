@@ -1,48 +1,46 @@
-import { applyEdit, type EditRefusal, type GrowthRules, type Pet, type PetEdit, type Tracked } from '@pet-trade/core'
-import type { PetsReply, QueuedEdit } from '@pet-trade/core/api/pets'
+import {
+  applyEdit,
+  ledgerOf,
+  petIdsIn,
+  withUndosNamed,
+  type EditRefusal,
+  type Ledger,
+  type Pet,
+  type QueuedEdit,
+} from '@pet-trade/core'
+import type { PetsReply } from '@pet-trade/core/api/pets'
 import { and, eq, inArray } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { petEditReceipts } from '#server/db/schema/pets'
 import { readRules } from './growthTable'
 import { findRows, lockHead, petOf, readPets, saveTracked } from './petRows'
+import { readStepsSince, saveSteps } from './stepRows'
 
-/** What a run of edits works on. */
-interface Ledger {
-  tracked: Tracked
-  /** The player's deleted pets that the edits name, as they last were. */
-  deleted: Map<string, Pet>
-  othersIds: Set<string>
-}
-
-const arrivingIds = (edit: PetEdit): string[] => {
-  if (edit.type === 'combine') return [edit.resultId]
-  return 'pets' in edit ? edit.pets.map(({ id }) => id) : []
-}
-
-const openLedger = async (tx: Db, userId: string, tracked: Tracked, edits: PetEdit[]): Promise<Ledger> => {
-  const rows = [...(await findRows(tx, edits.flatMap(arrivingIds))).values()]
-  return {
-    tracked,
-    deleted: new Map(rows.filter((row) => row.userId === userId && row.deletedAt).map((row) => [row.id, petOf(row)])),
-    othersIds: new Set(rows.filter((row) => row.userId !== userId).map(({ id }) => id)),
+/** Among these ids, the player's pets that have left, with whatever they became, and the ids that are another player's. */
+const findAbsent = async (
+  tx: Db,
+  userId: string,
+  ids: string[],
+  present: Pet[]
+): Promise<{ gone: Ledger['gone']; othersIds: Set<string> }> => {
+  const [seen, othersIds] = [new Set(present.map(({ id }) => id)), new Set<string>()]
+  const gone: Ledger['gone'] = {}
+  for (let wanted = ids; wanted.length > 0;) {
+    const rows = await findRows(
+      tx,
+      wanted.filter((id) => !seen.has(id) && seen.add(id))
+    )
+    wanted = []
+    for (const row of rows.values()) {
+      if (row.userId !== userId) othersIds.add(row.id)
+      else {
+        gone[row.id] = petOf(row)
+        wanted.push(row.fate?.sameAs ?? row.fate?.partOf ?? row.id)
+      }
+    }
   }
-}
-
-const enter = (ledger: Ledger, edit: PetEdit, rules: GrowthRules): EditRefusal | null => {
-  const { tracked, deleted, othersIds } = ledger
-  if (arrivingIds(edit).some((id) => othersIds.has(id))) return 'taken'
-  if (edit.type !== 'restore' && arrivingIds(edit).some((id) => deleted.has(id))) return 'gone'
-  // The app's copy of a restored pet may lack what another device logged.
-  const fresh = edit.type === 'restore' ? { ...edit, pets: edit.pets.map((pet) => deleted.get(pet.id) ?? pet) } : edit
-  const after = applyEdit(tracked, fresh, rules)
-  if (typeof after === 'string') return after
-
-  const alive = new Set(after.pets.map(({ id }) => id))
-  for (const pet of tracked.pets) if (!alive.has(pet.id)) deleted.set(pet.id, pet)
-  for (const id of arrivingIds(edit)) deleted.delete(id)
-  ledger.tracked = after
-  return null
+  return { gone, othersIds }
 }
 
 const readReceipts = async (tx: Db, userId: string, ids: string[]): Promise<Map<string, EditRefusal | null>> => {
@@ -54,30 +52,48 @@ const readReceipts = async (tx: Db, userId: string, ids: string[]): Promise<Map<
 }
 
 /** Applies edits in order and once each. One that is refused is reported, and the rest go on. */
-export const syncEdits = async (context: Context, userId: string, edits: QueuedEdit[], held?: string): Promise<PetsReply> => {
+export const syncEdits = async (context: Context, userId: string, sent: QueuedEdit[], held?: string): Promise<PetsReply> => {
   const rules = await readRules(context)
   const now = context.clock.now()
-  const ids = edits.map(({ id }) => id)
+  const edits = withUndosNamed(sent)
 
   return context.db.transaction(async (tx) => {
-    const { revision, taskDays } = await lockHead(tx, userId)
-    const before = await readPets(tx, userId)
-    const outcomes = await readReceipts(tx, userId, ids)
-    const ledger = await openLedger(
+    const head = await lockHead(tx, userId)
+    const pets = await readPets(tx, userId)
+    const outcomes = await readReceipts(
       tx,
       userId,
-      { pets: before, taskDays },
-      edits.map(({ edit }) => edit)
+      edits.map(({ id }) => id)
     )
+    const { steps, tooOld } = await readStepsSince(
+      tx,
+      userId,
+      edits.flatMap(({ undoes }) => undoes ?? [])
+    )
+    const named = [...edits.flatMap(({ edit }) => petIdsIn(edit)), ...steps.map(({ petId }) => petId)]
+    const { gone, othersIds } = await findAbsent(tx, userId, named, pets)
 
-    for (const { id, edit } of edits) if (!outcomes.has(id)) outcomes.set(id, enter(ledger, edit, rules))
+    const before: Ledger = { ...ledgerOf({ ...head, pets }), gone, steps }
+    let after = before
+    const enter = (queued: QueuedEdit): EditRefusal | null => {
+      const { edit, undoes } = queued
+      // An edit for one pet finds only the player's own. The others bring pets in.
+      if (!('petId' in edit) && petIdsIn(edit).some((id) => othersIds.has(id))) return 'taken'
+      if (undoes && tooOld.includes(undoes)) return 'in_use'
+      const { ledger, refusal } = applyEdit(after, queued, rules)
+      after = ledger
+      return refusal
+    }
+    for (const queued of edits) if (!outcomes.has(queued.id)) outcomes.set(queued.id, enter(queued))
 
     const receipts = [...outcomes].map(([editId, refusal]) => ({ userId, editId, refusal, at: now }))
     await tx.insert(petEditReceipts).values(receipts).onConflictDoNothing()
-    const saved = await saveTracked(tx, userId, { before, after: ledger.tracked, removed: [...ledger.deleted.values()], now })
+    await saveSteps(tx, userId, { before: steps, after: after.steps, now })
+    const saved = await saveTracked(tx, userId, { before, after, now })
     const refused = [...outcomes].flatMap(([id, reason]) => (reason ? [{ id, reason }] : []))
-    return held === revision
+    // A pet that comes back takes its old place in the list, which the caller no longer knows.
+    return held === head.revision && !saved.pets.some(({ id }) => gone[id])
       ? { ...saved, refused, isWhole: false }
-      : { ...saved, refused, isWhole: true, pets: ledger.tracked.pets, removedIds: [] }
+      : { ...saved, refused, isWhole: true, pets: await readPets(tx, userId), removedIds: [] }
   })
 }

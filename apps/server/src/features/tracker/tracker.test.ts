@@ -3,7 +3,7 @@ import { DAY_MS, DEFAULT_GROWTH_TABLE, MAX_PETS, MINUTE_MS } from '@pet-trade/co
 import { eq } from 'drizzle-orm'
 import { describe, expect, test, vi } from 'vitest'
 import { users } from '#server/db/schema/accounts'
-import { petEditReceipts, pets as petRows } from '#server/db/schema/pets'
+import { petEditReceipts, pets as petRows, petSteps } from '#server/db/schema/pets'
 import { moderationLog } from '#server/db/schema/safety'
 import { serverForTests } from '#server/testing/serverForTests'
 import { aPet } from '../../../../../packages/core/src/testing/pets'
@@ -12,7 +12,7 @@ const server = serverForTests()
 
 const aPro = () => server.addPlayer({ pro: true })
 const inMinutes = (minutes) => new Date(server.clock.now().getTime() + minutes * MINUTE_MS).toISOString()
-const several = (length, fields) => Array.from({ length }, () => aPet(fields))
+const several = (length, fields) => Array.from({ length }, (_, index) => aPet({ number: index + 1, ...fields }))
 const queued = (...edits) => edits.map((edit) => ({ id: randomUUID(), edit }))
 const send = (as, edits, revision) => server.call('POST /pets/edits', { as, body: { edits, revision } })
 const sync = async (as, ...edits) => (await send(as, queued(...edits))).body
@@ -43,6 +43,7 @@ describe('PUT /pets', () => {
     ['stage', 'adult'],
     ['nickname', 'a\0b'],
     ['tasks', 1e12],
+    ['repeat', 'daily'],
     ['id', '7'],
   ])('refuses %s %j by name', async (field, value) => {
     const { status, body } = await put(await aPro(), aPet({ [field]: value }))
@@ -55,6 +56,15 @@ describe('PUT /pets', () => {
     server.clock.advance(2 * MINUTE_MS)
     expect((await put(player, { ...pet, nickname: 'Late' })).status).toBe(200)
   })
+
+  test('a pet saved as a Mega by mistake gets its age back', async () => {
+    const [player, pet] = [await aPro(), aPet({ stage: 'teen', tasks: 7 })]
+    const saveAs = (form) => ({ type: 'change', petId: pet.id, fields: { form } })
+    expect((await sync(player, add(pet), saveAs('M'), saveAs('NP'))).pets).toEqual([pet])
+  })
+
+  test('half an emoji in a nickname is no server error', async () =>
+    expect((await put(await aPro(), aPet({ nickname: 'a\ud83d' }))).status).toBeLessThan(500))
 
   test('holds the limit against parallel calls', async () => {
     const player = await aPro()
@@ -72,11 +82,11 @@ describe('the edit queue', () => {
     const edits = queued(add(pet), log(pet, 5), log(aPet(), 1), log(pet, 30))
     const replies = await Promise.all([1, 2, 3].map(() => send(player, [...edits, edits[1]])))
     for (const { body } of replies) expect(body.refused).toEqual([{ id: edits[2].id, reason: 'gone' }])
-    expect(await petsOf(player)).toMatchObject([{ stage: 'junior', tasks: 20 }])
+    expect(await petsOf(player)).toMatchObject([{ stage: 'pre_teen', tasks: 8 }])
   })
 
   test('tasks from two devices both count, and an undo takes back only its own', async () => {
-    const [player, pet] = [await aPro(), aPet({ stage: 'post_teen', tasks: 114 })]
+    const [player, pet] = [await aPro(), aPet({ stage: 'post_teen', tasks: 74 })]
     await sync(player, add(pet))
     await Promise.all([sync(player, log(pet, 5)), sync(player, log(pet, 30))])
     expect((await sync(player, log(pet, -30))).pets).toMatchObject([{ stage: 'full_grown', tasks: 0 }])
@@ -94,18 +104,33 @@ describe('the edit queue', () => {
     )
     expect([reasons(stale), stale.pets, (await put(player, pet)).status]).toEqual([['gone', 'gone', 'gone'], [], 410])
     await sync(player, { type: 'restore', pets: [pet] })
-    expect(await petsOf(player)).toEqual([{ ...pet, tasks: 4 }])
+    expect(await petsOf(player)).toEqual([{ ...pet, nickname: 'Back', tasks: 5 }])
   })
 
   test('two devices combining the same four make one Neon, which can be undone', async () => {
     const [player, parts] = [await aPro(), several(4, { stage: 'full_grown' })]
     await sync(player, add(...parts))
     const combine = () => sync(player, { type: 'combine', petIds: parts.map(({ id }) => id), resultId: randomUUID() })
-    expect((await Promise.all([combine(), combine()])).flatMap(reasons)).toEqual(['not_ready'])
+    expect((await Promise.all([combine(), combine()])).flatMap(reasons)).toEqual([])
     const made = await petsOf(player)
     expect(made).toMatchObject([{ form: 'N', stage: 'newborn' }])
     await sync(player, { type: 'restore', pets: parts, insteadOf: made[0].id })
     expect(await petsOf(player)).toEqual(parts)
+  })
+
+  test('an undo that does not name its edit still leaves the tasks of another device', async () => {
+    const [player, pet] = [await aPro(), aPet({ stage: 'junior' })]
+    await sync(player, add(pet), log(pet, 65))
+    const { pets } = await sync(player, { type: 'reach', petId: pet.id, stage: 'pre_teen' }, log(pet, -17))
+    expect(pets).toMatchObject([{ stage: 'teen', tasks: 19 }])
+  })
+
+  test("an undo cannot reach another player's edit", async () => {
+    const [owner, pet] = [await aPro(), aPet()]
+    const [added] = queued(add(pet))
+    await send(owner, [added])
+    await send(await aPro(), [{ ...queued(remove(pet))[0], undoes: added.id }])
+    expect(await petsOf(owner)).toEqual([pet])
   })
 
   test('a reminder that passed while its edit waited is kept, as due', async () => {
@@ -149,6 +174,17 @@ test('pets are read-only while Pro has lapsed, and waiting edits go through on r
   expect((await send(player, waiting)).body.pets).toEqual([{ ...pet, tasks: 2 }])
 })
 
+test('reminders can be ended without Pro, and nothing else can ride along', async () => {
+  const [player, pet] = [await aPro(), aPet({ remindAt: inMinutes(1), repeat: { hour: 17, minute: 0, weekdays: [1] } })]
+  await put(player, pet)
+  server.clock.advance(31 * DAY_MS)
+  const change = async (fields) => (await send(player, queued({ type: 'change', petId: pet.id, fields }))).status
+  expect([await change({ remindAt: inMinutes(5) }), await change({ remindAt: null, nickname: null })]).toEqual([403, 403])
+  expect([await change({ remindAt: null, repeat: null }), await petsOf(player)]).toEqual([200, [aPet({ id: pet.id })]])
+  const goal = { type: 'goal', goal: { itemId: 'owl', variant: 'neon' }, fields: { repeat: null } }
+  expect((await sync(player, goal)).goals).toEqual([])
+})
+
 test('a moderator changes the growth table, which is logged and used', async () => {
   const [moderator, player, pet] = [await server.addPlayer({ moderator: true }), await aPro(), aPet({ itemId: 'cat' })]
   const change = (as, body) => server.call('PUT /growth-table', { as, body })
@@ -161,11 +197,18 @@ test('a moderator changes the growth table, which is logged and used', async () 
   expect((await sync(player, add(pet), log(pet, 5))).pets).toMatchObject([{ stage: 'pre_teen', tasks: 1 }])
 })
 
+test("a moderator changes the Pet Pen's rates", async () => {
+  const body = { online: 9, offline: 2 }
+  expect((await server.call('GET /pen-rates')).body).toEqual({ online: 8, offline: 2 })
+  await server.call('PUT /pen-rates', { as: await server.addPlayer({ moderator: true }), body })
+  expect((await server.call('GET /pen-rates')).body).toEqual(body)
+})
+
 test('after a year, deleted pets and receipts are forgotten and living pets are not', async () => {
   const [player, [kept, deleted]] = [await aPro(), several(2)]
   await sync(player, add(kept, deleted), remove(deleted))
   server.clock.advance(366 * DAY_MS)
   await server.runJobs()
   expect(await server.db.select().from(petRows).where(eq(petRows.userId, player.id))).toMatchObject([{ id: kept.id }])
-  expect(await server.db.select().from(petEditReceipts)).toEqual([])
+  for (const table of [petEditReceipts, petSteps]) expect(await server.db.select().from(table)).toEqual([])
 })

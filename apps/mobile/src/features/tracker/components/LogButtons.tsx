@@ -1,46 +1,74 @@
-import { memo, type ReactElement } from 'react'
+import { nextStage, POTION_TASKS, type Pet } from '@pet-trade/core'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import IconButton from '@/components/IconButton'
-import type { GrowthStep } from '@/features/tracker/logGrowth'
+import Text from '@/components/Text'
+import { logGrowth, undoGrowth, useUndoStacks } from '@/features/tracker/logGrowth'
+import { localDay, stageName } from '@/features/tracker/petText'
+import { serverNow } from '@/lib/serverClock'
 
-const BY_TASKS: GrowthStep[] = ['finish', 'potion', 'five', 'one']
-const BY_STAGE: GrowthStep[] = ['finish']
+const STEPS = [
+  ['potion', POTION_TASKS],
+  ['five', 5],
+  ['one', 1],
+] as const
 
-interface LogButtonsProps {
-  countsTasks: boolean
-  isGrown: boolean
-  canUndo: boolean
-  onStep: (step: GrowthStep) => void
-  onUndo: () => void
-}
+/** A potion is not played for, so it has no day and stays out of the pace. */
+const logTasks = (petId: string, tasks: number): void =>
+  logGrowth(petId, { type: 'log', petId, tasks, day: tasks === POTION_TASKS ? undefined : localDay(serverNow()) })
 
-/** The most used button is the largest, and nearest the right thumb. */
-function LogButtons({ countsTasks, isGrown, canUndo, onStep, onUndo }: LogButtonsProps): ReactElement {
+export default function LogButtons({
+  id,
+  countsTasks,
+  ...pet
+}: Pick<Pet, 'id' | 'form' | 'stage'> & { countsTasks: boolean }): ReactElement | null {
   const { t } = useTranslation()
-  const steps = countsTasks ? BY_TASKS : BY_STAGE
+  const canUndo = useUndoStacks((stacks) => Boolean(stacks[id]?.length))
+  const next = nextStage(pet.stage)
+  const undo = (
+    <IconButton repeats icon="arrow-undo-outline" label={t('common.undo')} disabled={!canUndo} onPress={() => undoGrowth(id)} />
+  )
+
+  // A pet that has just grown up keeps the buttons' room, so that one tap too many lands on nothing.
+  if (!next)
+    return canUndo ? (
+      <View className="bg-win-soft min-h-24 flex-row items-center rounded-lg pr-11">
+        {undo}
+        <Text variant="heading" className="text-win flex-1 text-center">
+          {t('tracker.card.grown')}
+        </Text>
+      </View>
+    ) : null
+
   return (
-    <View className="flex-row flex-wrap gap-1.5">
-      <IconButton repeats icon="arrow-undo-outline" label={t('common.undo')} disabled={!canUndo} onPress={onUndo} />
-      {steps.map((step) => {
-        const isMain = step === steps.at(-1)
-        return (
-          <Button
-            key={step}
-            repeats={step !== 'finish'}
-            size="sm"
-            variant={isMain ? 'primary' : 'soft'}
-            label={t(countsTasks ? `tracker.card.${step}` : `tracker.card.${step}Label`)}
-            aria-label={t(`tracker.card.${step}Label`)}
-            disabled={isGrown}
-            onPress={() => onStep(step)}
-            className={isMain ? 'grow-[3] px-1' : 'grow px-1'}
-          />
-        )
-      })}
+    <View className="gap-2">
+      <View className="flex-row gap-2">
+        {undo}
+        <Button
+          size="sm"
+          icon="arrow-up"
+          label={t('tracker.card.grewTo', { stage: stageName(pet, next) })}
+          onPress={() => logGrowth(id, { type: 'reach', petId: id, stage: next })}
+          className="flex-1"
+        />
+      </View>
+      {countsTasks && (
+        <View className="flex-row flex-wrap gap-2">
+          {STEPS.map(([step, tasks]) => (
+            <Button
+              key={step}
+              repeats
+              size="sm"
+              variant="soft"
+              label={t(`tracker.card.${step}`)}
+              onPress={() => logTasks(id, tasks)}
+              className="grow px-1"
+            />
+          ))}
+        </View>
+      )}
     </View>
   )
 }
-
-export default memo(LogButtons)

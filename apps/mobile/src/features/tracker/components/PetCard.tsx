@@ -1,63 +1,43 @@
-import {
-  daysFor,
-  isDue,
-  isGrown,
-  sizesOf,
-  tasksUntil,
-  variantOf,
-  type GrowthRules,
-  type Pet,
-  type TaskDays,
-} from '@pet-trade/core'
-import { memo, useCallback, type ReactElement } from 'react'
+import { isGrown, petName, progressOf, sizesOf, stageOf, STAGES } from '@pet-trade/core'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import Card from '@/components/Card'
-import { currentPace, findPet, logGrowth, undoGrowth, useUndoStacks, type GrowthStep } from '@/features/tracker/logGrowth'
-import { petName } from '@/features/tracker/petText'
-import { useTracked } from '@/features/tracker/store'
+import Icon from '@/components/Icon'
+import Pressable from '@/components/Pressable'
+import ProgressBar from '@/components/ProgressBar'
+import Text from '@/components/Text'
+import { ItemTile, shownItem } from '@/features/items'
+import { stageName } from '@/features/tracker/petText'
+import { usePet, useRules } from '@/features/tracker/store'
 import { useIsPro } from '@/lib/session'
-import DueRow from './DueRow'
-import GrowthSummary from './GrowthSummary'
 import LogButtons from './LogButtons'
-import PetHeading from './PetHeading'
 
-/** Each task changes the pace, so a card watches its estimate instead and is redrawn only when that changes. */
-const daysLeft = (pet: Pet, rules: GrowthRules, taskDays: TaskDays): number => {
-  const [sizes, pace] = [sizesOf(pet.itemId, rules), currentPace(taskDays)]
-  return sizes && pace ? daysFor(tasksUntil('full_grown', pet, sizes), pace) : 0
-}
-
-interface PetCardProps {
-  id: string
-  now: number
-  onOpen?: (id: string) => void
-  onRemind?: (id: string) => void
-}
-
-function PetCard({ id, now, onOpen, onRemind }: PetCardProps): ReactElement | null {
-  const pet = useTracked(({ pets }) => findPet(pets, id))
-  const rules = useTracked((state) => state.rules)
-  const days = useTracked(({ taskDays }) => (pet ? daysLeft(pet, rules, taskDays) : 0))
-  const canUndo = useUndoStacks((stacks) => Boolean(stacks[id]?.length))
+/** A pet with the buttons that grow it. */
+export default function PetCard({ id, onOpen }: { id: string; onOpen?: () => void }): ReactElement | null {
+  const { t } = useTranslation()
+  const pet = usePet(id)
+  const rules = useRules()
   const canEdit = useIsPro()
-  const onStep = useCallback((step: GrowthStep) => logGrowth(id, step), [id])
-  const onUndo = useCallback(() => undoGrowth(id), [id])
   if (!pet) return null
 
-  const { stage, tasks, ...identity } = pet
-  const name = petName(pet, rules.catalogue)
-  const sizes = sizesOf(pet.itemId, rules)
-  const grows = variantOf(pet) !== 'mega'
+  const [name, stage, sizes] = [petName(pet, rules.catalogue), stageName(pet), sizesOf(pet.itemId, rules)]
+  const size = sizes?.[STAGES.indexOf(stageOf(pet))]
+  const Heading = onOpen ? Pressable : View
   return (
-    <Card role="group" aria-label={name} className="gap-2">
-      <PetHeading {...identity} catalogue={rules.catalogue} onOpen={onOpen} onRemind={canEdit ? onRemind : undefined} />
-      {isDue(pet, now) && <DueRow id={id} canEdit={canEdit} />}
-      {grows && <GrowthSummary pet={pet} name={name} sizes={sizes} days={days} />}
-      {/* A pet that has just grown up keeps its buttons, for the undo and so that the next card stays where it is. */}
-      {grows && canEdit && (canUndo || !isGrown(pet)) && (
-        <LogButtons countsTasks={sizes !== null} isGrown={isGrown(pet)} canUndo={canUndo} onStep={onStep} onUndo={onUndo} />
-      )}
+    <Card role="group" aria-label={name} className="gap-3">
+      <Heading onPress={onOpen} className="flex-row items-center gap-3">
+        <ItemTile item={shownItem(pet.itemId, rules.catalogue)} form={pet.form} size={60} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading">{name}</Text>
+          <Text variant="meta">
+            {size ? t('tracker.card.stageTasks', { stage, done: Math.min(pet.tasks, size - 1), size }) : stage}
+          </Text>
+          <ProgressBar share={progressOf(pet, rules)} color={isGrown(pet) ? 'win' : 'fill'} className="mt-0.5" />
+        </View>
+        {onOpen && <Icon name="chevron-forward" size={18} color="subtle" />}
+      </Heading>
+      {canEdit && <LogButtons id={id} form={pet.form} stage={stageOf(pet)} countsTasks={sizes !== null} />}
     </Card>
   )
 }
-
-export default memo(PetCard)

@@ -1,22 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { MAX_NICKNAME_LENGTH, STAGES, variantOf } from '@pet-trade/core'
+import { MAX_NICKNAME_LENGTH, variantOf } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '@/components/Button'
 import FormField from '@/components/FormField'
-import ChipGroup from '@/components/ChipGroup'
 import Screen from '@/components/Screen'
-import Text from '@/components/Text'
+import Section from '@/components/Section'
 import { petFormSchema, type PetFormValues } from '@/features/tracker/petFormValues'
-import { stageName } from '@/features/tracker/petText'
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
+import AgeChoices from './AgeChoices'
 import CountField from './CountField'
-import LapsedNotice from './LapsedNotice'
 import ReminderField from './ReminderField'
 import ReminderNotice from './ReminderNotice'
 import SpeciesField from './SpeciesField'
+import TrackerNotices from './TrackerNotices'
 
 interface PetFormProps {
   initial: PetFormValues
@@ -30,7 +28,7 @@ export default function PetForm({ initial, onSave, onSaved }: PetFormProps): Rea
   const [isSaved, setIsSaved] = useState(false)
   const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: initial,
-    resolver: zodResolver(petFormSchema(initial.reminder)),
+    resolver: zodResolver(petFormSchema),
   })
   const [itemId, form, stage, count, reminder] = useWatch({ control, name: ['itemId', 'form', 'stage', 'count', 'reminder'] })
   const allowLeaving = useDiscardGuard(formState.isDirty)
@@ -56,7 +54,7 @@ export default function PetForm({ initial, onSave, onSaved }: PetFormProps): Rea
         />
       }
     >
-      <LapsedNotice />
+      <TrackerNotices />
       <SpeciesField
         itemId={itemId}
         form={form}
@@ -74,28 +72,22 @@ export default function PetForm({ initial, onSave, onSaved }: PetFormProps): Rea
         limit={MAX_NICKNAME_LENGTH}
         autoCorrect={false}
       />
-      {variantOf({ form }) !== 'mega' && (
-        <View>
-          <Text variant="label">{t('tracker.form.stage')}</Text>
-          <ChipGroup
-            label={t('tracker.form.stage')}
-            options={STAGES}
-            value={stage}
-            labelOf={(option) => stageName({ form }, option)}
-            onChange={(value) => setValue('stage', value, asInput)}
-          />
-        </View>
+      {isNew && variantOf({ form }) !== 'mega' && (
+        <Section title={t('tracker.age')}>
+          <AgeChoices form={form} value={stage} onChange={(value) => setValue('stage', value, asInput)} />
+        </Section>
       )}
-      <View>
-        <Text variant="label">{t('tracker.reminder.title')}</Text>
-        <ReminderField
-          offersNone
-          value={reminder}
-          error={formState.errors.reminder?.message}
-          onChange={(choice) => setValue('reminder', choice, asInput)}
-        />
-      </View>
-      {reminder !== null && <ReminderNotice hasReminders={false} isSetting />}
+      {isNew && (
+        <Section title={t('tracker.reminder.title')}>
+          <ReminderField
+            offersNone
+            value={reminder}
+            error={formState.errors.reminder?.message}
+            onChange={(choice) => setValue('reminder', choice, asInput)}
+          />
+          {reminder !== null && <ReminderNotice isSetting />}
+        </Section>
+      )}
     </Screen>
   )
 }

@@ -1,60 +1,102 @@
-import { PET_SORTS } from '@pet-trade/core'
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list'
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react'
+import { createPetFilter, isDue, isGrown, penTime, PET_SORTS, sortPets, type Pet, type PetSort } from '@pet-trade/core'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
+import Button from '@/components/Button'
+import ChipGroup from '@/components/ChipGroup'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
-import ChipGroup from '@/components/ChipGroup'
-import { useDueClock, usePetIds, type PetOrder } from '@/features/tracker/usePetList'
+import { useGrowingId } from '@/features/tracker/logGrowth'
+import { useTracked } from '@/features/tracker/store'
+import { useDueClock } from '@/features/tracker/useDueClock'
 import { goTo } from '@/lib/navigation'
 import { createSavedStore } from '@/lib/storage/savedStore'
-import CollectionSummary from './CollectionSummary'
-import PetCard from './PetCard'
-import ReminderSheet from './ReminderSheet'
+import DueCard from './DueCard'
+import Overview from './Overview'
+import PetRow from './PetRow'
 
-const useOrder = createSavedStore<PetOrder>('pet-order', { sort: 'reminder' })
+type Row = { kind: 'due' | 'pet'; id: string } | { kind: 'overview' | 'sorts' | 'fold'; id?: never }
 
-const openPet = (id: string): void => goTo('Pet', { id })
-const keyOf = (id: string): string => id
+/** A shorter list needs no sorting. */
+const SORTS_FROM = 8
+
+const useOrder = createSavedStore<{ sort: PetSort }>('pet-order', { sort: 'reminder' })
+
+const setSort = (sort: PetSort): void => useOrder.setState({ sort })
+const openPet = ({ id }: Pet): void => goTo('Pet', { id })
+const rowsOf = (kind: 'due' | 'pet', pets: Pet[]): Row[] => pets.map(({ id }) => ({ kind, id }))
 
 export default function PetList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation()
-  const list = useRef<FlashListRef<string>>(null)
-  const [remindedId, setRemindedId] = useState<string | null>(null)
-  const order = useOrder()
+  const list = useRef<FlashListRef<Row>>(null)
+  const [isUnfolded, setIsUnfolded] = useState(false)
+  const { sort } = useOrder()
   const now = useDueClock()
-  const ids = usePetIds(order, query, now)
+  const growingId = useGrowingId()
+  const rules = useTracked((state) => state.rules)
+  const due = useTracked(useShallow(({ pets }) => pets.filter((pet) => isDue(pet, now) || penTime(pet) <= now)))
+  // The pet at the top is left out, so logging on it does not redraw the list.
+  const listed = useTracked(useShallow(({ pets }) => pets.filter(({ id }) => query || id !== growingId)))
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query])
 
-  const renderCard: ListRenderItem<string> = useCallback(
-    ({ item }) => <PetCard id={item} now={now} onOpen={openPet} onRemind={setRemindedId} />,
-    [now]
-  )
+  const sorted = sortPets(listed, sort, rules)
+  const grown = sorted.filter(isGrown)
+  const rows: Row[] = query
+    ? rowsOf('pet', createPetFilter(sorted, rules)(query))
+    : [
+        ...rowsOf('due', due),
+        { kind: 'overview' },
+        ...(sorted.length >= SORTS_FROM ? [{ kind: 'sorts' } as const] : []),
+        ...rowsOf(
+          'pet',
+          sorted.filter((pet) => !isGrown(pet))
+        ),
+        ...(grown.length > 0 ? [{ kind: 'fold' } as const] : []),
+        ...rowsOf('pet', isUnfolded ? grown : []),
+      ]
+
+  const renderRow = ({ item }: { item: Row }): ReactElement => {
+    switch (item.kind) {
+      case 'due':
+        return <DueCard id={item.id} now={now} />
+      case 'overview':
+        return <Overview growingId={growingId} />
+      case 'sorts':
+        return (
+          <ChipGroup
+            label={t('tracker.sortBy')}
+            options={PET_SORTS}
+            value={sort}
+            labelOf={(name) => t(`tracker.sorts.${name}`)}
+            onChange={setSort}
+          />
+        )
+      case 'pet':
+        return <PetRow id={item.id} onPress={openPet} />
+      case 'fold':
+        return (
+          <Button
+            size="sm"
+            variant="secondary"
+            aria-expanded={isUnfolded}
+            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+            label={t('tracker.grownPets', { count: grown.length })}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        )
+    }
+  }
 
   return (
-    <>
-      <List
-        ref={list}
-        data={ids}
-        keyExtractor={keyOf}
-        renderItem={renderCard}
-        ListHeaderComponent={
-          <View className="gap-1 pb-1">
-            <CollectionSummary isSearching={query !== ''} />
-            <ChipGroup
-              label={t('tracker.sortBy')}
-              options={PET_SORTS}
-              value={order.sort}
-              labelOf={(sort) => t(`tracker.sorts.${sort}`)}
-              onChange={(sort) => useOrder.setState({ sort })}
-            />
-          </View>
-        }
-        ListEmptyComponent={<EmptyState icon="search-outline" title={t('tracker.noMatch')} hint={t('tracker.noMatchHint')} />}
-      />
-      {remindedId && <ReminderSheet id={remindedId} onClose={() => setRemindedId(null)} />}
-    </>
+    <List
+      ref={list}
+      data={rows}
+      keyExtractor={({ kind, id }) => `${kind} ${id}`}
+      getItemType={({ kind }) => kind}
+      renderItem={renderRow}
+      ListEmptyComponent={<EmptyState icon="search-outline" title={t('tracker.noMatch')} hint={t('tracker.noMatchHint')} />}
+    />
   )
 }

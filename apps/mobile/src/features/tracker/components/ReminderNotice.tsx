@@ -1,9 +1,11 @@
+import { hasReminder } from '@pet-trade/core'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking, Platform } from 'react-native'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import { reconcileReminders } from '@/features/tracker/reminderSchedule'
+import { useTracked } from '@/features/tracker/store'
 import { goTo } from '@/lib/navigation'
 import { needsExactAlarms, openExactAlarmSettings } from '@/lib/platform/exactAlarms'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
@@ -22,18 +24,20 @@ const allowExactAlarms = async (): Promise<void> => {
 }
 
 interface ReminderNoticeProps {
-  hasReminders: boolean
   /** Beside the controls for a reminder, where it also says what is merely good to know. */
   isSetting?: boolean
 }
 
 /** Says when reminders will not ring, or not on time, and leads to the cure. */
-export default function ReminderNotice({ hasReminders, isSetting = false }: ReminderNoticeProps): ReactElement | null {
+export default function ReminderNotice({ isSetting = false }: ReminderNoticeProps): ReactElement | null {
   const { t } = useTranslation()
   const me = useMe()
   const isOn = useNotificationSettings(({ reminders }) => reminders)
   const permission = usePushPermission((state) => state.permission)
   const wasOffered = useExactAlarms((state) => state.wasOffered)
+  const hasReminders = useTracked(
+    ({ pets, goals }) => pets.some(hasReminder) || goals.some(({ repeat, madeId }) => repeat && !madeId)
+  )
   if (!me || !(hasReminders || isSetting)) return null
 
   const isWeb = Platform.OS === 'web'

@@ -1,49 +1,36 @@
-import { applyEdit, isGrown, sizesOf, type Pet } from '@pet-trade/core'
+import { goalFrom, nextStage, petFrom, planOf, type Pet } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Badge from '@/components/Badge'
 import Button from '@/components/Button'
-import Card from '@/components/Card'
 import Icon, { type IconName } from '@/components/Icon'
 import Screen from '@/components/Screen'
+import Section from '@/components/Section'
 import Text from '@/components/Text'
-import { editsFor, type GrowthStep } from '@/features/tracker/logGrowth'
-import { petName } from '@/features/tracker/petText'
-import { useTracked } from '@/features/tracker/store'
+import { useRules } from '@/features/tracker/store'
 import { goTo } from '@/lib/navigation'
-import GrowthSummary from './GrowthSummary'
-import LogButtons from './LogButtons'
-import PetHeading from './PetHeading'
+import GoalCard from './GoalCard'
+import GoalGrid from './GoalGrid'
 
-const SAMPLE: Pet = {
-  id: 'sample',
-  itemId: 'frost-dragon',
-  form: 'FR',
-  nickname: null,
-  stage: 'pre_teen',
-  tasks: 28,
-  remindAt: null,
-}
+const GOAL = goalFrom({ itemId: 'cow', variant: 'neon' })
+const SAMPLE = (['full_grown', 'post_teen', 'pre_teen', 'newborn'] as const).map((stage, index) =>
+  petFrom({ id: stage, itemId: GOAL.itemId, stage, number: index + 1 })
+)
 
 const PERKS = [
-  ['log', 'thumbs-up-outline'],
-  ['remind', 'notifications-outline'],
   ['plan', 'sparkles-outline'],
+  ['remind', 'notifications-outline'],
+  ['worth', 'trending-up-outline'],
 ] as const satisfies [string, IconName][]
 
-/** What Pro would bring, with a working card that keeps nothing. */
+/** What Pro would bring, with a working goal that keeps nothing. */
 export default function TrackerPreview(): ReactElement {
   const { t } = useTranslation()
-  const rules = useTracked((state) => state.rules)
-  const [history, setHistory] = useState([SAMPLE])
-  const pet = history.at(-1)!
-  const sizes = sizesOf(pet.itemId, rules)
-
-  const grow = (step: GrowthStep): void => {
-    const after = applyEdit({ pets: [pet], taskDays: {} }, editsFor(pet, step, rules)[0], rules)
-    if (typeof after !== 'string') setHistory([...history, ...after.pets])
-  }
+  const [pets, setPets] = useState(SAMPLE)
+  const plan = planOf(GOAL, pets, useRules())
+  const grow = (picked?: Pet): void =>
+    setPets(pets.map((pet) => (pet === picked ? { ...pet, stage: nextStage(pet.stage) ?? 'newborn' } : pet)))
 
   return (
     <Screen
@@ -60,18 +47,10 @@ export default function TrackerPreview(): ReactElement {
           <Text className="flex-1">{t(`tracker.preview.perks.${perk}`)}</Text>
         </View>
       ))}
-      <Card className="gap-2">
-        <Badge label={t('tracker.preview.sample')} className="self-start" />
-        <PetHeading {...SAMPLE} catalogue={rules.catalogue} />
-        <GrowthSummary pet={pet} name={petName(pet, rules.catalogue)} sizes={sizes} days={0} />
-        <LogButtons
-          countsTasks={sizes !== null}
-          isGrown={isGrown(pet)}
-          canUndo={history.length > 1}
-          onStep={grow}
-          onUndo={() => setHistory(history.slice(0, -1))}
-        />
-      </Card>
+      <Section title={t('tracker.preview.sample')}>
+        <GoalCard goal={GOAL} plan={plan} />
+        <GoalGrid itemId={GOAL.itemId} plan={plan} onPick={grow} />
+      </Section>
     </Screen>
   )
 }
