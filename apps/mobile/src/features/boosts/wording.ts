@@ -16,7 +16,7 @@ export const boosts = {
     wishers_zero: 'Nobody wishes for this yet',
     wishers_one: '{{count}} player wishes for what you give',
     wishers_other: '{{count}} players wish for what you give',
-    wishersHint: 'They were here this week. A boost pins your trade for them, and can send them a notice.',
+    wishersHint: 'They were here this week. A boost pins it for them and can tell them.',
     preview: 'How visitors will see it',
     verdicts: {
       win: 'Visitors will see a Win, so they get more than they give.',
@@ -63,7 +63,7 @@ export const boosts = {
     chart: '{{name}} in each boosted hour: {{counts}}',
     peak: '{{name}}, hour by hour. Best hour: {{most}}',
     how: 'Each person counts once, and you are left out.',
-    beforeWas: '“Before” is the time just before its first boost: {{length}}.',
+    beforeWas: '“Before” covers {{length}} before its first boost.',
     see: 'Results',
   },
 

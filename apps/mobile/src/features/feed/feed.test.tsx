@@ -58,6 +58,9 @@ test('holds still until the reader asks for new trades, or posts one', async () 
 
   await press('New trades')
   await screen.findByText('Second')
+  note = 'Third'
+  await press('Refresh the list')
+  await screen.findByText('Third')
   note = 'Own'
   await act(async () => socketServer.push(DATA_CHANGED, 'feed'))
   expect(await screen.findByText('Own')).toBeOnTheScreen()

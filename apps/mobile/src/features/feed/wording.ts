@@ -5,6 +5,7 @@ export const feed = {
   offline: 'You are offline. Posting and offers are off until you are back.',
   has: { choose: 'Who has…', chosen: 'Has {{item}}' },
   wants: { choose: 'Who wants…', chosen: 'Wants {{item}}' },
+  refresh: 'Refresh the list',
   showNew: 'New trades',
   showAllBoosted: 'Show all boosted',
   boostedTitle: 'Boosted trades',
