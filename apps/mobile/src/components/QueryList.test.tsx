@@ -3,10 +3,8 @@ import { Text } from 'react-native'
 import QueryList from './QueryList'
 
 jest.mock('./QueryState', () => () => null)
-afterEach(() => jest.useRealTimers())
 
 test('rows that go back to loading while their views are being counted do not crash the list', () => {
-  jest.useFakeTimers()
   const seen = jest.fn()
   const listOf = (rows) => (
     <QueryList

@@ -34,7 +34,7 @@ export const socketServer = {
   },
 }
 
-beforeEach(() => void Object.assign(socketServer, { received: [], answer: echo, isUp: true }))
+export const resetSocketServer = () => void Object.assign(socketServer, { received: [], answer: echo, isUp: true })
 
 /** Stands in for the app's socket, in the same process. It acknowledges each message with its echo. */
 export const socket = {

@@ -1,12 +1,12 @@
 import { encodeCatalogue } from '@pet-trade/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, render, screen } from '@testing-library/react-native'
+import { act, render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/app/App'
 import { restoreDevice } from '@/app/restoreDevice'
 import { queryClient } from '@/lib/api/queryClient'
 import { useQuestion } from '@/lib/confirm'
 import { useConnection } from '@/lib/connection'
-import { goTo, goToTab } from '@/lib/navigation'
+import { goTo, goToTab, navigationRef } from '@/lib/navigation'
 import { startSession } from '@/lib/session'
 import { hideToast } from '@/lib/toasts'
 import { fakeApi } from './fakeApi'
@@ -38,10 +38,6 @@ export const aPlayer = (fields = {}) => ({
 
 const ITEMS = [anItem('Frost Dragon', 200), anItem('Owl', 100), anItem('Crow', 50), anItem('Shark', 1)]
 
-// Timers for dropping unused data would keep Jest running.
-const { queries, mutations } = queryClient.getDefaultOptions()
-queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations: { ...mutations, gcTime: Infinity } })
-
 beforeEach(() => AsyncStorage.clear())
 
 /**
@@ -64,9 +60,9 @@ export const renderApp = async ({ me, items = ITEMS, api = {}, tab, open } = {})
   if (me) await startSession('token', me)
 
   render(<App />)
-  await screen.findByRole('tab', { name: 'Values' }, { timeout: 30_000 })
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true))
   // The tab navigator sets its state once more, on a short timer.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)))
+  await act(() => jest.advanceTimersByTimeAsync(50))
   if (tab) await act(async () => goToTab(tab))
   if (open) await act(async () => goTo(...open))
   return requests

@@ -51,6 +51,7 @@ jest.mock('expo-task-manager', () => require('./fakeBackgroundTasks'))
 jest.mock('expo-background-task', () => require('./fakeBackgroundTasks'))
 jest.mock('@/lib/api/socket', () => require('./fakeSocket'))
 beforeEach(() => require('./fakeNotifications').resetPhone())
+beforeEach(() => require('./fakeSocket').resetSocketServer())
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -73,7 +73,7 @@ describe('Pro', () => {
     await renderApp({ me, tab: 'Profile' })
     goOffline()
     expect([screen.queryByRole('button', AD), screen.queryByText('Owls wanted')]).toEqual([null, expect.anything()])
-    await act(() => new Promise(setImmediate))
+    await act(() => jest.advanceTimersByTimeAsync(0))
     noteServerTime(Date.parse(me.proExpiresAt))
     expect(await screen.findByRole('button', AD, { timeout: 15_000 })).toBeOnTheScreen()
     expect(screen.queryByText('Owls wanted')).toBeNull()

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
 import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { refusal } from '@/testing/fakeApi'
@@ -19,7 +19,7 @@ const press = async (name) => {
   const button = await screen.findByRole('button', { name })
   await act(async () => void fireEvent.press(button))
 }
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
+const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text)
 const openOwl = (answer = owl) =>
   renderApp({ me, api: { 'GET /moderation/items/owl': owl, [EDIT]: answer }, open: ['EditItem', { itemId: 'owl' }] })
 const sentBy = (requests) => requests.filter(({ route }) => route === EDIT).map(({ body }) => body)

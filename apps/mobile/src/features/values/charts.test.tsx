@@ -19,7 +19,6 @@ const open = async (itemId, range, reply = () => Promise.reject(new Error('offli
   return queryClient.getQueryData(historyQuery(itemId, range).queryKey)
 }
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask'] })
 beforeEach(() => AsyncStorage.clear())
 
 test('offline, the chart last fetched serves its range and a shorter one, never a longer one', async () => {
