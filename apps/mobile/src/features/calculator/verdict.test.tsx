@@ -55,7 +55,7 @@ test('one tap on a fix makes the trade Fair, and can be undone', async () => {
   const sides = forOwl(fr('turtle', 4))
   await openCalculator(sides)
   expect(await screen.findByText('Their side needs 15 points more')).toBeOnTheScreen()
-  await tap(/^Ask them to add FR Turtle, 20/)
+  await tap('FR Turtle')
   expect(verdict()).toBe('Fair')
   await tap('Undo last change')
   expect(currentDraft()).toEqual(sides)
@@ -63,7 +63,7 @@ test('one tap on a fix makes the trade Fair, and can be undone', async () => {
 
 test('with only the give side, one tap fills in what it could fairly get', async () => {
   await openCalculator(forOwl())
-  await tap('Ask for FR Parrot, 104')
+  await tap('FR Parrot')
   expect(verdict()).toBe('Fair')
 })
 
@@ -78,7 +78,7 @@ test('offers and fixes use tracked pets, but none that is held for a goal', asyn
   expect(verdict()).toBe('Fair')
   await act(async () => addToDraft('get', fr('shark', 9)))
   expect(screen.getAllByRole('button', { name: /^You add/ })).toHaveLength(1)
-  await tap('You add FR Turtle, 20')
+  await tap('You add')
   expect(currentDraft().give).toEqual([fr('turtle', 3)])
 })
 
@@ -111,8 +111,10 @@ test('Sharks and Frosts change the figures and not the verdict', async () => {
 })
 
 describe('AMVGG', () => {
-  test('leads others to the paywall', async () => {
+  test('leads others to the paywall, where the server has its values', async () => {
     await openCalculator(forOwl(fr('parrot')))
+    expect(screen.queryByText('AMVGG')).toBeNull()
+    await openCalculator(null, { api: { 'GET /benefits': { hasExternalValues: true } } })
     await tap('AMVGG', 'checkbox')
     expect(navigationRef.getCurrentRoute().name).toBe('Paywall')
   })

@@ -47,7 +47,6 @@ export const calculator = {
     none: 'No simple change makes this Fair. Try different items.',
     add: { give: 'You add', get: 'Ask them to add' },
     remove: { give: 'You take back', get: 'They take back' },
-    label: '{{action}} {{names}}, {{worth}}',
     listItems: 'Tell us what you have',
     listItemsHint: 'Then we can find what you could add',
   },

@@ -18,7 +18,6 @@ export const trade = {
   },
   side: {
     add: 'Add to {{side}}',
-    used: '{{used}} of {{max}}',
     full: 'Full',
     quantity: 'Quantity',
     fewer: 'One fewer',

@@ -14,7 +14,7 @@ export default function ReadingControls({ reading: { catalogue, valueSet, unit }
   const { t } = useTranslation()
   const isPro = useIsPro()
   const isExternal = valueSet === 'externalValues'
-  const isOffered = useHasExternalValues() || isExternal
+  const isOffered = useHasExternalValues() || isPro
   return (
     <View className="-my-1 flex-row flex-wrap justify-between gap-x-1.5">
       <ChipGroup

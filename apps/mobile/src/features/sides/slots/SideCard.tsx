@@ -44,17 +44,19 @@ export default function SideCard({ title, total, lines, valueSet = 'values', onP
   const free = (lines.length < COLUMNS ? COLUMNS : MAX_LINES) - lines.length
   return (
     <Card role="group" aria-label={title} className="px-1 py-0">
-      <View className="min-h-9 flex-row flex-wrap content-center items-baseline gap-x-2 px-2">
+      <View className="min-h-9 flex-row flex-wrap content-center items-baseline justify-between gap-x-16 px-2">
         <Text variant="heading">{title}</Text>
-        <Text variant="caption" className="grow">
-          {t(free > 0 ? 'trade.side.used' : 'trade.side.full', { used: lines.length, max: MAX_LINES })}
-        </Text>
         <Text variant="figure">{total}</Text>
       </View>
       <View className="flex-row flex-wrap">
         {lines.map((line, at) => (
           <Slot key={at} line={line} valueSet={valueSet} onPress={onPressSlot} />
         ))}
+        {free === 0 && (
+          <Text variant="caption" className="w-1/5 pt-5 text-center">
+            {t('trade.side.full')}
+          </Text>
+        )}
         {free > 0 && (
           <FreeSlots count={free} label={t('trade.side.add', { side: title })} onPress={() => onPressSlot(undefined)} />
         )}

@@ -1,6 +1,5 @@
 import type { Fix } from '@pet-trade/core'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
@@ -18,15 +17,10 @@ interface FixCardProps {
 }
 
 export default function FixCard({ fix, action, reading, onPress }: FixCardProps): ReactElement {
-  const { t } = useTranslation()
   const names = fix.lines.map((line) => lineText(line, reading.catalogue)).join(' + ')
   const worth = figureText(fix.units, reading)
   return (
-    <Card
-      aria-label={t('calculator.fixes.label', { action, names, worth })}
-      onPress={onPress}
-      className="flex-row flex-wrap items-center gap-x-3 gap-y-1 p-2"
-    >
+    <Card onPress={onPress} className="flex-row flex-wrap items-center gap-x-3 gap-y-1 p-2">
       <View className="flex-row gap-1.5">
         {fix.lines.map((line, at) => (
           <LineTile key={at} line={line} size={44} />
