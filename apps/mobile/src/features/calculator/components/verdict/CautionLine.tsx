@@ -15,7 +15,7 @@ export default function CautionLine({ trade, hasAge }: { trade: PricedTrade; has
       tone="warn"
       icon="alert-circle-outline"
       message={t(`calculator.cautions.${caution?.kind ?? 'age'}`, { name })}
-      className="py-1.5"
+      className="-mt-1 py-1"
     />
   )
 }

@@ -17,7 +17,7 @@ export default function VerdictCard({ trade }: { trade: PricedTrade }): ReactEle
     <View
       role="status"
       aria-label={t('calculator.verdict.label')}
-      className={cn('gap-1 rounded-xl px-4 pt-3 pb-2', toneOf(explanation).ground)}
+      className={cn('gap-1 rounded-xl px-4 pt-2.5 pb-2', toneOf(explanation).ground)}
     >
       <View className="flex-row flex-wrap items-center justify-evenly gap-x-2">
         <Gauge position={explanation.gauge} verdict={explanation.verdict} />
