@@ -52,12 +52,19 @@ export const startMockAppStore = async (folder) => {
     if (store.isDown) return [500, { errorCode: 5000001 }]
     const subscription = sold.get(path.replace('/inApps/v1/subscriptions/', ''))
     if (!subscription) return [404, { errorCode: 4040010 }]
-    const { status, gracePeriodExpiresDate, originalTransactionId, environment = 'Production', ...transaction } = subscription
+    const {
+      status,
+      autoRenewStatus,
+      gracePeriodExpiresDate,
+      originalTransactionId,
+      environment = 'Production',
+      ...transaction
+    } = subscription
     const latest = {
       status,
       originalTransactionId,
       signedTransactionInfo: await sign({ originalTransactionId, environment, ...transaction }),
-      signedRenewalInfo: await sign({ originalTransactionId, environment, gracePeriodExpiresDate }),
+      signedRenewalInfo: await sign({ originalTransactionId, environment, gracePeriodExpiresDate, autoRenewStatus }),
     }
     return [200, { environment, bundleId: BUNDLE_ID, data: [{ subscriptionGroupIdentifier: '1', lastTransactions: [latest] }] }]
   })
@@ -83,6 +90,7 @@ export const startMockAppStore = async (folder) => {
       record,
       receipt: { store: 'app_store', signedTransaction: await sign(record) },
       renew: (until) => Object.assign(record, { status: 1, expiresDate: until }),
+      setRenewing: (isOn) => Object.assign(record, { autoRenewStatus: Number(isOn) }),
       refund: () => Object.assign(record, { status: 5, revocationDate: endsAt - 1 }),
       failPayment: () => Object.assign(record, { status: 3 }),
       grantGrace: (until) => Object.assign(record, { status: 4, gracePeriodExpiresDate: until }),

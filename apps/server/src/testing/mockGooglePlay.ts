@@ -65,6 +65,7 @@ export const startMockGooglePlay = async (folder) => {
       become,
       receipt: { store: 'google_play', purchaseToken },
       renew: (until) => become('ACTIVE', until),
+      setRenewing: (autoRenewEnabled) => Object.assign(record.lineItems[0], { autoRenewingPlan: { autoRenewEnabled } }),
       refund: () => become('EXPIRED'),
       failPayment: () => become('ON_HOLD'),
       grantGrace: (until) => become('IN_GRACE_PERIOD', until),

@@ -2,6 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto'
 import {
   APIException,
   AppStoreServerAPIClient,
+  AutoRenewStatus,
   Environment,
   SignedDataVerifier,
   Status,
@@ -12,7 +13,7 @@ import {
 import { decodeJwt } from 'jose'
 import * as z from 'zod'
 import { readSettings, type Environment as Settings } from '#server/config'
-import { badReceipt, fileSetting, isProProduct, latestOf, STORE_TIMEOUT_MS, type Store } from './store'
+import { badReceipt, fileSetting, isProProduct, STORE_TIMEOUT_MS, type Standing, type Store } from './store'
 
 const settingsSchema = z.object({
   APP_STORE_BUNDLE_ID: z.string(),
@@ -69,12 +70,16 @@ const claimedEnvironment = (signedTransaction: string): unknown => {
   }
 }
 
-const paidUntil = async (verifier: SignedDataVerifier, latest: LastTransactionsItem): Promise<number | undefined> => {
+const standingOf = async (verifier: SignedDataVerifier, latest: LastTransactionsItem): Promise<Standing> => {
   const { productId, revocationDate, expiresDate } = await verifier.verifyAndDecodeTransaction(latest.signedTransactionInfo!)
-  if (!isProProduct(productId) || revocationDate) return undefined
-  if (latest.status === Status.ACTIVE) return expiresDate
-  if (latest.status !== Status.BILLING_GRACE_PERIOD) return undefined
-  return (await verifier.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo!)).gracePeriodExpiresDate
+  const isActive = latest.status === Status.ACTIVE
+  if (!isProProduct(productId) || revocationDate || !(isActive || latest.status === Status.BILLING_GRACE_PERIOD))
+    return { paidUntil: null }
+  const { gracePeriodExpiresDate, autoRenewStatus } = await verifier.verifyAndDecodeRenewalInfo(latest.signedRenewalInfo!)
+  return {
+    paidUntil: new Date((isActive ? expiresDate : gracePeriodExpiresDate)!),
+    renews: autoRenewStatus === AutoRenewStatus.ON,
+  }
 }
 
 /** A signed transaction stays valid after a refund, so it only names the subscription. Apple's server says how that stands. */
@@ -108,11 +113,10 @@ export const createAppStore = (env: Settings, takesTestPurchases: boolean): Stor
           ? new Error(`The App Store answered ${error.httpStatusCode} (${error.apiError})`)
           : error
       })
-      const latest = groups.flatMap((group) => group.lastTransactions ?? [])
-      const times = await Promise.all(
-        latest.filter((item) => item.originalTransactionId === originalId).map((item) => paidUntil(verifier, item))
-      )
-      return { paidUntil: latestOf(times.filter((time) => time !== undefined)) }
+      const latest = groups
+        .flatMap((group) => group.lastTransactions ?? [])
+        .find((item) => item.originalTransactionId === originalId)
+      return latest ? standingOf(verifier, latest) : { paidUntil: null }
     },
   }
 }

@@ -71,6 +71,21 @@ describe.each([
     expect(await proUntil(player)).toBe(renewedTo)
   })
 
+  test('Pro has no gap when the store renews late, and ends on time when renewal was turned off', async () => {
+    const [staying, leaving] = [await subscribe(store), await subscribe(store)]
+    for (const { purchase } of [staying, leaving]) purchase.setRenewing(true)
+    await wait(29 * DAY_MS)
+    leaving.purchase.setRenewing(false)
+    await wait(DAY_MS - 2 * MINUTE_MS)
+    for (let minute = 0; minute < 10; minute += 2) {
+      server.clock.advance(2 * MINUTE_MS)
+      expect([await proUntil(staying.player), await proUntil(leaving.player)]).toEqual([expect.any(Number), null])
+      await server.runJobs()
+      if (minute === 2) staying.purchase.renew(inDays(30))
+    }
+    expect(await proUntil(staying.player)).toBeGreaterThan(inDays(29))
+  })
+
   test('a refund ends Pro within six hours, and the old receipt does not bring it back', async () => {
     const { player, purchase } = await subscribe(store)
     purchase.refund()

@@ -35,7 +35,15 @@ const purchaseSchema = z.object({
   acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
   testPurchase: z.object({}).optional(),
-  lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.iso.datetime({ offset: true }).optional() })).default([]),
+  lineItems: z
+    .array(
+      z.object({
+        productId: z.string(),
+        expiryTime: z.iso.datetime({ offset: true }).optional(),
+        autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
+      })
+    )
+    .default([]),
 })
 
 const request = (url: string, init: RequestInit): Promise<Response> =>
@@ -81,6 +89,7 @@ export const createGooglePlay = (env: Environment, takesTestPurchases: boolean, 
       const acknowledgePath = `subscriptions/${items[0].productId}/tokens/${token}:acknowledge`
       return {
         paidUntil: latestOf(items.flatMap(({ expiryTime }) => (expiryTime ? Date.parse(expiryTime) : []))),
+        renews: items.some((item) => item.autoRenewingPlan?.autoRenewEnabled),
         replaces: purchase.linkedPurchaseToken,
         acknowledge:
           purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING'

@@ -11,6 +11,8 @@ import { buyLocally } from './subscriptions'
 
 const STORE_CALLS: Rate = { name: 'billing', max: 60, windowMs: HOUR_MS }
 
+const signedIn = { access: 'signedIn', whileSuspended: true } as const
+
 const takeReceipt = (context: Context, buyer: Viewer, receipt: Receipt): Promise<void> => {
   if (receipt.store === 'app_store') return verifyReceipt(context, buyer.id, receipt.store, receipt.signedTransaction)
   if (receipt.store === 'google_play') return verifyReceipt(context, buyer.id, receipt.store, receipt.purchaseToken)
@@ -31,20 +33,25 @@ export const billingFeature: Feature = {
       return meOf(await lockAccount(db, id), config, clock.now(), suspension)
     }
 
-    api.get('/billing/stores', { config: { access: 'anonymous' }, schema: { response: { 200: storesSchema } } }, () => ({
-      stores,
-    }))
+    const listing = { summary: 'The stores whose purchases this server takes', response: { 200: storesSchema } }
 
-    api.post(
-      '/billing/verify',
-      { config: { access: 'signedIn', whileSuspended: true }, schema: { body: receiptSchema, response: { 200: meSchema } } },
-      (request) => meAfter(viewerOf(request), () => takeReceipt(context, viewerOf(request), request.body))
+    api.get('/billing/stores', { config: { access: 'anonymous' }, schema: listing }, () => ({ stores }))
+
+    const verifying = {
+      summary: 'Show a receipt, and get the account with its Pro',
+      description: 'The store is asked how the subscription stands. It serves the first account to show it: another gets a 409.',
+      body: receiptSchema,
+      response: { 200: meSchema },
+    }
+
+    api.post('/billing/verify', { config: signedIn, schema: verifying }, (request) =>
+      meAfter(viewerOf(request), () => takeReceipt(context, viewerOf(request), request.body))
     )
 
-    api.post(
-      '/billing/restore',
-      { config: { access: 'signedIn', whileSuspended: true }, schema: { response: { 200: meSchema } } },
-      (request) => meAfter(viewerOf(request), () => recheckAccount(context, viewerOf(request).id))
+    const restoring = { summary: 'Ask the stores again about one’s subscriptions', response: { 200: meSchema } }
+
+    api.post('/billing/restore', { config: signedIn, schema: restoring }, (request) =>
+      meAfter(viewerOf(request), () => recheckAccount(context, viewerOf(request).id))
     )
   },
 }

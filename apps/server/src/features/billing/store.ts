@@ -10,6 +10,8 @@ export const STORE_TIMEOUT_MS = 8 * SECOND_MS
 export interface Standing {
   /** Null when it gives no access: refunded, on hold, paused, unpaid or over. */
   paidUntil: Date | null
+  /** Whether the store will then charge for another period. */
+  renews?: boolean
   /** The reference of a subscription that this one took over from. */
   replaces?: string
   /** Present while the store waits to hear that the purchase was delivered. */

@@ -12,6 +12,8 @@ const LOCAL_DAYS: Record<ProductId, number> = { pro_monthly: 30, pro_yearly: 365
 
 export const RETRY_MS = 5 * MINUTE_MS
 const REFUND_CHECK_MS = 6 * HOUR_MS
+/** A store may renew at the last moment, and we hear of it only when we ask. Pro that is set to renew waits this long for that. */
+const RENEWAL_WAIT_MS = HOUR_MS
 /** Longer than a store goes on trying a failed payment, or lets a subscription be paused. */
 const RECOVERY_MS = 100 * DAY_MS
 
@@ -24,22 +26,23 @@ export interface Subscription {
 const rowOf = ({ store, reference }: Subscription): SQL =>
   sql`${subscriptions.store} = ${store} and ${subscriptions.reference} = ${reference}`
 
-/** While it runs: for a refund, and at its end for the renewal. After that: ever less often, for a late payment. */
+/** While it runs: for a refund, and often near its end for the renewal. After that: ever less often, for a late payment. */
 const nextCheck = (endsAt: Date, now: Date): Date | null => {
   const leftMs = endsAt.getTime() - now.getTime()
   if (-leftMs > RECOVERY_MS) return null
-  const waitMs = leftMs > 0 ? Math.min(leftMs, REFUND_CHECK_MS) : Math.min(Math.max(-leftMs, RETRY_MS), DAY_MS)
+  const untilRenewalMs = Math.max(leftMs - RENEWAL_WAIT_MS, RETRY_MS)
+  const waitMs = leftMs > 0 ? Math.min(leftMs, untilRenewalMs, REFUND_CHECK_MS) : Math.min(Math.max(-leftMs, RETRY_MS), DAY_MS)
   return new Date(now.getTime() + waitMs)
 }
 
-/** Ties the subscription to its account, or refuses if another has it. With no `paidUntil` it ends now, unless it already has. */
-const claim = async (tx: Db, subscription: Subscription, paidUntil: Date | null, now: Date): Promise<Date> => {
+/** Ties the subscription to its account, or refuses if another has it. With no `proUntil` it ends now, unless it already has. */
+const claim = async (tx: Db, subscription: Subscription, proUntil: Date | null, now: Date): Promise<Date> => {
   const [row] = await tx
     .insert(subscriptions)
-    .values({ ...subscription, endsAt: paidUntil ?? now })
+    .values({ ...subscription, endsAt: proUntil ?? now })
     .onConflictDoUpdate({
       target: [subscriptions.store, subscriptions.reference],
-      set: { endsAt: paidUntil ?? sql`least(${subscriptions.endsAt}, excluded.ends_at)`, checkAt: null },
+      set: { endsAt: proUntil ?? sql`least(${subscriptions.endsAt}, excluded.ends_at)`, checkAt: null },
       setWhere: eq(subscriptions.userId, subscription.userId),
     })
     .returning()
@@ -58,10 +61,12 @@ export const recordStanding = async (
 ): Promise<void> => {
   const { userId, store } = subscription
   const now = clock.now()
+  const { paidUntil, renews } = standing
+  const proUntil = paidUntil && renews ? new Date(paidUntil.getTime() + RENEWAL_WAIT_MS) : paidUntil
   const hasChanged = await db.transaction(async (tx) => {
     const before = await lockAccount(tx, userId)
     if (standing.replaces) await claim(tx, { ...subscription, reference: standing.replaces }, null, now)
-    const endsAt = await claim(tx, subscription, standing.paidUntil, now)
+    const endsAt = await claim(tx, subscription, proUntil, now)
     if (store !== 'local') await checkAgainAt(tx, subscription, nextCheck(endsAt, now))
 
     const [latest] = await tx
