@@ -15,6 +15,8 @@ export class Refusal extends Error {
 
 export const signInFirst = (): Refusal => new Refusal(401, 'signed_out', 'Sign in to continue.')
 
+export const serverIsBusy = (): Refusal => new Refusal(503, 'unavailable', 'The server is busy. Try again in a moment.')
+
 export const notFound = (what: string): Refusal => new Refusal(404, 'not_found', `That ${what} was not found.`)
 
 export const invalid = (field: string, message: string): Refusal => new Refusal(400, 'invalid', `${field}: ${message}`)
@@ -28,7 +30,7 @@ const isDatabaseAway = ({ code = '', message, cause }: NodeJS.ErrnoException): b
 const asRefusal = (error: unknown): Refusal | undefined => {
   if (error instanceof Refusal) return error
   if (error instanceof ZodError) return invalid(error.issues[0]!.path.join('.') || 'body', error.issues[0]!.message)
-  if (isDatabaseAway(error as Error)) return new Refusal(503, 'unavailable', 'The server is busy. Try again in a moment.')
+  if (isDatabaseAway(error as Error)) return serverIsBusy()
   const { validation: [issue] = [], validationContext = 'body', statusCode = 500, message } = error as FastifyError
   if (issue) return invalid(issue.instancePath.slice(1).replaceAll('/', '.') || validationContext, issue.message ?? '')
   if (statusCode === 413) return new Refusal(413, 'too_large', 'That is too large to send.')
