@@ -6,6 +6,21 @@ import type { Context } from '#server/context'
 
 const CHANNEL_PREFIX = 'socket.io'
 const QUERY_TRIES = 3
+export const PING_MS = 10 * SECOND_MS
+
+/**
+ * A connection that only listens looks idle to PostgreSQL and to what lies between, and never learns that it was dropped.
+ * This keeps it in use, and ends it if a query is still unanswered when the next is due. The adapter then asks for another.
+ */
+const keepAlive = (listener: PoolClient): void => {
+  let isWaiting = false
+  const timer = setInterval(() => {
+    if (isWaiting) return void listener.end()
+    isWaiting = true
+    listener.query('select 1', () => (isWaiting = false))
+  }, PING_MS).unref()
+  listener.connection.once('end', () => clearInterval(timer))
+}
 
 /**
  * Passes socket events between processes through PostgreSQL. Alone, the adapter drops an event that it fails to publish, misses
@@ -30,6 +45,7 @@ export const relaySockets = ({ live: { io }, log }: Context, pool: Pool): (() =>
       throw error
     })
     listener.once('end', () => listener.release(true))
+    keepAlive(listener)
     // These may have missed a message or a sign-out. Each app reconnects by itself, shows its token again and refetches.
     for (const socket of io.sockets.sockets.values()) socket.conn.close()
     return listener

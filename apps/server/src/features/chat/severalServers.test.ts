@@ -43,7 +43,7 @@ describe.skipIf(!POSTGRES_URL)('two servers on one PostgreSQL', () => {
     const { id, ann, ben } = await chattingPair(one, two)
     const reconnects = [ann, ben].map(({ socket }) => new Promise((resolve) => socket.once('connect', resolve)))
     await one.db.execute(
-      sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query ilike 'listen %'`
+      sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query ~* '^(listen |select 1$)'`
     )
     await ann.send(id, { text: 'in the gap' })
     await Promise.all(reconnects)
