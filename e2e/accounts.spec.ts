@@ -155,7 +155,7 @@ test('Google sign-in comes back from its window, against a stand-in for Google',
     const page = await device(null, `${server.url}/sign-in`)
     await page.context().route('https://accounts.google.com/**', async (route) => {
       const { client_id, redirect_uri, state, nonce } = Object.fromEntries(new URL(route.request().url()).searchParams)
-      const claims = { iss: 'accounts.google.com', aud: client_id, nonce, email: 'kit@example.com', email_verified: true }
+      const claims = { iss: 'accounts.google.com', aud: client_id, nonce, email: 'kit@gmail.com', email_verified: true }
       const token = await new SignJWT(claims).setProtectedHeader({ alg: 'RS256' }).setExpirationTime('10y').sign(privateKey)
       await route.fulfill({ status: 302, headers: { location: `${redirect_uri}#state=${state}&id_token=${token}` } })
     })

@@ -37,6 +37,10 @@ export const readSettings = <Schema extends z.ZodType>(schema: Schema, env: Envi
   throw new OperatorError(result.error.issues.map(({ path, message }) => `Setting ${String(path[0])}: ${message}`).join('\n'))
 }
 
-export const readConfig = (env: Environment): Config => ({ ...readSettings(settingsSchema, env), env })
+export const readConfig = (env: Environment): Config => {
+  const settings = readSettings(settingsSchema, env)
+  // A deployed server needs a proxy for HTTPS, and only the operator can put one on its own machine.
+  return { ...settings, TRUST_PROXY: settings.LOCAL_MODE ? settings.TRUST_PROXY : ['loopback', ...settings.TRUST_PROXY], env }
+}
 
 export const isLoopback = (host: string): boolean => /^(localhost|::1|127(\.\d{1,3}){3})$/.test(host)

@@ -14,6 +14,7 @@ import type { Api, Context, Feature } from '#server/context'
 import { enforceAccess } from './access'
 import { replyFor } from './errors'
 import { guardReplies } from './forChild'
+import { nameUntrustedProxies } from './network'
 import { registerTransport } from './transport'
 import { serveWeb } from './web'
 
@@ -58,6 +59,7 @@ export const buildApp = async (context: Context, features: Feature[]): Promise<F
     body === '' ? done(null, undefined) : parseJson(request, body, done)
   )
 
+  nameUntrustedProxies(app)
   await registerTransport(app, config)
   await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 4, fields: 10, fieldSize: MAX_JSON_BYTES } })
   await app.register(swagger, {

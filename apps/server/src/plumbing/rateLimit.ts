@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@pet-trade/core'
-import { eq, lte, sql } from 'drizzle-orm'
+import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context, Job } from '#server/context'
 import { prepared } from '#server/db/prepared'
 import { rateWindows } from '#server/db/schema/system'
@@ -35,12 +35,40 @@ const tooFast = (waitMs: number): Refusal => {
   return new Refusal(429, 'too_fast', `That is too many tries. Wait ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`)
 }
 
+type RateWindow = typeof rateWindows.$inferSelect
+
 /** Counts a call by `who` in the database, so that every process sees it, and refuses past the rate. Call it outside a transaction. */
-export const limitRate = async ({ db, clock }: Pick<Context, 'db' | 'clock'>, rate: Rate, who: string): Promise<void> => {
+export const limitRate = async (
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  rate: Rate,
+  who: string,
+  onCounted?: (window: RateWindow) => void
+): Promise<void> => {
   const now = clock.now()
   const endsAt = new Date(now.getTime() + rate.windowMs)
   const [window] = await countCall(db).execute({ keyHash: keyHashOf(rate, who), endsAt, now: now.toISOString() })
+  onCounted?.(window!)
   if (window!.count > rate.max) throw tooFast(window!.endsAt.getTime() - now.getTime())
+}
+
+/** Does `work` within several rates. A call that one of them refuses, or whose work fails, counts against none. */
+export const withinRates = async (
+  context: Pick<Context, 'db' | 'clock'>,
+  rates: [rate: Rate, who: string][],
+  work: () => Promise<void>
+): Promise<void> => {
+  const counted: RateWindow[] = []
+  try {
+    for (const [rate, who] of rates) await limitRate(context, rate, who, (window) => counted.push(window))
+    await work()
+  } catch (error) {
+    for (const { keyHash, endsAt } of counted)
+      await context.db
+        .update(rateWindows)
+        .set({ count: sql`${rateWindows.count} - 1` })
+        .where(and(eq(rateWindows.keyHash, keyHash), eq(rateWindows.endsAt, endsAt)))
+    throw error
+  }
 }
 
 export const resetRate = async ({ db }: Pick<Context, 'db'>, rate: Rate, who: string): Promise<void> =>

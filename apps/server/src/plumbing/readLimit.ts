@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@pet-trade/core'
 import type { FastifyRequest } from 'fastify'
 import type { Context } from '#server/context'
+import { networkOf } from '#server/http/network'
 import { limitRate } from './rateLimit'
 
 export const COSTLY_READS_A_MINUTE = 1200
@@ -12,4 +13,4 @@ export const COSTLY_READS_A_MINUTE = 1200
 export const limitReads =
   (context: Context, name: string) =>
   ({ ip }: FastifyRequest): Promise<void> =>
-    limitRate(context, { name, max: COSTLY_READS_A_MINUTE, windowMs: MINUTE_MS }, ip)
+    limitRate(context, { name, max: COSTLY_READS_A_MINUTE, windowMs: MINUTE_MS }, networkOf(ip))

@@ -11,16 +11,16 @@ const MAX_GUESSES = 5
 
 const codeHashOf = (email: string, code: string): string => hashOf(`${email}:${code}`)
 
-/** A new code, which replaces the address's earlier one. */
-export const issueCode = async ({ db, clock }: Context, email: string): Promise<string> => {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0')
+export const newCode = (): string => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0')
+
+/** The code replaces the address's earlier one. */
+export const storeCode = async ({ db, clock }: Context, email: string, code: string): Promise<void> => {
   const expiresAt = new Date(clock.now().getTime() + CODE_MINUTES * MINUTE_MS)
   const fresh = { codeHash: codeHashOf(email, code), guesses: 0, expiresAt }
   await db
     .insert(signInCodes)
     .values({ emailHash: hashOf(email), ...fresh })
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: fresh })
-  return code
 }
 
 const codeIsOver = (): Refusal => new Refusal(400, 'code_over', 'That code no longer works. Ask for a new one.')

@@ -7,12 +7,12 @@ import type { AccountSettings } from './settings'
 
 const ISSUERS = ['https://accounts.google.com', 'accounts.google.com']
 
-const verifiedAddressSchema = z.object({ email: emailSchema, email_verified: z.literal(true) })
+const verifiedAddressSchema = z.object({ email: emailSchema, email_verified: z.literal(true), hd: z.string().optional() })
 
 export interface GoogleSignIn {
   clientIds: SignInMethods['google']
   isOn: boolean
-  /** The verified address in an ID token that Google made for this app. */
+  /** The address in an ID token that Google made for this app, if Google hosts its inbox. */
   addressIn: (idToken: string) => Promise<string>
 }
 
@@ -41,6 +41,9 @@ export const createGoogleSignIn = (settings: AccountSettings, { clock, log }: Co
     })
     const { data } = verifiedAddressSchema.safeParse(payload)
     if (!data) throw new Refusal(401, 'google_unverified', 'That Google account has no confirmed e-mail address.')
+    // Google checked any other address only once, and it may have changed hands since.
+    if (!data.hd && !/@(gmail|googlemail)\.com$/.test(data.email))
+      throw new Refusal(403, 'code_needed', 'That is not a Gmail address. Sign in with an e-mail code instead.')
     return data.email
   }
   return { clientIds, isOn: audience.length > 0, addressIn }

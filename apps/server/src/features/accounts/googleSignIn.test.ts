@@ -24,6 +24,7 @@ const claims = (changes) => ({
   exp: seconds() + 3600,
   email: 'Kit@example.com',
   email_verified: true,
+  hd: 'example.com',
   ...changes,
 })
 const tokenWith = (changes, key = google.privateKey, kid = 'one') =>
@@ -47,6 +48,13 @@ test('a token from any of our clients opens the account that has its address', a
     const { body } = await signIn(tokenWith(changes))
     expect((await server.call('GET /me', { as: body })).body.id).toBe(id)
   }
+})
+
+test('outside Google Workspace only Gmail is taken, so that another address needs its code', async () => {
+  await server.addPlayer({ email: 'taken@example.org' })
+  for (const email of ['taken@example.org', 'new@example.org', 'kit@gmail.com.example.org', 'kit@notgmail.com'])
+    expect(await signIn(tokenWith({ email, hd: undefined }))).toMatchObject({ status: 403, body: { code: 'code_needed' } })
+  expect((await signIn(tokenWith({ email: 'Kit@Gmail.com', hd: undefined }))).body).toHaveProperty('token')
 })
 
 test.each([

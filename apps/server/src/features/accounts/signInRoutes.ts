@@ -18,8 +18,9 @@ import type { Api, Context } from '#server/context'
 import { sessions, users } from '#server/db/schema/accounts'
 import { viewerOf } from '#server/http/access'
 import { Refusal } from '#server/http/errors'
-import { limitRate, resetRate, type Rate } from '#server/plumbing/rateLimit'
-import { issueCode, redeemCode } from './codes'
+import { networkOf } from '#server/http/network'
+import { limitRate, resetRate, withinRates, type Rate } from '#server/plumbing/rateLimit'
+import { newCode, redeemCode, storeCode } from './codes'
 import { rememberedChildUntil } from './deletion'
 import { createGoogleSignIn } from './google'
 import { createCodeMailer } from './mail'
@@ -30,7 +31,7 @@ const UNUSED_CODES: Rate[] = [
   { name: 'codes', max: 5, windowMs: 15 * MINUTE_MS },
   { name: 'codes-a-day', max: 20, windowMs: DAY_MS },
 ]
-const CODES_PER_NETWORK: Rate = { name: 'codes-per-network', max: 300, windowMs: HOUR_MS }
+export const CODES_PER_NETWORK: Rate = { name: 'codes-per-network', max: 300, windowMs: HOUR_MS }
 /** One ID token can be sent again and again, and each time stores a session. */
 const GOOGLE_SIGN_INS: Rate = { name: 'google-sign-ins', max: 60, windowMs: HOUR_MS }
 
@@ -65,10 +66,14 @@ export const signInRoutes = async (api: Api, context: Context, settings: Account
   }
 
   const sendCode = async (request: FastifyRequest, email: string): Promise<EmailReply> => {
-    if (!config.LOCAL_MODE) await limitRate(context, CODES_PER_NETWORK, request.ip)
-    for (const rate of UNUSED_CODES) await limitRate(context, rate, email)
-    const code = await issueCode(context, email)
-    await mailCode?.(email, code)
+    const rates = UNUSED_CODES.map((rate): [Rate, string] => [rate, email])
+    if (!config.LOCAL_MODE) rates.push([CODES_PER_NETWORK, networkOf(request.ip)])
+    const code = newCode()
+    await withinRates(context, rates, async () => {
+      // In this order, a mail that fails leaves the player the code that they hold.
+      await mailCode?.(email, code)
+      await storeCode(context, email, code)
+    })
     if (!config.LOCAL_MODE) return {}
     log.info(`Sign-in code: ${code}`)
     return isAtTheMachine(config, request) ? { localCode: code } : {}
@@ -76,43 +81,46 @@ export const signInRoutes = async (api: Api, context: Context, settings: Account
 
   const anonymous = { access: 'anonymous' } as const
 
-  api.get('/auth/methods', { config: anonymous, schema: { response: { 200: signInMethodsSchema } } }, () => ({
-    email: codesGoTo,
-    google: google.clientIds,
-  }))
+  const methods = { summary: 'The ways to sign in that this server offers', response: { 200: signInMethodsSchema } }
 
-  api.post(
-    '/auth/email',
-    { config: anonymous, schema: { body: emailSignInSchema, response: { 200: emailReplySchema } } },
-    async (request) => {
-      if (codesGoTo === 'off') throw new Refusal(403, 'sign_in_off', 'E-mail sign-in is not set up on this server.')
-      const { email, code } = request.body
-      if (!code) return sendCode(request, email)
-      await redeemCode(context, email, code)
-      for (const rate of UNUSED_CODES) await resetRate(context, rate, email)
-      return signIn(context, email)
-    }
-  )
+  api.get('/auth/methods', { config: anonymous, schema: methods }, () => ({ email: codesGoTo, google: google.clientIds }))
 
-  api.post(
-    '/auth/google',
-    { config: anonymous, schema: { body: googleSignInSchema, response: { 200: tokenReplySchema } } },
-    async ({ body }) => {
-      if (!google.isOn) throw new Refusal(403, 'sign_in_off', 'Google sign-in is not set up on this server.')
-      const email = await google.addressIn(body.idToken)
-      await limitRate(context, GOOGLE_SIGN_INS, email)
-      return signIn(context, email)
-    }
-  )
+  const byEmail = {
+    summary: 'Ask for a sign-in code, or sign in with it',
+    description: 'Without `code`, one is sent to the address. With it, the reply holds the session’s `token`.',
+    body: emailSignInSchema,
+    response: { 200: emailReplySchema },
+  }
 
-  api.post(
-    '/auth/sign-out',
-    { config: { access: 'signedIn', whileSuspended: true }, schema: { response: { 200: doneSchema } } },
-    async (request) => {
-      const { tokenHash } = viewerOf(request)
-      await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash))
-      live.disconnect(tokenHash)
-      return { ok: true } as const
-    }
-  )
+  api.post('/auth/email', { config: anonymous, schema: byEmail }, async (request) => {
+    if (codesGoTo === 'off') throw new Refusal(403, 'sign_in_off', 'E-mail sign-in is not set up on this server.')
+    const { email, code } = request.body
+    if (!code) return sendCode(request, email)
+    await redeemCode(context, email, code)
+    for (const rate of UNUSED_CODES) await resetRate(context, rate, email)
+    return signIn(context, email)
+  })
+
+  const byGoogle = {
+    summary: 'Sign in with a Google ID token',
+    description: 'For Gmail and Google Workspace addresses. Any other is refused with `code_needed`.',
+    body: googleSignInSchema,
+    response: { 200: tokenReplySchema },
+  }
+
+  api.post('/auth/google', { config: anonymous, schema: byGoogle }, async ({ body }) => {
+    if (!google.isOn) throw new Refusal(403, 'sign_in_off', 'Google sign-in is not set up on this server.')
+    const email = await google.addressIn(body.idToken)
+    await limitRate(context, GOOGLE_SIGN_INS, email)
+    return signIn(context, email)
+  })
+
+  const signingOut = { summary: 'End this session', response: { 200: doneSchema } }
+
+  api.post('/auth/sign-out', { config: { access: 'signedIn', whileSuspended: true }, schema: signingOut }, async (request) => {
+    const { tokenHash } = viewerOf(request)
+    await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash))
+    live.disconnect(tokenHash)
+    return { ok: true } as const
+  })
 }

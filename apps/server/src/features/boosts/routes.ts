@@ -10,6 +10,7 @@ import {
 import { doneSchema, idempotencyHeadersSchema, idParamsSchema as params } from '@pet-trade/core/api/common'
 import type { Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
+import { networkOf } from '#server/http/network'
 import { busyHours, countActivity } from './activity'
 import { cancelBoosts, holdersOf, resumeBoost, settleEndedBoosts, stopBoost } from './endBoost'
 import { allowanceOf, listBoosts, timesOf } from './ownBoosts'
@@ -92,7 +93,7 @@ export const boostsFeature: Feature = {
         schema: { summary: 'Count the caller as a viewer of these trades', body: viewBatchSchema, response: { 200: doneSchema } },
       },
       async ({ viewer, ip, body }) => {
-        await countViews(context, viewer, ip, body)
+        await countViews(context, viewer, networkOf(ip), body)
         return { ok: true } as const
       }
     )

@@ -12,10 +12,14 @@ const anonymous = { access: 'anonymous' } as const
 export const systemFeature: Feature = {
   jobs: [dropOldRateWindows],
   routes: (api, { db, config, catalogue }) => {
-    api.get('/health', { config: anonymous, schema: { response: { 200: healthSchema } } }, async () => {
-      await db.execute(sql`select 1`)
-      return { ok: true, sampleData: config.SAMPLE_DATA } as const
-    })
+    api.get(
+      '/health',
+      { config: anonymous, schema: { summary: 'Whether the server and its database answer', response: { 200: healthSchema } } },
+      async () => {
+        await db.execute(sql`select 1`)
+        return { ok: true, sampleData: config.SAMPLE_DATA } as const
+      }
+    )
 
     api.get(
       '/benefits',
@@ -28,15 +32,19 @@ export const systemFeature: Feature = {
       })
     )
 
-    api.get('/openapi.json', { config: anonymous }, () => api.swagger())
+    api.get('/openapi.json', { config: anonymous, schema: { summary: 'This description of the API' } }, () => api.swagger())
 
-    api.get('/images/:id', { config: anonymous, schema: { params: idParamsSchema } }, async ({ params }, reply) => {
-      const [image] = await db
-        .select({ data: images.data })
-        .from(images)
-        .where(and(eq(images.id, params.id), eq(images.audience, 'public')))
-      if (!image) throw notFound('picture')
-      return reply.type(IMAGE_TYPE).header('cache-control', 'public, max-age=86400').send(image.data)
-    })
+    api.get(
+      '/images/:id',
+      { config: anonymous, schema: { summary: 'A public picture, as WebP', params: idParamsSchema } },
+      async ({ params }, reply) => {
+        const [image] = await db
+          .select({ data: images.data })
+          .from(images)
+          .where(and(eq(images.id, params.id), eq(images.audience, 'public')))
+        if (!image) throw notFound('picture')
+        return reply.type(IMAGE_TYPE).header('cache-control', 'public, max-age=86400').send(image.data)
+      }
+    )
   },
 }
