@@ -41,6 +41,7 @@ const drain = async (app: FastifyInstance): Promise<void> => {
 export const startServer = async (config: Config, overrides?: Overrides): Promise<RunningServer> => {
   const { context, database } = await openContext(config, overrides)
   const { io } = context.live
+  context.log.info(`The data is in ${database.place}.`)
   try {
     const app = await buildApp(context, features)
     const url = await listen(app, config)

@@ -11,5 +11,7 @@ export const addBackupCommands = (program: Command): void => {
   program
     .command('restore <file>')
     .description('load a backup into an empty database of either kind')
-    .action(async (file: string) => console.log(`Restored ${await withContext(({ db }) => restoreBackup(db, file))} rows.`))
+    .action(async (file: string) =>
+      console.log(`Restored ${await withContext(({ db }) => restoreBackup(db, file), { mustExist: false })} rows.`)
+    )
 }

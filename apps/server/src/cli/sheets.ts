@@ -11,8 +11,9 @@ import {
 import { InvalidArgumentError, type Command } from 'commander'
 import { exportSheet, importSheet, OpenQuestions, undoImport } from '#features/catalogue'
 import { OperatorError } from '#server/config'
+import type { Context } from '#server/context'
 import { Refusal } from '#server/http/errors'
-import { withContext } from './withContext'
+import { withCatalogue, withContext } from './withContext'
 
 const NAMES_SHOWN = 10
 
@@ -70,7 +71,8 @@ const importFile = async (
 ): Promise<void> => {
   try {
     const file = await readUpToLimit(path)
-    const summary = await withContext((context) => importSheet(context, file, { ...options, answers }))
+    const work = (context: Context): Promise<ImportSummary> => importSheet(context, file, { ...options, answers })
+    const summary = await (options.dryRun ? withCatalogue(work) : withContext(work, { mustExist: false }))
     OpenQuestions.refuseAny(summary.questions)
     console.log(describe(summary, options))
   } catch (error) {
@@ -90,7 +92,7 @@ const undo = async (): Promise<void> => {
 
 const printSheet = async (options: { external?: boolean }): Promise<void> => {
   // Unlike a bare write, the console does not fail when a reader such as `head` stops early.
-  console.log((await withContext((context) => exportSheet(context, options))).trimEnd())
+  console.log((await withCatalogue((context) => exportSheet(context, options))).trimEnd())
 }
 
 export const addSheetCommands = (program: Command): void => {

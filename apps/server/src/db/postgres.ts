@@ -4,7 +4,7 @@ import pg from 'pg'
 import type { Logger } from 'pino'
 import { OperatorError } from '#server/config'
 import { MIGRATIONS_DIR } from '#server/paths'
-import type { Database, Db } from './database'
+import { NoDatabase, type Database, type Db, type OpenOptions } from './database'
 
 const MIGRATION_LOCK = 1
 
@@ -19,7 +19,9 @@ const drizzleOver = (pool: pg.Pool): Db => {
   return db
 }
 
-export const openPostgres = async (connectionString: string, log: Logger): Promise<Database> => {
+export const openPostgres = async (connectionString: string, log: Logger, { mustExist }: OpenOptions): Promise<Database> => {
+  const { host, pathname } = new URL(connectionString)
+  const place = `PostgreSQL at ${host}${pathname}`
   const pool = new pg.Pool({ connectionString, max: 12, connectionTimeoutMillis: 10_000 })
   // A connection that drops emits an error, which would end the process. The pool replaces it.
   pool.on('connect', (client) => client.on('error', (error) => log.warn({ err: error }, 'database connection lost')))
@@ -29,10 +31,12 @@ export const openPostgres = async (connectionString: string, log: Logger): Promi
     throw new OperatorError(`Setting DATABASE_URL: cannot connect (${error.message}).`)
   })
   try {
+    if (mustExist && (await client.query("select from pg_namespace where nspname = 'drizzle'")).rowCount === 0)
+      throw new NoDatabase('DATABASE_URL', place)
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR })
   } finally {
     client.release(true)
   }
-  return { db: drizzleOver(pool), pool, close: () => pool.end() }
+  return { db: drizzleOver(pool), place, pool, close: () => pool.end() }
 }

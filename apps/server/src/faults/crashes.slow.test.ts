@@ -20,6 +20,18 @@ test('kill -9 in mid-traffic loses and doubles nothing on the embedded database'
   await expectTrafficToSurvive([server], killAndReplace(server, { DATA_DIR }))
 })
 
+test('on a full disk the embedded database exits, and with room again has lost and doubled nothing', async () => {
+  const settings = { DATA_DIR: join(DATA_DIR, 'full'), LOG_LEVEL: 'silent' }
+  const server = await processForTest({
+    ...settings,
+    NODE_OPTIONS: `--import ${new URL('../testing/fullDisk.js', import.meta.url)}`,
+  })
+  await expectTrafficToSurvive([server], async () => {
+    expect(await server.stop('SIGUSR2')).toBe(1)
+    await processForTest({ ...settings, PORT: new URL(server.url).port })
+  })
+})
+
 test('kill -9 of one of two servers in mid-traffic loses and doubles nothing on PostgreSQL', async () => {
   const settings = { DATABASE_URL: await createPostgresDatabase(postgres.url) }
   const servers = await Promise.all([processForTest(settings), processForTest(settings)])

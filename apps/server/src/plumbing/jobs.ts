@@ -2,6 +2,7 @@ import { SECOND_MS } from '@pet-trade/core'
 import { lte } from 'drizzle-orm'
 import type { Context, Job } from '#server/context'
 import { jobRuns } from '#server/db/schema/system'
+import { repeat } from './repeat'
 
 const TICK_MS = 15 * SECOND_MS
 
@@ -27,12 +28,5 @@ export const runDueJobs = async (context: Context, jobs: Job[]): Promise<void> =
   }
 }
 
-/** Returns a function that stops the timer and waits for the turn under way. */
-export const scheduleJobs = (context: Context, jobs: Job[]): (() => Promise<void>) => {
-  let turn = Promise.resolve()
-  const timer = setInterval(() => (turn = turn.then(() => runDueJobs(context, jobs))), TICK_MS)
-  return () => {
-    clearInterval(timer)
-    return turn
-  }
-}
+export const scheduleJobs = (context: Context, jobs: Job[]): (() => Promise<void>) =>
+  repeat(TICK_MS, () => runDueJobs(context, jobs))

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { FORMS, lineOf } from '@pet-trade/core'
 import { expect } from 'vitest'
 import { connectChat, openChat, threadOf } from './chatClient'
-import { aPet, OFFER, SIDES } from './ownedThings'
+import { aPet, SIDES } from './ownedThings'
 import { avoidMidnight, PATIENTLY, signUp } from './processes'
 
 const PLAYERS = 8
@@ -58,7 +59,7 @@ const writesOf = (player, boostRound) => {
   const oneTask = () => ({ edits: [{ id: randomUUID(), edit: { type: 'log', petId: player.pet.id, tasks: 1 } }] })
   return times(ROUNDS, (round) => ({
     posts: overHttp('POST /trades', SIDES),
-    offers: overHttp(`POST /trades/${player.peer.trade.id}/offers`, OFFER),
+    offers: overHttp(`POST /trades/${player.peer.trade.id}/offers`, { items: [lineOf('owl', FORMS[round])] }),
     edits: overHttp('POST /pets/edits', oneTask()),
     messages: overSocket({ conversationId: player.conversationId, clientId: randomUUID(), text: `Round ${round}` }),
     ...(round === boostRound && { boosts: overHttp(`POST /trades/${player.trade.id}/boost`) }),
