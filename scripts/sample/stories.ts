@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto'
 import { DAY_MS, HOUR_MS, MINUTE_MS, utcDayOf } from '@pet-trade/core'
+import type { FeedPage } from '@pet-trade/core/api/feed'
+import { settleEndedBoosts } from '../../apps/server/src/features/boosts/endBoost'
 import { sendMessage } from '../../apps/server/src/features/chat/sending'
 import { findViewer } from '../../apps/server/src/features/players'
 import type { Market, SampleTrade } from './market'
 import { SCAMMER_USERNAME, type Cast, type Player, type Stage } from './stage'
 
 type Story = (stage: Stage, cast: Cast, market: Market) => void
+
+const wishFor = ({ give }: SampleTrade): object => ({ add: give.map(({ itemId }) => itemId) })
 
 /** The two accounts that a visitor signs in to have a trade in each state, and offers made and received. */
 const ownTrades: Story = ({ at, call }, { pro, free, others, scammer, newcomer }, market) => {
@@ -15,6 +19,7 @@ const ownTrades: Story = ({ at, call }, { pro, free, others, scammer, newcomer }
     market.deal(market.post(others[5]!, 3 * DAY_MS), player, true)
     market.offer(market.post(others[6]!, 5 * HOUR_MS), player, HOUR_MS)
     const open = market.post(player, 2 * HOUR_MS)
+    for (const fan of others.slice(10)) at(open.agoMs, () => call(fan, 'POST /wishes', wishFor(open)))
     for (const visitor of [others[7]!, newcomer, scammer]) market.offer(open, visitor, 40 * MINUTE_MS)
   }
   for (const agoMs of [8 * DAY_MS, 6 * HOUR_MS]) {
@@ -23,19 +28,27 @@ const ownTrades: Story = ({ at, call }, { pro, free, others, scammer, newcomer }
   }
 }
 
-const boosts: Story = ({ at, call, dice, now }, { pro, others, otherPros }, market) => {
+const boosts: Story = ({ at, call, context, dice, now }, { pro, free, others, otherPros }, market) => {
   const guests = Array.from({ length: 80 }, () => randomUUID())
   const planViews = (trade: SampleTrade, count: number, fromAgoMs: number, toAgoMs: number): void => {
     for (let view = 0; view < count; view++) {
       const isOpened = dice.between(0, 1) < 0.3
-      at(dice.between(toAgoMs, fromAgoMs), () =>
-        call(null, 'POST /boosts/views', { deviceId: dice.pick(guests), views: [{ tradeId: trade.id, isOpened }] })
-      )
+      at(dice.between(toAgoMs, fromAgoMs), async () => {
+        const { trades } = await call<FeedPage>(null, 'GET /trades')
+        const passed = trades.slice(0, dice.pick([2, 4, 8, 20])).map(({ id }) => ({ tradeId: id, isOpened: false }))
+        await call(null, 'POST /boosts/views', {
+          deviceId: dice.pick(guests),
+          views: [{ tradeId: trade.id, isOpened }, ...passed],
+        })
+      })
     }
   }
   const planBoost = (owner: Player, agoMs: number): void => {
     const trade = market.post(owner, agoMs + 10 * HOUR_MS)
+    for (const fan of [owner === pro ? free : pro, ...others.slice(4, 10)])
+      at(trade.agoMs, () => call(fan, 'POST /wishes', wishFor(trade)))
     at(agoMs, () => call(owner, `POST /trades/${trade.id}/boost`))
+    at(agoMs - DAY_MS, () => settleEndedBoosts.run(context))
     planViews(trade, 8, trade.agoMs, agoMs)
     planViews(trade, 30, agoMs, Math.max(agoMs - DAY_MS, 0))
     market.offer(trade, others[9]!, 10.5 * HOUR_MS)

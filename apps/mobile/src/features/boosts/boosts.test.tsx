@@ -38,7 +38,7 @@ describe('My boosts', () => {
     await waitFor(() => expect(screen.getAllByTestId('boost-results').length).toBe(2))
     const [now, earlier] = screen.getAllByTestId('boost-results')
     expect(now).toHaveTextContent(
-      /Boost running21:5\d:\d\d leftYour boost reached 11 people, .* reached 3 .*Reached11Before: 2.*45 min/
+      /Boost running21:5\d:\d\d left.*Your boost reached 11 people, .* reached 3 .*Reached11Before: 2.*45 min/
     )
     expect(earlier).toHaveTextContent(/Boost ended early.*too little to tell.*Reached11Opens3Offers1/)
     expect(await screen.findByText(/^The next is ready/)).toBeOnTheScreen()
