@@ -69,6 +69,7 @@ export const ACCESS_TABLE = [
   ['GET /users/{id}', ANYONE, thePeer],
   ['POST /users/{id}/clear', MODERATORS, thePeer],
   ['POST /users/{id}/reset-name', MODERATORS, thePeer],
+  ['POST /users/{id}/reset-username', MODERATORS, thePeer],
   ['GET /billing/stores', ANYONE],
   ['POST /billing/verify', SIGNED_IN, withBody({ store: 'local', productId: 'pro_monthly' })],
   ['POST /billing/restore', SIGNED_IN],

@@ -113,9 +113,9 @@ export const DEAL_STEPS = {
     return []
   },
   day: (deal) => (endBoosts(deal), []),
-  block: (deal) => {
+  block: (deal, by) => {
     deal.isBlocked = true
-    return decline(waiting(deal, 'visitor'))
+    return dealOf(deal)?.from === 'visitor' ? callOff(deal, by) : decline(waiting(deal, 'visitor'))
   },
   suspend: leave('suspended'),
   delete: leave('deleted'),

@@ -20,6 +20,7 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number]
 export interface NoticeFacts {
   itemId?: string
   conversationId?: string
+  playerId?: string
   boostId?: string
   reached?: number
   offers?: number

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 import { pushGateway } from '@/lib/platform/pushGateway'
-import { endSession } from '@/lib/session'
+import { endSession, setMe } from '@/lib/session'
 import { socketServer } from '@/testing/fakeSocket'
 import { press } from '@/testing/press'
 import { aPlayer, renderApp } from '@/testing/renderApp'
@@ -178,6 +178,16 @@ test('a chat of phrases has no field, sends one at a tap, and then waits for a r
   expect(await screen.findByText('You can send more once this player replies.')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Hi!' })).toBeNull()
   expect(sentTexts()).toEqual(['Hi!'])
+})
+
+test('a suspended player is told why in place of the field', async () => {
+  await openThread()
+  await screen.findByLabelText('Message')
+  await act(async () => setMe({ ...me, suspension: { reason: 'Bullying', endsAt: null } }))
+  await press('OK')
+  await screen.findByText('hello')
+  expect(screen.getByText(/Reason: Bullying/)).toBeOnTheScreen()
+  expect(screen.queryByLabelText('Message')).toBeNull()
 })
 
 test('signing out leaves no unsent message on the device', async () => {

@@ -9,7 +9,7 @@ import type { NotificationKind } from '@/lib/platform/pushTypes'
 interface Look {
   icon: IconName
   tone: Tone
-  /** The link that it opens. A notice about a trade or a chat opens that. */
+  /** The link that it opens. A notice about a trade, a chat or a player opens that. */
   path?: string
   /** The switch in Settings that silences it, if not the inbox's own. */
   setting?: NotificationKind
@@ -41,8 +41,9 @@ export const noticeOf = (
 ): Look & Record<'title' | 'body', string> => {
   const title = i18n.t(`inbox.kinds.${kind}.title`)
   const chatPath = facts.conversationId && `/chat/thread?conversationId=${facts.conversationId}`
+  const playerPath = facts.playerId && `/players/${facts.playerId}`
   return {
-    path: tradeId ? `/trades/${tradeId}` : chatPath,
+    path: tradeId ? `/trades/${tradeId}` : (chatPath ?? playerPath),
     ...LOOKS[kind],
     title: count > 1 ? i18n.t('inbox.repeated', { title, total: count }) : title,
     body: i18n.t(`inbox.kinds.${kind}.body`, {

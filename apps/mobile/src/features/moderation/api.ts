@@ -25,7 +25,7 @@ export const suspendPlayer = (id: string, terms: Suspend): Promise<unknown> =>
 
 export const liftSuspension = (id: string): Promise<unknown> => client.post(`/moderation/players/${id}/lift`)
 
-export const PROFILE_RESETS = ['reset-name', 'clear'] as const
+export const PROFILE_RESETS = ['reset-name', 'reset-username', 'clear'] as const
 
 export const resetProfile = (userId: string, reset: (typeof PROFILE_RESETS)[number]): Promise<unknown> =>
   client.post(`/users/${userId}/${reset}`)

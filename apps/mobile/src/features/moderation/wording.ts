@@ -69,6 +69,12 @@ export const moderation = {
     none: 'This player has deleted their account. A suspension still applies if they come back.',
     several: 'These accounts share one e-mail inbox, so a suspension applies to them all.',
     'reset-name': { label: 'Reset name', title: 'Give this player a plain name?', action: 'Reset', done: 'Name reset.' },
+    'reset-username': {
+      label: 'Remove username',
+      title: 'Remove this game username?',
+      action: 'Remove',
+      done: 'Username removed.',
+    },
     clear: {
       label: 'Remove picture and bio',
       title: 'Remove their picture and bio?',

@@ -18,6 +18,8 @@ export const useSuspensionMessage = (): string | null => {
   return suspension && isRunning ? `${suspensionText(suspension)}\n\n${i18n.t('moderation.suspension.meaning')}` : null
 }
 
+export const useIsSuspended = (): boolean => useSuspensionMessage() !== null
+
 /** Says so at once, and each time the app is opened. */
 export const useSuspensionAlert = (): void => {
   const message = useSuspensionMessage()

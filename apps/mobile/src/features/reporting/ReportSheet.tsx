@@ -9,6 +9,7 @@ import ChipGroup from '@/components/ChipGroup'
 import Section from '@/components/Section'
 import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
+import { SuspensionNotice, useIsSuspended } from '@/features/players'
 import { messageOf } from '@/lib/api/errors'
 import { useIsOffline } from '@/lib/connection'
 import { useMe } from '@/lib/session'
@@ -26,6 +27,7 @@ export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProp
   const { t } = useTranslation()
   const [reason, setReason] = useState<FlagReason | null>(null)
   const isOffline = useIsOffline()
+  const isSuspended = useIsSuspended()
   const isModerator = useMe()?.role === 'moderator'
 
   const send = useMutation({
@@ -44,7 +46,7 @@ export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProp
     <Button
       variant={step === 'hide' ? 'danger' : 'primary'}
       label={t(step === 'hide' ? 'reporting.hideNow' : 'reporting.send')}
-      disabled={!reason || isOffline}
+      disabled={!reason || isOffline || isSuspended}
       isBusy={send.isPending && send.variables === step}
       onPress={() => send.mutate(step)}
     />
@@ -52,6 +54,7 @@ export default function ReportSheet({ kind, targetId, onClose }: ReportSheetProp
 
   return (
     <Sheet title={t(`reporting.titles.${kind}`)} onClose={onClose} footer={button('report')}>
+      <SuspensionNotice />
       <OfflineNotice message={t('reporting.offline')} />
       {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
       <Section title={t('reporting.why')}>

@@ -20,7 +20,7 @@ export const reporting = {
   block: 'Block',
   blockTitle: 'Block {{name}}?',
   blockWhy:
-    'You will not be able to message or trade with each other. Their waiting offers are declined, and they cannot rate you.',
+    'You will not be able to message or trade with each other. Offers and deals between you end, and they cannot rate you.',
   blocked: '{{name}} is blocked.',
   unblock: 'Unblock',
   unblocked: '{{name}} is unblocked.',

@@ -12,6 +12,7 @@ import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
+import { SuspensionNotice, useIsSuspended } from '@/features/players'
 import { messageOf } from '@/lib/api/errors'
 import { refresh } from '@/lib/api/queries'
 import { useIsOffline } from '@/lib/connection'
@@ -27,6 +28,7 @@ export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): 
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isOffline = useIsOffline()
+  const isSuspended = useIsSuspended()
   const [uris, setUris] = useState<string[]>([])
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(scamReportFormSchema),
@@ -53,11 +55,12 @@ export default function ReportScamScreen({ route }: ScreenProps<'ReportScam'>): 
 
   const footer = (
     <>
+      <SuspensionNotice />
       <OfflineNotice message={t('scams.form.offline')} />
       {send.error && !isOffline && <Notice tone="lose" message={messageOf(send.error)} />}
       <Button
         label={t('reporting.send')}
-        disabled={isOffline || picker.isPending}
+        disabled={isOffline || isSuspended || picker.isPending}
         isBusy={send.isPending}
         onPress={handleSubmit((report) => send.mutate(report))}
       />

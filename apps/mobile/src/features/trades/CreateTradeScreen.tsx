@@ -14,6 +14,7 @@ import Screen from '@/components/Screen'
 import { currentDraft, NO_SIDES } from '@/features/calculator'
 import { askToAnnounce } from '@/features/inbox'
 import { useCatalogue } from '@/features/items'
+import { SuspensionNotice, useIsSuspended } from '@/features/players'
 import { SideGrid } from '@/features/sides'
 import { ApiError, fieldErrorOf, messageOf, showBesideField } from '@/lib/api/errors'
 import { refresh } from '@/lib/api/queries'
@@ -45,6 +46,7 @@ function PostForm({ start: { origin, values }, onOpen }: { start: Unposted; onOp
   const appraisal = appraise(sides, useCatalogue())
   const allowance = usePostAllowance()
   const isOffline = useIsOffline()
+  const isSuspended = useIsSuspended()
   const isChild = useMe()?.isChild
 
   useEffect(
@@ -87,11 +89,12 @@ function PostForm({ start: { origin, values }, onOpen }: { start: Unposted; onOp
       }
       footer={
         <>
+          <SuspensionNotice />
           <OfflineNotice message={t('trades.post.offline')} />
           {showsError && <Notice tone="lose" icon="alert-circle-outline" message={messageOf(posting.error)} />}
           <Button
             label={t('trades.post.action')}
-            disabled={isOffline || isAtLimit || give.length === 0}
+            disabled={isOffline || isSuspended || isAtLimit || give.length === 0}
             isBusy={posting.isPending}
             onPress={() => submit()}
           />

@@ -10,6 +10,7 @@ import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
 import { OfferBuilder } from '@/features/calculator'
 import { linesText, useCatalogue } from '@/features/items'
+import { SuspensionNotice, useIsSuspended } from '@/features/players'
 import { PlayerWarning } from '@/features/scams'
 import { SideGrid } from '@/features/sides'
 import { messageOf } from '@/lib/api/errors'
@@ -64,6 +65,7 @@ export default function MakeOfferScreen({ route }: ScreenProps<'MakeOffer'>): Re
   const [items, setItems] = useState<TradeLine[]>([])
   const allowLeaving = useDiscardGuard(items.length > 0)
   const isOffline = useIsOffline()
+  const isSuspended = useIsSuspended()
   const isOwner = useMe()?.id === trade?.owner.id
 
   const sending = useMutation({
@@ -81,11 +83,12 @@ export default function MakeOfferScreen({ route }: ScreenProps<'MakeOffer'>): Re
   const problem = obstacle ?? (sending.isError && !isOffline ? messageOf(sending.error) : null)
   const footer = (
     <>
+      <SuspensionNotice />
       <OfflineNotice message={t('trades.offer.offline')} />
       {problem && <Notice tone="lose" icon="alert-circle-outline" message={problem} />}
       <Button
         label={t('trades.offer.send')}
-        disabled={isOffline || obstacle !== null || items.length === 0}
+        disabled={isOffline || isSuspended || obstacle !== null || items.length === 0}
         isBusy={sending.isPending}
         onPress={() => whenSignedIn(() => sending.mutate(items, { onSuccess: showSent }))}
       />

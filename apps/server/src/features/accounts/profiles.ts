@@ -1,4 +1,4 @@
-import { findUnsafeName, findUnsafeText, isChildAt, usernameKeyOf } from '@pet-trade/core'
+import { DAY_MS, findUnsafeName, findUnsafeText, isChildAt, usernameKeyOf } from '@pet-trade/core'
 import type { ProfileEdit } from '@pet-trade/core/api/accounts'
 import { and, eq, isNotNull } from 'drizzle-orm'
 import { lockAccount, updateAccount, type Viewer } from '#features/players'
@@ -8,7 +8,13 @@ import type { Db } from '#server/db/database'
 import { usernameHistory, type UserRow } from '#server/db/schema/accounts'
 import { images } from '#server/db/schema/system'
 import { trades } from '#server/db/schema/trades'
+import { Refusal } from '#server/http/errors'
+import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 import { childUntilAfter } from './ages'
+
+/** A child reads other players' names, so a name that changed at will would be a way to write to them. */
+const RENAMES: Rate = { name: 'renames', max: 5, windowMs: DAY_MS }
+const NAMES = ['displayName', 'gameUsername'] as const
 
 /** Stores the picture, or with null none, and deletes the one before it. Call it in a transaction. */
 export const replaceAvatar = async (tx: Db, userId: string, data: Buffer | null): Promise<UserRow> => {
@@ -22,13 +28,19 @@ export const replaceAvatar = async (tx: Db, userId: string, data: Buffer | null)
 
 const requireSafeProfile = async (context: Context, player: Viewer, edit: ProfileEdit): Promise<void> => {
   const find = player.isModerator ? findUnsafeText : findUnsafeName
-  for (const field of ['displayName', 'gameUsername'] as const)
-    await requireSafeText(context, player, edit[field], { field, find })
+  for (const field of NAMES) await requireSafeText(context, player, edit[field], { field, find })
   if (!edit.bio) return
   const childUntil = childUntilAfter(player, edit.birthMonth, context.clock.now())
   requireOldEnough({ childUntil }, 'bio', context.clock.now())
   await requireSafeText(context, player, edit.bio, { field: 'bio' })
 }
+
+const countRename = (context: Context, { personId }: Viewer): Promise<void> =>
+  limitRate(context, RENAMES, personId).catch((error: unknown) => {
+    throw error instanceof Refusal
+      ? new Refusal(429, 'daily_limit', `You can change your names ${RENAMES.max} times a day.`)
+      : error
+  })
 
 /** What was only hidden while the player's age was not known. */
 const eraseForChild = async (tx: Db, userId: string): Promise<UserRow> => {
@@ -42,6 +54,7 @@ const eraseForChild = async (tx: Db, userId: string): Promise<UserRow> => {
 
 export const saveProfile = async (context: Context, player: Viewer, edit: ProfileEdit): Promise<UserRow> => {
   await requireSafeProfile(context, player, edit)
+  if (player.hasProfile && NAMES.some((name) => edit[name] !== player[name])) await countRename(context, player)
   const { birthMonth, bio, ...columns } = edit
   const now = context.clock.now()
   return context.db.transaction(async (tx) => {

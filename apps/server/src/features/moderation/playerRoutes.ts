@@ -5,7 +5,7 @@ import { profileOf, requirePlayer } from '#features/players'
 import type { Api, Context } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { listSuspended, readRecord } from './records'
-import { applySanction, clearPicture, liftSuspension, resetName, suspend } from './sanctions'
+import { applySanction, clearPicture, liftSuspension, removeUsername, resetName, suspend } from './sanctions'
 
 const config = { access: 'moderator' } as const
 const description = '`id` is an account’s id, or the `personId` of a case, a scam report or a suspension.'
@@ -59,6 +59,7 @@ export const playerRoutes = (api: Api, context: Context): void => {
   const RESETS = [
     ['clear', clearPicture, 'Remove a player’s picture and bio'],
     ['reset-name', resetName, 'Replace a player’s display name with a plain one'],
+    ['reset-username', removeUsername, 'Remove a player’s game username'],
   ] as const
   for (const [verb, reset, summary] of RESETS)
     api.post(`/users/:id/${verb}`, { config, schema: { summary, params, response: { 200: profileSchema } } }, async (request) => {

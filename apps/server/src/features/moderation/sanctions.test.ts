@@ -80,7 +80,7 @@ test('a suspended player can change only what reaches nobody else', async () => 
     const account = await server.addPlayer({ pro: true, email: email.replace('@', `+${randomUUID()}@`) })
     if ((await call(account, route.replace(/{\w+}/g, randomUUID()))).body.code !== 'suspended') allowed.push(route)
   }
-  const isPrivate = /^DELETE \/me$|^\w+ \/(auth|billing|blocks|pets|notifications|wishes|boosts\/views)\b/
+  const isPrivate = /^DELETE \/me$|^\w+ \/(auth|billing|blocks|my-items|pets|notifications|wishes|boosts\/views)\b/
   expect(allowed.filter((route) => !isPrivate.test(route))).toEqual([])
   expect(allowed).toEqual(expect.arrayContaining(['POST /auth/sign-out', 'DELETE /me', 'PUT /blocks/{id}', 'PUT /pets']))
 })
@@ -91,17 +91,18 @@ test('lifting and resetting are logged, and a second lift is not', async () => {
   const picture = await my.avatar()
   await suspend(player)
   for (let taps = 0; taps < 2; taps++) await moderate(`POST /moderation/players/${player.id}/lift`)
-  await moderate(`POST /users/${player.id}/reset-name`)
-  await moderate(`POST /users/${player.id}/clear`)
+  for (const reset of ['reset-name', 'reset-username', 'clear']) await moderate(`POST /users/${player.id}/${reset}`)
 
   expect(await my.call(player, 'GET /me')).toMatchObject({
     displayName: expect.stringMatching(/^Player \d{4}$/),
+    gameUsername: '(removed)',
     avatarUrl: null,
     suspension: null,
   })
   expect((await server.call(`GET ${picture}`)).status).toBe(404)
   expect((await logOf(player)).map(({ moderator, detail }) => `${moderator}: ${detail}`)).toEqual([
     'Mod: Removed a player’s picture and bio',
+    'Mod: Removed a player’s game username',
     'Mod: Reset a player’s name',
     'Mod: Lifted a player’s suspension',
     'Mod: Suspended a player for good: Bullying',
@@ -129,10 +130,12 @@ test('unhiding does not bring a suspended player’s trade back', async () => {
   expect(await statusesOf({ id })).toEqual(['closed'])
 })
 
-test('blocking declines their waiting offers and stops their rating, but not the blocker’s', async () => {
+test('blocking ends their offers and deals and stops their rating, but not the blocker’s', async () => {
   const my = await twoTraders()
   const [waiting, done] = [await my.offerReceived(), await my.offerReceived('accept', 'complete')]
+  const agreed = await my.offerReceived('accept')
   await my.call(my.player, `PUT /blocks/${my.peer.id}`)
+  expect(await statusesOf({ id: agreed.tradeId }, agreed.offerId)).toEqual(['open', 'declined'])
   expect(await statusesOf({ id: waiting.tradeId }, waiting.offerId)).toEqual(['open', 'declined'])
   const rate = async (as) => (await call(as, `POST /trades/${done.tradeId}/rating`, { stars: 1 })).status
   expect([await rate(my.peer), await rate(my.player)]).toEqual([403, 200])
@@ -164,7 +167,9 @@ test('reports of a player share a case until it is settled, and the reporter hea
   expect(await my.flag('player', my.peer.id, await server.addPlayer())).toBe(caseId)
   expect((await moderate(`POST /moderation/cases/${caseId}/hide`)).code).toBe('invalid')
   await moderate(`POST /moderation/cases/${caseId}/uphold`)
-  expect((await my.call(my.player, 'GET /notifications')).notifications).toMatchObject([{ kind: 'flag_upheld' }])
+  expect((await my.call(my.player, 'GET /notifications')).notifications).toMatchObject([
+    { kind: 'flag_upheld', facts: { playerId: my.peer.id } },
+  ])
   expect(await my.flag('player', my.peer.id)).not.toBe(caseId)
 })
 

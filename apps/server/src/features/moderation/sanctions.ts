@@ -72,6 +72,15 @@ export const resetName =
     return { action: 'profile.rename', detail: 'Reset a player’s name' }
   }
 
+/** What replaces it is no valid username, so nobody looks it up in the game, and the profile cannot be saved with it. */
+export const removeUsername =
+  (userId: string): Sanction =>
+  async ({ db }) => {
+    await requirePlayer(db, userId)
+    await updateAccount(db, userId, { gameUsername: '(removed)' })
+    return { action: 'profile.username', detail: 'Removed a player’s game username' }
+  }
+
 export const clearPicture =
   (userId: string): Sanction =>
   async ({ db }) => {

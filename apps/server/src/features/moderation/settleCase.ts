@@ -57,7 +57,8 @@ const setMessageHidden = async ({ db: tx, live }: Context, found: CaseRow, isHid
 }
 
 /** Where the reported thing is, for a notice to open. */
-const placeOf = async ({ db }: Context, { tradeId, messageId }: CaseRow): Promise<Omit<Notice, 'kind'>> => {
+const placeOf = async ({ db }: Context, { kind, tradeId, messageId, authorId }: CaseRow): Promise<Omit<Notice, 'kind'>> => {
+  if (kind === 'player') return { facts: { playerId: authorId ?? undefined } }
   if (!messageId) return { tradeId: tradeId ?? undefined }
   const [facts] = await db.select({ conversationId: messages.conversationId }).from(messages).where(eq(messages.id, messageId))
   return { facts }

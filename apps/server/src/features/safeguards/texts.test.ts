@@ -55,3 +55,10 @@ test('only a moderator has the mark or a staff name, and a fake one can be repor
   expect((await server.call(`GET /users/${player.id}`)).body).toMatchObject({ ...NAMES, isModerator: false })
   expect((await server.call('POST /reports', { as: player, body: reportForm('AdoptMe_Admin') })).status).toBe(200)
 })
+
+test('names change too seldom to spell out a message, and the rest of a profile still saves', async () => {
+  const as = await server.addPlayer({ pro: true })
+  const save = async (displayName, bio) => (await server.call('PUT /me', { as, body: { ...NAMES, displayName, bio } })).status
+  for (const name of ['Hello', 'Come to', 'My server', 'And we', 'Can talk']) expect(await save(name)).toBe(200)
+  expect([await save('Tonight'), await save('Can talk', 'I like owls')]).toEqual([429, 200])
+})

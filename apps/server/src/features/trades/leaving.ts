@@ -4,6 +4,8 @@ import { offers, trades, type TradeRow } from '#server/db/schema/trades'
 import { callOff, close } from './deals'
 import { endWaitingOffers, findAcceptedOffer, lockTrade } from './status'
 
+const isStanding = inArray(offers.status, ['pending', 'accepted'])
+
 const tradesWithOffer = ({ db }: Context, which: SQL | undefined) =>
   db.selectDistinct({ id: trades.id }).from(offers).innerJoin(trades, eq(trades.id, offers.tradeId)).where(which)
 
@@ -29,7 +31,7 @@ export const leaveMarket = async (context: Context, userId: string): Promise<voi
     .select({ id: trades.id })
     .from(trades)
     .where(and(eq(trades.ownerId, userId), inArray(trades.status, ['open', 'pending', 'hidden'])))
-    .union(tradesWithOffer(context, and(isTheirs, inArray(offers.status, ['pending', 'accepted']))))
+    .union(tradesWithOffer(context, and(isTheirs, isStanding)))
 
   for (const trade of await lockAll(context, found)) {
     const isOwner = trade.ownerId === userId
@@ -40,12 +42,16 @@ export const leaveMarket = async (context: Context, userId: string): Promise<voi
   }
 }
 
-/** Ends the waiting offers between two players. The blocked one hears only that their offer was declined. */
+/** Ends the offers and deals between two players, who can no longer talk. The blocked one is not told why. */
 export const partPlayers = async (context: Context, blockerId: string, blockedId: string): Promise<void> => {
   const between = (makerId: string, ownerId: string) => and(eq(offers.fromUserId, makerId), eq(trades.ownerId, ownerId))
-  const isWaiting = and(eq(offers.status, 'pending'), or(between(blockerId, blockedId), between(blockedId, blockerId)))
-  for (const trade of await lockAll(context, await tradesWithOffer(context, isWaiting)))
-    await endWaitingOffers(context, trade, 'declined', inArray(offers.fromUserId, [blockerId, blockedId]))
+  const isBetween = and(isStanding, or(between(blockerId, blockedId), between(blockedId, blockerId)))
+  const pair = [blockerId, blockedId]
+  for (const trade of await lockAll(context, await tradesWithOffer(context, isBetween))) {
+    const deal = await findAcceptedOffer(context.db, trade.id)
+    if (deal && pair.includes(deal.fromUserId)) await callOff(context, trade, blockerId, context.clock.now())
+    else await endWaitingOffers(context, trade, 'declined', inArray(offers.fromUserId, pair))
+  }
 }
 
 /** A completed trade lasts for as long as either of its players, with nothing left in it of the one who has gone. */

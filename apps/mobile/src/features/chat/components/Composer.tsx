@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import IconButton from '@/components/IconButton'
 import Notice from '@/components/Notice'
 import type { Content } from '@/features/chat/outbox'
+import { SuspensionNotice, useIsSuspended } from '@/features/players'
 import MessageField, { type MessageFieldHandle } from './MessageField'
 import PhraseBoard from './PhraseBoard'
 import TradeSheet from './TradeSheet'
@@ -23,6 +24,7 @@ export default function Composer({ conversationId, conversation, isPhrasesOnly, 
   const { t } = useTranslation()
   const [isPicking, setIsPicking] = useState(false)
 
+  if (useIsSuspended()) return <SuspensionNotice />
   if (conversation?.peer === null) return <Notice tone="neutral" message={t('chat.peerDeleted')} />
   if (conversation?.blockedBy)
     return (
