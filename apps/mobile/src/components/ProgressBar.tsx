@@ -15,7 +15,8 @@ interface ProgressBarProps {
 export default function ProgressBar({ share, color = 'fill', className }: ProgressBarProps): ReactElement {
   return (
     <View aria-hidden className={cn('h-2 overflow-hidden rounded-full', className)}>
-      <PaperProgressBar animatedValue={share} color={usePalette()[color]} style={{ height: 8 }} />
+      {/* Paper ignores a change to 0, and would go on showing the share before it. */}
+      <PaperProgressBar animatedValue={share || Number.EPSILON} color={usePalette()[color]} style={{ height: 8 }} />
     </View>
   )
 }

@@ -24,8 +24,8 @@ const ageIn = (words: string[]): { typed: string; rest: string; fits: (pet: Find
       const typed = rest.splice(at, length).join('')
       const age = AGES.find(({ name }) => typed.length >= SHORTEST_AGE && name.startsWith(typed))
       if (!age) continue
-      const fits = ({ form, stage = age.stage }: Findable): boolean =>
-        stageOf({ form, stage }) === age.stage && (!age.isNeon || variantOf({ form }) === 'neon')
+      const fits = ({ form, stage }: Findable): boolean =>
+        stage !== undefined && stageOf({ form, stage }) === age.stage && (!age.isNeon || variantOf({ form }) === 'neon')
       return { typed, rest: rest.join(' '), fits }
     }
   return undefined
@@ -50,7 +50,7 @@ export const createPetFilter = <Owned extends Findable>(
     const isRest = age?.rest ? kindTest(age.rest) : () => true
     // "fla" may be the start of Flare or of Flamingo.
     const isSpecies = (pet: Owned): boolean =>
-      isKind(pet) && (!age || folded(catalogue.byId.get(pet.itemId)!.name).includes(age.typed))
+      isKind(pet) && (!age || !pet.stage || folded(catalogue.byId.get(pet.itemId)!.name).includes(age.typed))
     return pets.filter(
       (pet) =>
         isSpecies(pet) || (age?.fits(pet) && isRest(pet)) || (pet.nickname !== null && folded(pet.nickname).includes(wanted))
