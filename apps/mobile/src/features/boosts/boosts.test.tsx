@@ -124,7 +124,7 @@ describe('views', () => {
     const requests = await renderApp({ api: { [VIEWS]: () => answers.pop() ?? { ok: true }, 'GET /me': pro } })
     noteView(aTrade('a', stranger), false)
     await leaveApp()
-    await act(() => new Promise((resolve) => setTimeout(resolve, 30)))
+    await act(() => jest.advanceTimersByTimeAsync(30))
     await leaveApp()
     await act(() => startSession('token', pro))
     await waitFor(() => expect(sentTo(requests, VIEWS)).toHaveLength(3))
