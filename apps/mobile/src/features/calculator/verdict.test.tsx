@@ -63,6 +63,8 @@ test('one tap on a fix makes the trade Fair, and can be undone', async () => {
 
 test('with only the give side, one tap fills in what it could fairly get', async () => {
   await openCalculator(forOwl())
+  await tap('More ideas')
+  expect(screen.getAllByText('Ask for')).toHaveLength(5)
   await tap('FR Parrot')
   expect(verdict()).toBe('Fair')
 })

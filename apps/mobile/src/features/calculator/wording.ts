@@ -42,6 +42,7 @@ export const calculator = {
 
   fixes: {
     titles: { get: 'Even it out', give: 'If they want more', ideas: 'What it could fairly get' },
+    more: 'More ideas',
     askFor: 'Ask for',
     missing: { give: '{{amount}} from Fair', get: 'Their side needs {{amount}} more' },
     none: 'No simple change makes this Fair. Try different items.',

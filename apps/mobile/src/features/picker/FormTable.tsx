@@ -14,37 +14,37 @@ interface FormTableProps {
   onChoose: (form: Form) => void
 }
 
-/** A pet's twelve forms with their values, a row for each variant. */
-export default function FormTable({ values, chosen, onChoose }: FormTableProps): ReactElement {
-  const { t } = useTranslation()
-
-  const cell = (form: Form): ReactElement => {
-    const isOn = form === chosen
-    return (
-      <Pressable
-        key={form}
-        repeats
-        role={chosen ? 'radio' : 'button'}
-        aria-checked={chosen && isOn}
-        aria-label={`${form}, ${valueText(values[form])}`}
-        onPress={() => onChoose(form)}
-        className={cn('min-h-12 min-w-[22%] grow items-center justify-center rounded-lg p-1', isOn ? 'bg-fill' : 'bg-sunken')}
-      >
-        <Text variant="caption" className={cn(isOn && 'text-on-fill')}>
-          {form}
-        </Text>
-        <Text variant="figure" className={cn('text-sm', isOn && 'text-on-fill')}>
-          {valueText(values[form])}
-        </Text>
-      </Pressable>
-    )
-  }
-
+function Cell({ form, values, chosen, onChoose }: FormTableProps & { form: Form }): ReactElement {
+  const isOn = form === chosen
   return (
-    <View role={chosen ? 'radiogroup' : 'group'} aria-label={t('picker.forms')} className="gap-1.5">
+    <Pressable
+      repeats
+      role={chosen ? 'radio' : 'button'}
+      aria-checked={chosen && isOn}
+      aria-label={`${form}, ${valueText(values[form])}`}
+      onPress={() => onChoose(form)}
+      className={cn('min-h-12 min-w-[22%] grow items-center justify-center rounded-lg p-1', isOn ? 'bg-fill' : 'bg-sunken')}
+    >
+      <Text variant="caption" className={cn(isOn && 'text-on-fill')}>
+        {form}
+      </Text>
+      <Text variant="figure" className={cn('text-sm', isOn && 'text-on-fill')}>
+        {valueText(values[form])}
+      </Text>
+    </Pressable>
+  )
+}
+
+/** A pet's twelve forms with their values, a row for each variant. */
+export default function FormTable(props: FormTableProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View role={props.chosen ? 'radiogroup' : 'group'} aria-label={t('picker.forms')} className="gap-1.5">
       {VARIANTS.map((variant) => (
         <View key={variant} className="flex-row flex-wrap gap-1.5">
-          {FORMS.filter((form) => partsOf(form).variant === variant).map(cell)}
+          {FORMS.filter((form) => partsOf(form).variant === variant).map((form) => (
+            <Cell key={form} form={form} {...props} />
+          ))}
         </View>
       ))}
     </View>

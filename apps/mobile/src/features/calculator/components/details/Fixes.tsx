@@ -1,6 +1,7 @@
 import { applyFix, roundedUp, spareLinesOf, suggestFixes, type TradeSides } from '@pet-trade/core'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import Button from '@/components/Button'
 import MenuCard from '@/components/MenuCard'
 import MenuRow from '@/components/MenuRow'
 import Section from '@/components/Section'
@@ -10,6 +11,8 @@ import { amountText } from '@/features/calculator/verdictText'
 import { useHoldings } from '@/features/picker'
 import { goTo } from '@/lib/navigation'
 import FixCard from './FixCard'
+
+const SHOWN_AT_FIRST = 3
 
 interface FixesProps {
   trade: PricedTrade
@@ -21,6 +24,7 @@ export default function Fixes({ trade: { sides, reading, explanation }, onChange
   const { t } = useTranslation()
   const { shortfall, noVerdict } = explanation
   const owned = spareLinesOf(useHoldings())
+  const [shown, setShown] = useState(SHOWN_AT_FIRST)
   if (!shortfall && noVerdict !== 'emptyGet') return null
 
   const fixes = suggestFixes(sides, reading.catalogue, { owned, valueSet: reading.valueSet })
@@ -31,7 +35,7 @@ export default function Fixes({ trade: { sides, reading, explanation }, onChange
       title={t(`calculator.fixes.titles.${shortfall?.side ?? 'ideas'}`)}
       aside={missing && <Text variant="meta">{missing}</Text>}
     >
-      {fixes.map((fix, at) => (
+      {fixes.slice(0, shown).map((fix, at) => (
         <FixCard
           key={at}
           fix={fix}
@@ -40,6 +44,9 @@ export default function Fixes({ trade: { sides, reading, explanation }, onChange
           onPress={() => onChange(applyFix(sides, fix))}
         />
       ))}
+      {fixes.length > shown && (
+        <Button variant="ghost" size="sm" label={t('calculator.fixes.more')} onPress={() => setShown(Infinity)} />
+      )}
       {shortfall?.side === 'give' && owned.length === 0 ? (
         <MenuCard>
           <MenuRow
