@@ -31,7 +31,6 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { favicon: './assets/favicon.png', output: 'single', lang: 'en' },
-  experiments: { reactCompiler: true },
   plugins: [
     './build/withIosSourceMap',
     'expo-background-task',

@@ -13,6 +13,6 @@ module.exports = {
     // As on a phone, syntax is lowered only as far as Hermes needs, and a module loads when it is first used.
     test: { presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-stable', lazyImports: canWait }]] },
   },
-  // Expo runs React Compiler in Metro alone, and tests should see the code that ships.
-  overrides: [{ test: isAppSource, env: { test: { plugins: ['babel-plugin-react-compiler'] } } }],
+  // Expo's own switch for React Compiler leaves Jest out, and overrules `experimentalImportSupport` in metro.config.js.
+  overrides: [{ test: isAppSource, plugins: ['babel-plugin-react-compiler'] }],
 }
