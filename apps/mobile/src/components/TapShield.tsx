@@ -40,7 +40,7 @@ export default function TapShield(): ReactElement | null {
   }, [tap])
   if (!tap) return null
   return (
-    <View pointerEvents="box-none" className="web:contain-strict absolute inset-0">
+    <View testID="tap-shield" pointerEvents="box-none" className="web:contain-strict absolute inset-0">
       <View
         collapsable={false}
         className="web:cursor-pointer web:touch-manipulation web:select-none"
