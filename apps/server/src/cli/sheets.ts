@@ -55,7 +55,7 @@ const describe = (summary: ImportSummary, { dryRun, external }: ImportOptions): 
 
 /** Reads one byte past the limit, which is enough to refuse a file of any size. */
 const readUpToLimit = (path: string): Promise<Buffer> =>
-  buffer(createReadStream(path, { end: MAX_SHEET_BYTES })).catch((error: Error) => {
+  buffer(createReadStream(path, { end: MAX_SHEET_BYTES, fd: path === '-' ? 0 : undefined })).catch((error: Error) => {
     throw new OperatorError(`Cannot read ${path} (${error.message}).`)
   })
 
@@ -99,7 +99,7 @@ export const addSheetCommands = (program: Command): void => {
   program
     .command('import')
     .description('import a value sheet and print what changed')
-    .argument('<file>', 'a CSV or .xlsx file')
+    .argument('<file>', 'a CSV or .xlsx file, or - for standard input')
     .option('--external', 'import into the external value set')
     .option('--replace', 'the sheet is the whole set: values that it lacks become Not listed')
     .option('--dry-run', 'print what would change and save nothing')

@@ -24,6 +24,8 @@ export interface Item {
   rarity: Rarity | null
   /** How readily traders take it, in any form. */
   demand: Demand | null
+  /** The external set's, which only the server holds. Pro players get it as `demand` where we have none of our own. */
+  externalDemand?: Demand
   /** Taken out of use. What already holds it still opens. */
   isRetired: boolean
   /** A moderator's upload, as a path on the server. Without one the app draws a tile. */

@@ -56,7 +56,9 @@ export const encodeCatalogue = (items: Item[], { external }: { external: boolean
     categories: items.map(({ category }) => CATEGORIES.indexOf(category)),
     rarities: items.map(({ rarity }) => (rarity ? RARITIES.indexOf(rarity) : -1)),
     kinds: items.map(({ kind }) => (kind ? ITEM_KINDS.indexOf(kind) : -1)),
-    demands: items.map(({ demand }) => (demand ? DEMANDS.indexOf(demand) : -1)),
+    demands: items
+      .map((item) => item.demand ?? (external && item.externalDemand))
+      .map((demand) => (demand ? DEMANDS.indexOf(demand) : -1)),
     retired: items.map(({ isRetired }) => (isRetired ? 1 : 0)),
     updatedAt: items.map(({ updatedAt }, index) => updatedAt - (items[index - 1]?.updatedAt ?? 0)),
     estimatedForms: items.map(({ estimatedForms }) => maskOf((form) => estimatedForms.includes(form))),

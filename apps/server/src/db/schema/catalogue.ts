@@ -11,6 +11,7 @@ export const items = pgTable('items', {
   updatedAt: time().notNull(),
   kind: text({ enum: ITEM_KINDS }),
   demand: text({ enum: DEMANDS }),
+  externalDemand: text({ enum: DEMANDS }),
   isRetired: boolean().notNull().default(false),
   /** Retired only because the import that added it was undone, so another sheet may add it again. */
   isUndone: boolean().notNull().default(false),

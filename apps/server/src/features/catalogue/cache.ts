@@ -20,11 +20,15 @@ export interface CatalogueCache {
 type FormRow = [form: Form, value: number | null, externalValue: number | null, isEstimate: boolean, weekAgo: number | null]
 type ItemRow = [
   item: [id: string, name: string, imageId: string | null, updatedAt: number, isRetired: boolean],
-  classes: [Item['category'], Item['kind'], Item['rarity'], Item['demand']],
+  classes: [Item['category'], Item['kind'], Item['rarity'], Item['demand'], external: Item['demand']],
   forms: FormRow[] | null,
 ]
 
-const itemOf = ([[id, name, imageId, updatedAt, isRetired], [category, kind, rarity, demand], forms]: ItemRow): Item => {
+const itemOf = ([
+  [id, name, imageId, updatedAt, isRetired],
+  [category, kind, rarity, demand, externalDemand],
+  forms,
+]: ItemRow): Item => {
   const sets: Pick<Item, 'values' | 'weekAgoValues' | 'externalValues'> = { values: {}, weekAgoValues: {}, externalValues: {} }
   const estimated = new Set<Form>()
   for (const [form, value, externalValue, isEstimate, weekAgo] of forms ?? []) {
@@ -41,6 +45,7 @@ const itemOf = ([[id, name, imageId, updatedAt, isRetired], [category, kind, rar
     kind,
     rarity,
     demand,
+    ...(externalDemand && { externalDemand }),
     isRetired,
     imageUrl: imageUrlOf(imageId),
     updatedAt,
@@ -56,7 +61,7 @@ const readItems = async (db: Db, ids: SQL, weekAgo: Date): Promise<Item[]> => {
   const { rows } = await db.execute<{ items: ItemRow[] | null }>(sql`
     select json_agg(json_build_array(
       json_build_array(id, name, image_id, (extract(epoch from updated_at) * 1000)::bigint, is_retired),
-      json_build_array(category, kind, rarity, demand), forms
+      json_build_array(category, kind, rarity, demand, external_demand), forms
     )) as items
     from items, lateral (
       select json_agg(json_build_array(form, value, external_value, is_estimate,

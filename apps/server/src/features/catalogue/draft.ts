@@ -20,6 +20,7 @@ export type ItemDetails = Pick<Item, 'name' | 'category' | 'rarity'> & Partial<P
 
 export interface DraftItem extends Required<ItemDetails> {
   id: string
+  externalDemand: Item['demand']
   isRetired: boolean
   isUndone: boolean
   imageId: string | null
@@ -88,7 +89,7 @@ export class CatalogueDraft {
     if (this.items.size >= MAX_ITEMS) {
       throw new Refusal(409, 'catalogue_full', `The catalogue holds at most ${MAX_ITEMS.toLocaleString('en')} items.`)
     }
-    const details = { name, category, kind, rarity, demand, isRetired: false, isUndone: false }
+    const details = { name, category, kind, rarity, demand, externalDemand: null, isRetired: false, isUndone: false }
     const item = { id: this.freeIdFor(name), ...details, imageId: null, updatedAt: this.now, forms: {} }
     this.items.set(item.id, item)
     this.changedItems.set(item, null)

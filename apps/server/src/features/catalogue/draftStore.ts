@@ -19,7 +19,8 @@ export const readDraft = async (db: Db, { clock }: Pick<Context, 'clock'>, value
   const { rows } = await db.execute<{ revision: number; items: DraftItem[] | null }>(sql`
     select (select revision from catalogue_state), json_agg(json_build_object(
       'id', id, 'name', name, 'category', category, 'kind', kind, 'rarity', rarity, 'demand', demand,
-      'isRetired', is_retired, 'isUndone', is_undone, 'imageId', image_id, 'updatedAt', ${epochOf('updated_at')}
+      'externalDemand', external_demand, 'isRetired', is_retired, 'isUndone', is_undone,
+      'imageId', image_id, 'updatedAt', ${epochOf('updated_at')}
     )) as items from items`)
   const items = new Map(rows[0]!.items?.map((item): [string, DraftItem] => [item.id, { ...item, forms: {} }]))
   await inBatches(
@@ -58,12 +59,12 @@ export const saveDraft = async (tx: Db, draft: CatalogueDraft, importNumber: num
     tx,
     [...draft.changedItems.keys()].map(({ forms, ...item }) => item),
     (source) => sql`
-      insert into items (id, name, category, kind, rarity, demand, is_retired, is_undone, image_id, updated_at)
-      select id, name, category, kind, rarity, demand, "isRetired", "isUndone", "imageId", ${timeOf('"updatedAt"')}
-      from ${source} as (id text, name text, category text, kind text, rarity text, demand text,
+      insert into items (id, name, category, kind, rarity, demand, external_demand, is_retired, is_undone, image_id, updated_at)
+      select id, name, category, kind, rarity, demand, "externalDemand", "isRetired", "isUndone", "imageId", ${timeOf('"updatedAt"')}
+      from ${source} as (id text, name text, category text, kind text, rarity text, demand text, "externalDemand" text,
         "isRetired" boolean, "isUndone" boolean, "imageId" uuid, "updatedAt" bigint)
-      on conflict (id) do update set (name, category, kind, rarity, demand, is_retired, is_undone, image_id, updated_at) =
-        (excluded.name, excluded.category, excluded.kind, excluded.rarity, excluded.demand,
+      on conflict (id) do update set (name, category, kind, rarity, demand, external_demand, is_retired, is_undone, image_id, updated_at) =
+        (excluded.name, excluded.category, excluded.kind, excluded.rarity, excluded.demand, excluded.external_demand,
         excluded.is_retired, excluded.is_undone, excluded.image_id, excluded.updated_at)`
   )
   await writeAll(

@@ -14,7 +14,8 @@ export const exportSheet = async (context: Context, { external = false } = {}): 
   await seedCatalogue(context)
   const { items } = await context.catalogue.current()
   const marksEstimates = !external && items.some(({ estimatedForms }) => estimatedForms.length > 0)
-  const hasDemand = items.some(({ demand }) => demand)
+  const demandField = external ? 'externalDemand' : 'demand'
+  const hasDemand = items.some((item) => item[demandField])
   const namesakes = new Map<string, number>()
   for (const key of items.map(({ name }) => nameKeyOf(name))) namesakes.set(key, (namesakes.get(key) ?? 0) + 1)
 
@@ -26,7 +27,7 @@ export const exportSheet = async (context: Context, { external = false } = {}): 
       // A blank would leave open which item of that name is meant.
       item.rarity ?? (namesakes.get(nameKeyOf(item.name))! > 1 ? 'none' : ''),
       ...FORMS.map((form) => (values[form] === undefined ? '' : formatValue(values[form]))),
-      ...(hasDemand ? [item.demand?.replace(/./, (first) => first.toUpperCase()) ?? ''] : []),
+      ...(hasDemand ? [item[demandField]?.replace(/./, (first) => first.toUpperCase()) ?? ''] : []),
       ...(marksEstimates ? [estimatesOf(item)] : []),
     ]
   }

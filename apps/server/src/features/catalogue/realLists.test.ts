@@ -85,13 +85,16 @@ test('a few bad rows are set aside by name, and with replace their items keep th
   expect(summary.changes.map(({ name }) => name)).toEqual(['Frost Dragon', 'Crow'])
 })
 
-test('kind and demand go from a sheet to the editor and the export', async () => {
+test('kind and demand go from a sheet to the editor and the export, and external demand to Pro alone', async () => {
   await load('name,category,NP,demand\nTest Star,Stickers,1,HIGH\nTest Star,PETWEAR,2,')
   await load('name,category,NP,demand\nTest Star,pet wear,2,Low', { external: true })
   const { body } = await act('PUT /moderation/items/test-star', { kind: 'gift', demand: 'medium' })
   expect(body).toMatchObject({ category: 'other', kind: 'gift', demand: 'medium' })
   const sheet = String((await act('GET /moderation/sheets')).body)
-  expect(sheet).toMatch(/^Test Star,gift,none,1,+Medium\nTest Star,pet wear,none,2,+Low$/m)
+  expect(sheet).toMatch(/^Test Star,gift,none,1,+Medium\nTest Star,pet wear,none,2,+$/m)
+  expect(await exportSheet(server.context, { external: true })).toMatch(/^Test Star,pet wear,none,2,+Low$/m)
+  const demandFor = async (as) => decodeCatalogue((await server.call('GET /items', { as })).body).byId.get('test-star-2').demand
+  expect([await demandFor(), await demandFor(await server.addPlayer({ pro: true }))]).toEqual([null, 'low'])
   expect(await preview(sheet)).toMatchObject({ changesAnything: false, setAside: { count: 0 }, questions: [] })
   expect((await act('PUT /moderation/items/test-star', { category: 'toy' })).body.kind).toBeNull()
 })

@@ -17,10 +17,10 @@ interface Notes {
   reclassified: string[]
 }
 
-/** The entry's item, added or brought up to date. Of an item's details an external sheet sets only the demand. */
+/** The entry's item, added or brought up to date. Of an item's details an external sheet sets only its own demand. */
 const itemOf = (entry: UsableEntries['entries'][number], draft: CatalogueDraft, external: boolean, notes: Notes): DraftItem => {
   const { name, category, item } = entry
-  const demand = entry.rows.findLast((row) => row.demand)?.demand ?? item?.demand ?? null
+  const demand = entry.rows.findLast((row) => row.demand)?.demand ?? item?.[external ? 'externalDemand' : 'demand'] ?? null
   const details = {
     category,
     kind: category === 'other' ? (entry.kind ?? item?.kind ?? null) : null,
@@ -30,7 +30,7 @@ const itemOf = (entry: UsableEntries['entries'][number], draft: CatalogueDraft, 
   if (!item || item.isUndone) notes.added.push(name)
   if (!item) return draft.add({ name, ...details })
 
-  const changes = external ? { demand } : details
+  const changes = external ? { externalDemand: demand } : details
   if (item.isUndone) draft.update(item, { name, ...details, isRetired: false })
   else if (Object.entries(changes).some(([key, value]) => item[key as keyof typeof details] !== value)) {
     notes.reclassified.push(item.name)
