@@ -54,7 +54,7 @@ test('with upkeep, the log and a busy table stop growing, and the planner knows 
 
 test('a folder stays locked while its process is paused, however long, and is free the moment that is killed', async () => {
   const other = join(folder, 'other')
-  const holding = `globalThis.unlock = await (await import('${new URL('folderLock.ts', import.meta.url)}')).lockFolder(process.argv[1])
+  const holding = `(await import('${new URL('folderLock.ts', import.meta.url)}')).lockFolder(process.argv[1])
     console.log('locked')
     process.stdin.resume()`
   const holder = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '--eval', holding, other])
@@ -62,11 +62,11 @@ test('a folder stays locked while its process is paused, however long, and is fr
   await once(holder.stdout, 'data')
   holder.kill('SIGSTOP')
   for (const name of fs.readdirSync(other)) fs.utimesSync(join(other, name), 0, 0)
-  await expect(lockFolder(other)).rejects.toThrow('is in use by another process')
+  expect(() => lockFolder(other)).toThrow('is in use by another process')
 
   holder.kill('SIGKILL')
   await once(holder, 'exit')
-  await expect(lockFolder(other).then((unlock) => unlock())).resolves.toBeUndefined()
+  expect(() => lockFolder(other)()).not.toThrow()
 })
 
 test('an open database cannot be opened again, even by its own process', async () => {

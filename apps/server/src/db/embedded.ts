@@ -55,7 +55,7 @@ export const openEmbedded = async (dataDir: string, log: Logger, { mustExist }: 
   const folder = resolve(dataDir)
   const path = join(folder, 'database')
   if (mustExist && !existsSync(path)) throw new NoDatabase('DATA_DIR', folder)
-  const unlock = await lockFolder(folder)
+  const unlock = lockFolder(folder)
   if (!existsSync(path)) await create(log, path)
   const { db, close } = await start(log, path)
   return { db, place: folder, close: () => close().then(unlock) }
