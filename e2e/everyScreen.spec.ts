@@ -1,14 +1,23 @@
 import { readFileSync } from 'node:fs'
-import { faultsOn, watchPolicy } from './support/audit'
+import { faultsOn, prepareAudit } from './support/audit'
 import { expect } from './support/fixtures'
 import { test } from './support/sampleWorld'
 import { stopsOf } from './support/stops'
 
 const ROUTE_TABLE = 'apps/mobile/src/app/routes.ts'
-const LOOKS = {
-  light: { colorScheme: 'light', width: 390, textSize: '100%' },
-  'dark, narrow and in large text': { colorScheme: 'dark', width: 320, textSize: '200%' },
-  wide: { colorScheme: 'light', width: 1024, textSize: '100%', visitors: ['pro'] },
+const NARROW = { name: 'dark, narrow and in large text', colorScheme: 'dark', width: 320, textSize: '200%' }
+const LIGHT = { name: 'light', colorScheme: 'light', width: 390, textSize: '100%' }
+const WIDE = { ...LIGHT, name: 'wide', width: 1024 }
+const LOOKS = { pro: [NARROW, LIGHT, WIDE], free: [NARROW, LIGHT], guest: [NARROW, LIGHT] }
+
+const wear = async (page, { colorScheme, width, textSize }) => {
+  await page.emulateMedia({ colorScheme })
+  await page.setViewportSize({ width, height: 844 })
+  await page.evaluate(async (size) => {
+    document.documentElement.style.fontSize = size
+    // Lists and charts are measured in one frame and drawn again in a later one.
+    for (const next of [requestAnimationFrame, requestAnimationFrame, requestIdleCallback]) await new Promise((done) => next(done))
+  }, textSize)
 }
 
 const settle = async (page) => {
@@ -16,9 +25,10 @@ const settle = async (page) => {
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0)
 }
 
-const arriveAt = async (page, [link, ...presses], textSize) => {
+/** The buttons are pressed in the look where they are hardest to reach. */
+const arriveAt = async (page, [link, ...presses]) => {
   await page.goto(link)
-  await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize)
+  await wear(page, NARROW)
   await expect(page.getByRole('heading').first()).toBeVisible()
   await settle(page)
   for (const name of presses) {
@@ -37,21 +47,21 @@ test('the tour below stops at every route', ({ world }) => {
   expect(paths.filter((path) => !isVisited(path))).toEqual([])
 })
 
-for (const [look, { colorScheme, width, textSize, visitors = ['guest', 'free', 'pro'] }] of Object.entries(LOOKS))
-  for (const visitor of visitors)
-    test(`every screen is whole and accessible to ${visitor}: ${look}`, async ({ world, device }) => {
-      test.setTimeout(600_000)
-      const page = await device(world[visitor], '/', { colorScheme, viewport: { width, height: 844 }, reducedMotion: 'reduce' })
-      await watchPolicy(page)
-      const faults = []
-      for (const stop of stopsOf(world)[visitor]) {
-        const place = stop.join(' > ')
-        await test.step(place, async () => {
-          await arriveAt(page, stop, textSize)
-          faults.push(...(await faultsOn(page)).map((fault) => `${place}: ${fault}`))
-          await page.keyboard.press('Escape')
-          await expect(page.getByRole('dialog')).toHaveCount(0)
-        })
-      }
-      expect(faults).toEqual([])
-    })
+for (const [visitor, looks] of Object.entries(LOOKS))
+  test(`every screen is whole and accessible to ${visitor}`, async ({ world, device }) => {
+    test.setTimeout(900_000)
+    const page = await device(world[visitor], 'about:blank', { reducedMotion: 'reduce' })
+    await prepareAudit(page)
+    for (const stop of stopsOf(world)[visitor]) {
+      const place = stop.join(' > ')
+      await test.step(place, async () => {
+        await arriveAt(page, stop)
+        for (const look of looks) {
+          await wear(page, look)
+          expect.soft(await faultsOn(page), `${place}, ${look.name}`).toEqual([])
+        }
+        await page.keyboard.press('Escape')
+        await expect(page.getByRole('dialog')).toHaveCount(0)
+      })
+    }
+  })

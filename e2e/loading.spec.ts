@@ -7,6 +7,8 @@ const MAX_FIRST_SCRIPT_BYTES = 600_000
 const ACCOUNT_SCRIPT = '**/screens-*.js'
 const PENGUIN_PICTURE = '**/1f427.*.webp'
 
+test.use({ serviceWorkers: 'allow' })
+
 const keepForOffline = async (page) => {
   await page.evaluate(() => navigator.serviceWorker.ready)
   await page.waitForLoadState('networkidle')

@@ -40,7 +40,7 @@ test('check 11: in airplane mode the app opens on the saved values and chart, un
 }) => {
   // The starter set that ships with the app has no such item.
   await importSheet(server.context, 'name,FR\nSaved Griffin,987654')
-  const page = await device(null, '/items/saved-griffin')
+  const page = await device(null, '/items/saved-griffin', { serviceWorkers: 'allow' })
   const readout = page.getByTestId('chart-readout')
   await expect(readout).toContainText('987,654')
   await page.evaluate(() => navigator.serviceWorker.ready)

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs'
-import axe from 'axe-core'
 
 const TEXT_AREAS = [...readFileSync('apps/mobile/src/app/wording.ts', 'utf8').matchAll(/^ {2}(\w+),$/gm)].map(([, area]) => area)
 const RAW_TEXT = new RegExp(`\\b(?:${TEXT_AREAS.join('|')})\\.[a-z]\\w+|\\{\\{\\w+|\\bundefined\\b|\\bNaN\\b`, 'g')
@@ -25,21 +24,23 @@ const seriousViolations = async () => {
 }
 
 /** Call once for a page, before it loads what `faultsOn` will judge. */
-export const watchPolicy = (page) =>
-  page.addInitScript(() => {
+export const prepareAudit = async (page) => {
+  // The server's policy would refuse axe in a script tag.
+  await page.addInitScript({ path: 'node_modules/axe-core/axe.min.js' })
+  await page.addInitScript(() => {
     window.refusedByPolicy = []
     addEventListener('securitypolicyviolation', (event) =>
       window.refusedByPolicy.push(`refused by ${event.violatedDirective}: ${event.blockedURI}`)
     )
   })
+}
 
-/** What is wrong with the screen in view. axe goes in through `evaluate`, since the server's policy refuses script tags. */
+/** What is wrong with the screen in view. */
 export const faultsOn = async (page) => {
-  const refusals = await page.evaluate(() => window.refusedByPolicy)
+  const refusals = await page.evaluate(() => window.refusedByPolicy.splice(0))
   const text = await page.evaluate(() =>
     [document.body.innerText, ...[...document.querySelectorAll('[aria-label]')].map((node) => node.ariaLabel)].join('\n')
   )
-  await page.evaluate(axe.source)
   return [
     ...refusals,
     ...(text.match(RAW_TEXT) ?? []).map((raw) => `raw text: ${raw}`),
