@@ -5,7 +5,6 @@ export default defineConfig({
   testDir: 'e2e',
   reporter: 'list',
   fullyParallel: true,
-  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

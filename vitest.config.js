@@ -5,6 +5,8 @@ const setupFiles = ['packages/core/src/testing/seedProperties.ts']
 
 export default defineConfig({
   test: {
+    // `npm test` and `npm run test:full` run their other steps beside these.
+    maxWorkers: '50%',
     projects: [
       {
         test: {

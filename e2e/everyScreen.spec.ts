@@ -16,7 +16,8 @@ const wear = async (page, { colorScheme, width, textSize }) => {
   await page.evaluate(async (size) => {
     document.documentElement.style.fontSize = size
     // Lists and charts are measured in one frame and drawn again in a later one.
-    for (const next of [requestAnimationFrame, requestAnimationFrame, requestIdleCallback]) await new Promise((done) => next(done))
+    for (const next of [requestAnimationFrame, requestAnimationFrame, requestIdleCallback])
+      await new Promise((done) => next(done))
   }, textSize)
 }
 

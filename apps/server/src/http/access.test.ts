@@ -3,9 +3,9 @@ import { expect, test } from 'vitest'
 import { users } from '#server/db/schema/accounts'
 import { ACCESS_TABLE, CALLERS } from '#server/testing/accessTable'
 import { thingsOf } from '#server/testing/ownedThings'
-import { serverForTests } from '#server/testing/serverForTests'
+import { serverWithFewItems } from '#server/testing/serverForTests'
 
-const server = serverForTests()
+const server = serverWithFewItems()
 
 /** What becomes of the owner once their things are made, which may take Pro. */
 const ownerAs = (caller) =>

@@ -12,12 +12,12 @@ import { badRequestsFor } from '#server/testing/badRequests'
 import { badValue, damaged, edgeValue } from '#server/testing/badValues'
 import { chattingPair, threadOf } from '#server/testing/chatClient'
 import { SIDES, thingsOf } from '#server/testing/ownedThings'
-import { serverForTests } from '#server/testing/serverForTests'
+import { serverWithFewItems } from '#server/testing/serverForTests'
 
 const REFUSAL = { code: expect.any(String), message: expect.any(String) }
 const ENDS_THE_SESSION = ['POST /auth/sign-out', 'DELETE /me']
 
-const server = serverForTests()
+const server = serverWithFewItems()
 let paths
 beforeAll(async () => void ({ paths } = (await server.call('GET /openapi.json')).body))
 

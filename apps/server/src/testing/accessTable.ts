@@ -80,7 +80,7 @@ export const ACCESS_TABLE = [
   ['GET /analytics/items/{id}', PRO, theOwl],
   ['GET /moderation/items/{id}', MODERATORS, theOwl],
   ['POST /moderation/items', MODERATORS, withBody({ name: 'Test Yak', category: 'pet', rarity: 'rare' })],
-  ['PUT /moderation/items/{id}', MODERATORS, () => ({ id: 'crow', body: { rarity: 'rare' } })],
+  ['PUT /moderation/items/{id}', MODERATORS, () => ({ id: 'turtle', body: { rarity: 'rare' } })],
   ['PUT /moderation/items/{id}/picture', MODERATORS, async () => ({ id: 'owl', body: await pictureForm() })],
   ['DELETE /moderation/items/{id}/picture', MODERATORS, theOwl],
   ['POST /moderation/sheets', MODERATORS, () => ({ body: fileForm('sheet', 'name,NP\nTest Gnu,2') })],

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto'
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import { PGlite } from '@electric-sql/pglite'
 import { drizzle } from 'drizzle-orm/pglite'
@@ -42,12 +42,16 @@ const embeddedTemplate = async () => {
     mkdirSync(CACHE, { recursive: true })
     writeFileSync(unfinished, Buffer.from(await dump.arrayBuffer()))
     renameSync(unfinished, file)
+    for (const name of readdirSync(CACHE))
+      if (name.endsWith('.tar') && !file.endsWith(name)) rmSync(join(CACHE, name), { force: true })
   }
   return new Blob([readFileSync(file)])
 }
 
+let template
+
 const embeddedCopy = async () => {
-  const client = await PGlite.create({ loadDataDir: await embeddedTemplate() })
+  const client = await PGlite.create({ loadDataDir: await (template ??= embeddedTemplate()) })
   return { db: drizzle({ client, casing: 'snake_case' }), close: () => client.close() }
 }
 
