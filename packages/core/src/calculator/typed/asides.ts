@@ -35,7 +35,7 @@ export const roleOf = (
   isTraded: boolean,
   couldBeItem: () => boolean
 ): Role => {
-  const isPutIn = !isTitle && mention.tokens[0]!.type === 'vague' && isOne(group.labels.at(-1), [...PEOPLE, 'gives'])
+  const isPutIn = !isTitle && isOne(mention.tokens[0], ['vague', 'count']) && isOne(group.labels.at(-1), [...PEOPLE, 'gives'])
   const isAdded = runsOn || isPutIn || isAddition(group)
   const isSubject = isOne(group.tail[0], ['copula', 'has']) && !holds(group.lead, ['plus'])
   // Only marks part it from the list before, so it may be that list's last item.

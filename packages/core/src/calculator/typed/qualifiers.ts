@@ -1,12 +1,24 @@
 import type { Aside } from './asides'
-import { beside, holds, isKnown, isMention, isOne, SENTENCE_ENDS, since, type Mention, type Part, type PartType } from './parts'
+import {
+  beside,
+  holds,
+  isKnown,
+  isMention,
+  isOne,
+  PEOPLE,
+  SENTENCE_ENDS,
+  since,
+  type Mention,
+  type Part,
+  type PartType,
+} from './parts'
 import { OPINIONS } from './talk'
 
 /** Words of other kinds that weigh a trade up as well. */
 const ASKING = `should shld shud would wld wyd what who worth good bad nice cute cool fav fave favorite favourite want wanted
-  my_dream_pet dream_pet my_dp dp`
+  my_dream_pet dream_pet my_dp dp right`
 const WEIGHING = new Set(`${OPINIONS} ${ASKING}`.split(/\s+/))
-const SAYS_LITTLE = ['it', 'this', 'that', 'think', 'thinks', 'feel', 'very', 'super', 'than', 'not', 'dont', 'cant']
+const SAYS_LITTLE = 'it this that think thinks feel very super than going can not dont cant'.split(' ')
 const CHOOSING = ['which', 'whichever', 'pick', 'choose', 'choice', 'either', 'options', 'separately']
 const STATING: PartType[] = ['remark', 'hedge', 'not', 'mention']
 
@@ -28,9 +40,12 @@ const hasPreface = (parts: Part[], at: number): boolean => {
   return words.length > 0 && words.every(({ type }) => type === 'link') && isMention(parts[at - words.length - 2])
 }
 
-/** "Crow, cow, which is best?" */
+/** "Crow, cow, which is best?" and "offers so far: crow and cow". */
 const isChoice = (parts: Part[], at: number): boolean =>
-  !holds(beside(parts, at, -1, ['mention']), ['plus']) && parts.some(({ keys }) => CHOOSING.includes(keys.join()))
+  !beside(parts, at, -1, ['mention']).some(({ type, keys }) => type === 'plus' && keys.length === 0) &&
+  parts.some(
+    ({ keys }, index) => CHOOSING.includes(keys.join()) || (keys.at(-1) === 'offers' && !isOne(parts[index - 1], PEOPLE))
+  )
 
 /** A dash may be a minus, and quotation marks may hold a nickname, unless the whole side is written so. "~5" is no sure count. */
 const hasOddMark = (mention: Mention, side: Mention[], text: string): boolean => {

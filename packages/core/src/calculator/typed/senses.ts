@@ -170,10 +170,15 @@ const unnamed: Sense = ({ key, leadsItem, tokens, at }) =>
   ) &&
   'vague'
 
+/** An unknown thing done to an item may have changed it: "he doubled it". */
+const unknownActs: Sense = ({ token, before, after }) =>
+  token.type === 'other' && before?.type === 'they' && after?.keys.join() === 'it' && 'correction'
+
 export const SENSES: Sense[] = [
   titleNumbers,
   getting,
   unnamed,
+  unknownActs,
   subjects,
   textSpeak,
   shortHeadings,

@@ -30,7 +30,7 @@ export const TALK = {
   copula: 'is are was were its thats theres looks seems make_it make_that make_them',
 
   /** What follows may not be so. */
-  hedge: 'should shld shud would wld could can may might shall if whether wyd',
+  hedge: 'should shld shud would would_be wld could can may might shall if whether wyd',
 
   /** Talk about the trade. It ends what was being said, so "they think owl" does not make the owl theirs. */
   remark: `${OPINIONS}
