@@ -1,4 +1,4 @@
-import { DAY_MS } from '@pet-trade/core'
+import { DAY_MS, findSurelyUnsafeText } from '@pet-trade/core'
 import { and, eq, gt } from 'drizzle-orm'
 import { lockPerson, refreshModerators } from '#features/players'
 import type { Context } from '#server/context'
@@ -31,9 +31,10 @@ export const addToConductCase = async (tx: Db, fresh: NewCase): Promise<CaseRow>
   return open
 }
 
-/** Opens a case by itself on whoever keeps trying to get contact details, pictures or the like. */
-export const noteRefusedText = async (outer: Context, { player, kind, text }: Events['textRefused']): Promise<void> => {
-  if (!WATCHED_KINDS.includes(kind)) return
+/** Opens a case by itself on whoever keeps trying to get contact details, pictures or the like. Close calls do not count. */
+export const noteRefusedText = async (outer: Context, { player, text }: Events['textRefused']): Promise<void> => {
+  const found = findSurelyUnsafeText(text)
+  if (!found || !WATCHED_KINDS.includes(found.kind)) return
   await inTransaction(outer, async (context) => {
     const [tx, now, { personId }] = [context.db, context.clock.now(), player]
     await lockPerson(tx, personId)

@@ -14,11 +14,11 @@ const refusalsFromNow = () => {
 }
 
 test.each([
-  ['note', 'POST /trades', { ...SIDES, note: 'My Snap is sample2012' }, 'My Snap'],
+  ['note', 'POST /trades', { ...SIDES, note: 'My Snap is sample2012' }, 'My Snap is sample2012'],
   ['bio', 'PUT /me', { ...NAMES, bio: 'free pets at rb.gy/abc' }, 'rb.gy/abc'],
   ['displayName', 'PUT /me', { ...NAMES, displayName: 'Pet Trade Moderator' }, 'Pet Trade Moderator'],
   ['displayName', 'PUT /me', { ...NAMES, displayName: 'Deleted user' }, 'Deleted user'],
-  ['gameUsername', 'PUT /me', { ...NAMES, gameUsername: 'insta_sample22' }, 'insta'],
+  ['gameUsername', 'PUT /me', { ...NAMES, gameUsername: 'AddMyInsta' }, 'AddMyInsta'],
   ['gameUsername', 'POST /reports', reportForm('call5551234567'), '5551234567'],
 ])('an unsafe %s in %s is refused with its words, and announced', async (field, route, body, words) => {
   const as = await server.addPlayer({ pro: true })

@@ -1,3 +1,3 @@
-export { findUnsafeText } from './findUnsafeText'
+export { findSurelyUnsafeText, findUnsafeText } from './findUnsafeText'
 export type { UnsafeKind, UnsafeText } from './kinds'
 export { findUnsafeName } from './names'

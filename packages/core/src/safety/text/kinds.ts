@@ -12,3 +12,7 @@ export interface Span {
   start: number
   end: number
 }
+
+export interface Finding extends Span {
+  kind: UnsafeKind
+}

@@ -1,6 +1,7 @@
 import { letteredOf } from '../spellings'
-import { findUnsafeText } from './findUnsafeText'
+import { findUnsafeFrom } from './findUnsafeText'
 import type { UnsafeText } from './kinds'
+import { NAME_REFUSED_FROM } from './model'
 import { plainTextOf } from './plainText'
 
 /** One spelling for names that look alike, such as "Admin", "Adrnin" and "Admlnn". The patterns below go through it too. */
@@ -28,13 +29,15 @@ const STAFF_LETTERS = new RegExp(
 const STAFF_MARK = /[✓✔☑✅🗸🛡⛨]/u
 
 /** "SnapMe_22" as "Snap Me 22". */
-const wordsOf = (name: string): string => name.replace(/(?<=[a-z])(?=[A-Z])|(?<=[a-zA-Z])(?=\d+$)|_/g, ' ')
+export const spacedNameOf = (name: string): string => name.replace(/(?<=[a-z])(?=[A-Z])|(?<=[a-zA-Z])(?=\d+$)|_/g, ' ')
 
 const isReserved = (name: string): boolean => {
-  const words = plainTextOf(wordsOf(name)).plain.replace(/\S+/g, letteredOf)
+  const words = plainTextOf(spacedNameOf(name)).plain.replace(/\S+/g, letteredOf)
   return STAFF_MARK.test(name) || STAFF_WORD.test(words) || STAFF_LETTERS.test(outlineOf(words.replace(/[^a-z]/g, '')))
 }
 
 /** As `findUnsafeText`, for a name: its words may be run together, and it may not pass for staff or for a deleted account. */
 export const findUnsafeName = (name: string): UnsafeText | null =>
-  findUnsafeText(name) ?? findUnsafeText(wordsOf(name)) ?? (isReserved(name) ? { kind: 'reserved', words: name } : null)
+  findUnsafeFrom(NAME_REFUSED_FROM, name) ??
+  findUnsafeFrom(NAME_REFUSED_FROM, spacedNameOf(name)) ??
+  (isReserved(name) ? { kind: 'reserved', words: name } : null)

@@ -1,6 +1,6 @@
 import type { Spellings } from '../../spellings'
 
-/** The rules are written in the words on the left. */
+/** The check reads each of these as the words on its left. */
 export const SPELLINGS: Spellings = {
   you: 'u yu yuo ya yah chu',
   your: 'ur yur yor yer ure',
@@ -19,8 +19,31 @@ export const SPELLINGS: Spellings = {
   'when is': 'whens',
   'who is': 'whos',
   how: 'hw',
-  ok: 'kk',
-  dont: 'dnt dun',
+  ok: 'kk okay okie oki okey alr alright aight ight',
+  'right now': 'rn',
+  'do you': 'dyou dya doya',
+  'we are': 'weer',
+  'that is': 'thats dats',
+  the: 'da teh',
+  that: 'dat tht',
+  this: 'dis',
+  with: 'wit wif wiv',
+  about: 'abt bout',
+  because: 'bc cuz coz cus bcs',
+  really: 'rly rlly realy',
+  just: 'jus js',
+  know: 'kno knw',
+  live: 'liv',
+  talk: 'tlk tawk',
+  name: 'naem nme',
+  house: 'hous howse',
+  friend: 'frend freind fren',
+  people: 'ppl',
+  something: 'smth sumthing somthing',
+  somewhere: 'sumwhere somwhere someplace',
+  tomorrow: 'tmr tmrw tomorow tommorow',
+  tonight: 'tonite 2nite',
+  dont: 'dnt dun dontt',
   have: 'hav hv',
   send: 'snd sned',
   'want to': 'wanna wana',
@@ -31,7 +54,8 @@ export const SPELLINGS: Spellings = {
   nobody: 'noone no1',
   anyone: 'anybody any1 someone somebody',
   everyone: 'everybody every1',
-  parents: 'parent rents folks family guardian guardians mom moms mum mums mommy mummy mama momma mother mothers dad dads father',
+  parents:
+    'parent rents folks family guardian guardians mom moms mum mums mommy mummy mama momma mother mothers mam dad dads father fathers stepdad stepmom',
   adults: 'adult grownup grownups',
   school: 'skool schl scool shcool skl schools',
   years: 'yrs yr year',
@@ -58,19 +82,3 @@ export const SPELLINGS: Spellings = {
   whatsapp: 'whatsap watsapp watsap whatapp wattsapp',
   tiktok: 'ticktock tictok tiktoks tictoc',
 }
-
-/** Any one word, with the space after it. */
-export const ANY = String.raw`\b\w{1,20}\s`
-/** Up to so many words of the same clause. */
-export const upTo = (count: number): string => `(${ANY}){0,${count}}`
-
-export const START = String.raw`(?<=^|\.\s|\b(hey|hi|so|ok|and|btw|lol|yo|wait|also|now|just|please)\s)`
-/** The clause ends, or runs on with a word that cannot be the name of an item. */
-export const END = String.raw`(?=\s(\.|(lol|lmao|haha|btw|tho|though|rn|right now|now|irl|please|too|and|or|but|so|if|i|you|ok|okay|then|first|yet|anyway|bro|dude|kid|ngl|tbh|today|tonight|instead|wbu|hbu|what|how|dont|go|nobody|again|cutie|babe|baby)\b))`
-
-export const YOU_ARE = '(you are|your|you look|you sound|you seem|you)'
-export const SO =
-  '((so|such|really|very|super|too|kinda|just|actually|literally|still|a|an|the|big|biggest|little|total|complete|absolute|actual|utter|freaking) ){0,4}'
-export const DONT = '(dont|do not|never|not|not to|wont|cant|shouldnt|mustnt|no need to|dont (have|need) to|without)'
-export const I_WILL = '(i will|i am going to|going to|i can|i could|i want to|we will)'
-export const BODY = '(face|body|legs|feet|chest|tummy|belly|thighs|lips|butt|bum|smile|skin)'
