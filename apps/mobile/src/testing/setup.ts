@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup'
+import { format } from 'node:util'
 import fc from 'fast-check'
 import '@/app/wording'
 
@@ -58,3 +59,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }))
+
+// A warning, such as React's about an update outside act(), fails its test.
+const warnings = []
+console.error = console.warn = (...parts) => warnings.push(new Error(format(...parts)))
+afterEach(() => {
+  const [first] = warnings.splice(0)
+  if (first) throw first
+})
