@@ -69,7 +69,7 @@ const kitRules = [
   refuse([`${APP}/**`], TOKENS_ONLY, KIT_PRESSABLE),
   refuse([`${APP}/components/Pressable.tsx`], TOKENS_ONLY),
   // The tints of item pictures and players' banners are data.
-  refuse([`${APP}/features/items/{art/**,components/ItemTile.tsx}`, `${APP}/**/BannerField.tsx`], KIT_PRESSABLE),
+  refuse([`${APP}/features/items/{art/**/*.ts,components/ItemTile.tsx}`, `${APP}/**/BannerField.tsx`], KIT_PRESSABLE),
 ]
 
 export default defineConfig(
