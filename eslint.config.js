@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js'
 import prettier from 'eslint-config-prettier'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import typescript from 'typescript-eslint'
+import { ZOD_NAMES } from './apps/mobile/build/libraries.js'
 
 const APP = 'apps/mobile/src'
 const SERVER = 'apps/server/src'
@@ -117,6 +118,16 @@ export default defineConfig(
     // Screens are required when first opened, and fonts are assets.
     files: [`${APP}/app/routes.ts`, `${APP}/styles/fonts.ts`, ...TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: [`${APP}/**`, 'packages/core/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'z', allowProperties: ZOD_NAMES, message: 'Add it to apps/mobile/build/libraries.js, or the app will lack it.' },
+      ],
+    },
   },
   boundaries,
   kitRules,
