@@ -73,3 +73,17 @@ test('a list survives a search that is typed and erased as fast as keys repeat',
   await expect(search).toHaveValue('')
   await expect(page.getByText('Pet 39', { exact: true })).toBeVisible()
 })
+
+test('a link to a screen above the tabs draws one screenful of the values under it', async ({ server, device }) => {
+  const [player, other] = [await server.addPlayer(), await server.addPlayer()]
+  expect((await server.context.catalogue.current()).items.length).toBeGreaterThan(3000)
+  for (const link of ['/post', `/chat/thread?userId=${other.id}`]) {
+    const page = await device(player, link)
+    await expect(page.getByRole('textbox')).toBeVisible()
+    const rows = page.getByTestId('value-row')
+    await expect(rows.first()).toBeAttached()
+    expect(await rows.count()).toBeLessThan(30)
+    await page.getByRole('button', { name: 'Back', exact: true }).click()
+    await expect(rows.first()).toBeVisible()
+  }
+})

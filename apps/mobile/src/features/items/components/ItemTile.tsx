@@ -16,6 +16,20 @@ const GROUNDS: Record<Rarity, string> = {
 
 const MARKS: Record<string, string> = { N: 'bg-neon-fill', M: 'bg-mega-fill', F: 'bg-fly-fill', R: 'bg-ride-fill' }
 
+/** A component of its own, so that a reused row renders only the pictures that differ. */
+function Layer({ name, side, top, isUpload }: { name: string; side: number; top?: number; isUpload?: boolean }): ReactElement {
+  return (
+    <Image
+      source={isUpload ? urlOf(name) : sourceOf(name)}
+      recyclingKey={name}
+      loading="eager"
+      alt=""
+      contentFit="contain"
+      style={[{ position: 'absolute', width: side, height: side }, top !== undefined && { top: '50%', marginTop: top, right: 1 }]}
+    />
+  )
+}
+
 interface ItemTileProps {
   item: Drawn & Pick<Item, 'rarity' | 'imageUrl'>
   form?: Form
@@ -30,24 +44,15 @@ export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: Item
   const { variant } = partsOf(form)
   const ground = item.rarity ? GROUNDS[item.rarity] : 'bg-sunken'
   const corner = isFlush ? 'right-0 bottom-0 rounded-tl-md' : '-bottom-1 rounded-full'
-  const layer = (name: string, share: number, place?: object): ReactElement => (
-    <Image
-      source={name === item.imageUrl ? urlOf(name) : sourceOf(name)}
-      recyclingKey={name}
-      alt=""
-      contentFit="contain"
-      style={{ position: 'absolute', width: size * share, height: size * share, ...place }}
-    />
-  )
   return (
     <View
       aria-hidden
       className={`items-center justify-center ${ground} ${isFlush ? 'grow' : 'rounded-xl'}`}
       style={{ width: size, height: size }}
     >
-      {variant !== 'normal' && layer(variant, 1)}
-      {item.imageUrl ? layer(item.imageUrl, 0.88) : layer(picture, variant === 'normal' ? 0.8 : 0.7)}
-      {emblem && !item.imageUrl ? layer(emblem, 0.4, { top: '50%', marginTop: 1 - size / 2, right: 1 }) : null}
+      {variant !== 'normal' && <Layer name={variant} side={size} />}
+      {item.imageUrl ? <Layer isUpload name={item.imageUrl} side={size * 0.88} /> : <Layer name={picture} side={size * (variant === 'normal' ? 0.8 : 0.7)} />}
+      {emblem && !item.imageUrl ? <Layer name={emblem} side={size * 0.4} top={1 - size / 2} /> : null}
       {form !== 'NP' && (
         <Text
           allowFontScaling={false}

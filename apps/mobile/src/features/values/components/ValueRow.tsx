@@ -11,6 +11,7 @@ import { roomForText } from '@/lib/roomForText'
 export default function ValueRow({ item, form }: { item: Item; form: Form }): ReactElement {
   const value = item.values[form]
   const change = weekChangeOf(item, form)
+  const estimate = <Text variant="caption">{i18n.t('item.estimate')}</Text>
   return (
     <Card
       testID="value-row"
@@ -28,7 +29,7 @@ export default function ValueRow({ item, form }: { item: Item; form: Form }): Re
         <Text variant={value === undefined ? 'meta' : 'figure'} className="leading-tight">
           {valueText(value)}
         </Text>
-        {item.estimatedForms.includes(form) && <Text variant="caption">{i18n.t('item.estimate')}</Text>}
+        {item.estimatedForms.includes(form) && estimate}
         {change ? <ChangeArrow change={change} /> : null}
       </View>
     </Card>
