@@ -125,7 +125,11 @@ export default defineConfig(
     rules: {
       'no-restricted-properties': [
         'error',
-        { object: 'z', allowProperties: ZOD_NAMES, message: 'Add it to apps/mobile/build/libraries.js, or the app will lack it.' },
+        {
+          object: 'z',
+          allowProperties: ZOD_NAMES,
+          message: 'Add it to apps/mobile/build/libraries.js, or the app will lack it.',
+        },
       ],
     },
   },

@@ -32,6 +32,13 @@ exports.LIBRARY_FILES = Object.fromEntries(
 exports.writeLibraries = () =>
   Promise.all(
     Object.entries(LIBRARIES).map(([name, { contents }]) =>
-      build({ stdin: { contents, resolveDir: __dirname }, bundle: true, external: ['react'], format: 'esm', minifyIdentifiers: true, outfile: fileOf(name) })
+      build({
+        stdin: { contents, resolveDir: __dirname },
+        bundle: true,
+        external: ['react'],
+        format: 'esm',
+        minifyIdentifiers: true,
+        outfile: fileOf(name),
+      })
     )
   )

@@ -51,7 +51,11 @@ export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: Item
       style={{ width: size, height: size }}
     >
       {variant !== 'normal' && <Layer name={variant} side={size} />}
-      {item.imageUrl ? <Layer isUpload name={item.imageUrl} side={size * 0.88} /> : <Layer name={picture} side={size * (variant === 'normal' ? 0.8 : 0.7)} />}
+      {item.imageUrl ? (
+        <Layer isUpload name={item.imageUrl} side={size * 0.88} />
+      ) : (
+        <Layer name={picture} side={size * (variant === 'normal' ? 0.8 : 0.7)} />
+      )}
       {emblem && !item.imageUrl ? <Layer name={emblem} side={size * 0.4} top={1 - size / 2} /> : null}
       {form !== 'NP' && (
         <Text
