@@ -1,5 +1,6 @@
 import { explainTrade, type TradeExplanation, type TradeSides } from '@pet-trade/core'
-import type { Reading } from './reading'
+import { useDraft } from './draft'
+import { useReading, type Reading } from './reading'
 
 export interface PricedTrade {
   sides: TradeSides
@@ -12,3 +13,5 @@ export const priceTrade = (sides: TradeSides, reading: Reading): PricedTrade => 
   reading,
   explanation: explainTrade(sides, reading.catalogue, reading.valueSet),
 })
+
+export const usePricedDraft = (): PricedTrade => priceTrade(useDraft().sides, useReading())

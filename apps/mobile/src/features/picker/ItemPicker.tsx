@@ -32,7 +32,8 @@ export default function ItemPicker({
   valueSet = 'values',
   lines,
   footer,
-  ...scope
+  petsOnly,
+  isOwn,
 }: ItemPickerProps): ReactElement {
   const { t } = useTranslation()
   // On a small phone, the keyboard and the footer together would leave no room for results.
@@ -48,7 +49,7 @@ export default function ItemPicker({
   return (
     <Sheet title={title} onClose={onClose} scrolls={false} footer={isKeyboardUp ? null : footer}>
       <AddedLines value={lines}>
-        <Choices onPick={pick} valueSet={withForm ? valueSet : null} firstForm={firstForm} {...scope} />
+        <Choices onPick={pick} valueSet={withForm ? valueSet : null} firstForm={firstForm} petsOnly={petsOnly} isOwn={isOwn} />
       </AddedLines>
     </Sheet>
   )

@@ -1,10 +1,10 @@
 import { isEmptyTrade, swapSides, type Side, type TradeLine } from '@pet-trade/core'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import IconButton from '@/components/IconButton'
-import { currentDraft, editDraft } from '@/features/calculator/draft'
-import type { PricedTrade } from '@/features/calculator/pricedTrade'
+import { currentDraft, editDraft, useDraft } from '@/features/calculator/draft'
+import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/verdictText'
 import { SideCard } from '@/features/sides'
 
@@ -15,12 +15,12 @@ export interface SlotPlace {
 }
 
 interface BoardProps {
-  trade: PricedTrade
   onPressSlot: (place: SlotPlace) => void
 }
 
-function DraftSide({ side, trade: { sides, explanation, reading }, onPressSlot }: BoardProps & { side: Side }): ReactElement {
+function DraftSide({ side, onPressSlot }: BoardProps & { side: Side }): ReactElement {
   const { t } = useTranslation()
+  const { sides, explanation, reading } = usePricedDraft()
   return (
     <SideCard
       title={t(`trade.sides.${side}`)}
@@ -33,20 +33,27 @@ function DraftSide({ side, trade: { sides, explanation, reading }, onPressSlot }
 }
 
 /** Both sides, with the button that swaps them on their seam. */
-export default function Board(props: BoardProps): ReactElement {
+export default function Board({ onPressSlot }: BoardProps): ReactElement {
   const { t } = useTranslation()
+  const isEmpty = useDraft(({ sides }) => isEmptyTrade(sides))
+  // The cards change places with their lines, so that no picture is loaded again.
+  const [keys, setKeys] = useState(['first', 'second'])
+  const swap = (): void => {
+    setKeys([...keys].reverse())
+    editDraft(swapSides(currentDraft()))
+  }
   return (
     <View>
-      <DraftSide side="give" {...props} />
+      <DraftSide key={keys[0]} side="give" onPressSlot={onPressSlot} />
       <IconButton
         icon="swap-vertical"
         color="brand"
         label={t('calculator.swap')}
-        aria-disabled={isEmptyTrade(props.trade.sides)}
-        onPress={() => editDraft(swapSides(currentDraft()))}
+        aria-disabled={isEmpty}
+        onPress={swap}
         className="border-line bg-surface z-10 -mt-1.5 -mb-7.5 self-center border"
       />
-      <DraftSide side="get" {...props} />
+      <DraftSide key={keys[1]} side="get" onPressSlot={onPressSlot} />
     </View>
   )
 }

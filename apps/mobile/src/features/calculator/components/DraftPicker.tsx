@@ -5,21 +5,16 @@ import { View } from 'react-native'
 import Button from '@/components/Button'
 import ChipGroup from '@/components/ChipGroup'
 import { addToDraft } from '@/features/calculator/draft'
-import type { PricedTrade } from '@/features/calculator/pricedTrade'
+import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/verdictText'
 import { ItemPicker } from '@/features/picker'
 import RunningVerdict from './verdict/RunningVerdict'
 
-interface DraftPickerProps {
-  trade: PricedTrade
-  firstSide: Side
-  onClose: () => void
-}
-
 /** One visit fills both sides: the footer switches between them and keeps the verdict in view. */
-export default function DraftPicker({ trade, firstSide, onClose }: DraftPickerProps): ReactElement {
+export default function DraftPicker({ firstSide, onClose }: { firstSide: Side; onClose: () => void }): ReactElement {
   const { t } = useTranslation()
   const [side, setSide] = useState(firstSide)
+  const trade = usePricedDraft()
   const { sides, explanation, reading } = trade
 
   return (

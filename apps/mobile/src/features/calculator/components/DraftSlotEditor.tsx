@@ -1,25 +1,24 @@
 import { moveLine, otherSide, type Side, type TradeLine } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { editDraft } from '@/features/calculator/draft'
-import type { PricedTrade } from '@/features/calculator/pricedTrade'
+import { currentDraft, editDraft } from '@/features/calculator/draft'
+import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { SlotEditor } from '@/features/sides'
 import { toast } from '@/lib/toasts'
 import RunningVerdict from './verdict/RunningVerdict'
 
 interface DraftSlotEditorProps {
-  trade: PricedTrade
   side: Side
   line: TradeLine
   onClose: () => void
 }
 
-export default function DraftSlotEditor({ trade, side, line, onClose }: DraftSlotEditorProps): ReactElement {
+export default function DraftSlotEditor({ side, line, onClose }: DraftSlotEditorProps): ReactElement {
   const { t } = useTranslation()
-  const { sides, reading } = trade
+  const trade = usePricedDraft()
 
   const move = (slot: number): void => {
-    const after = moveLine(sides, side, slot)
+    const after = moveLine(currentDraft(), side, slot)
     if (after === 'sideFull') return toast.error(t('trade.side.otherFull'))
     editDraft(after)
     onClose()
@@ -27,10 +26,10 @@ export default function DraftSlotEditor({ trade, side, line, onClose }: DraftSlo
 
   return (
     <SlotEditor
-      lines={sides[side]}
+      lines={trade.sides[side]}
       opened={line}
-      valueSet={reading.valueSet}
-      onChange={(lines) => editDraft({ ...sides, [side]: lines })}
+      valueSet={trade.reading.valueSet}
+      onEdit={(edit) => editDraft({ ...currentDraft(), [side]: edit(currentDraft()[side]) })}
       onClose={onClose}
       move={{ label: t('trade.side.moveTo', { side: t(`trade.sides.${otherSide(side)}`) }), run: move }}
       summary={<RunningVerdict trade={trade} />}

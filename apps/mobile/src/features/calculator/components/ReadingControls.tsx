@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Chip from '@/components/Chip'
 import ChipGroup from '@/components/ChipGroup'
-import { useReadingChoice, type Reading } from '@/features/calculator/reading'
+import { useReading, useReadingChoice } from '@/features/calculator/reading'
 import { useHasExternalValues } from '@/lib/api/system'
 import { whenPro } from '@/lib/gates'
 import { useIsPro } from '@/lib/session'
 
 /** The unit of the totals, and the Pro switch to the external values. */
-export default function ReadingControls({ reading: { catalogue, valueSet, unit } }: { reading: Reading }): ReactElement {
+export default function ReadingControls(): ReactElement {
   const { t } = useTranslation()
+  const { catalogue, valueSet, unit } = useReading()
   const isPro = useIsPro()
   const isExternal = valueSet === 'externalValues'
   const isOffered = useHasExternalValues() || isPro

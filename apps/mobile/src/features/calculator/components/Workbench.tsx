@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import OfflineNotice from '@/components/OfflineNotice'
 import { editDraft, useDraft } from '@/features/calculator/draft'
-import { priceTrade } from '@/features/calculator/pricedTrade'
-import { useReading } from '@/features/calculator/reading'
+import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { useVerdictFeedback } from '@/features/calculator/useVerdictFeedback'
 import { useHoldings } from '@/features/picker'
 import Board, { type SlotPlace } from './Board'
@@ -18,16 +17,26 @@ import Toolbar from './Toolbar'
 import CautionLine from './verdict/CautionLine'
 import VerdictCard from './verdict/VerdictCard'
 
+function DraftVerdict(): ReactElement {
+  const trade = usePricedDraft()
+  const { hasAge } = useDraft()
+  const holdings = useHoldings()
+  useVerdictFeedback(trade)
+  return (
+    <>
+      <RepricedNotice trade={trade} />
+      <VerdictCard trade={trade} />
+      <CautionLine trade={trade} hasAge={hasAge || holdsAgedPet(trade.sides.give, holdings)} />
+    </>
+  )
+}
+
 /** The draft on its page, and the sheets that change it. */
 export default function Workbench(): ReactElement {
   const { t } = useTranslation()
   const page = useRef<ScrollView>(null)
-  const { sides, hasAge } = useDraft()
-  const holdings = useHoldings()
-  const trade = priceTrade(sides, useReading())
   const [slot, setSlot] = useState<SlotPlace | null>(null)
   const closeSlot = (): void => setSlot(null)
-  useVerdictFeedback(trade)
 
   const showVerdict = (): void => page.current?.scrollTo({ y: 0, animated: false })
   const changeAndShow = (changed: TradeSides): void => {
@@ -39,17 +48,15 @@ export default function Workbench(): ReactElement {
     <>
       <ScrollView ref={page} tabIndex={0} contentContainerClassName="gap-2 px-3 pt-2 pb-6">
         <OfflineNotice message={t('common.savedValues')} />
-        <RepricedNotice trade={trade} />
-        <VerdictCard trade={trade} />
-        <CautionLine trade={trade} hasAge={hasAge || holdsAgedPet(sides.give, holdings)} />
-        <Board trade={trade} onPressSlot={setSlot} />
+        <DraftVerdict />
+        <Board onPressSlot={setSlot} />
         <Toolbar onTyped={showVerdict} />
-        <ReadingControls reading={trade.reading} />
+        <ReadingControls />
         {/* A sheet covers the details, and each tap in it would work them out again. */}
-        {!slot && <Details trade={trade} onChange={changeAndShow} />}
+        {!slot && <Details onChange={changeAndShow} />}
       </ScrollView>
-      {slot?.line && <DraftSlotEditor trade={trade} side={slot.side} line={slot.line} onClose={closeSlot} />}
-      {slot && !slot.line && <DraftPicker trade={trade} firstSide={slot.side} onClose={closeSlot} />}
+      {slot?.line && <DraftSlotEditor side={slot.side} line={slot.line} onClose={closeSlot} />}
+      {slot && !slot.line && <DraftPicker firstSide={slot.side} onClose={closeSlot} />}
     </>
   )
 }

@@ -41,7 +41,7 @@ export default function SideGrid({ title, lines, onChange, isOwn }: SideGridProp
           footer={<Button label={t('common.done')} onPress={close} />}
         />
       ) : (
-        open && <SlotEditor lines={lines} opened={open} onChange={onChange} onClose={close} />
+        open && <SlotEditor lines={lines} opened={open} onEdit={(edit) => onChange(edit(lines))} onClose={close} />
       )}
     </>
   )

@@ -20,10 +20,10 @@ export default function Slot({ line, valueSet, onPress }: SlotProps): ReactEleme
     <Pressable
       aria-label={`${lineText(line, catalogue)}, ${valueText(value)}`}
       onPress={() => onPress(line)}
-      className="w-1/5 items-center px-0.5 pt-1 pb-1.5"
+      className="w-1/5 items-center pt-1 pb-1.5"
     >
       <LineTile line={line} size={52}>
-        <Text numberOfLines={3} maxFontSizeMultiplier={1.2} className="max-w-full text-center text-[12px] leading-[14px]">
+        <Text maxFontSizeMultiplier={1.2} className="max-w-full text-center text-[12px] leading-[14px] tracking-tight">
           {shownItem(line.itemId, catalogue).name}
         </Text>
       </LineTile>

@@ -14,7 +14,8 @@ interface SlotEditorProps {
   opened: TradeLine
   valueSet?: ValueSet
   maxQuantity?: number
-  onChange: (lines: TradeLine[]) => void
+  /** Gets the change and not its result, so that the controls do not depend on `lines` and a tap redraws few of them. */
+  onEdit: (edit: (lines: TradeLine[]) => TradeLine[]) => void
   onClose: () => void
   move?: { label: string; run: (slot: number) => void }
   /** Shown above the buttons: the running verdict. */
@@ -29,7 +30,7 @@ export default function SlotEditor({
   opened,
   valueSet = 'values',
   maxQuantity = MAX_QUANTITY,
-  onChange,
+  onEdit,
   onClose,
   move,
   summary,
@@ -41,10 +42,10 @@ export default function SlotEditor({
   const line = lines[slot] ?? opened
   const item = catalogue.byId.get(line.itemId)
 
-  const change = (parts: Partial<TradeLine>): void => onChange(replaceLine(lines, slot, { ...line, ...parts }))
+  const change = (parts: Partial<TradeLine>): void => onEdit((now) => replaceLine(now, slot, { ...now[slot]!, ...parts }))
 
   const remove = (): void => {
-    onChange(withoutLine(lines, slot))
+    onEdit((now) => withoutLine(now, slot))
     onClose()
   }
 

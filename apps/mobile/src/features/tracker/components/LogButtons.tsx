@@ -21,12 +21,13 @@ const logTasks = (petId: string, tasks: number): void =>
 
 export default function LogButtons({
   id,
+  form,
+  stage,
   countsTasks,
-  ...pet
 }: Pick<Pet, 'id' | 'form' | 'stage'> & { countsTasks: boolean }): ReactElement | null {
   const { t } = useTranslation()
   const canUndo = useUndoStacks((stacks) => Boolean(stacks[id]?.length))
-  const next = nextStage(pet.stage)
+  const next = nextStage(stage)
   const undo = (
     <IconButton repeats icon="arrow-undo-outline" label={t('common.undo')} disabled={!canUndo} onPress={() => undoGrowth(id)} />
   )
@@ -49,7 +50,7 @@ export default function LogButtons({
         <Button
           size="sm"
           icon="arrow-up"
-          label={t('tracker.card.grewTo', { stage: stageName(pet, next) })}
+          label={t('tracker.card.grewTo', { stage: stageName({ form, stage: next }) })}
           onPress={() => logGrowth(id, { type: 'reach', petId: id, stage: next })}
           className="flex-1"
         />

@@ -6,7 +6,7 @@ import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
 import OfferBuilder from '@/features/calculator/components/offers/OfferBuilder'
-import type { PricedTrade } from '@/features/calculator/pricedTrade'
+import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
 import { goTo } from '@/lib/navigation'
@@ -32,18 +32,14 @@ function PostButton({ isMain }: { isMain: boolean }): ReactElement {
 }
 
 /** What to do with the trade as it stands, the likeliest step first. */
-export default function Details({
-  trade,
-  onChange,
-}: {
-  trade: PricedTrade
-  onChange: (sides: TradeSides) => void
-}): ReactElement {
+export default function Details({ onChange }: { onChange: (sides: TradeSides) => void }): ReactElement {
   const { t } = useTranslation()
   const isPro = useIsPro()
+  const trade = usePricedDraft()
   const { sides, reading, explanation } = trade
   const { ours, external, disagree } = compareVerdicts(sides, reading.catalogue)
   const isGood = explanation.verdict === 'win' || explanation.verdict === 'fair'
+  const post = <PostButton key="post" isMain={isGood} />
 
   return (
     <View className="gap-3">
@@ -60,10 +56,10 @@ export default function Details({
       {explanation.noVerdict === 'emptyGive' && (
         <OfferBuilder wanted={sides.get} reading={reading} onChoose={(give) => onChange({ ...sides, give })} />
       )}
-      {isGood && <PostButton isMain />}
+      {isGood && post}
       <Fixes trade={trade} onChange={onChange} />
       {isEmptyTrade(sides) && <Notice icon="sparkles-outline" message={t('calculator.offers.tip')} />}
-      {!isGood && <PostButton isMain={false} />}
+      {!isGood && post}
       {!isEmptyTrade(sides) && <CloserLook trade={trade} />}
     </View>
   )

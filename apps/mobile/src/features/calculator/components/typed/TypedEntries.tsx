@@ -87,7 +87,7 @@ export default function TypedEntries({ entries, onChange, move }: TypedEntriesPr
           opened={line}
           valueSet={valueSet}
           maxQuantity={Infinity}
-          onChange={([changed]) => onChange(opened, changed ?? null)}
+          onEdit={(edit) => onChange(opened, edit([line])[0] ?? null)}
           onClose={() => setOpened(-1)}
           move={
             move && {
