@@ -45,7 +45,7 @@ test('a guest opens every tab with one script, within its size', async ({ device
   expect(sizes[0]).toBeLessThanOrEqual(MAX_FIRST_SCRIPT_BYTES)
 })
 
-test('after one visit the app opens with no network, and gives a verdict', async ({ device, server }) => {
+test('after one visit the app opens with no network, gives a verdict and opens My items', async ({ device, server }) => {
   const page = await device()
   await keepForOffline(page)
   await page.context().setOffline(true)
@@ -56,6 +56,8 @@ test('after one visit the app opens with no network, and gives a verdict', async
   await page.getByRole('textbox').fill('shark for fr frost')
   await page.getByRole('button', { name: 'Check this trade' }).click()
   await expect(page.getByTestId('verdict')).toHaveText('Win')
+  await page.getByRole('button', { name: 'My items' }).click()
+  await expect(page.getByText('What do you have?')).toBeVisible()
 })
 
 test('a signed-in player opens the tracker offline, without having been there', async ({ device, server }) => {

@@ -45,7 +45,7 @@ export const SCREENS = {
   ),
   WishList: route('wishes', () => require('@/features/wishes/WishListScreen').default),
   SharedCheck: route<{ code: string }>('check/:code', () => require('@/features/calculator/SharedCheckScreen').default),
-  MyItems: route('my-items', later('MyItems')),
+  MyItems: route('my-items', () => require('@/features/my-items/MyItemsScreen').default),
 
   SignIn: route('sign-in', later('SignIn')),
   EditProfile: route('profile/edit', later('EditProfile'), only('player', 'account.edit.title', 'account.profile.guestHint')),
