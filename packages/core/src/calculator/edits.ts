@@ -17,3 +17,5 @@ export const countOf = (lines: TradeLine[]): number => lines.reduce((count, { qt
 export const hasBothSides = ({ give, get }: TradeSides): boolean => give.length > 0 && get.length > 0
 
 export const isEmptyTrade = ({ give, get }: TradeSides): boolean => give.length + get.length === 0
+
+export const itemIdsIn = ({ give, get }: TradeSides): string[] => [...give, ...get].map(({ itemId }) => itemId)

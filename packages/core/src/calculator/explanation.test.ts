@@ -82,6 +82,13 @@ test('explains a trade, with its past', () => {
   expect(explainTrade({ give: [owl], get: [crow] }, catalogue, 'externalValues')).toMatchObject({ verdict: 'fair', falling: [] })
 })
 
+test('a falling stack is named once, however many slots it fills', () => {
+  const get = [owl, { ...shark, qty: 9 }, { ...shark, qty: 9 }]
+  expect(explainTrade({ give: [owl], get }, catalogue).falling).toEqual([
+    { side: 'get', line: { ...shark, qty: 18 }, percent: 20 },
+  ])
+})
+
 test.each([
   ['empty', [], []],
   ['emptyGive', [], [owl]],

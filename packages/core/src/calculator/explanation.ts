@@ -1,6 +1,6 @@
 import type { Catalogue, ValueSet } from '../catalogue/item'
 import { appraise, lineValueOf, type Appraisal } from '../trades/appraisal'
-import { SIDES, type Side, type TradeLine, type TradeSides } from '../trades/lines'
+import { SIDES, stacksOf, type Side, type TradeLine, type TradeSides } from '../trades/lines'
 import type { Verdict } from '../values/verdict'
 import { gaugePositionOf, shortfallOf, shownPercentOf, type Shortfall } from './balance'
 import { cautionOf, type Caution } from './caution'
@@ -42,13 +42,14 @@ const noVerdictOf = ({ give, get }: TradeSides, { unlisted }: Appraisal): TradeE
   return get.length === 0 ? 'emptyGet' : null
 }
 
-const fallingLines = (sides: TradeSides, shares: TradeExplanation['shares'], catalogue: Catalogue): FallingLine[] =>
+const fallingLines = (sides: TradeSides, totals: Appraisal, catalogue: Catalogue): FallingLine[] =>
   [...SIDES].reverse().flatMap((side) => {
-    const mainShare = Math.min(MAIN_SHARE, Math.max(...shares[side].map(Number)))
-    return sides[side].flatMap((line, at) => {
+    const stacks = stacksOf(sides[side])
+    const main = Math.min(MAIN_SHARE * totals[side], Math.max(...stacks.map((line) => lineValueOf(line, catalogue) ?? 0)))
+    return stacks.flatMap((line) => {
       const now = lineValueOf(line, catalogue)
       const before = lineValueOf(line, catalogue, 'weekAgoValues')
-      if (now === undefined || !before || Number(shares[side][at]) < mainShare) return []
+      if (now === undefined || !before || now < main) return []
       const percent = (100 * (before - now)) / before
       return percent >= FALLING_PERCENT ? [{ side, line, percent: Number(percent.toFixed(1)) }] : []
     })
@@ -62,7 +63,6 @@ export const explainTrade = (sides: TradeSides, catalogue: Catalogue, set: Value
       const value = lineValueOf(line, catalogue, set)
       return value === undefined ? null : value / Math.max(appraisal[side], 1)
     })
-  const shares = { give: sharesOf('give'), get: sharesOf('get') }
 
   return {
     ...appraisal,
@@ -72,9 +72,9 @@ export const explainTrade = (sides: TradeSides, catalogue: Catalogue, set: Value
     gauge: appraisal.verdict ? gaugePositionOf(appraisal) : 0,
     shortfall: appraisal.verdict && shortfallOf(appraisal),
     caution: appraisal.verdict && cautionOf(sides, catalogue, set),
-    shares,
+    shares: { give: sharesOf('give'), get: sharesOf('get') },
     weekAgoVerdict: set === 'values' ? appraise(sides, catalogue, 'weekAgoValues').verdict : null,
-    falling: set === 'values' ? fallingLines(sides, shares, catalogue) : [],
+    falling: set === 'values' ? fallingLines(sides, appraisal, catalogue) : [],
   }
 }
 

@@ -1,6 +1,6 @@
 export { FAIR_PERCENT, GAUGE_BAND, roundedUp, shownPercentOf, type Shortfall } from './balance'
 export { holdsAgedPet, namesAge } from './caution'
-export { countOf, hasBothSides, isEmptyTrade, moveLine, replaceLine, withoutLine } from './edits'
+export { countOf, hasBothSides, isEmptyTrade, itemIdsIn, moveLine, replaceLine, withoutLine } from './edits'
 export { compareVerdicts, explainTrade, type FallingLine, type TradeExplanation, type VerdictComparison } from './explanation'
 export { applyFix, type Fix } from './fixes/fix'
 export { suggestFixes } from './fixes/suggestFixes'

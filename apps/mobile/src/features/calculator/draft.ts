@@ -10,11 +10,11 @@ interface Draft {
   sides: TradeSides
   /** What it was before each change, the latest last. */
   past: TradeSides[]
-  /** The words that it was typed from gave a pet's age, which its lines do not keep. */
-  hasAge?: boolean
+  /** The pets of the last typed trade, if its words gave an age, which lines do not keep. */
+  agedIds: string[]
 }
 
-export const useDraft = createSavedStore<Draft>('draft', { sides: NO_SIDES, past: [] })
+export const useDraft = createSavedStore<Draft>('draft', { sides: NO_SIDES, past: [], agedIds: [] })
 
 export const currentDraft = (): TradeSides => useDraft.getState().sides
 
@@ -31,7 +31,6 @@ export const setDraft = ({ give, get }: TradeSides): void => {
   rememberCheck(currentDraft())
   rememberCheck({ give, get })
   editDraft({ give, get })
-  useDraft.setState({ hasAge: undefined })
 }
 
 export const addToDraft = (side: Side, line: TradeLine): AddRefusal | null => {

@@ -7,7 +7,7 @@ import { setTrackedItems } from '@/features/picker'
 import { useConnection } from '@/lib/connection'
 import { navigationRef } from '@/lib/navigation'
 import { anItem, aPlayer } from '@/testing/renderApp'
-import { addToDraft, currentDraft } from './draft'
+import { addToDraft, currentDraft, editDraft } from './draft'
 import { fr, inside, ITEMS, openCalculator, tap, type, verdict } from './testing/openCalculator'
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }))
@@ -89,7 +89,11 @@ test('one caution stands under the verdict', async () => {
   await tap('Type or paste')
   await type('The trade', 'full grown fr owl for fr parrot')
   await tap('Check this trade')
+  await tap('Clear trade')
+  await tap('Undo last change')
   expect(screen.getByText(/do not count age/)).toBeOnTheScreen()
+  await act(async () => editDraft({ give: [fr('crow')], get: [fr('parrot')] }))
+  expect(screen.queryByText(/do not count age/)).toBeNull()
   await openCalculator(forOwl(fr('turtle', 5)))
   expect(screen.getByText(/your Owl will be hard to get back/)).toBeOnTheScreen()
   expect([verdict(), screen.queryByText(/do not count age/)]).toEqual(['Fair', null])

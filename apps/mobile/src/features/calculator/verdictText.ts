@@ -3,6 +3,7 @@ import {
   FAIR_PERCENT,
   formOf,
   inTradeUnit,
+  stacksOf,
   UNITS_PER_POINT,
   type Appraisal,
   type Side,
@@ -42,7 +43,7 @@ export const totalText = (sides: TradeSides, side: Side, appraisal: Appraisal, r
 /** The one sentence that explains the verdict, or why there is none. */
 export const sentenceOf = ({ verdict, noVerdict, difference, unlisted }: TradeExplanation, reading: Reading): string => {
   if (noVerdict === 'unlisted') {
-    const names = linesText(unlisted, reading.catalogue)
+    const names = linesText(stacksOf(unlisted), reading.catalogue)
     return t(reading.valueSet === 'values' ? 'calculator.verdict.unlisted' : 'calculator.verdict.unavailable', { names })
   }
   if (!verdict) return t(`calculator.verdict.${noVerdict ?? 'empty'}`)

@@ -56,6 +56,11 @@ test('a full stack runs on', () => {
   expect(suggestFixes(sides, catalogue).map(show)).toContain('add get FR Cow')
 })
 
+test('a stack in several slots is lowered as one', () => {
+  const sides = { give: [owl], get: Array(3).fill({ ...cow, qty: 9 }) }
+  expect(suggestFixes(sides, catalogue).map(show)).toEqual(['remove get 17x FR Cow'])
+})
+
 test('the external set has fixes of its own', () => {
   expect(suggestFixes({ give: [crow], get: [owl] }, catalogue, { valueSet: 'externalValues' }).map(show)).toContain(
     'add get FR Parrot'
@@ -79,7 +84,7 @@ test('every fix lands on Fair, fits the slots, stays within what is owned, and d
   const line = fc
     .tuple(fc.constantFrom(...ids), fc.constantFrom('NP', 'FR'), fc.integer({ min: 1, max: 9 }))
     .map((parts) => lineOf(...parts))
-  const side = fc.uniqueArray(line, { minLength: 1, maxLength: 9, selector: lineKeyOf })
+  const side = fc.array(line, { minLength: 1, maxLength: 9 })
   const countIn = (lines, key) => lines.reduce((total, next) => total + (lineKeyOf(next) === key ? next.qty : 0), 0)
   let checked = 0
 

@@ -1,6 +1,6 @@
 import type { Catalogue } from '../../catalogue/item'
 import { appraise, lineValueOf } from '../../trades/appraisal'
-import { otherSide, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
+import { otherSide, stacksOf, type Side, type TradeLine, type TradeSides } from '../../trades/lines'
 import { fairRangeOf, shortfallOf, type Totals } from '../balance'
 import { buildOffers, type OfferRequest } from '../offers/buildOffers'
 import { addsFor } from './adds'
@@ -16,11 +16,11 @@ const REPEAT_COST = 4
 const removalsFor = (sides: TradeSides, side: Side, totals: Totals, valueOf: (line: TradeLine) => number): Fix[] => {
   const range = fairRangeOf(totals, side)
   const gap = { min: totals[side] - range.max, max: totals[side] - range.min }
-  return sides[side]
-    .flatMap((line): Fix[] => {
+  return stacksOf(sides[side])
+    .flatMap((line, _, stacks): Fix[] => {
       const value = valueOf({ ...line, qty: 1 })
       const qty = Math.ceil(gap.min / value)
-      const removable = sides[side].length > 1 ? line.qty : line.qty - 1
+      const removable = stacks.length > 1 ? line.qty : line.qty - 1
       if (qty > removable || qty * value > gap.max) return []
       return [{ action: 'remove', side, lines: [{ ...line, qty }], units: qty * value }]
     })

@@ -1,4 +1,4 @@
-import { holdsAgedPet, type TradeSides } from '@pet-trade/core'
+import { holdsAgedPet, itemIdsIn, type TradeSides } from '@pet-trade/core'
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
@@ -19,7 +19,8 @@ import VerdictCard from './verdict/VerdictCard'
 
 function DraftVerdict(): ReactElement {
   const trade = usePricedDraft()
-  const { hasAge } = useDraft()
+  const { agedIds } = useDraft()
+  const hasAge = agedIds.length > 0 && agedIds.every((id) => itemIdsIn(trade.sides).includes(id))
   const holdings = useHoldings()
   useVerdictFeedback(trade)
   return (

@@ -3,6 +3,7 @@ import {
   hasBothSides,
   hasQuestions,
   isEmptyTrade,
+  itemIdsIn,
   MAX_LINES,
   moveEntry,
   namesAge,
@@ -59,7 +60,8 @@ function TypedTradeForm({ onClose }: TypedTradeSheetProps): ReactElement {
 
   const confirm = (confirmed: TradeSides): void => {
     replaceDraft(confirmed)
-    useDraft.setState({ hasAge: namesAge(text) })
+    const petIds = itemIdsIn(confirmed).filter((id) => reading.catalogue.byId.get(id)?.category === 'pet')
+    useDraft.setState({ agedIds: namesAge(text) ? petIds : [] })
     type('')
     onClose()
   }
