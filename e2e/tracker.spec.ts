@@ -99,6 +99,7 @@ test('a Mega with four ages set takes 15 taps or fewer, and a pet added during a
   }
   await expect(page.getByText('Next: grow Cow #3 to Post-Teen').last()).toBeVisible()
   await expect(page.getByRole('button', { name: 'Missing Cow' })).toHaveCount(12)
+  await expect(page.getByText(/counts the 12 pets you still need.*do not count age/)).toBeVisible()
   expect(await page.evaluate(() => window.taps)).toBe(12)
   await expect
     .poll(async () => (await petsOf(server, player)).map(({ stage }) => stage))
@@ -124,12 +125,18 @@ test('a Mega with four ages set takes 15 taps or fewer, and a pet added during a
   await expect(page.getByRole('button', { name: /^Owl, \d/ })).toBeVisible()
 })
 
-test('a goal gives the share for today, is finished by combining, and that can be undone', async ({ server, device }) => {
+test('a goal gives the share for today, and combining finishes it and uses up My items, until undone', async ({
+  server,
+  device,
+}) => {
   const player = await server.addPlayer({ pro: true })
   for (let made = 0; made < 3; made++) await addPet(server, player, { stage: 'full_grown' })
   await addPet(server, player, { nickname: 'Last', stage: 'post_teen', tasks: 39 })
   const edit = { type: 'goal', goal: { itemId: 'owl', variant: 'neon' }, fields: {} }
   await server.call('POST /pets/edits', { as: player, body: { edits: [{ id: randomUUID(), edit }] } })
+  const changes = [{ itemId: 'owl', form: 'NP', by: 5 }]
+  await server.call('POST /my-items/edits', { as: player, body: { edits: [{ id: randomUUID(), changes }] } })
+  const listed = async () => (await server.call('GET /my-items', { as: player })).body.stacks
   const page = await device(player, '/pets')
   const goal = page.getByRole('button', { name: /^Neon Owl/ })
   await goal.click()
@@ -146,8 +153,10 @@ test('a goal gives the share for today, is finished by combining, and that can b
   await press(page, 'I made the Neon')
   await expect(page.getByText('Your Neon Owl is done.')).toBeVisible()
   await expect.poll(() => petsOf(server, player)).toMatchObject([{ form: 'N' }])
+  await expect.poll(listed).toMatchObject([{ qty: 1 }])
   await press(page, 'Undo')
   await expect.poll(() => petsOf(server, player)).toHaveLength(4)
+  await expect.poll(listed).toMatchObject([{ qty: 5 }])
   await expect(page.getByRole('button', { name: 'I made the Neon' })).toBeVisible()
 })
 

@@ -74,7 +74,7 @@ export const petSchema = z.object({
   isSpare: z.boolean(),
   remindAt: timeSchema.nullable(),
   repeat: repeatSchema.nullable(),
-  pen: z.object({ stage: z.enum(STAGES), at: timeSchema }).nullable(),
+  pen: z.object({ stage: z.enum(STAGES), at: timeSchema, mode: z.enum(PEN_MODES).optional() }).nullable(),
 }) satisfies z.ZodType<Pet>
 
 const goalKeySchema = z.object({ itemId: itemIdSchema, variant: z.enum(GOAL_VARIANTS) })

@@ -165,9 +165,12 @@ describe('goals', () => {
     }))
 })
 
-test('a stay in the Pen lasts for the rest of one age', () => {
+test('a stay in the Pen lasts for the rest of one age, and slows when the player leaves', () => {
   const pet = aPet({ stage: 'junior', tasks: 1 })
-  const penned = { ...pet, pen: core.penStayFrom(0, pet, core.DEFAULT_PEN_RATES.online, rules) }
+  const putIn = (at, one, mode) => ({ ...one, pen: core.penStayFrom(at, one, mode, { ...rules, pen: core.DEFAULT_PEN_RATES }) })
+  const penned = putIn(0, pet, 'online')
+  expect(putIn(1234, penned, 'online')).toEqual(penned)
+  expect(core.penTime(putIn(core.HOUR_MS, penned, 'offline'))).toBe(5 * core.HOUR_MS)
   expect([penned, { ...penned, stage: 'pre_teen' }].map(core.penTime)).toEqual([2 * core.HOUR_MS, Infinity])
 })
 

@@ -13,10 +13,14 @@ export interface Repeat {
   weekdays: number[]
 }
 
+export const PEN_MODES = ['online', 'offline'] as const
+export type PenMode = (typeof PEN_MODES)[number]
+
 /** The age that a pet in the Pet Pen should reach, and when. */
 export interface PenStay {
   stage: Stage
   at: string
+  mode?: PenMode
 }
 
 export interface Pet extends Growth {

@@ -1,1 +1,2 @@
 export { default as MyItemsService } from './MyItemsService'
+export { takeFromMyItems } from './store'

@@ -48,3 +48,14 @@ export const changeMyItems = (changes: OwnedChange[]): boolean => {
   else queueEdit(changes)
   return fits
 }
+
+/** Takes these pets off the list, as far as it has them, and returns what puts them back. */
+export const takeFromMyItems = (pets: Pick<OwnedStack, 'itemId' | 'form'>[]): (() => void) => {
+  const taken = listedItems().flatMap(({ itemId, form, qty }) => {
+    const by = Math.min(qty, pets.filter((pet) => pet.itemId === itemId && pet.form === form).length)
+    return by > 0 ? { itemId, form, by } : []
+  })
+  if (taken.length === 0) return () => {}
+  changeMyItems(taken.map((change) => ({ ...change, by: -change.by })))
+  return () => changeMyItems(taken)
+}

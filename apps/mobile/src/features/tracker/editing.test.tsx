@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { hideToast } from '@/lib/toasts'
 import { refusal } from '@/testing/fakeApi'
 import { aPet, petsReply } from '@/testing/petSamples'
@@ -55,6 +55,14 @@ test('undoing a delete brings the pet back with its progress', async () => {
   expect(await screen.findByText(/^Junior · 4\//)).toBeOnTheScreen()
   const [[removal, undo]] = await send()
   expect(undo.undoes).toBe(removal.id)
+})
+
+test('a pet that is set to Full Grown is no longer the one growing now', async () => {
+  await openHoot()
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Full Grown' }))
+  await press('All pets')
+  expect(screen.getByText('1 grown pet')).toBeOnTheScreen()
+  expect(screen.queryByText('Growing now')).toBeNull()
 })
 
 test('an edit that the server refuses is taken back, and reported by name until that is read', async () => {

@@ -9,7 +9,7 @@ import { editPets, type Undo } from './editPets'
 import { stageName } from './petText'
 import { findPet, useTracked } from './store'
 
-const THUMB_REST_MS = 4 * SECOND_MS
+const THUMB_REST_MS = 2.5 * SECOND_MS
 
 /** For each pet, what takes back its growth since the app opened, the latest last. */
 export const useUndoStacks = create<Record<string, Undo[]>>(() => ({}))
@@ -63,4 +63,8 @@ export const logGrowth = (id: string, edit: PetEdit): void => {
   toast.success(message, { label: i18n.t('common.undo'), run: () => undoGrowth(id) })
 }
 
-export const setAge = (pet: Pet, stage: Stage): void => void (stage !== pet.stage && logGrowth(pet.id, ageEdit(pet, stage)))
+/** No run of taps follows the choice of an age, so a pet that it finishes makes way for the next at once. */
+export const setAge = (pet: Pet, stage: Stage): void => {
+  if (stage !== pet.stage) logGrowth(pet.id, ageEdit(pet, stage))
+  useIsLogging.setState(false)
+}

@@ -201,8 +201,10 @@ export const tracker = {
     parts: 'The {{total}} pets',
     win: 'Grow! The {{name}} is worth {{value}} more than the pets in it.',
     fair: 'They are worth about the same. Make it if you like it.',
-    lose: 'Combining loses value. The pets are worth {{value}} more if you trade them as they are.',
+    lose: 'Combining loses value. The {{name}} is worth {{value}} less than the pets in it.',
     unknown: 'A value is not listed, so we cannot tell.',
+    missing_one: 'This counts the pet you still need, with no potion.',
+    missing_other: 'This counts the {{count}} pets you still need, with no potions.',
   },
 
   preview: {

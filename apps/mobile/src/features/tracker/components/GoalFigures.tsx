@@ -71,6 +71,9 @@ export function GrowOrTrade({ plan, name }: { plan: Plan; name: string }): React
           <Notice tone="neutral" message={t('tracker.worth.unknown')} />
         )}
       </Card>
+      <Text variant="caption">
+        {(missing > 0 ? `${t('tracker.worth.missing', { count: missing })} ` : '') + t('calculator.cautions.age')}
+      </Text>
     </Section>
   )
 }

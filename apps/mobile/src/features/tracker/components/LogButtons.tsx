@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
+import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
 import Text from '@/components/Text'
 import { logGrowth, undoGrowth, useUndoStacks } from '@/features/tracker/logGrowth'
@@ -37,9 +38,12 @@ export default function LogButtons({
     return canUndo ? (
       <View className="bg-win-soft min-h-24 flex-row items-center rounded-lg pr-11">
         {undo}
-        <Text variant="heading" className="text-win flex-1 text-center">
-          {t('tracker.card.grown')}
-        </Text>
+        <View className="flex-1 items-center gap-1">
+          <Icon name="trophy-outline" size={32} color="win" />
+          <Text variant="heading" className="text-win text-center">
+            {t('tracker.card.grown')}
+          </Text>
+        </View>
       </View>
     ) : null
 

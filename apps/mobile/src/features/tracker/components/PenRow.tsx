@@ -34,12 +34,11 @@ const canGoIn = (pet: Pet, rules: GrowthRules): boolean => !isGrown(pet) && size
 
 const firstOut = ({ pets }: { pets: Pet[] }): number => Math.min(...pets.map(penTime))
 
-/** Pets that are in the Pen already keep their time. */
 const fillPen = (ids: string[], mode: PenMode): void => {
   const [{ pets, rules }, now] = [useTracked.getState(), Date.now()]
   for (const pet of pets)
-    if (ids.includes(pet.id) !== isInPen(pet))
-      editPets(petEdit(pet, { pen: isInPen(pet) ? null : penStayFrom(now, pet, rules.pen[mode], rules) }))
+    if (ids.includes(pet.id) ? !isInPen(pet) || pet.pen!.mode !== mode : isInPen(pet))
+      editPets(petEdit(pet, { pen: ids.includes(pet.id) ? penStayFrom(now, pet, mode, rules) : null }))
   const first = firstOut(useTracked.getState())
   if (first < Infinity) confirmReminder(dayAndClockText(first))
 }
@@ -50,7 +49,7 @@ function PenSheet({ suggested, onClose }: { suggested: Pet[]; onClose: () => voi
   const inPen = pets.filter(isInPen)
   const likely = [...new Set([...inPen, ...suggested])]
   const [ids, setIds] = useState(likely.slice(0, Math.max(inPen.length, PEN_PLACES)).map(({ id }) => id))
-  const [mode, setMode] = useState<PenMode>('online')
+  const [mode, setMode] = useState(inPen[0]?.pen?.mode ?? 'online')
 
   const toggle = (id: string, isOn: boolean): void => {
     if (isOn && ids.length >= PEN_PLACES_WITH_PASS) toast.info(t('tracker.pen.full'))
