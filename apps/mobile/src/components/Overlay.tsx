@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import { createContext, use, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
@@ -19,7 +19,12 @@ interface OverlayProps {
   children: ReactNode
 }
 
-function Layer({ label, kind, onClose, children }: OverlayProps): ReactElement {
+/** As a context, a change of content does not redraw the modal around it. */
+const Shown = createContext<ReactNode>(null)
+
+const Content = (): ReactNode => use(Shown)
+
+function Layer({ label, kind, onClose }: Omit<OverlayProps, 'children'>): ReactElement {
   const { t } = useTranslation()
   const panel = useRef<View>(null)
   const isOnTop = useIsOnTop(overlays)
@@ -44,7 +49,7 @@ function Layer({ label, kind, onClose, children }: OverlayProps): ReactElement {
               tabIndex={-1}
               className="web:outline-none shrink grow"
             >
-              {children}
+              <Content />
             </View>
           </Rising>
         </Modal>
@@ -54,12 +59,14 @@ function Layer({ label, kind, onClose, children }: OverlayProps): ReactElement {
 }
 
 /** The base of sheets and dialogs: shown while mounted, and only while its screen is the one in view. */
-export default function Overlay(props: OverlayProps): ReactElement | null {
+export default function Overlay({ label, kind, onClose, children }: OverlayProps): ReactElement | null {
   // Typing would otherwise go on in the covered field.
   useLayoutEffect(() => Keyboard.dismiss(), [])
   return useIsFocused() ? (
     <Portal>
-      <Layer {...props} />
+      <Shown value={children}>
+        <Layer label={label} kind={kind} onClose={onClose} />
+      </Shown>
     </Portal>
   ) : null
 }

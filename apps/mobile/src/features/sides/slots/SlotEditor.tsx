@@ -1,4 +1,13 @@
-import { formOf, MAX_QUANTITY, partsOf, replaceLine, withoutLine, type TradeLine, type ValueSet } from '@pet-trade/core'
+import {
+  formOf,
+  MAX_QUANTITY,
+  partsOf,
+  replaceLine,
+  withoutLine,
+  type Form,
+  type TradeLine,
+  type ValueSet,
+} from '@pet-trade/core'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -43,6 +52,7 @@ export default function SlotEditor({
   const item = catalogue.byId.get(line.itemId)
 
   const change = (parts: Partial<TradeLine>): void => onEdit((now) => replaceLine(now, slot, { ...now[slot]!, ...parts }))
+  const changeForm = (form: Form): void => change(partsOf(form))
 
   const remove = (): void => {
     onEdit((now) => withoutLine(now, slot))
@@ -64,9 +74,7 @@ export default function SlotEditor({
       }
     >
       <LineAmount line={line} valueSet={valueSet} max={maxQuantity} onChange={(qty) => change({ qty })} />
-      {item?.category === 'pet' && (
-        <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={(form) => change(partsOf(form))} />
-      )}
+      {item?.category === 'pet' && <FormTable values={item[valueSet]} chosen={formOf(line)} onChoose={changeForm} />}
       {move && <Button variant="secondary" icon="swap-horizontal" label={move.label} onPress={() => move.run(slot)} />}
       {children}
     </Sheet>

@@ -23,8 +23,8 @@ interface FixesProps {
 export default function Fixes({ trade: { sides, reading, explanation }, onChange }: FixesProps): ReactElement | null {
   const { t } = useTranslation()
   const { shortfall, noVerdict } = explanation
-  const owned = spareLinesOf(useHoldings())
   const [shown, setShown] = useState(SHOWN_AT_FIRST)
+  const owned = spareLinesOf(useHoldings())
   if (!shortfall && noVerdict !== 'emptyGet') return null
 
   const fixes = suggestFixes(sides, reading.catalogue, { owned, valueSet: reading.valueSet })
