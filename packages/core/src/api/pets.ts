@@ -21,6 +21,8 @@ import { itemIdSchema, textSchema, timeSchema } from './common'
 /** The database hands ids back in lower case. */
 const idSchema = z.uuid().toLowerCase()
 
+const penSchema = z.object({ stage: z.enum(STAGES), at: timeSchema, mode: z.enum(PEN_MODES).optional() })
+
 export const nicknameSchema = textSchema(0, MAX_NICKNAME_LENGTH)
 
 const remindAtSchema = z.iso
@@ -45,10 +47,7 @@ const fieldsSchema = z.object({
   isSpare: z.boolean().optional(),
   remindAt: remindAtSchema.nullable(),
   repeat: repeatSchema.nullable().optional(),
-  pen: z
-    .object({ stage: z.enum(STAGES), at: remindAtSchema })
-    .nullable()
-    .optional(),
+  pen: penSchema.extend({ at: remindAtSchema }).nullable().optional(),
 })
 
 const newPetsSchema = z
@@ -74,7 +73,7 @@ export const petSchema = z.object({
   isSpare: z.boolean(),
   remindAt: timeSchema.nullable(),
   repeat: repeatSchema.nullable(),
-  pen: z.object({ stage: z.enum(STAGES), at: timeSchema, mode: z.enum(PEN_MODES).optional() }).nullable(),
+  pen: penSchema.nullable(),
 }) satisfies z.ZodType<Pet>
 
 const goalKeySchema = z.object({ itemId: itemIdSchema, variant: z.enum(GOAL_VARIANTS) })

@@ -34,6 +34,11 @@ describe('PUT /pets', () => {
     expect(refresh).toHaveBeenCalledWith([player.id], 'pets')
   })
 
+  test('keeps all of a stay in the Pen', async () => {
+    const pen = { stage: 'junior', at: inMinutes(60), mode: 'offline' }
+    expect((await put(await aPro(), aPet({ pen }))).body.pen).toEqual(pen)
+  })
+
   test.each([
     ['remindAt', '2027-03-10T11:59:00Z'],
     ['remindAt', '9999-12-31T23:59:59-23:00'],
