@@ -160,7 +160,7 @@ test('Google sign-in comes back from its window, against a stand-in for Google',
       await route.fulfill({ status: 302, headers: { location: `${redirect_uri}#state=${state}&id_token=${token}` } })
     })
     await press(page, 'Continue with Google')
-    await expect(page.getByRole('heading', { name: 'Choose your names' })).toBeVisible()
+    await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible()
   } finally {
     keySet.stop()
     await server.stop()

@@ -36,7 +36,7 @@ test('check 6: a message sent on one device appears on the other within 2 second
   await say(annPage, 'Frost for your owl?')
   await expect(bubbles(benPage)).toHaveText(['Frost for your owl?'], { timeout: 2000 })
 
-  const markup = '<img src=x onerror=alert(1)> <b>deal</b> {{name}} $t(chat.title)'
+  const markup = '<img src=x onerror=alert(1)> <b>deal</b> {{count}} $t(common.back)'
   await say(benPage, markup)
   await expect(annPage.getByText(markup, { exact: true })).toBeVisible({ timeout: 2000 })
   await expect(annPage.locator('img[src=x]')).toHaveCount(0)

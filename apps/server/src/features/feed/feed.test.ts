@@ -200,7 +200,8 @@ test('boosts that start after the turns were laid out soon get theirs', async ()
   await feedPage(server)
   const boosted = await addTrades(13, boostedAt)
   const pinned = new Set()
-  for (let viewer = 0; viewer < 4; viewer++) for (const { id } of (await feedPage(server)).trades.slice(0, 5)) pinned.add(id)
+  // The first turn is drawn at random, and any five hold a whole round of three.
+  for (let viewer = 0; viewer < 5; viewer++) for (const { id } of (await feedPage(server)).trades.slice(0, 5)) pinned.add(id)
   expect(pinned).toEqual(new Set(idsOf(boosted)))
 })
 
