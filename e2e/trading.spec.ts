@@ -63,6 +63,7 @@ test('check 5: accepting one offer makes the trade pending and declines the othe
 
   for (const page of [pageA, pageB]) {
     await expect(statusOf(page)).toHaveText('Pending')
+    await expect(page.getByRole('heading', { name: 'Meet in the game' })).toBeInViewport()
     await expect(offerOf(page, 'Shadow Dragon')).toContainText('Accepted')
     await expect(offerOf(page, 'Owl')).toContainText('Declined')
   }

@@ -13,7 +13,7 @@ export interface ChoiceProps<Value extends string> {
 }
 
 interface ChipGroupProps<Value extends string> extends ChoiceProps<Value> {
-  /** Shares out the width. */
+  /** Shares out the width, with at most four in a row. */
   fills?: boolean
 }
 
@@ -36,7 +36,7 @@ export default function ChipGroup<Value extends string>({
           label={labelOf(option)}
           isOn={option === value}
           onPress={() => onChange(option)}
-          className={cn(fills && 'grow')}
+          className={cn(fills && 'min-w-[22%] grow')}
         />
       ))}
     </View>

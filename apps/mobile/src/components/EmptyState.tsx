@@ -25,7 +25,7 @@ export default function EmptyState({ icon, title, hint, children }: EmptyStatePr
           {hint}
         </Text>
       ) : null}
-      {children ? <View className="mt-2 max-w-full gap-2">{children}</View> : null}
+      {children ? <View className="mt-2 max-w-full min-w-[160px] gap-2">{children}</View> : null}
     </View>
   )
 }

@@ -12,6 +12,7 @@ export const TabAction = createContext<ReactNode>(null)
 
 export interface HeaderProps {
   title: string
+  subtitle?: string
   /** A tab has no back button. */
   isTab?: boolean
   /** Sets the title as the app's wordmark. */
@@ -25,7 +26,7 @@ export interface HeaderProps {
 }
 
 /** The title shares its line with buttons, so it grows by a quarter at most: by a prop on phones, and by CSS on the web. */
-export default function Header({ title, isTab, isWordmark, actions, search, tabs }: HeaderProps): ReactElement {
+export default function Header({ title, subtitle, isTab, isWordmark, actions, search, tabs }: HeaderProps): ReactElement {
   const { t } = useTranslation()
   const { top, left, right } = useSafeAreaInsets()
   return (
@@ -33,15 +34,22 @@ export default function Header({ title, isTab, isWordmark, actions, search, tabs
       <View className="max-w-page w-full self-center">
         <View className={cn('min-h-13 flex-row items-center pr-1.5', isTab ? 'pl-4' : 'pl-1')}>
           {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
-          <Text
-            role="heading"
-            variant={isWordmark ? 'display' : 'title'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.25}
-            className={cn('flex-1', isWordmark ? 'text-brand web:text-[min(1.5rem,30px)]' : 'web:text-[min(1.25rem,22px)]')}
-          >
-            {title}
-          </Text>
+          <View className="flex-1">
+            <Text
+              role="heading"
+              variant={isWordmark ? 'display' : 'title'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+              className={isWordmark ? 'text-brand web:text-[min(1.5rem,30px)]' : 'web:text-[min(1.25rem,22px)]'}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text selectable variant="caption" className="pb-1">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
           {actions}
           {isTab && use(TabAction)}
         </View>

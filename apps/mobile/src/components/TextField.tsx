@@ -29,7 +29,7 @@ export default function TextField({ label, hint, error, limit, className, ...inp
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={cn(
           'bg-sunken text-ink font-body min-h-12 rounded-lg border px-3 py-2 text-[1rem]',
-          error ? 'border-lose' : 'border-line-strong focus:border-fill web:outline-fill',
+          error ? 'border-lose web:outline-lose' : 'border-line-strong focus:border-fill web:outline-fill',
           input.multiline && 'web:resize-none min-h-24',
           className
         )}

@@ -1,6 +1,5 @@
-import { SECOND_MS } from '@pet-trade/core'
 import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { hideToast, useToast, type Toast } from '@/lib/toasts'
@@ -13,7 +12,8 @@ const ICONS: Record<Toast['tone'], IconName> = { success: 'checkmark-circle', er
 
 const slots = createPile()
 
-function Bar({ tone, message, action }: Toast): ReactElement {
+function Bar({ tone, message, action, until }: Toast): ReactElement {
+  const [msLeft] = useState(() => Math.max(0, until - Date.now()))
   const act = (): void => {
     hideToast()
     action?.run()
@@ -24,7 +24,7 @@ function Bar({ tone, message, action }: Toast): ReactElement {
       role="status"
       testID="toast"
       elevation={0}
-      duration={(action || tone === 'error' ? 6 : 3) * SECOND_MS}
+      duration={msLeft}
       onDismiss={hideToast}
       wrapperStyle={{ position: 'relative', paddingBottom: 0 }}
       contentStyle={{ marginHorizontal: 0, marginVertical: 0 }}

@@ -66,7 +66,7 @@
       --color-inverse-brand: #825500;
       --color-backdrop: #000000b3;
       --color-boost: #fdba74;
-      --color-boost-soft: #382312;
+      --color-boost-soft: #2e2114;
       --color-boost-line: #8a4a1c;
       --color-win: #86e3a8;
       --color-win-soft: #1b3323;

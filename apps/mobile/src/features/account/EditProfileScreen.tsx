@@ -73,7 +73,11 @@ export default function EditProfileScreen(): ReactElement {
           <BannerField control={control} />
         </>
       ) : (
-        <Notice tone="brand" icon="star-outline" message={t(me?.isChild ? 'account.edit.bannerProHint' : 'account.edit.proHint')}>
+        <Notice
+          tone="brand"
+          icon="diamond-outline"
+          message={t(me?.isChild ? 'account.edit.bannerProHint' : 'account.edit.proHint')}
+        >
           <Button variant="secondary" size="sm" label={t('common.seePro')} onPress={() => goTo('Paywall')} />
         </Notice>
       )}

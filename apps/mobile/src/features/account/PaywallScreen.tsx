@@ -42,7 +42,7 @@ export default function PaywallScreen(): ReactElement {
 
   return (
     <Screen title={t('account.pro.title')}>
-      <Intro icon="star" title={t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')} text={planText(me)} />
+      <Intro icon="diamond" title={t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')} text={planText(me)} />
       <Card className="gap-3 rounded-2xl p-4">
         {BENEFITS.filter(([name]) => name !== 'external' || hasExternalValues).map(([name, icon]) => (
           <View key={name} className="flex-row items-center gap-3">

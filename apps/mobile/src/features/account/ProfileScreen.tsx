@@ -84,13 +84,13 @@ export default function ProfileScreen(): ReactElement {
         <GuestCard hasSession={me !== null} />
       )}
       <MenuCard>
+        {me?.role === 'moderator' && <PlaceRow name="Moderation" />}
         <PlanRow />
       </MenuCard>
       <MenuCard title={t('account.hub.tools')}>
         {TOOLS.map((name) => (
           <PlaceRow key={name} name={name} />
         ))}
-        {me?.role === 'moderator' && <PlaceRow name="Moderation" />}
       </MenuCard>
     </Screen>
   )

@@ -111,7 +111,7 @@ export const account = {
       analytics: 'Live market analytics',
       warnings: 'Extra scam warnings',
       saved: 'Save trades for later',
-      profile: 'Pro badge, bio and banner colour',
+      profile: 'Pro badge and a custom profile',
       ads: 'No ads',
     },
     plan: 'Plan',

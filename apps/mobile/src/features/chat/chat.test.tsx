@@ -172,7 +172,7 @@ test('a chat of phrases has no field, sends one at a tap, and then waits for a r
   await openThread({
     'GET /conversations/c1': () => ({ ...conversation, isPhrasesOnly: true, isWaitingForReply: isWaitingForReply() }),
   })
-  await screen.findByText('Phrases only')
+  await screen.findByText(/^Phrases only/)
   expect(screen.queryByLabelText('Message')).toBeNull()
   await press('Hi!')
   expect(await screen.findByText('You can send more once this player replies.')).toBeOnTheScreen()

@@ -1,9 +1,9 @@
 import type { MessagePage } from '@pet-trade/core/api/chat'
 import { CONVERSATION_READ } from '@pet-trade/core/api/chatEvents'
-import { useIsFocused } from '@react-navigation/native'
-import { focusManager, useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useEffect, useState, useSyncExternalStore } from 'react'
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
 import { socket } from '@/lib/api/socket'
+import { useIsInView } from '@/lib/hooks/useIsInView'
 import { useMe } from '@/lib/session'
 import { messagesQuery } from './api'
 import { useLiveChat } from './liveChat'
@@ -17,12 +17,9 @@ export interface Thread {
   unseenCount: number
 }
 
-const isAppInFront = (): boolean => focusManager.isFocused()
-
 /** While the end of the thread is in view, marks it as read up to `seq`. */
 const useReadMark = (conversationId: string, seq: number | undefined, isAtEnd: boolean): void => {
-  const isInFront = useSyncExternalStore(focusManager.subscribe, isAppInFront)
-  const isInView = useIsFocused() && isInFront && isAtEnd
+  const isInView = useIsInView() && isAtEnd
 
   useEffect(() => {
     if (!isInView) return

@@ -19,7 +19,7 @@ export const chat = {
   threadEmptyHint: 'Never share your password, and never go first in a trade.',
   viewProfile: 'View profile',
   loadOlder: 'Show earlier messages',
-  inGame: 'In the game: @{{name}}',
+  inGame: 'In game: @{{name}}',
   newMessages_one: '{{count}} new message',
   newMessages_other: '{{count}} new messages',
   report: 'Report message',
@@ -37,7 +37,7 @@ export const chat = {
   peerDeleted: 'This player has deleted their account.',
 
   phrases: 'Phrases',
-  phrasesOnly: 'Phrases only',
+  phrasesOnly: 'Phrases only, to keep everyone safe',
   phraseGroups: { ask: 'Ask', answer: 'Answer', haggle: 'Haggle', swap: 'Swap' },
 
   sendTrade: 'Send a trade',

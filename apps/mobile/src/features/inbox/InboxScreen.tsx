@@ -10,7 +10,7 @@ import QueryList from '@/components/QueryList'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { TONES } from '@/components/tones'
-import { useCatalogue } from '@/features/items'
+import { ItemTile, shownItem, useCatalogue } from '@/features/items'
 import { cn } from '@/lib/cn'
 import { useTimeAgo } from '@/lib/dates'
 import { goToTab } from '@/lib/navigation'
@@ -21,9 +21,14 @@ import { useReading } from './useReading'
 function Row({ row, onPress }: { row: InboxRow; onPress: () => void }): ReactElement {
   const { t } = useTranslation()
   const timeAgo = useTimeAgo()
-  const { icon, tone, title, body } = noticeOf(row, useCatalogue())
+  const catalogue = useCatalogue()
+  const { icon, tone, title, body } = noticeOf(row, catalogue)
   return (
-    <Card testID="notice" onPress={onPress} className={cn('flex-row gap-3', !row.isRead && 'border-tint-strong bg-tint')}>
+    <Card
+      testID="notice"
+      onPress={onPress}
+      className={cn('flex-row items-center gap-3', !row.isRead && 'border-tint-strong bg-tint')}
+    >
       <View className={cn('size-9 items-center justify-center rounded-full', row.isRead ? TONES[tone].ground : 'bg-surface')}>
         <Icon name={icon} color={TONES[tone].icon} />
       </View>
@@ -34,7 +39,7 @@ function Row({ row, onPress }: { row: InboxRow; onPress: () => void }): ReactEle
           {row.isRead ? timeAgo(row.createdAt) : `${t('inbox.isNew')} · ${timeAgo(row.createdAt)}`}
         </Text>
       </View>
-      {!row.isRead && <View className="bg-fill mt-1.5 size-2 rounded-full" />}
+      {row.facts.itemId && <ItemTile item={shownItem(row.facts.itemId, catalogue)} size={44} />}
     </Card>
   )
 }

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@pet-trade/core'
 import type { InboxRow } from '@pet-trade/core/api/inbox'
 import { AppState } from 'react-native'
 import { i18n } from '@/lib/i18n'
+import { navigationRef } from '@/lib/navigation'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
 import { serverNow } from '@/lib/serverClock'
@@ -15,6 +16,11 @@ const MAX_AT_ONCE = 5
 
 /** The unread rows that this device has already told the player about. */
 const useAnnounced = createSavedStore<{ ids: number[] }>('announced-notices', { ids: [] })
+
+const isOnScreen = ({ tradeId }: InboxRow): boolean => {
+  const route = navigationRef.current?.getCurrentRoute()
+  return route?.name === 'TradeDetail' && (route.params as { tradeId: string }).tradeId === tradeId
+}
 
 /** Tells the player of each new row once: with a toast while the app is in front, and otherwise with a notification. */
 export const announce = async (rows: InboxRow[], open?: (row: InboxRow) => void): Promise<void> => {
@@ -33,7 +39,7 @@ export const announce = async (rows: InboxRow[], open?: (row: InboxRow) => void)
     if (!isInFront) await pushGateway.send(me.id, title, body, undefined, { kind: setting, id: `notice-${row.id}`, path })
     // For older news, the bell is enough.
     else if (serverNow() - Date.parse(row.createdAt) < MINUTE_MS)
-      toast.info(title, open && { label: i18n.t('inbox.open'), run: () => open(row) })
+      toast.info(title, open && !isOnScreen(row) ? { label: i18n.t('inbox.open'), run: () => open(row) } : undefined)
   }
   // These have been read, or have joined a newer row.
   for (const id of before) if (!ids.includes(id)) await pushGateway.cancel(`notice-${id}`)

@@ -22,7 +22,7 @@ export const inbox = {
       title: 'Your boost has ended',
       body: 'It was for {{item}}. People reached: {{reached}}. Offers: {{offers}}.',
     },
-    wish_boosted: { title: 'Something you wish for!', body: 'A boosted trade has {{item}}. Take a look.' },
+    wish_boosted: { title: 'Something you wish for!', body: 'A boosted trade has {{item}}.' },
     report_confirmed: { title: 'Your scam report was confirmed', body: 'Thank you. Other players can now see the warning.' },
     report_rejected: { title: 'Your scam report was not confirmed', body: 'A moderator did not find enough proof.' },
     flag_upheld: { title: 'Thanks for your report', body: 'A moderator agreed, and dealt with it.' },

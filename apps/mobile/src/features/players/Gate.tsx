@@ -17,7 +17,7 @@ const GATES = {
   },
   pro: {
     admits: (me: Me) => me.isPro,
-    icon: 'star-outline',
+    icon: 'diamond-outline',
     title: 'common.proTitle',
     wayIn: { label: 'common.seePro', open: (): void => goTo('Paywall') },
   },

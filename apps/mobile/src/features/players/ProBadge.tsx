@@ -4,5 +4,5 @@ import Badge from '@/components/Badge'
 
 export default function ProBadge(): ReactElement {
   const { t } = useTranslation()
-  return <Badge tone="brand" icon="star" label={t('common.pro')} />
+  return <Badge tone="brand" icon="diamond" label={t('common.pro')} />
 }

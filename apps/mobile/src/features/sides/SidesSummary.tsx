@@ -11,7 +11,7 @@ import StatusBadge, { type Status } from './StatusBadge'
 
 function Tiles({ lines }: { lines: TradeLine[] }): ReactElement {
   return (
-    <View className="bg-page flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 rounded-lg px-1 py-2.5">
+    <View className="flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 p-1">
       {lines.map((line, slot) => (
         <LineTile key={slot} line={line} size={lines.length > 2 ? 46 : 56} />
       ))}
@@ -39,19 +39,13 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
   const totals = appraisal ?? appraise(sides, catalogue)
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-0.5">
       <View className="flex-row gap-2">
         <Tiles lines={sides.give} />
         <Tiles lines={sides.get} />
         {finished && <View className="bg-backdrop absolute inset-0 rounded-lg opacity-60" />}
         <View className="absolute inset-0 items-center justify-center">
-          {finished ? (
-            <StatusBadge status={finished} />
-          ) : (
-            <View className="bg-surface rounded-full p-1">
-              <Icon name="swap-horizontal" size={14} color="brand" />
-            </View>
-          )}
+          {finished ? <StatusBadge status={finished} /> : <Icon name="swap-horizontal" size={16} color="subtle" />}
         </View>
       </View>
       <View className="flex-row gap-2">

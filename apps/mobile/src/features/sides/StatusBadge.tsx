@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import Badge from '@/components/Badge'
 import type { Tone } from '@/components/tones'
 
-export type Status = TradeStatus | OfferStatus | 'calledOff'
+export type Status = TradeStatus | OfferStatus | 'waiting' | 'calledOff'
 
 const STATUS_TONES: Partial<Record<Status, Tone>> = {
   open: 'win',

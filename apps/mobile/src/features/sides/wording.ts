@@ -11,6 +11,7 @@ export const trade = {
     completed: 'Completed',
     closed: 'Closed',
     hidden: 'Hidden',
+    waiting: 'Waiting',
     accepted: 'Accepted',
     declined: 'Declined',
     withdrawn: 'Withdrawn',

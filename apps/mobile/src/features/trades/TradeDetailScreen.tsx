@@ -2,9 +2,11 @@ import { isUnderWay } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import Padded from '@/components/Padded'
 import ReloadNotice from '@/components/ReloadNotice'
 import Screen from '@/components/Screen'
 import { BoostedBadge, BoostPanel, useIsBoosted, useTradeOpened } from '@/features/boosts'
+import { useTradeNewsRead } from '@/features/inbox'
 import { ReportSheet } from '@/features/reporting'
 import { PlayerWarning } from '@/features/scams'
 import { StatusBadge } from '@/features/sides'
@@ -16,7 +18,7 @@ import MainActions from './components/MainActions'
 import NextStep from './components/NextStep'
 import NoTrade from './components/NoTrade'
 import Offers from './components/Offers'
-import PlayerLink from './components/PlayerLink'
+import PlayerRow from './components/PlayerRow'
 import Terms from './components/Terms'
 import { useTrade } from './useTrade'
 import { viewpointOf, type Viewpoint } from './viewpoint'
@@ -28,13 +30,9 @@ function Details({ view, isJustPosted }: { view: Viewpoint; isJustPosted: boolea
   const boostPanel = isOwner && <BoostPanel key="boost" trade={trade} isJustPosted={invitesBoost} />
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <PlayerLink user={trade.owner} since={trade.createdAt} />
-        <View testID="trade-status" className="flex-row flex-wrap gap-1">
-          {isBoosted && <BoostedBadge />}
-          <StatusBadge status={trade.status} />
-        </View>
-      </View>
+      <PlayerRow user={contact ?? trade.owner} since={trade.createdAt}>
+        <View testID="trade-status">{isBoosted ? <BoostedBadge /> : <StatusBadge status={trade.status} />}</View>
+      </PlayerRow>
       {contact && <PlayerWarning userId={contact.id} />}
       {invitesBoost && boostPanel}
       <NextStep view={view} />
@@ -53,10 +51,12 @@ export default function TradeDetailScreen({ route: { params } }: ScreenProps<'Tr
   const [isReporting, setIsReporting] = useState(false)
   const view = trade && viewpointOf(trade, viewerId)
   useTradeOpened(trade)
+  useTradeNewsRead(trade?.id)
 
   return (
     <Screen
       title={t('trades.detail.title')}
+      scrolls={false}
       actions={
         view &&
         (view.isOwner || view.contact) &&
@@ -64,8 +64,11 @@ export default function TradeDetailScreen({ route: { params } }: ScreenProps<'Tr
       }
       footer={view?.contact && trade?.status !== 'hidden' && <MainActions view={view} contact={view.contact} />}
     >
-      {view && <ReloadNotice query={loading.query} offline={t('trades.detail.offline')} />}
-      {view ? <Details key={params.tradeId} view={view} isJustPosted={params.just === 'posted'} /> : <NoTrade {...loading} />}
+      {/* A new status starts from the top, where the next step is. */}
+      <Padded key={`${params.tradeId} ${trade?.status}`}>
+        {view && <ReloadNotice query={loading.query} offline={t('trades.detail.offline')} />}
+        {view ? <Details view={view} isJustPosted={params.just === 'posted'} /> : <NoTrade {...loading} />}
+      </Padded>
       {isReporting && <ReportSheet kind="trade" targetId={params.tradeId} onClose={() => setIsReporting(false)} />}
     </Screen>
   )

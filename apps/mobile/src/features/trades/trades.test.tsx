@@ -1,6 +1,6 @@
 import { lineOf } from '@pet-trade/core'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
-import { Share } from 'react-native'
+import { AppState, Share } from 'react-native'
 import { currentDraft, setDraft } from '@/features/calculator/draft'
 import { useQuestion } from '@/lib/confirm'
 import { useConnection } from '@/lib/connection'
@@ -129,6 +129,31 @@ describe('a trade', () => {
     return requests
   }
   const verdict = () => within(screen.getByTestId('verdict'))
+
+  test("is headed by the owner's partner, and reads its own news, whose toast does not follow the player about", async () => {
+    const aRow = (id, tradeId) => ({ id, tradeId, kind: 'offer_received', facts: {}, count: 1, isRead: false, createdAt: now })
+    let notifications = []
+    AppState.currentState = 'active'
+    const requests = await open(
+      aTrade(me, { status: 'pending', agreed: SIDES.get, offers: [anOffer(other, { status: 'accepted' })] }),
+      {
+        'GET /notifications': () => ({ notifications }),
+        'POST /notifications/read': { ok: true },
+      }
+    )
+    expect(screen.queryByText(me.displayName)).toBeNull()
+
+    notifications = [aRow(2, 't1'), aRow(1, 't2')]
+    await act(async () => socketServer.push('data:changed', 'inbox'))
+    expect(within(await screen.findByTestId('toast')).queryByText('Open')).toBeNull()
+    await act(() => jest.advanceTimersByTimeAsync(2000))
+    expect(sent(requests, 'POST /notifications/read')).toMatchObject([{ body: { id: 2 } }])
+
+    await act(async () => goBack())
+    expect(screen.getByText('New offer')).toBeOnTheScreen()
+    await act(() => jest.advanceTimersByTimeAsync(1500))
+    expect(screen.queryByText('New offer')).toBeNull()
+  })
 
   test("gives the owner each offer's verdict, and before accepting warns that the trade closes within a day", async () => {
     const requests = await open(aTrade(me, { offers: [anOffer(other)] }), { 'POST /offers/o1/accept': { ok: true } })

@@ -2,6 +2,7 @@ import { DELETED_PLAYER_ID, type TradeLine } from '@pet-trade/core'
 import type { TradeDetail, TradeOffer } from '@pet-trade/core/api/trades'
 import type { TradeSummary } from '@pet-trade/core/api/tradeSummary'
 import type { UserSummary } from '@pet-trade/core/api/users'
+import type { Status } from '@/features/sides'
 
 /** A trade as one viewer sees it. */
 export interface Viewpoint {
@@ -23,6 +24,10 @@ export const viewpointOf = (trade: TradeDetail, viewerId: string | undefined): V
   const isInDeal = deal && (isOwner || deal.from.id === viewerId)
   return { trade, viewerId, isOwner, deal, contact, partner: isInDeal ? contact : undefined }
 }
+
+/** An offer with no answer yet is not called pending, since a pending trade is one that is agreed. */
+export const offerStatusOf = ({ status, isCalledOff }: Pick<TradeOffer, 'status' | 'isCalledOff'>): Status =>
+  isCalledOff ? 'calledOff' : status === 'pending' ? 'waiting' : status
 
 /** The trade as it would stand today if these items were accepted. */
 export const withOffer = (trade: TradeSummary, items: TradeLine[]): TradeSummary => ({

@@ -69,7 +69,7 @@ export const trades = {
   accept: {
     action: 'Accept',
     title: 'Accept this offer?',
-    message: 'You give {{give}} and get {{get}}. The other offers will be declined.',
+    message: 'You give {{give}} and get {{get}}. Any other offers will be declined.',
     soon: 'Not much time is left! This trade closes on {{time}}, and the deal ends with it.',
     done: 'Offer accepted.',
   },

@@ -67,6 +67,13 @@ function ItemDetail({ item, firstForm }: { item: Item; firstForm: Form }): React
       <ItemHeadline item={item} form={form} />
       {item.estimatedForms.includes(form) && <Notice message={t('values.estimateNote')} />}
       {item.category === 'pet' && <FormTable item={item} form={form} onChoose={setForm} />}
+      <Button
+        variant="soft"
+        size="sm"
+        icon="storefront-outline"
+        label={t('values.findTrades')}
+        onPress={() => goTo('FindTrades', { has: item.id })}
+      />
       <HistoryPanel itemId={item.id} form={form} />
       <MarketMovement itemId={item.id} form={form} />
     </Screen>

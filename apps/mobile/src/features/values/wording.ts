@@ -19,6 +19,7 @@ export const values = {
   estimateNote: 'This is a starter estimate. No moderator has checked it yet.',
   allForms: 'All forms',
   potions: { NP: 'No potion', F: 'Fly', R: 'Ride', FR: 'Fly + Ride' },
+  findTrades: 'Find trades that have it',
   addTo: 'Add to the calculator',
   addSpoken: { give: 'Add to You give', get: 'Add to You get' },
   added: '{{name}} added',

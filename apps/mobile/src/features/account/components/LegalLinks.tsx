@@ -17,8 +17,7 @@ export default function LegalLinks(): ReactElement {
           role="link"
           variant="ghost"
           size="sm"
-          icon="open-outline"
-          className="shrink"
+          className="shrink px-1.5"
           label={t(`account.settings.${page}`)}
           onPress={() => openBrowserAsync(urlOf(`/api/legal/${page}`))}
         />

@@ -9,5 +9,5 @@ export default function PlanRow(): ReactElement {
   const { t } = useTranslation()
   const me = useMe()
   const label = t(me?.isPro ? 'account.pro.title' : 'account.pro.get')
-  return <MenuRow icon="star-outline" label={label} hint={planText(me)} onPress={() => goTo('Paywall')} />
+  return <MenuRow icon="diamond-outline" label={label} hint={planText(me)} onPress={() => goTo('Paywall')} />
 }

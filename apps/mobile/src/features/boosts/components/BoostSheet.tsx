@@ -28,7 +28,7 @@ export default function BoostSheet({ trade, onClose }: { trade: TradeSummary; on
   const action = isPro ? (
     <BoostAction trade={trade} shortLength={shortLength} onDone={onClose} />
   ) : (
-    <Button icon="star-outline" label={t('boosts.sheet.getPro')} onPress={() => goTo('Paywall')} />
+    <Button icon="diamond-outline" label={t('boosts.sheet.getPro')} onPress={() => goTo('Paywall')} />
   )
 
   return (

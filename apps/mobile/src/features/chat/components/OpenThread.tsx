@@ -49,6 +49,7 @@ export default function OpenThread({ conversationId }: { conversationId: string 
   return (
     <Screen
       title={peerName}
+      subtitle={conversation?.peer ? t('chat.inGame', { name: conversation.peer.gameUsername }) : undefined}
       scrolls={false}
       actions={conversation?.peer && <PeerActions peer={conversation.peer} canBlock={conversation.blockedBy !== 'me'} />}
       footer={

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import Chip from '@/components/Chip'
+import Text from '@/components/Text'
 import UnderlineTabs from '@/components/UnderlineTabs'
 import { ItemPicker } from '@/features/picker'
 
@@ -49,6 +50,9 @@ export default function PhraseBoard({ tradeButton, onSend }: PhraseBoardProps): 
           )
         )}
       </ScrollView>
+      <Text variant="caption" className="-my-1 text-center">
+        {t('chat.phrasesOnly')}
+      </Text>
       {unfilled && (
         <ItemPicker
           title={unfilled}

@@ -33,7 +33,7 @@ export default function PinnedTrade({ trade: pinned }: { trade: TradeSummary }):
     <Card
       testID="pinned-trade"
       onPress={() => goTo('TradeDetail', { tradeId: trade.id })}
-      className="bg-sunken flex-row flex-wrap items-center gap-x-3 gap-y-1 rounded-2xl border-0 py-2"
+      className="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2"
     >
       <LineTile line={trade.give[0]!} size={44} />
       <View className="min-w-[7rem] flex-1">

@@ -35,9 +35,9 @@ export default function TrackerPreview(): ReactElement {
   return (
     <Screen
       title={t('tracker.title')}
-      footer={<Button icon="star-outline" label={t('common.seePro')} onPress={() => goTo('Paywall')} />}
+      footer={<Button icon="diamond-outline" label={t('common.seePro')} onPress={() => goTo('Paywall')} />}
     >
-      <Badge tone="brand" icon="star" label={t('common.proTitle')} className="self-start" />
+      <Badge tone="brand" icon="diamond" label={t('common.proTitle')} className="self-start" />
       <Text variant="title" role="heading" aria-level={2}>
         {t('tracker.preview.title')}
       </Text>

@@ -6,10 +6,11 @@ import EmptyState from '@/components/EmptyState'
 import QueryList from '@/components/QueryList'
 import { TradeFace } from '@/features/sides'
 import { myOffersQuery } from '@/features/trades/api'
-import { withOffer } from '@/features/trades/viewpoint'
+import { offerStatusOf, withOffer } from '@/features/trades/viewpoint'
 import { goTo } from '@/lib/navigation'
 
-function MyOfferCard({ offer: { items, status, isCalledOff, createdAt, trade } }: { offer: MyOffer }): ReactElement {
+function MyOfferCard({ offer }: { offer: MyOffer }): ReactElement {
+  const { items, status, createdAt, trade } = offer
   const asOffered = { ...withOffer(trade, items), status: status === 'pending' ? 'open' : 'closed' } as const
   const shown = status === 'accepted' ? trade : asOffered
   return (
@@ -17,7 +18,7 @@ function MyOfferCard({ offer: { items, status, isCalledOff, createdAt, trade } }
       testID="my-offer"
       trade={{ ...shown, createdAt, note: null }}
       viewerId={undefined}
-      status={isCalledOff ? 'calledOff' : shown.status === 'completed' ? 'completed' : status}
+      status={shown.status === 'completed' ? 'completed' : offerStatusOf(offer)}
       onPress={() => goTo('TradeDetail', { tradeId: trade.id })}
     />
   )

@@ -9,14 +9,14 @@ import { linesText, useCatalogue, valueText } from '@/features/items'
 import { PlayerWarning } from '@/features/scams'
 import { StatusBadge, VerdictBadge } from '@/features/sides'
 import { answerOffer } from '@/features/trades/api'
-import { withOffer, type Viewpoint } from '@/features/trades/viewpoint'
+import { offerStatusOf, withOffer, type Viewpoint } from '@/features/trades/viewpoint'
 import { cn } from '@/lib/cn'
 import { dayAndClockText } from '@/lib/dates'
 import { useNow } from '@/lib/hooks/useNow'
 import ActionButton from './ActionButton'
 import ChatButton from './ChatButton'
 import ItemRows from './ItemRows'
-import PlayerLink from './PlayerLink'
+import PlayerRow from './PlayerRow'
 
 interface OfferCardProps {
   offer: TradeOffer
@@ -63,10 +63,9 @@ export default function OfferCard({ offer, view }: OfferCardProps): ReactElement
 
   return (
     <Card testID="offer" className={cn('gap-2', !isWaiting && offer !== view.deal && 'bg-sunken')}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <PlayerLink user={offer.from} since={offer.createdAt} />
-        <StatusBadge status={offer.isCalledOff ? 'calledOff' : offer.status} />
-      </View>
+      <PlayerRow user={offer.from} since={offer.createdAt}>
+        <StatusBadge status={offerStatusOf(offer)} />
+      </PlayerRow>
       {isWaiting && !isMine && <PlayerWarning userId={offer.from.id} />}
       <ItemRows lines={offer.items} hasValues={isWaiting} />
       {isWaiting && (

@@ -21,7 +21,7 @@ export default function PostsLeft({ allowance: { left, limit, resetsAt } }: { al
         <Button
           variant="secondary"
           size="sm"
-          icon="star-outline"
+          icon="diamond-outline"
           label={t('trades.post.proPosts', { limit: DAILY_POSTS.pro })}
           onPress={() => goTo('Paywall')}
         />

@@ -29,6 +29,7 @@ export default function RatePartner({ trade, name }: { trade: TradeDetail; name:
               role="radio"
               aria-checked={count === stars}
               icon={count <= stars ? 'star' : 'star-outline'}
+              color="brand"
               label={t('trades.rating.stars', { count })}
               onPress={() => setStars(count)}
             />

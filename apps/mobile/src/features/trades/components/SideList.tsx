@@ -22,7 +22,7 @@ export default function SideList({ title, lines, kept }: SideListProps): ReactEl
     <Card role="group" aria-label={title}>
       <Section title={title} aside={total !== 0 && <Text variant="figure">{valueText(total)}</Text>}>
         {lines.length > 0 ? (
-          <ItemRows lines={lines} hasValues={!kept} />
+          <ItemRows lines={lines} hasValues={!kept && lines.length > 1} />
         ) : (
           <Text variant="meta">{t(kept ? 'trade.notKept' : 'trade.anyOffer')}</Text>
         )}

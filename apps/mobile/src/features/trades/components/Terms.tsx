@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
+import Card from '@/components/Card'
 import Text from '@/components/Text'
 import { setDraft } from '@/features/calculator'
 import { linesText, useCatalogue } from '@/features/items'
@@ -67,7 +68,9 @@ export default function Terms({ view }: { view: Viewpoint }): ReactElement {
       ))}
       {trade.note ? (
         <>
-          <Text className="px-1 py-1">{trade.note}</Text>
+          <Card className="max-w-full self-start rounded-2xl rounded-bl-md py-2">
+            <Text>{trade.note}</Text>
+          </Card>
           {!isOwner && <ScamLineWarning text={trade.note} />}
         </>
       ) : null}
