@@ -45,7 +45,7 @@ export default function Header({ title, subtitle, isTab, isWordmark, actions, se
               {title}
             </Text>
             {subtitle ? (
-              <Text selectable variant="caption" className="pb-1">
+              <Text selectable variant="caption" maxFontSizeMultiplier={1.25} className="web:text-[min(0.75rem,15px)] -mt-0.5">
                 {subtitle}
               </Text>
             ) : null}

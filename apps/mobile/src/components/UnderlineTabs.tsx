@@ -23,7 +23,7 @@ export default function UnderlineTabs<Value extends string>(props: ChoiceProps<V
             aria-checked={option === value}
             onPress={() => onChange(option)}
             className={cn(
-              'min-h-11 min-w-11 grow items-center justify-center border-b-2 px-3',
+              'min-h-11 min-w-11 grow items-center justify-center border-b-2 px-2',
               option === value ? 'border-brand' : 'border-transparent'
             )}
           >

@@ -23,14 +23,23 @@ function Row({ row, onPress }: { row: InboxRow; onPress: () => void }): ReactEle
   const timeAgo = useTimeAgo()
   const catalogue = useCatalogue()
   const { icon, tone, title, body } = noticeOf(row, catalogue)
+  const { itemId } = row.facts
   return (
     <Card
       testID="notice"
       onPress={onPress}
-      className={cn('flex-row items-center gap-3', !row.isRead && 'border-tint-strong bg-tint')}
+      className={cn('flex-row items-center gap-4', !row.isRead && 'border-tint-strong bg-tint')}
     >
-      <View className={cn('size-9 items-center justify-center rounded-full', row.isRead ? TONES[tone].ground : 'bg-surface')}>
-        <Icon name={icon} color={TONES[tone].icon} />
+      <View>
+        {itemId && <ItemTile item={shownItem(itemId, catalogue)} size={48} />}
+        <View
+          className={cn(
+            'border-line bg-surface items-center justify-center rounded-full border',
+            itemId ? 'absolute -right-1.5 -bottom-1.5 size-6' : 'size-12'
+          )}
+        >
+          <Icon name={icon} size={itemId ? 14 : 24} color={TONES[tone].icon} />
+        </View>
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant="label">{title}</Text>
@@ -39,7 +48,6 @@ function Row({ row, onPress }: { row: InboxRow; onPress: () => void }): ReactEle
           {row.isRead ? timeAgo(row.createdAt) : `${t('inbox.isNew')} · ${timeAgo(row.createdAt)}`}
         </Text>
       </View>
-      {row.facts.itemId && <ItemTile item={shownItem(row.facts.itemId, catalogue)} size={44} />}
     </Card>
   )
 }

@@ -22,7 +22,7 @@ export default function UserLine({ user, detail, isSmall }: UserLineProps): Reac
     <View className="shrink flex-row items-center gap-2">
       <Avatar user={user} size={isSmall ? 24 : 36} />
       <View className={isSmall ? 'shrink flex-row flex-wrap items-center gap-x-1.5' : 'shrink'}>
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="label" numberOfLines={1} className="shrink">
             {user.displayName}
           </Text>

@@ -66,7 +66,7 @@ export default function MessageField({ ref, tradeButton, onSend }: MessageFieldP
           placeholderTextColor={palette.muted}
           {...messageInputProps(send)}
           className={cn(
-            'bg-surface text-ink font-body web:field-sizing-content web:resize-none max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border px-4 py-2.5 text-[1rem]',
+            'web:outline-fill bg-surface text-ink font-body web:field-sizing-content web:resize-none max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border px-4 py-2.5 text-[1rem]',
             error && hasText ? 'border-lose' : 'border-line-strong focus:border-fill'
           )}
         />

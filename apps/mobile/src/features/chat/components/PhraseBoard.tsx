@@ -23,7 +23,7 @@ export default function PhraseBoard({ tradeButton, onSend }: PhraseBoardProps): 
 
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-0.5">
         {tradeButton}
         <UnderlineTabs
           label={t('chat.phrases')}

@@ -15,7 +15,7 @@ export default function ThreadTop({ conversation }: { conversation: Conversation
   const { t } = useTranslation()
   const { peer, trade } = conversation ?? {}
   return (
-    <ScrollView tabIndex={0} style={AREA} contentContainerClassName="gap-2 px-4 pt-2">
+    <ScrollView tabIndex={0} style={AREA} contentContainerClassName="gap-2 px-4 py-2">
       {peer?.isModerator && (
         <View className="items-start">
           <ModeratorBadge />
