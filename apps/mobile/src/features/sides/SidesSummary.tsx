@@ -11,7 +11,7 @@ import StatusBadge, { type Status } from './StatusBadge'
 
 function Tiles({ lines }: { lines: TradeLine[] }): ReactElement {
   return (
-    <View className="flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 p-1">
+    <View className="flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 px-1 py-1.5">
       {lines.map((line, slot) => (
         <LineTile key={slot} line={line} size={lines.length > 2 ? 46 : 56} />
       ))}
