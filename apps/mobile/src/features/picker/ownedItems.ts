@@ -14,9 +14,12 @@ import { useCatalogue } from '@/features/items'
 const useOwned = create<{ listed: OwnedStack[]; tracked: TrackedItem[] }>(() => ({ listed: [], tracked: [] }))
 
 /** Logging a task changes none of these fields, so it does not redraw the calculator. */
-export const setTrackedItems = (pets: TrackedItem[]): void => {
-  const tracked = pets.map(({ itemId, form, nickname, stage, isHeld }) => ({ itemId, form, nickname, stage, isHeld }))
-  if (JSON.stringify(tracked) !== JSON.stringify(useOwned.getState().tracked)) useOwned.setState({ tracked })
+const isSame = (a: TrackedItem, b: TrackedItem): boolean =>
+  a.itemId === b.itemId && a.form === b.form && a.nickname === b.nickname && a.stage === b.stage && a.isHeld === b.isHeld
+
+export const setTrackedItems = (tracked: TrackedItem[]): void => {
+  const before = useOwned.getState().tracked
+  if (tracked.length !== before.length || !tracked.every((pet, at) => isSame(pet, before[at]!))) useOwned.setState({ tracked })
 }
 
 export const setListedItems = (listed: OwnedStack[]): void => useOwned.setState({ listed })

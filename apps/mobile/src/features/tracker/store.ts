@@ -5,7 +5,6 @@ import {
   goalsByPet,
   ledgerOf,
   petsFromFirstFormat,
-  stageOf,
   withWaiting,
   type GrowthRules,
   type Ledger,
@@ -94,7 +93,7 @@ usePetQueue.subscribe(({ edits }, before) => {
 })
 useTracked.subscribe(({ pets, goals, rules }) => {
   const held = goalsByPet(goals, pets, rules)
-  setTrackedItems(pets.map((pet) => ({ ...pet, stage: stageOf(pet), isHeld: held.has(pet.id) })))
+  setTrackedItems(pets.map(({ id, itemId, form, nickname, stage }) => ({ itemId, form, nickname, stage, isHeld: held.has(id) })))
 })
 for (const source of [usePetSnapshot, useToken]) source.subscribe(() => replay())
 for (const source of [useGrowthFigures, useCatalogueStore]) source.subscribe(() => replay(currentRules()))
