@@ -1,2 +1,2 @@
 export { default as MyItemsService } from './MyItemsService'
-export { takeFromMyItems } from './store'
+export { changeMyItems, takeFromMyItems } from './store'

@@ -1,6 +1,8 @@
-import { petEdit, type Pet } from '@pet-trade/core'
+import { petEdit, stackKeyOf, type Pet } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { changeMyItems } from '@/features/my-items'
+import { useHoldings } from '@/features/picker'
 import { goBack, type ScreenProps } from '@/lib/navigation'
 import { toast } from '@/lib/toasts'
 import Missing from './components/Missing'
@@ -13,9 +15,12 @@ function Editor({ pet }: { pet: Pet }): ReactElement {
   const { t } = useTranslation()
   const [opened] = useState(pet)
   const initial = formValuesOf(opened)
+  const isLocked = useHoldings().find((holding) => stackKeyOf(holding) === stackKeyOf(pet))?.isLocked
 
   const save = (values: PetFormValues): boolean => {
     if (!editPets(petEdit(pet, changedFields(initial, values)))) return false
+    // A lock is on an item and form, so a pet that was given a potion would be offered again.
+    if (isLocked) changeMyItems([{ itemId: values.itemId, form: values.form, isLocked }])
     toast.success(t('tracker.form.saved'))
     return true
   }

@@ -1,4 +1,6 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
+import { changeMyItems } from '@/features/my-items'
+import { goTo } from '@/lib/navigation'
 import { hideToast } from '@/lib/toasts'
 import { refusal } from '@/testing/fakeApi'
 import { aPet, petsReply } from '@/testing/petSamples'
@@ -44,6 +46,17 @@ test('the edit form saves only what was changed, and returns to the pet', async 
   expect((await send()).flat().map(({ edit }) => edit)).toEqual([
     { type: 'change', petId: HOOT.id, fields: { nickname: 'Professor' }, was: { nickname: 'Hoot' } },
   ])
+})
+
+test('a pet stays “Never trade” when its form changes', async () => {
+  await openHoot()
+  await act(async () => changeMyItems([{ itemId: HOOT.itemId, form: HOOT.form, isLocked: true }]))
+  await press('Edit')
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Neon' }))
+  await press('Save')
+  await screen.findByText('Changes saved')
+  await act(async () => goTo('MyItems'))
+  expect(await screen.findByRole('checkbox', { name: /^Never trade N\w* Owl/ })).toBeChecked()
 })
 
 test('undoing a delete brings the pet back with its progress', async () => {
