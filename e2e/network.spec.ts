@@ -60,7 +60,7 @@ test('a list whose reload fails keeps its rows, says so, and can be tried again'
   const page = await device(null, '/trades')
   await expect(page.getByTestId('trade-card').first()).toBeVisible()
   await page.route(/\/api\/trades(\?|$)/, (route) => route.fulfill({ status: 502 }))
-  for (const name of ['Values', 'Trades']) await page.getByRole('tab', { name }).click()
+  await button(page, 'Refresh the list').click()
   await expect(page.getByRole('alert')).toContainText('Could not reload')
   await expect(page.getByTestId('trade-card').first()).toBeVisible()
 
