@@ -1,5 +1,5 @@
 // Jest has no styles and a browser takes any CSS, so only this test sees what a phone makes of the app's classes.
-import { readFileSync } from 'node:fs'
+import { mkdirSync, readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { join, relative } from 'node:path'
 import ts from 'typescript'
@@ -17,6 +17,7 @@ const STYLE_TYPES = readFileSync(
 /** Runs Uniwind's Metro transformer on the app's CSS, and then the module that it writes. */
 const compileFor = async (platform) => {
   const fromHere = (file) => relative(process.cwd(), join(MOBILE_DIR, file))
+  mkdirSync(fromHere('generated'), { recursive: true })
   const config = require('uniwind/metro').withUniwindConfig(require('expo/metro-config').getDefaultConfig(MOBILE_DIR), {
     cssEntryFile: fromHere(CSS_ENTRY),
     dtsFile: fromHere('generated/uniwind.d.ts'),

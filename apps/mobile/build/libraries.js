@@ -2,7 +2,7 @@ const { join } = require('node:path')
 const { build } = require('esbuild')
 
 /** What schemas may use of zod. ESLint refuses the rest. */
-exports.ZOD_NAMES = `NEVER array boolean coerce custom discriminatedUnion enum int iso literal looseObject number object
+exports.ZOD_NAMES = `NEVER array boolean coerce custom discriminatedUnion enum int int32 iso literal looseObject number object
   partialRecord record regexes strictObject string stringbool union uuid`.split(/\s+/)
 
 /** Each file stands in for the modules that it names. */

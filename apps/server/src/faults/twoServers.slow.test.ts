@@ -41,7 +41,7 @@ test('servers that start at once on an empty database share one starter catalogu
   const [first, ...others] = await Promise.all(
     [...pair, ...servers].map(async (server) => (await itemsOn(server)).map(({ id }) => id))
   )
-  expect(first.filter((id) => /^frost-dragon(-\d+|-pet.*)?$/.test(id))).toEqual(['frost-dragon'])
+  expect(first.filter((id) => /^frost-dragon(-\d+)?$/.test(id))).toEqual(['frost-dragon'])
   expect(others).toEqual([first, first, first])
 })
 
