@@ -16,14 +16,14 @@ const wear = async (page, { colorScheme, width, textSize }) => {
   await page.evaluate(async (size) => {
     document.documentElement.style.fontSize = size
     // Lists and charts are measured in one frame and drawn again in a later one.
-    for (const next of [requestAnimationFrame, requestAnimationFrame, requestIdleCallback])
-      await new Promise((done) => next(done))
+    await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))
+    // Chromium may give a page that draws nothing more no idle time.
+    await new Promise((done) => requestIdleCallback(done, { timeout: 1000 }))
   }, textSize)
 }
 
 const settle = async (page) => {
-  // Playwright does not always report that the network has gone quiet.
-  await page.waitForLoadState('networkidle', { timeout: 10_000 }).catch(() => {})
+  await page.waitForLoadState('networkidle', { timeout: 30_000 })
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0)
 }
 
