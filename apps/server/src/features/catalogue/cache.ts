@@ -56,7 +56,10 @@ const itemOf = ([
 
 const compareNames = new Intl.Collator('en').compare
 
-/** One JSON cell, which the drivers read far faster than rows. */
+/**
+ * One JSON cell, which the drivers read far faster than rows. The time is compared as part of the key: by itself, just after an
+ * import of older history, it leads the planner to search all of that history for every form.
+ */
 const readItems = async (db: Db, ids: SQL, weekAgo: Date): Promise<Item[]> => {
   const { rows } = await db.execute<{ items: ItemRow[] | null }>(sql`
     select json_agg(json_build_array(
@@ -67,7 +70,7 @@ const readItems = async (db: Db, ids: SQL, weekAgo: Date): Promise<Item[]> => {
       select json_agg(json_build_array(form, value, external_value, is_estimate,
         case when value is not null and not is_estimate then (
           select p.value from value_points p
-          where p.item_id = v.item_id and p.form = v.form and p.recorded_at <= ${weekAgo.toISOString()}
+          where p.item_id = v.item_id and p.form = v.form and (p.form, p.recorded_at) <= (v.form, ${weekAgo.toISOString()})
           order by p.recorded_at desc limit 1
         ) end
       )) as forms
