@@ -36,6 +36,13 @@ export const rowPerEntry = <Field extends string, Entry>(
   }
   const head = oneRow<Record<Field, Entry[]>>()
   let known = new Map<string, Placed>()
+  /** Rows that could not be written. The next change tries them again. */
+  const failed = new Set<string>()
+  const writeRow = (rowKey: string, row: Placed): Promise<void> =>
+    deviceStorage.set(rowKey, JSON.stringify(row)).catch((error: unknown) => {
+      failed.add(rowKey)
+      throw error
+    })
 
   return {
     read: (key) => {
@@ -57,10 +64,10 @@ export const rowPerEntry = <Field extends string, Entry>(
         place = before.get(rowKey)?.place ?? Math.max(Date.now(), place + 1)
         known.set(rowKey, { place, entry })
       }
-      const changed = [...known].filter(([rowKey, { entry }]) => before.get(rowKey)?.entry !== entry)
+      const changed = [...known].filter(([rowKey, { entry }]) => failed.delete(rowKey) || before.get(rowKey)?.entry !== entry)
       await Promise.all([
         deviceStorage.remove([...before.keys()].filter((rowKey) => !known.has(rowKey))),
-        ...changed.map(([rowKey, row]) => deviceStorage.set(rowKey, JSON.stringify(row))),
+        ...changed.map(([rowKey, row]) => writeRow(rowKey, row)),
         head.write(key, { version, state: { ...state, [field]: [] } }),
       ])
     },

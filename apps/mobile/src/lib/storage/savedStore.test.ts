@@ -39,3 +39,14 @@ test('a damaged entry costs no other, and signing out leaves none', async () => 
   await erasePlayerData()
   expect([queue.getState().jobs, await AsyncStorage.getAllKeys()]).toEqual([[], []])
 })
+
+test('an entry that met a full disk is written with the next change', async () => {
+  await restartWith()
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'))
+  queue.setState({ jobs: [{ id: 'a' }] })
+  await expect(queue.written()).rejects.toThrow('full')
+  queue.setState(({ jobs }) => ({ jobs: [...jobs, { id: 'b' }] }))
+  await queue.written()
+  await restartWith()
+  expect(queue.getState().jobs).toEqual([{ id: 'a' }, { id: 'b' }])
+})
