@@ -52,15 +52,15 @@ export const limitRate = async (
 }
 
 /** Does `work` within several rates. A call that one of them refuses, or whose work fails, counts against none. */
-export const withinRates = async (
+export const withinRates = async <Result>(
   context: Pick<Context, 'db' | 'clock'>,
   rates: [rate: Rate, who: string][],
-  work: () => Promise<void>
-): Promise<void> => {
+  work: () => Promise<Result>
+): Promise<Result> => {
   const counted: RateWindow[] = []
   try {
     for (const [rate, who] of rates) await limitRate(context, rate, who, (window) => counted.push(window))
-    await work()
+    return await work()
   } catch (error) {
     for (const { keyHash, endsAt } of counted)
       await context.db

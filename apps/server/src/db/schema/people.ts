@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { bytes, sequence, time } from './columns'
 
 /**
@@ -27,6 +27,18 @@ export const departedChildren = pgTable('departed_children', {
   childUntil: time().notNull(),
   keptUntil: time().notNull(),
 })
+
+/** A hash of each name, bio and picture that a moderator took off a person's profile, so that they cannot put it back. */
+export const profileRemovals = pgTable(
+  'profile_removals',
+  {
+    personId: person().notNull(),
+    hash: text().notNull(),
+    /** Set when they delete an account. It counts only while they have none. */
+    keptUntil: time(),
+  },
+  (table) => [primaryKey({ columns: [table.personId, table.hash] })]
+)
 
 /** Unsafe texts that were refused lately, too few so far to open a case. */
 export const refusedTexts = pgTable(

@@ -20,7 +20,7 @@ const FATES = {
   // These hold hashes alone, and are dropped when their time is up.
   expiring: 'admitted_guests daily_counters rate_windows sign_in_codes viewer_marks',
   // These are kept by person for as long as they apply: see moderation/returning.test.ts.
-  outlasting: 'departed_children refused_texts suspensions',
+  outlasting: 'departed_children profile_removals refused_texts suspensions',
   impersonal: `activity_snapshot catalogue_state growth_rows hourly_activity item_values items job_runs last_import person_key
     pen_rates socket_io_attachments value_points`,
 }
@@ -43,6 +43,7 @@ const WORDS = { bio: 'Leaver bio', note: 'Leaver note', nickname: 'Leaver pet', 
 const liveALife = async (my) => {
   const { player, peer, call } = my
   await call(player, 'POST /billing/verify', { store: 'local', productId: 'pro_monthly' })
+  await call(player, `POST /users/${player.id}/clear`)
   await call(player, 'PUT /me', { displayName: 'Leaver name', gameUsername: 'leaver_new', bio: WORDS.bio })
   await call(player, 'POST /auth/email', { email: player.email })
 
@@ -72,8 +73,6 @@ const liveALife = async (my) => {
   const [confirmed, pending] = [await my.report('cheat', WORDS.story), await my.report('suspect', WORDS.story)]
   await call(player, `POST /moderation/reports/${confirmed.id}/decision`, { to: 'confirmed' })
   const { imageUrl } = await call(player, 'PUT /moderation/items/owl/picture', await pictureForm())
-  await call(player, `POST /users/${player.id}/clear`)
-  await call(player, 'PUT /me', { displayName: 'Leaver name', gameUsername: 'leaver_new', bio: WORDS.bio })
   return {
     pictures: [await my.avatar(), confirmed.imagePath, pending.imagePath],
     keptPictures: [await my.avatar(peer), (await my.peerReport()).imagePath, imageUrl.replace('/api', '')],

@@ -1,2 +1,2 @@
-export { replaceAvatar } from './profiles'
+export { removeFromProfile } from './removals'
 export { accountsFeature } from './routes'

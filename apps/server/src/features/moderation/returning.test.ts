@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@pet-trade/core'
 import { sql } from 'drizzle-orm'
 import { beforeAll, expect, test } from 'vitest'
 import { connectChat, openChat } from '#server/testing/chatClient'
-import { OFFER, SIDES, thingsOf } from '#server/testing/ownedThings'
+import { OFFER, pictureForm, SIDES, thingsOf } from '#server/testing/ownedThings'
 import { signUp } from '#server/testing/processes'
 import { confirmScammer, decide, searchScammers, sendReport, STORY } from '#server/testing/scamReports'
 import { serverForTests } from '#server/testing/serverForTests'
@@ -141,6 +141,47 @@ test('a child cannot give another age by signing up again', async () => {
   expect(await comeBack(await server.addPlayer({ child: true }))).toMatchObject({ isChild: true })
 })
 
+const refusalOf = async (as, names) =>
+  (await call(as, 'PUT /me', { displayName: 'New Me', gameUsername: 'new_me', ...names })).body.message
+const removed = (field) => `${field}: A moderator removed this. Use something else.`
+
+test('a removed name cannot come back in disguise or in the other field, and trying costs no rename', async () => {
+  const [pest, other] = await pair({ displayName: 'Big Meanie', gameUsername: 'not_mine' })
+  for (const reset of ['reset-name', 'reset-username']) await call(moderator, `POST /users/${pest.id}/${reset}`)
+
+  for (const displayName of ['Big Meanie', 'BIGMEANIE', 'big  m3anie!', 'Not Mine'])
+    expect(await refusalOf(pest, { displayName })).toBe(removed('displayName'))
+  for (const gameUsername of ['not_mine', '@NotMine', 'big_meanie'])
+    expect(await refusalOf(pest, { gameUsername })).toBe(removed('gameUsername'))
+  expect(await refusalOf(pest)).toBeUndefined()
+  expect(await refusalOf(other, { displayName: 'Big Meanie', gameUsername: 'not_mine' })).toBeUndefined()
+})
+
+test('a username that the moderator left can stay, though it reads like the removed name', async () => {
+  const pest = await server.addPlayer({ displayName: 'Big Meanie', gameUsername: 'big_meanie' })
+  await call(moderator, `POST /users/${pest.id}/reset-name`)
+  expect(await refusalOf(pest, { gameUsername: 'big_meanie' })).toBeUndefined()
+})
+
+test('a removed bio and picture cannot be put back', async () => {
+  const pest = await server.addPlayer({ pro: true, bio: 'Best trader ever' })
+  await call(pest, 'PUT /me/avatar', await pictureForm())
+  await call(moderator, `POST /users/${pest.id}/clear`)
+
+  expect(await refusalOf(pest, { bio: 'BEST trader, ever.' })).toBe(removed('bio'))
+  expect((await call(pest, 'PUT /me/avatar', await pictureForm())).body.code).toBe('removed')
+  expect(await refusalOf(pest, { bio: 'I like owls' })).toBeUndefined()
+})
+
+test('a removed name is refused to the next account for as long as that lasts', async () => {
+  const pest = await server.addPlayer({ displayName: 'Big Meanie' })
+  await call(moderator, `POST /users/${pest.id}/reset-name`)
+  const again = await comeBack(pest)
+  server.clock.advance(31 * DAY_MS)
+  await server.runJobs()
+  expect(await refusalOf(again, { displayName: 'big meanie' })).toBe(removed('displayName'))
+})
+
 test('nothing is kept of someone who has left, once none of it applies', async () => {
   const [pest, victim] = await pair({ child: true })
   const my = thingsOf(server, pest, victim)
@@ -150,6 +191,7 @@ test('nothing is kept of someone who has left, once none of it applies', async (
   await decide(server, (await my.report('guilty')).id, 'confirmed')
   await call(victim, `PUT /blocks/${pest.id}`)
   await moderate(`POST /players/${pest.id}/suspend`, { reason: 'Spam', days: 7 })
+  await call(moderator, `POST /users/${pest.id}/reset-name`)
   await call(pest, 'DELETE /me')
 
   const keptAfter = async (ms) => {
@@ -162,12 +204,12 @@ test('nothing is kept of someone who has left, once none of it applies', async (
     return rows.flatMap(({ tablename }, index) => (counts[index] ? tablename : [])).join(' ')
   }
   expect(await keptAfter(HOUR_MS)).toBe(
-    'blocks daily_counters departed_children moderation_cases scam_reports suspensions username_history'
+    'blocks daily_counters departed_children moderation_cases profile_removals scam_reports suspensions username_history'
   )
   await moderate(`POST /cases/${caseId}/dismiss`)
   await decide(server, accusation.id, 'rejected')
   await call(victim, 'DELETE /me')
-  expect(await keptAfter(DAY_MS)).toBe('departed_children moderation_cases scam_reports suspensions')
+  expect(await keptAfter(DAY_MS)).toBe('departed_children moderation_cases profile_removals scam_reports suspensions')
   expect(await keptAfter(30 * DAY_MS)).toBe('scam_reports')
   expect(await keptAfter(335 * DAY_MS)).toBe('')
 })

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto'
-import { DAY_MS } from '@pet-trade/core'
+import { DAY_MS, REMOVED_USERNAME } from '@pet-trade/core'
 import type { Suspend } from '@pet-trade/core/api/moderation'
-import { replaceAvatar } from '#features/accounts'
+import { removeFromProfile } from '#features/accounts'
 import {
   accountsOf,
   isModerator,
@@ -10,7 +10,6 @@ import {
   logModeration,
   refreshModerators,
   requirePlayer,
-  updateAccount,
 } from '#features/players'
 import type { Context } from '#server/context'
 import type { UserRow } from '#server/db/schema/accounts'
@@ -64,28 +63,19 @@ export const liftSuspension: Sanction = async ({ db, clock }, personId) => {
   return lifted && { action: 'player.lift', detail: 'Lifted a player’s suspension' }
 }
 
-export const resetName =
+const removal =
+  (action: string, detail: string, replacements: () => Parameters<typeof removeFromProfile>[2]) =>
   (userId: string): Sanction =>
   async ({ db }) => {
     await requirePlayer(db, userId)
-    await updateAccount(db, userId, { displayName: `Player ${randomInt(1000, 10_000)}` })
-    return { action: 'profile.rename', detail: 'Reset a player’s name' }
+    await removeFromProfile(db, userId, replacements())
+    return { action, detail }
   }
 
-/** What replaces it is no valid username, so nobody looks it up in the game, and the profile cannot be saved with it. */
-export const removeUsername =
-  (userId: string): Sanction =>
-  async ({ db }) => {
-    await requirePlayer(db, userId)
-    await updateAccount(db, userId, { gameUsername: '(removed)' })
-    return { action: 'profile.username', detail: 'Removed a player’s game username' }
-  }
-
-export const clearPicture =
-  (userId: string): Sanction =>
-  async ({ db }) => {
-    await requirePlayer(db, userId)
-    await replaceAvatar(db, userId, null)
-    await updateAccount(db, userId, { bio: null })
-    return { action: 'profile.clear', detail: 'Removed a player’s picture and bio' }
-  }
+export const resetName = removal('profile.rename', 'Reset a player’s name', () => ({
+  displayName: `Player ${randomInt(1000, 10_000)}`,
+}))
+export const removeUsername = removal('profile.username', 'Removed a player’s game username', () => ({
+  gameUsername: REMOVED_USERNAME,
+}))
+export const clearPicture = removal('profile.clear', 'Removed a player’s picture and bio', () => ({ avatarId: null, bio: null }))
