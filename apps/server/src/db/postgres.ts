@@ -22,9 +22,13 @@ const drizzleOver = (pool: pg.Pool): Db => {
 export const openPostgres = async (connectionString: string, log: Logger, { mustExist }: OpenOptions): Promise<Database> => {
   const { host, pathname } = new URL(connectionString)
   const place = `PostgreSQL at ${host}${pathname}`
-  const pool = new pg.Pool({ connectionString, max: 12, connectionTimeoutMillis: 10_000 })
-  // A connection that drops emits an error, which would end the process. The pool replaces it.
-  pool.on('connect', (client) => client.on('error', (error) => log.warn({ err: error }, 'database connection lost')))
+  const onConnect = (client: pg.ClientBase): Promise<unknown> => {
+    // A connection that drops emits an error, which would end the process. The pool replaces it.
+    client.on('error', (error) => log.warn({ err: error }, 'database connection lost'))
+    // Until a table that has just grown is analysed, small queries on it look large, and each would be compiled for a quarter second.
+    return client.query('set jit = off')
+  }
+  const pool = new pg.Pool({ connectionString, max: 12, connectionTimeoutMillis: 10_000, onConnect })
   pool.on('error', () => {})
 
   const client = await pool.connect().catch((error: Error) => {
