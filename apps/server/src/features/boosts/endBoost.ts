@@ -1,19 +1,21 @@
 import { BOOST_MS, boostEndOf, MAX_VIEW_AGE_MS, MINUTE_MS } from '@pet-trade/core'
 import { and, eq, gt, inArray, isNull, lte, type SQLWrapper } from 'drizzle-orm'
-import { lockTrade, publishTrade } from '#features/trades'
+import { lockTrades, publishTrades } from '#features/trades'
 import type { Context, Job } from '#server/context'
+import { isAmong } from '#server/db/isAmong'
 import { usernameHistory, users } from '#server/db/schema/accounts'
 import { admittedGuests, boosts, viewerMarks, type BoostRow } from '#server/db/schema/boosts'
 import { trades, type TradeRow } from '#server/db/schema/trades'
 import { inTransaction } from '#server/plumbing/transaction'
 import { announceEnd, recountEnded, takeBackEnd } from './endNotice'
 
-/** Ends the boost of a trade that has stopped being open. The trade keeps its `boostedUntil`, in case it opens again. */
-export const stopBoost = async (context: Context, tradeId: string, at: Date): Promise<void> => {
+/** Ends the boosts of trades that have stopped being open. A trade keeps its `boostedUntil`, in case it opens again. */
+export const stopBoosts = async (context: Context, held: TradeRow[]): Promise<void> => {
+  const now = context.clock.now()
   const stopped = await context.db
     .update(boosts)
-    .set({ endsAt: at })
-    .where(and(eq(boosts.tradeId, tradeId), gt(boosts.endsAt, at)))
+    .set({ endsAt: now })
+    .where(and(isAmong(boosts.tradeId, held), gt(boosts.endsAt, now)))
     .returning()
   for (const boost of stopped) await announceEnd(context, boost)
 }
@@ -25,10 +27,11 @@ export const resumedEndOf = (boost: BoostRow, trade: Pick<TradeRow, 'boostedUnti
   return isKept && end > now ? end : null
 }
 
-export const resumeBoost = async (context: Context, tradeId: string, at: Date): Promise<void> => {
-  const { db } = context
-  for (const boost of await db.select().from(boosts).where(eq(boosts.tradeId, tradeId))) {
-    const endsAt = resumedEndOf(boost, await lockTrade(db, tradeId, at), at)
+export const resumeBoosts = async (context: Context, held: TradeRow[]): Promise<void> => {
+  const { db, clock } = context
+  for (const boost of await db.select().from(boosts).where(isAmong(boosts.tradeId, held))) {
+    const trade = held.find(({ id }) => id === boost.tradeId)!
+    const endsAt = resumedEndOf(boost, trade, clock.now())
     if (!endsAt) continue
     await db.update(boosts).set({ endsAt, isAnnounced: false }).where(eq(boosts.id, boost.id))
     await takeBackEnd(context, boost)
@@ -37,18 +40,11 @@ export const resumeBoost = async (context: Context, tradeId: string, at: Date): 
 
 /** Ends these players' boosts for good, running or stopped. */
 export const cancelBoosts = async (context: Context, ownerIds: string[] | SQLWrapper): Promise<void> => {
-  const { db, clock } = context
-  const boosted = await db
-    .select({ id: trades.id, ownerId: trades.ownerId })
-    .from(trades)
-    .where(and(inArray(trades.ownerId, ownerIds), gt(trades.boostedUntil, clock.now())))
-    .orderBy(trades.id)
-    .for('no key update')
-  for (const { id, ownerId } of boosted) {
-    await db.update(trades).set({ boostedUntil: clock.now() }).where(eq(trades.id, id))
-    await stopBoost(context, id, clock.now())
-    await publishTrade(context, { id, ownerId: ownerId! })
-  }
+  const now = context.clock.now()
+  const boosted = await lockTrades(context.db, and(inArray(trades.ownerId, ownerIds), gt(trades.boostedUntil, now)), now)
+  await context.db.update(trades).set({ boostedUntil: now }).where(isAmong(trades.id, boosted))
+  await stopBoosts(context, boosted)
+  await publishTrades(context, boosted)
 }
 
 /** The accounts of everyone who has had this game username. */

@@ -12,7 +12,7 @@ import type { Feature } from '#server/context'
 import { viewerOf } from '#server/http/access'
 import { networkOf } from '#server/http/network'
 import { busyHours, countActivity } from './activity'
-import { cancelBoosts, holdersOf, resumeBoost, settleEndedBoosts, stopBoost } from './endBoost'
+import { cancelBoosts, holdersOf, resumeBoosts, settleEndedBoosts, stopBoosts } from './endBoost'
 import { allowanceOf, listBoosts, timesOf } from './ownBoosts'
 import { startBoost } from './startBoost'
 import { countViews } from './views'
@@ -24,7 +24,7 @@ const config = { access: 'signedIn' } as const
 export const boostsFeature: Feature = {
   jobs: [settleEndedBoosts, countActivity],
   on: {
-    tradeStatusChanged: (context, { tradeId, status, at }) => (status === 'open' ? resumeBoost : stopBoost)(context, tradeId, at),
+    tradeStatusChanged: (context, { changed, status }) => (status === 'open' ? resumeBoosts : stopBoosts)(context, changed),
     playerSuspended: (context, { userId }) => cancelBoosts(context, [userId]),
     reportDecided: async (context, { usernameKey, status }) => {
       if (status === 'confirmed') await cancelBoosts(context, holdersOf(context, usernameKey))

@@ -2,7 +2,7 @@ import { BOOST_MS, boostEndOf, DAILY_BOOSTS, nextUtcMidnight, type Tally } from 
 import { and, eq } from 'drizzle-orm'
 import { isProAt, spendToday, type Viewer } from '#features/players'
 import { scamStatusOfUser } from '#features/scams'
-import { lockTrade, publishTrade } from '#features/trades'
+import { lockTrade, publishTrades } from '#features/trades'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import { boosts, viewerMarks, type BoostRow } from '#server/db/schema/boosts'
@@ -66,7 +66,7 @@ export const startBoost = (outer: Context, owner: Viewer, id: string, idempotenc
       .insert(boosts)
       .values({ tradeId, ownerId, idempotencyKey, startedAt: now, endsAt, ...(await takeBefore(tx, trade, now)) })
       .returning()
-    await publishTrade(context, trade)
+    await publishTrades(context, [trade])
     live.refresh([ownerId], 'feed')
     await tellWishers(context, owner, trade)
     return boost!

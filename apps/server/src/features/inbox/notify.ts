@@ -3,10 +3,10 @@ import { and, eq, SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { notices } from '#server/db/schema/inbox'
 
+/** The trade and the facts are each the same for all, or another column of the players' query. */
 export interface Notice {
   kind: NoticeKind
-  tradeId?: string
-  /** The same for all, or another column of the players' query. */
+  tradeId?: string | SQL
   facts?: NoticeFacts | SQL
 }
 
@@ -14,7 +14,7 @@ const jsonOf = (facts: NoticeFacts): SQL => sql`${JSON.stringify(facts)}::text::
 
 /**
  * Stores one notice for each player, in one statement, and tells their open apps. Call it in the transaction that causes it.
- * `players` is a list of ids, or a query whose first column is the id.
+ * `players` is a list of ids, or a query with a row for each notice, whose first column is the id.
  */
 export const notify = async (
   { db, clock, live }: Context,
@@ -22,12 +22,12 @@ export const notify = async (
   { kind, tradeId, facts = {} }: Notice
 ): Promise<void> => {
   if (Array.isArray(players) && players.length === 0) return
-  const ids = Array.isArray(players) ? sql`select unnest(${sql.param(players)}::uuid[])` : players.getSQL()
+  const ids = Array.isArray(players) ? sql`select distinct unnest(${sql.param(players)}::uuid[])` : players.getSQL()
   const said = facts instanceof SQL ? facts : jsonOf(facts)
   const { rows } = await db.execute<{ told: string[] | null }>(sql`
     with stored as (
       insert into notices (user_id, kind, trade_id, facts, created_at)
-      select distinct on (id) id, ${kind}, ${tradeId ?? null}::uuid, ${said}, ${clock.now().toISOString()}::timestamptz
+      select id, ${kind}, ${tradeId ?? null}::uuid, ${said}, ${clock.now().toISOString()}::timestamptz
       from (${ids}) players (id)
       returning user_id
     )

@@ -2,7 +2,7 @@ import { CASE_STEPS, caseNumberOf, type CaseAction, type CaseKind } from '@pet-t
 import { and, eq, inArray, ne } from 'drizzle-orm'
 import { notify, type Notice } from '#features/inbox'
 import { lockPerson, logModeration, refreshModerators } from '#features/players'
-import { lockTrade, setTradeStatus } from '#features/trades'
+import { hideTrade, lockTrade, unhideTrade } from '#features/trades'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
 import { conversationMembers, messages } from '#server/db/schema/chat'
@@ -27,7 +27,7 @@ const SUBJECTS: Record<CaseKind, string> = {
 const setTradeHidden = async (context: Context, found: CaseRow, isHidden: boolean, now: Date): Promise<void> => {
   const trade = await lockTrade(context.db, found.tradeId!, now)
   if (isHidden === (trade.status === 'hidden')) return
-  await setTradeStatus(context, trade.id, isHidden ? 'hidden' : (found.tradeStatusBefore ?? 'closed'), now)
+  await (isHidden ? hideTrade(context, trade) : unhideTrade(context, trade, found.tradeStatusBefore ?? 'closed'))
   await context.db
     .update(cases)
     .set({ tradeStatusBefore: isHidden ? trade.status : null })

@@ -1,41 +1,46 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '#server/context'
+import { isAmong } from '#server/db/isAmong'
 import { offers, trades, type OfferRow, type TradeRow } from '#server/db/schema/trades'
-import { notifyAbout, publishOffers } from './news'
-import { findAcceptedOffer, setTradeStatus } from './status'
+import { notifyAbout, ownerOf } from './news'
+import { endOffers, setStatus } from './status'
 
 /** From here on the trade is the agreed items. */
-export const makeDeal = async (context: Context, trade: TradeRow, offer: OfferRow, now: Date): Promise<void> => {
+export const makeDeal = async (context: Context, trade: TradeRow, offer: OfferRow): Promise<void> => {
   const tx = context.db
   // The partner's other offers go without a notice: the one that was accepted is their news.
   const isPartners = and(eq(offers.tradeId, trade.id), eq(offers.fromUserId, offer.fromUserId), eq(offers.status, 'pending'))
   await tx.update(offers).set({ status: 'declined' }).where(isPartners)
   await tx.update(offers).set({ status: 'accepted', wasAccepted: true }).where(eq(offers.id, offer.id))
   await tx.update(trades).set({ agreed: offer.items }).where(eq(trades.id, trade.id))
-  await setTradeStatus(context, trade.id, 'pending', now)
-  await notifyAbout(context, trade, 'offer_accepted', [offer.fromUserId])
+  await setStatus(context, [trade], 'pending')
+  await notifyAbout(context, 'offer_accepted', [{ trade, userId: offer.fromUserId }])
 }
 
-/** Undoes the trade's deal, if it has one, and tells whoever did not ask for that. `byId` is null when time ran out. */
-const dropDeal = async (context: Context, trade: TradeRow, byId: string | null): Promise<void> => {
-  const tx = context.db
-  const deal = await findAcceptedOffer(tx, trade.id)
-  if (!deal) return
-  const status = byId === deal.fromUserId ? 'withdrawn' : 'declined'
-  await tx.update(offers).set({ status }).where(eq(offers.id, deal.id))
-  await tx.update(trades).set({ agreed: null }).where(eq(trades.id, trade.id))
-  publishOffers(context, trade, [deal.fromUserId])
-  const told = [trade.ownerId, deal.fromUserId].filter((id) => id !== byId)
-  await notifyAbout(context, trade, byId ? 'deal_called_off' : 'deal_expired', told)
+/**
+ * Undoes the trades' deals, or some of them, and tells whoever did not ask for that. `byId` is null when time ran out.
+ * Returns the trades that had one.
+ */
+const dropDeals = async (context: Context, held: TradeRow[], byId: string | null, only?: SQL): Promise<TradeRow[]> => {
+  const status = sql`case when ${offers.fromUserId} = ${byId} then 'withdrawn' else 'declined' end`
+  const partners = await endOffers(context, held, status, and(eq(offers.status, 'accepted'), only))
+  if (partners.length === 0) return []
+  const undone = partners.map(({ trade }) => trade)
+  await context.db.update(trades).set({ agreed: null }).where(isAmong(trades.id, undone))
+  const told = [...undone.map(ownerOf), ...partners].filter(({ userId }) => userId !== byId)
+  await notifyAbout(context, byId ? 'deal_called_off' : 'deal_expired', told)
+  return undone
 }
 
 /** A hidden trade stays hidden. */
-export const callOff = async (context: Context, trade: TradeRow, byId: string, now: Date): Promise<void> => {
-  await dropDeal(context, trade, byId)
-  if (trade.status === 'pending') await setTradeStatus(context, trade.id, 'open', now)
+export const callOff = async (context: Context, held: TradeRow[], byId: string, only?: SQL): Promise<void> => {
+  const reopened = (await dropDeals(context, held, byId, only)).filter(({ status }) => status === 'pending')
+  await setStatus(context, reopened, 'open')
 }
 
-export const close = async (context: Context, trade: TradeRow, byId: string | null, at: Date): Promise<void> => {
-  await dropDeal(context, trade, byId)
-  await setTradeStatus(context, trade.id, 'closed', at)
+/** A hidden trade stays hidden. */
+export const close = async (context: Context, held: TradeRow[], byId: string | null): Promise<void> => {
+  await dropDeals(context, held, byId)
+  const shown = held.filter(({ status }) => status !== 'hidden')
+  await setStatus(context, shown, 'closed')
 }

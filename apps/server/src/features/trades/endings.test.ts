@@ -88,6 +88,15 @@ describe('closing', () => {
     expect(stored.map(({ status }) => status)).toEqual(['closed', 'closed', 'completed'])
     expect((await rowOf(offers, open.offerId)).status).toBe('declined')
   })
+
+  test('by itself takes hundreds of trades in one turn', async () => {
+    const { id, seq, ...row } = await server.addTrade(await server.addPlayer())
+    await server.db.insert(trades).values(Array(450).fill(row))
+    server.clock.advance(TRADE_LIFETIME_MS)
+    await server.runJobs()
+    const stored = await server.db.select().from(trades).where(eq(trades.ownerId, row.ownerId))
+    expect(stored.map(({ status }) => status)).toEqual(Array(451).fill('closed'))
+  })
 })
 
 test('each party rates the other once, after completion', async () => {

@@ -1,7 +1,9 @@
 import type { TradeStatus } from '@pet-trade/core'
+import type { TradeRow } from '#server/db/schema/trades'
 
 declare module '#server/plumbing/events' {
   interface Events {
-    tradeStatusChanged: { tradeId: string; status: TradeStatus; at: Date }
+    /** The trades are locked, and given as they were before. */
+    tradeStatusChanged: { changed: TradeRow[]; status: TradeStatus }
   }
 }

@@ -1,4 +1,5 @@
-export { notifyAbout, publishTrade } from './news'
+export { hideTrade, unhideTrade } from './hiding'
+export { publishTrades } from './news'
 export { tradesFeature } from './routes'
-export { lockTrade, setTradeStatus } from './status'
+export { lockTrade, lockTrades } from './status'
 export { findTradeSummaries, tradeSummaryColumns, tradeSummaryOf, type TradeSummaryRow } from './summaries'

@@ -1,57 +1,40 @@
-import { and, eq, exists, inArray, isNull, or, type SQL } from 'drizzle-orm'
+import { and, eq, exists, inArray, isNull, or, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import { offers, trades, type TradeRow } from '#server/db/schema/trades'
 import { callOff, close } from './deals'
-import { endWaitingOffers, findAcceptedOffer, lockTrade } from './status'
+import { endWaitingOffers, lockTrades } from './status'
 
 const isStanding = inArray(offers.status, ['pending', 'accepted'])
 
 const tradesWithOffer = ({ db }: Context, which: SQL | undefined) =>
   db.selectDistinct({ id: trades.id }).from(offers).innerJoin(trades, eq(trades.id, offers.tradeId)).where(which)
 
-/** In a fixed order, so that two players leaving at once cannot deadlock. One that is deleted meanwhile is left out. */
-const lockAll = async ({ db, clock }: Context, found: { id: string }[]): Promise<TradeRow[]> => {
-  const ids = found.map(({ id }) => id)
-  const held = await db
-    .select({ id: trades.id })
-    .from(trades)
-    .where(and(inArray(trades.id, ids), isNull(trades.completedAt)))
-    .orderBy(trades.id)
-    .for('no key update')
-  const locked: TradeRow[] = []
-  for (const { id } of held) locked.push(await lockTrade(db, id, clock.now()))
-  return locked
-}
+const lockUnfinished = ({ db, clock }: Context, ids: SQLWrapper): Promise<TradeRow[]> =>
+  lockTrades(db, and(inArray(trades.id, ids), isNull(trades.completedAt)), clock.now())
 
 /** Closes a player's trades, withdraws their offers and calls off their deals. What is completed stays as it is. */
 export const leaveMarket = async (context: Context, userId: string): Promise<void> => {
-  const { db, clock } = context
   const isTheirs = eq(offers.fromUserId, userId)
-  const found = await db
+  const found = context.db
     .select({ id: trades.id })
     .from(trades)
     .where(and(eq(trades.ownerId, userId), inArray(trades.status, ['open', 'pending', 'hidden'])))
     .union(tradesWithOffer(context, and(isTheirs, isStanding)))
-
-  for (const trade of await lockAll(context, found)) {
-    const isOwner = trade.ownerId === userId
-    const isPartner = (await findAcceptedOffer(db, trade.id))?.fromUserId === userId
-    if (isOwner && trade.status !== 'hidden') await close(context, trade, userId, clock.now())
-    else if (isOwner || isPartner) await callOff(context, trade, userId, clock.now())
-    else await endWaitingOffers(context, trade, 'withdrawn', isTheirs)
-  }
+  const held = await lockUnfinished(context, found)
+  const own = held.filter(({ ownerId }) => ownerId === userId)
+  await close(context, own, userId)
+  await callOff(context, held, userId, isTheirs)
+  await endWaitingOffers(context, held, 'withdrawn', isTheirs)
 }
 
 /** Ends the offers and deals between two players, who can no longer talk. The blocked one is not told why. */
 export const partPlayers = async (context: Context, blockerId: string, blockedId: string): Promise<void> => {
   const between = (makerId: string, ownerId: string) => and(eq(offers.fromUserId, makerId), eq(trades.ownerId, ownerId))
   const isBetween = and(isStanding, or(between(blockerId, blockedId), between(blockedId, blockerId)))
-  const pair = [blockerId, blockedId]
-  for (const trade of await lockAll(context, await tradesWithOffer(context, isBetween))) {
-    const deal = await findAcceptedOffer(context.db, trade.id)
-    if (deal && pair.includes(deal.fromUserId)) await callOff(context, trade, blockerId, context.clock.now())
-    else await endWaitingOffers(context, trade, 'declined', inArray(offers.fromUserId, pair))
-  }
+  const held = await lockUnfinished(context, tradesWithOffer(context, isBetween))
+  const isFromEither = inArray(offers.fromUserId, [blockerId, blockedId])
+  await callOff(context, held, blockerId, isFromEither)
+  await endWaitingOffers(context, held, 'declined', isFromEither)
 }
 
 /** A completed trade lasts for as long as either of its players, with nothing left in it of the one who has gone. */

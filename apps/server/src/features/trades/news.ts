@@ -1,6 +1,7 @@
 import type { NoticeKind } from '@pet-trade/core'
 import type { Subject } from '@pet-trade/core/api/live'
 import type { TradeState } from '@pet-trade/core/api/tradeSummary'
+import { sql } from 'drizzle-orm'
 import { notify } from '#features/inbox'
 import type { Context } from '#server/context'
 import type { TradeRow } from '#server/db/schema/trades'
@@ -26,20 +27,31 @@ export const tradeNewsOf = async (context: Context, subjects: Subject[]): Promis
   ...(await cardsOf(context, subjects)),
 ]
 
-type Owned = Pick<TradeRow, 'id' | 'ownerId'>
-
-/** For a change that the trade's page shows and its card does not. The owner and these makers also have it in their lists. */
-export const publishOffers = ({ live }: Context, trade: Owned, makerIds: string[]): void => {
-  live.publish(`trade:${trade.id}`)
-  live.refresh([trade.ownerId, ...makerIds], 'trades')
+/** A player, and a trade that they have a part in. */
+export interface Party {
+  trade: TradeRow
+  userId: string
 }
 
-/** Brings every open screen that shows this trade up to date. Call it after the change, in the same transaction. */
-export const publishTrade = async (context: Context, trade: Owned, makerIds: string[] = []): Promise<void> => {
-  for (const [subject, card] of await cardsOf(context, [`${CARD}${trade.id}`])) context.live.publish(subject, card)
-  publishOffers(context, trade, makerIds)
+export const ownerOf = (trade: TradeRow): Party => ({ trade, userId: trade.ownerId })
+
+/** For a change that a trade's page shows and its card does not. Its owner and these players also have it in their lists. */
+export const publishOffers = ({ live }: Context, parties: Party[]): void => {
+  for (const id of new Set(parties.map(({ trade }) => trade.id))) live.publish(`trade:${id}`)
+  live.refresh([...new Set(parties.flatMap(({ trade, userId }) => [trade.ownerId, userId]))], 'trades')
 }
 
-/** A notice calls a trade by the first item that it gives. */
-export const notifyAbout = (context: Context, trade: TradeRow, kind: NoticeKind, userIds: string[]): Promise<void> =>
-  notify(context, userIds, { kind, tradeId: trade.id, facts: { itemId: trade.give[0]?.itemId } })
+/** Brings every open screen that shows these trades up to date. Call it after the change, in the same transaction. */
+export const publishTrades = async (context: Context, changed: TradeRow[]): Promise<void> => {
+  const subjects = changed.map(({ id }): Subject => `${CARD}${id}`)
+  for (const [subject, card] of await cardsOf(context, subjects)) context.live.publish(subject, card)
+  publishOffers(context, changed.map(ownerOf))
+}
+
+/** A notice calls a trade by the first item that it gives. A player gets one for each trade. */
+export const notifyAbout = async (context: Context, kind: NoticeKind, parties: Party[]): Promise<void> => {
+  if (parties.length === 0) return
+  const told = parties.map(({ trade, userId }) => ({ id: userId, trade: trade.id, facts: { itemId: trade.give[0]?.itemId } }))
+  const players = sql`select distinct * from json_to_recordset(${JSON.stringify(told)}::text::json) as (id uuid, trade uuid, facts jsonb)`
+  await notify(context, players, { kind, tradeId: sql`trade`, facts: sql`facts` })
+}

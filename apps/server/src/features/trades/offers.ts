@@ -10,7 +10,7 @@ import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 import { changeTrade, type TradeChange } from './changeTrade'
 import { keyReused, requireOwner, requireRealItems, requireStatus } from './checks'
 import { callOff, makeDeal } from './deals'
-import { notifyAbout, publishOffers } from './news'
+import { notifyAbout, ownerOf, publishOffers } from './news'
 import { endWaitingOffers } from './status'
 
 const OFFER_RATE: Rate = { name: 'offer', max: 120, windowMs: HOUR_MS }
@@ -52,8 +52,8 @@ export const makeOffer = async (
       .onConflictDoNothing()
       .returning({ id: offers.id })
     if (!inserted) throw keyReused()
-    publishOffers(context, trade, [viewer.id])
-    await notifyAbout(context, trade, 'offer_received', [trade.ownerId])
+    publishOffers(context, [{ trade, userId: viewer.id }])
+    await notifyAbout(context, 'offer_received', [ownerOf(trade)])
     return inserted
   })
 }
@@ -76,23 +76,23 @@ const answering =
     await changeTrade(context, viewer, tradeId, async (change) => answer(change, await findOffer(change.tx, offerId), viewer))
   }
 
-export const acceptOffer = answering(async ({ context, tx, trade, now }, offer, viewer) => {
+export const acceptOffer = answering(async ({ context, tx, trade }, offer, viewer) => {
   requireOwner(trade, viewer)
   if (offer.status === 'accepted' && trade.status !== 'closed') return
   if (isOver(offer)) throw answered(offer)
   requireStatus(trade, 'open')
   await requireNoBlock(tx, trade.ownerId, offer.fromUserId)
-  await makeDeal(context, trade, offer, now)
+  await makeDeal(context, trade, offer)
 })
 
 /** An owner who declines the offer that they have accepted calls the deal off. */
-export const declineOffer = answering(async ({ context, trade, now }, offer, viewer) => {
+export const declineOffer = answering(async ({ context, trade }, offer, viewer) => {
   requireOwner(trade, viewer)
   if (offer.status === 'declined') return
   if (isOver(offer)) throw answered(offer)
   requireStatus(trade, 'open', 'pending')
-  if (offer.status === 'accepted') await callOff(context, trade, viewer.id, now)
-  else await endWaitingOffers(context, trade, 'declined', eq(offers.id, offer.id))
+  if (offer.status === 'accepted') await callOff(context, [trade], viewer.id)
+  else await endWaitingOffers(context, [trade], 'declined', eq(offers.id, offer.id))
 })
 
 /** Refused once the offer is accepted, which its maker may not have seen yet. */
@@ -101,14 +101,14 @@ export const withdrawOffer = answering(async ({ context, trade }, offer, viewer)
   if (offer.status === 'withdrawn') return
   requireStatus(trade, 'open', 'pending')
   if (offer.status !== 'pending') throw answered(offer)
-  await endWaitingOffers(context, trade, 'withdrawn', eq(offers.id, offer.id))
+  await endWaitingOffers(context, [trade], 'withdrawn', eq(offers.id, offer.id))
 })
 
 /** Either party may back out of a deal until the trade is completed, which opens the trade again. */
-export const callOffOffer = answering(async ({ context, trade, now }, offer, viewer) => {
+export const callOffOffer = answering(async ({ context, trade }, offer, viewer) => {
   if (offer.fromUserId !== viewer.id) requireOwner(trade, viewer)
   if (offer.wasAccepted && isOver(offer)) return
   requireStatus(trade, 'pending')
   if (isOver(offer)) throw answered(offer)
-  await callOff(context, trade, viewer.id, now)
+  await callOff(context, [trade], viewer.id)
 })

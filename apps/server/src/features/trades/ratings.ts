@@ -7,7 +7,7 @@ import type { PersonId } from '#server/db/schema/people'
 import { partnerRatings, ratings } from '#server/db/schema/tradeMarks'
 import { Refusal } from '#server/http/errors'
 import { changeTrade } from './changeTrade'
-import { findAcceptedOffer } from './status'
+import { findDeals } from './status'
 
 /** A profile's rating is the mean of each partner's latest. A player's own other accounts are not partners. */
 const countRating = async (tx: Db, ratedId: string, personId: PersonId, stars: number): Promise<void> => {
@@ -27,7 +27,7 @@ const countRating = async (tx: Db, ratedId: string, personId: PersonId, stars: n
 /** Each party to a completed trade rates the other once. Sending the same stars again changes nothing. */
 export const rateTrade = (outer: Context, viewer: Viewer, tradeId: string, stars: number): Promise<void> =>
   changeTrade(outer, viewer, tradeId, async ({ context, tx, trade, now }) => {
-    const partnerId = (await findAcceptedOffer(tx, tradeId))?.fromUserId
+    const partnerId = (await findDeals(tx, [trade]))[0]?.fromUserId
     if (viewer.id !== trade.ownerId && viewer.id !== partnerId)
       throw new Refusal(403, 'not_yours', 'Only the two players in a trade can rate it.')
     if (trade.status !== 'completed') throw new Refusal(409, 'not_completed', 'You can rate once the trade is completed.')

@@ -1,58 +1,77 @@
-import type { TradeStatus } from '@pet-trade/core'
-import { and, eq, type SQL } from 'drizzle-orm'
+import type { OfferStatus, TradeStatus } from '@pet-trade/core'
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
+import { isAmong } from '#server/db/isAmong'
 import { offers, trades, type OfferRow, type TradeRow } from '#server/db/schema/trades'
 import { notFound } from '#server/http/errors'
 import { announce } from '#server/plumbing/events'
-import { notifyAbout, publishOffers, publishTrade } from './news'
+import { notifyAbout, publishOffers, publishTrades, type Party } from './news'
 import { statusAt } from './summaries'
 
-/** Reads a trade and holds it for the rest of the transaction, so that changes to it happen one at a time. All below need that. */
-export const lockTrade = async (tx: Db, tradeId: string, now: Date): Promise<TradeRow> => {
-  const [trade] = await tx.select().from(trades).where(eq(trades.id, tradeId)).for('no key update')
-  if (!trade?.ownerId) throw notFound('trade')
-  return { ...trade, ownerId: trade.ownerId, status: statusAt(trade, now) }
+/**
+ * Reads trades and holds them for the rest of the transaction, so that changes to each happen one at a time. All below need that.
+ * They are taken in a fixed order, so that two callers cannot deadlock.
+ */
+export const lockTrades = async (tx: Db, which: SQL | undefined, now: Date): Promise<TradeRow[]> => {
+  const held = await tx
+    .select()
+    .from(trades)
+    .where(and(which, isNotNull(trades.ownerId)))
+    .orderBy(trades.id)
+    .for('no key update')
+  return held.map((trade) => ({ ...trade, ownerId: trade.ownerId!, status: statusAt(trade, now) }))
 }
 
-export const findAcceptedOffer = async (tx: Db, tradeId: string): Promise<OfferRow | undefined> => {
-  const [offer] = await tx
+export const lockTrade = async (tx: Db, tradeId: string, now: Date): Promise<TradeRow> => {
+  const [trade] = await lockTrades(tx, eq(trades.id, tradeId), now)
+  if (!trade) throw notFound('trade')
+  return trade
+}
+
+export const findDeals = (tx: Db, held: TradeRow[]): Promise<OfferRow[]> =>
+  tx
     .select()
     .from(offers)
-    .where(and(eq(offers.tradeId, tradeId), eq(offers.status, 'accepted')))
-  return offer
-}
+    .where(and(isAmong(offers.tradeId, held), eq(offers.status, 'accepted')))
 
-/** Ends a trade's waiting offers, or some of them. Declining tells each maker once. */
-export const endWaitingOffers = async (
+/** Returns their makers. */
+export const endOffers = async (
   context: Context,
-  trade: TradeRow,
-  status: 'declined' | 'withdrawn',
-  only?: SQL
-): Promise<void> => {
+  held: TradeRow[],
+  status: OfferStatus | SQL,
+  which: SQL | undefined
+): Promise<Party[]> => {
+  if (held.length === 0) return []
   const ended = await context.db
     .update(offers)
     .set({ status })
-    .where(and(eq(offers.tradeId, trade.id), eq(offers.status, 'pending'), only))
-    .returning({ makerId: offers.fromUserId })
-  const makerIds = ended.map(({ makerId }) => makerId)
-  if (makerIds.length > 0) publishOffers(context, trade, makerIds)
-  if (status === 'declined') await notifyAbout(context, trade, 'offer_declined', makerIds)
+    .where(and(isAmong(offers.tradeId, held), which))
+    .returning({ tradeId: offers.tradeId, userId: offers.fromUserId })
+  const byId = new Map(held.map((trade) => [trade.id, trade]))
+  const makers = ended.map(({ tradeId, userId }) => ({ trade: byId.get(tradeId)!, userId }))
+  publishOffers(context, makers)
+  return makers
+}
+
+/** Ends the trades' waiting offers, or some of them. Declining tells each maker. */
+export const endWaitingOffers = async (
+  context: Context,
+  held: TradeRow[],
+  status: 'declined' | 'withdrawn',
+  only?: SQL
+): Promise<void> => {
+  const makers = await endOffers(context, held, status, and(eq(offers.status, 'pending'), only))
+  if (status === 'declined') await notifyAbout(context, 'offer_declined', makers)
 }
 
 /** Leaving `open` declines the offers still waiting. */
-export const setTradeStatus = async (context: Context, tradeId: string, wanted: TradeStatus, at: Date): Promise<void> => {
-  const tx = context.db
-  const trade = await lockTrade(tx, tradeId, at)
-  const partnerIds = [(await findAcceptedOffer(tx, tradeId))?.fromUserId ?? []].flat()
-  const wasHidden = trade.status === 'hidden'
-  // A deal can fall through while its trade is hidden.
-  const status = wasHidden && wanted === 'pending' && !trade.agreed ? 'open' : wanted
-
-  await tx.update(trades).set({ status }).where(eq(trades.id, tradeId))
-  await announce(context, 'tradeStatusChanged', { tradeId: trade.id, status, at })
-  if (status !== 'open') await endWaitingOffers(context, trade, 'declined')
-  if (wasHidden !== (status === 'hidden'))
-    await notifyAbout(context, trade, wasHidden ? 'trade_unhidden' : 'trade_hidden', [trade.ownerId, ...partnerIds])
-  await publishTrade(context, trade, partnerIds)
+export const setStatus = async (context: Context, held: TradeRow[], status: TradeStatus): Promise<void> => {
+  if (held.length === 0) return
+  await context.db.update(trades).set({ status }).where(isAmong(trades.id, held))
+  await announce(context, 'tradeStatusChanged', { changed: held, status })
+  if (status !== 'open') await endWaitingOffers(context, held, 'declined')
+  await publishTrades(context, held)
+  const partnerIds = (await findDeals(context.db, held)).map(({ fromUserId }) => fromUserId)
+  context.live.refresh(partnerIds, 'trades')
 }
