@@ -38,7 +38,7 @@ export const rowPerEntry = <Field extends string, Entry>(
   let known = new Map<string, Placed>()
   /** Rows that could not be written. The next change tries them again. */
   const failed = new Set<string>()
-  const writeRow = (rowKey: string, row: Placed): Promise<void> =>
+  const writeRow = (rowKey: string, row: Placed | StorageValue<unknown>): Promise<void> =>
     deviceStorage.set(rowKey, JSON.stringify(row)).catch((error: unknown) => {
       failed.add(rowKey)
       throw error
@@ -65,10 +65,12 @@ export const rowPerEntry = <Field extends string, Entry>(
         known.set(rowKey, { place, entry })
       }
       const changed = [...known].filter(([rowKey, { entry }]) => failed.delete(rowKey) || before.get(rowKey)?.entry !== entry)
+      const headRow = { version, state: { ...state, [field]: [] } }
+      const isHeadStale = failed.delete(key) || deviceStorage.get(key) !== JSON.stringify(headRow)
       await Promise.all([
         deviceStorage.remove([...before.keys()].filter((rowKey) => !known.has(rowKey))),
         ...changed.map(([rowKey, row]) => writeRow(rowKey, row)),
-        head.write(key, { version, state: { ...state, [field]: [] } }),
+        isHeadStale && writeRow(key, headRow),
       ])
     },
   }

@@ -40,9 +40,18 @@ test('a damaged entry costs no other, and signing out leaves none', async () => 
   expect([queue.getState().jobs, await AsyncStorage.getAllKeys()]).toEqual([[], []])
 })
 
-test('an entry that met a full disk is written with the next change', async () => {
+test('one more entry writes one row', async () => {
   await restartWith()
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'))
+  queue.setState({ jobs: [{ id: 'a' }] })
+  AsyncStorage.setItem.mockClear()
+  queue.setState(({ jobs }) => ({ jobs: [...jobs, { id: 'b' }] }))
+  await queue.written()
+  expect(AsyncStorage.setItem.mock.calls.map(([key]) => key)).toEqual(['queue/b'])
+})
+
+test('an entry and a head row that met a full disk are written with the next change', async () => {
+  await restartWith()
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('full')).mockRejectedValueOnce(new Error('full'))
   queue.setState({ jobs: [{ id: 'a' }] })
   await expect(queue.written()).rejects.toThrow('full')
   queue.setState(({ jobs }) => ({ jobs: [...jobs, { id: 'b' }] }))
