@@ -121,6 +121,7 @@ export const penRatesSchema = z.record(z.enum(PEN_MODES), stageTasksSchema)
 const queuedEditSchema = z.object({
   id: idSchema,
   edit: editSchema,
+  series: z.object({ id: idSchema, number: z.int().min(1) }).optional(),
   undoes: idSchema.optional(),
   day: z.iso.date().optional(),
   table: growthTableSchema.optional(),

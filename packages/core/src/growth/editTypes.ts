@@ -3,6 +3,10 @@ import type { NewPet, PetFields } from './pet'
 import type { GrowthTable, Stage } from './stages'
 
 export const MAX_EDITS_PER_SYNC = 50
+/** The server can undo a player's latest steps, one for each pet that an edit touched. */
+export const KEPT_STEPS = 1000
+/** The app offers to undo far fewer taps, which leaves room for other edits and other devices. */
+export const MAX_GROWTH_UNDOS = KEPT_STEPS / 5
 
 /** `was` is what the device showed. A field that another device has filled since is not overwritten. */
 export interface FieldChange<Fields> {
@@ -30,6 +34,8 @@ export interface QueuedEdit {
   /** Made by the app. An edit with an id that the server has seen is not applied again. */
   id: string
   edit: PetEdit
+  /** Each launch of the app numbers its edits from 1, so that the server can remember them all by the last. */
+  series?: { id: string; number: number }
   /** The edit to take back. `edit` is then only what the device shows until the server has answered. */
   undoes?: string
   /** The player's own calendar day. */

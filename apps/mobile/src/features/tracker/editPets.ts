@@ -19,7 +19,7 @@ import { i18n } from '@/lib/i18n'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
 import { serverNow } from '@/lib/serverClock'
-import { currentMe } from '@/lib/session'
+import { currentMe, useToken } from '@/lib/session'
 import { toast } from '@/lib/toasts'
 import { localDay, refusalText } from './petText'
 import { usePetQueue, useTracked } from './store'
@@ -29,6 +29,9 @@ const MAX_WAITING_EDITS = 5000
 const SEND_AFTER_MS = 0.7 * SECOND_MS
 
 let sendTimer: ReturnType<typeof setTimeout> | undefined
+let lastSeries: QueuedEdit['series']
+// Signing out drops the waiting edits, which would leave a gap.
+useToken.subscribe(() => (lastSeries = undefined))
 
 const refusalOf = (queued: QueuedEdit): Parameters<typeof refusalText>[0] | null => {
   if (!currentMe()?.isPro && !isDismissal(queued)) return 'not_pro'
@@ -38,12 +41,14 @@ const refusalOf = (queued: QueuedEdit): Parameters<typeof refusalText>[0] | null
 }
 
 const enqueue = (given: Omit<QueuedEdit, 'id'>): QueuedEdit | null => {
-  const queued = { ...given, id: randomUUID(), day: localDay(serverNow()) }
+  const series = { id: lastSeries?.id ?? randomUUID(), number: (lastSeries?.number ?? 0) + 1 }
+  const queued = { ...given, id: randomUUID(), series, day: localDay(serverNow()) }
   const refusal = refusalOf(queued)
   if (refusal) {
     toast.error(refusalText(refusal))
     return null
   }
+  lastSeries = series
   usePetQueue.setState(({ edits }) => ({ edits: [...edits, queued] }))
   clearTimeout(sendTimer)
   sendTimer = setTimeout(() => void refresh('pets'), SEND_AFTER_MS)

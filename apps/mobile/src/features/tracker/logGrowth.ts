@@ -1,4 +1,14 @@
-import { ageEdit, isGrown, petName, planOf, SECOND_MS, type Pet, type PetEdit, type Stage } from '@pet-trade/core'
+import {
+  ageEdit,
+  isGrown,
+  MAX_GROWTH_UNDOS,
+  petName,
+  planOf,
+  SECOND_MS,
+  type Pet,
+  type PetEdit,
+  type Stage,
+} from '@pet-trade/core'
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics'
 import { Platform } from 'react-native'
 import { create } from 'zustand'
@@ -11,8 +21,8 @@ import { findPet, useTracked } from './store'
 
 const THUMB_REST_MS = 2.5 * SECOND_MS
 
-/** For each pet, what takes back its growth since the app opened, the latest last. */
-export const useUndoStacks = create<Record<string, Undo[]>>(() => ({}))
+/** What takes back the latest growth since the app opened, the latest last. */
+export const useGrowthUndos = create<{ taps: { id: string; undo: Undo }[] }>(() => ({ taps: [] }))
 
 /** While another tap may be coming, nothing moves under the thumb. */
 export const useIsLogging = create<boolean>(() => false)
@@ -42,9 +52,10 @@ const noteTap = (id: string, isNewStage: boolean): void => {
 }
 
 export const undoGrowth = (id: string): void => {
-  const stack = useUndoStacks.getState()[id] ?? []
-  if (!stack.at(-1)?.()) return
-  useUndoStacks.setState({ [id]: stack.slice(0, -1) })
+  const { taps } = useGrowthUndos.getState()
+  const last = taps.filter((tap) => tap.id === id).at(-1)
+  if (!last?.undo()) return
+  useGrowthUndos.setState({ taps: taps.filter((tap) => tap !== last) })
   hideToast()
   noteTap(id, false)
 }
@@ -53,7 +64,7 @@ export const logGrowth = (id: string, edit: PetEdit): void => {
   const stage = findPet(useTracked.getState().pets, id)?.stage
   const undo = editPets(edit)
   if (!undo) return
-  useUndoStacks.setState((stacks) => ({ [id]: [...(stacks[id] ?? []), undo] }))
+  useGrowthUndos.setState(({ taps }) => ({ taps: [...taps, { id, undo }].slice(-MAX_GROWTH_UNDOS) }))
 
   const { pets, rules } = useTracked.getState()
   const pet = findPet(pets, id)!

@@ -54,14 +54,21 @@ export const petTrackers = pgTable('pet_trackers', {
   goals: jsonb().$type<Goal[]>().notNull().default([]),
 })
 
-/** Every edit that was applied or refused, so that one sent again gets the same answer and changes nothing. */
+/** Edits that were applied or refused, so that one sent again gets the same answer and changes nothing. */
 export const petEditReceipts = pgTable(
   'pet_edit_receipts',
   { userId: ownedBy(), editId: uuid().notNull(), refusal: text({ enum: EDIT_REFUSALS }), at: time().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.editId] }), index().on(table.at)]
 )
 
-/** What each edit did to each pet, so that an undo can leave one out and do the later ones again. */
+/** The receipt for all of a series' edits, up to the one that it has reached. */
+export const petEditSeries = pgTable(
+  'pet_edit_series',
+  { userId: ownedBy(), id: uuid().notNull(), reached: integer().notNull(), at: time().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.at)]
+)
+
+/** What each recent edit did to each pet, so that an undo can leave one out and do the later ones again. */
 export const petSteps = pgTable(
   'pet_steps',
   {
@@ -73,7 +80,7 @@ export const petSteps = pgTable(
     move: jsonb().$type<PetMove>().notNull(),
     at: time().notNull(),
   },
-  (table) => [index().on(table.userId, table.editId), index().on(table.petId, table.seq), index().on(table.at)]
+  (table) => [index().on(table.userId, table.editId), index().on(table.userId, table.seq), index().on(table.at)]
 )
 
 /** The Pet Pen's rates, once a moderator has changed them. */

@@ -12,7 +12,7 @@ const server = serverForTests()
 /** What a deletion does to each table's rows. A table that is missing here fails the test. */
 const FATES = {
   deleted: `blocks boosts conversation_members flags images moderation_cases notices offers pet_edit_receipts pet_steps
-    pet_trackers pets
+    pet_edit_series pet_trackers pets
     owned_edit_receipts owned_lists
     partner_ratings ratings saved_trades scam_evidence scam_statements sessions subscriptions trades username_history users
     trade_items wish_lists`,
@@ -62,7 +62,8 @@ const liveALife = async (my) => {
 
   await call(player, 'POST /my-items/edits', { edits: [{ id: randomUUID(), changes: [{ itemId: 'owl', form: 'FR', by: 1 }] }] })
   const pet = await my.pet({ nickname: WORDS.nickname })
-  await call(player, 'POST /pets/edits', { edits: [{ id: randomUUID(), edit: { type: 'remove', petId: pet.id } }] })
+  for (const series of [undefined, { id: randomUUID(), number: 1 }])
+    await call(player, 'POST /pets/edits', { edits: [{ id: randomUUID(), series, edit: { type: 'remove', petId: pet.id } }] })
 
   await my.messageSent({ tradeId })
   const { conversationId } = await my.messageSent({ text: 'See you in the game' })

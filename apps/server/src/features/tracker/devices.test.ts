@@ -21,6 +21,8 @@ const tasksOf = (pet) => core.tasksDone(pet, rules.table.legendary)
 /** A phone that is offline between its syncs, built from the parts that the app uses. */
 const deviceOf = (as) => {
   let [copy, revision, queue] = [{ pets: [], goals: [], taskDays: {} }, undefined, []]
+  const series = { id: randomUUID(), number: 0 }
+  const enqueue = (queued) => queue.push({ ...queued, series: { ...series, number: ++series.number } })
   const device = {
     undos: [],
     sent: [],
@@ -31,10 +33,10 @@ const deviceOf = (as) => {
       const view = device.view()
       const queued = { id: randomUUID(), edit, day: '2027-03-10', name: core.nameInEdit(view, edit, rules) }
       if (core.applyEdit(view, queued, rules).refusal) return
-      queue.push(queued)
+      enqueue(queued)
       if (!edit.goal) device.undos.push(core.undoOf(view, queued, rules))
     },
-    undo: () => device.undos.length > 0 && queue.push({ id: randomUUID(), ...device.undos.pop() }),
+    undo: () => device.undos.length > 0 && enqueue({ id: randomUUID(), ...device.undos.pop() }),
     sync: async ({ losesReply = false } = {}) => {
       const edits = queue.slice(0, core.MAX_EDITS_PER_SYNC)
       const { status, body } = await (edits.length > 0

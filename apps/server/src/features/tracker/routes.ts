@@ -1,4 +1,4 @@
-import { DAY_MS, isDismissal, MAX_EDITS_PER_SYNC, MINUTE_MS } from '@pet-trade/core'
+import { DAY_MS, isDismissal, KEPT_STEPS, MAX_EDITS_PER_SYNC, MINUTE_MS } from '@pet-trade/core'
 import {
   growthChangeSchema,
   growthTableSchema,
@@ -13,7 +13,7 @@ import {
 import { lte } from 'drizzle-orm'
 import type { Api, Context, Feature, Job } from '#server/context'
 import type { Db } from '#server/db/database'
-import { petEditReceipts, pets, petSteps } from '#server/db/schema/pets'
+import { petEditReceipts, petEditSeries, pets, petSteps } from '#server/db/schema/pets'
 import { requireAccess, viewerOf } from '#server/http/access'
 import { limitRate, type Rate } from '#server/plumbing/rateLimit'
 import { changeGrowthTable, changePenRates, readGrowthTable, readPenRates } from './growthTable'
@@ -32,8 +32,7 @@ const forgetOldEdits: Job = {
   everyMs: DAY_MS,
   run: async ({ db, clock }) => {
     const cutoff = new Date(clock.now().getTime() - MEMORY_MS)
-    await db.delete(petEditReceipts).where(lte(petEditReceipts.at, cutoff))
-    await db.delete(petSteps).where(lte(petSteps.at, cutoff))
+    for (const table of [petEditReceipts, petEditSeries, petSteps]) await db.delete(table).where(lte(table.at, cutoff))
     await db.delete(pets).where(lte(pets.deletedAt, cutoff))
   },
 }
@@ -85,7 +84,8 @@ const petRoutes = (api: Api, context: Context): void => {
       schema: {
         summary: `Apply up to ${MAX_EDITS_PER_SYNC} edits to pets and goals, in order and once each`,
         description:
-          'Needs Pro, unless the edits only end reminders. An edit’s id is remembered for a year, and `undoes` names one to take back.',
+          'Needs Pro, unless the edits only end reminders. An edit is remembered for a year: by its id, or by its place in a `series`. ' +
+          `\`undoes\` names one to take back, among the player’s last ${KEPT_STEPS} changes to a pet.`,
         body: petEditsSchema,
         response,
       },

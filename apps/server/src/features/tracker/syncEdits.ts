@@ -9,13 +9,12 @@ import {
   type QueuedEdit,
 } from '@pet-trade/core'
 import type { PetsReply } from '@pet-trade/core/api/pets'
-import { and, eq, inArray } from 'drizzle-orm'
 import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
-import { petEditReceipts } from '#server/db/schema/pets'
 import { readRules } from './growthTable'
 import { findRows, lockHead, petOf, readPets, saveTracked } from './petRows'
-import { readStepsSince, saveSteps } from './stepRows'
+import { readReceipts, saveReceipts } from './receipts'
+import { readStepsAround, saveSteps } from './stepRows'
 
 /** Among these ids, the player's pets that have left, with whatever they became, and the ids that are another player's. */
 const findAbsent = async (
@@ -43,14 +42,6 @@ const findAbsent = async (
   return { gone, othersIds }
 }
 
-const readReceipts = async (tx: Db, userId: string, ids: string[]): Promise<Map<string, EditRefusal | null>> => {
-  const receipts = await tx
-    .select()
-    .from(petEditReceipts)
-    .where(and(eq(petEditReceipts.userId, userId), inArray(petEditReceipts.editId, ids)))
-  return new Map(receipts.map(({ editId, refusal }) => [editId, refusal]))
-}
-
 /** Applies edits in order and once each. One that is refused is reported, and the rest go on. */
 export const syncEdits = async (context: Context, userId: string, sent: QueuedEdit[], held?: string): Promise<PetsReply> => {
   const rules = await readRules(context)
@@ -60,12 +51,9 @@ export const syncEdits = async (context: Context, userId: string, sent: QueuedEd
   return context.db.transaction(async (tx) => {
     const head = await lockHead(tx, userId)
     const pets = await readPets(tx, userId)
-    const outcomes = await readReceipts(
-      tx,
-      userId,
-      edits.map(({ id }) => id)
-    )
-    const { steps, tooOld } = await readStepsSince(
+    const receipts = await readReceipts(tx, userId, edits)
+    const { outcomes } = receipts
+    const steps = await readStepsAround(
       tx,
       userId,
       edits.flatMap(({ undoes }) => undoes ?? [])
@@ -79,18 +67,20 @@ export const syncEdits = async (context: Context, userId: string, sent: QueuedEd
       const { edit, undoes } = queued
       // An edit for one pet finds only the player's own. The others bring pets in.
       if (!('petId' in edit) && petIdsIn(edit).some((id) => othersIds.has(id))) return 'taken'
-      if (undoes && tooOld.includes(undoes)) return 'in_use'
+      const isForgotten = undoes && !outcomes.get(undoes) && !after.steps.some(({ editId }) => editId === undoes)
+      if (isForgotten) return 'in_use'
       const { ledger, refusal } = applyEdit(after, queued, rules)
       after = ledger
       return refusal
     }
     for (const queued of edits) if (!outcomes.has(queued.id)) outcomes.set(queued.id, enter(queued))
 
-    const receipts = [...outcomes].map(([editId, refusal]) => ({ userId, editId, refusal, at: now }))
-    await tx.insert(petEditReceipts).values(receipts).onConflictDoNothing()
+    await saveReceipts(tx, userId, { edits, receipts, now })
     await saveSteps(tx, userId, { before: steps, after: after.steps, now })
     const saved = await saveTracked(tx, userId, { before, after, now })
-    const refused = [...outcomes].flatMap(([id, reason]) => (reason ? [{ id, reason }] : []))
+    const refused = [...outcomes].flatMap(([id, reason]) =>
+      reason && edits.some((queued) => queued.id === id) ? { id, reason } : []
+    )
     // A pet that comes back takes its old place in the list, which the caller no longer knows.
     return held === head.revision && !saved.pets.some(({ id }) => gone[id])
       ? { ...saved, refused, isWhole: false }

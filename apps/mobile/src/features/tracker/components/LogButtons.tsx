@@ -6,7 +6,7 @@ import Button from '@/components/Button'
 import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
 import Text from '@/components/Text'
-import { logGrowth, undoGrowth, useUndoStacks } from '@/features/tracker/logGrowth'
+import { logGrowth, undoGrowth, useGrowthUndos } from '@/features/tracker/logGrowth'
 import { localDay, stageName } from '@/features/tracker/petText'
 import { serverNow } from '@/lib/serverClock'
 
@@ -27,7 +27,7 @@ export default function LogButtons({
   countsTasks,
 }: Pick<Pet, 'id' | 'form' | 'stage'> & { countsTasks: boolean }): ReactElement | null {
   const { t } = useTranslation()
-  const canUndo = useUndoStacks((stacks) => Boolean(stacks[id]?.length))
+  const canUndo = useGrowthUndos(({ taps }) => taps.some((tap) => tap.id === id))
   const next = nextStage(stage)
   const undo = (
     <IconButton repeats icon="arrow-undo-outline" label={t('common.undo')} disabled={!canUndo} onPress={() => undoGrowth(id)} />
