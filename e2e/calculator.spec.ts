@@ -102,6 +102,20 @@ test('offline at 360 x 640, the verdict and both grids are in view, and all but 
   await expect(card).toBeInViewport({ ratio: 1 })
 })
 
+test('at 320 x 640, Build my offer and a reopened check’s verdict are in view, and no word is broken', async ({ device }) => {
+  const page = await device(null, '/calculator', { viewport: { width: 320, height: 640 } })
+  await add(page, 'You get', 'Brachiosaurus')
+  for (const name of ['Build my offer', 'Clear trade']) await expect(button(page, name)).toBeInViewport({ ratio: 1 })
+  expect((await grid(page, 'You get').getByText('Brachiosaurus').boundingBox()).height).toBeLessThan(20)
+
+  await add(page, 'You give', 'Owl')
+  await button(page, /^A closer look/).scrollIntoViewIfNeeded()
+  await expect(verdict(page)).not.toBeInViewport()
+  await button(page, 'Recent checks').tap()
+  await page.getByTestId('check').tap()
+  await expect(verdict(page)).toBeInViewport()
+})
+
 for (const [reducedMotion, swing] of [
   ['no-preference', '0.45s'],
   ['reduce', '0s'],

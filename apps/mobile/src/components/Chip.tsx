@@ -27,7 +27,7 @@ export default function Chip({ label, onPress, isOn = false, role = 'button', ic
     >
       <View
         className={cn(
-          'min-h-8.5 flex-row items-center justify-center gap-1 rounded-full border px-2.5',
+          'min-h-8.5 flex-row items-center justify-center gap-1 rounded-full border px-2.5 max-[359px]:px-1.5',
           isOn ? 'border-fill bg-fill' : 'border-line-strong bg-surface'
         )}
       >

@@ -42,7 +42,7 @@ function Panel({ title, onClose, scrolls = true, footer, children }: SheetProps)
               role="heading"
               aria-level={2}
               maxFontSizeMultiplier={1.25}
-              className="web:text-[min(1.125rem,22px)] flex-1 text-lg"
+              className="web:text-[min(1.125rem,22px)] flex-1 py-2 text-lg leading-tight"
             >
               {title}
             </Text>

@@ -1,5 +1,7 @@
 import { addLine, encodeTrade, hasBothSides, type AddRefusal, type Side, type TradeLine, type TradeSides } from '@pet-trade/core'
+import { createStore } from 'zustand'
 import { createSavedStore } from '@/lib/storage/savedStore'
+import { hideToast, useToast } from '@/lib/toasts'
 import { rememberCheck } from './checks'
 
 const MAX_UNDOS = 30
@@ -16,6 +18,9 @@ interface Draft {
 
 export const useDraft = createSavedStore<Draft>('draft', { sides: NO_SIDES, past: [], agedIds: [] })
 
+/** True from when another trade is put in the calculator until its verdict has been brought into view. */
+export const isDraftUnseen = createStore(() => false)
+
 export const currentDraft = (): TradeSides => useDraft.getState().sides
 
 /** Changes the trade that is being checked. It can be undone. */
@@ -23,6 +28,8 @@ export const editDraft = (sides: TradeSides): void => {
   const { sides: before, past } = useDraft.getState()
   if (encodeTrade(sides) === encodeTrade(before)) return
   if (!hasBothSides(sides)) rememberCheck(before)
+  // An earlier Undo would now read as the way to take this change back.
+  if (useToast.getState().current?.action) hideToast()
   useDraft.setState({ sides, past: [...past, before].slice(-MAX_UNDOS) })
 }
 
@@ -31,6 +38,7 @@ export const setDraft = ({ give, get }: TradeSides): void => {
   rememberCheck(currentDraft())
   rememberCheck({ give, get })
   editDraft({ give, get })
+  isDraftUnseen.setState(true)
 }
 
 export const addToDraft = (side: Side, line: TradeLine): AddRefusal | null => {

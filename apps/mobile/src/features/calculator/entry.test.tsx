@@ -137,6 +137,16 @@ test('swap and clear are undone one by one, after a restart too', async () => {
   expect(verdict()).toBe('Win')
 })
 
+test('an offer to undo an earlier change goes when the trade is changed again', async () => {
+  await openCalculator({ give: [fr('owl')], get: [fr('crow')] })
+  await tap('Clear trade')
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen()
+  await tap('Add to You give')
+  await tap('FR Parrot')
+  await tap('Done')
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+})
+
 test('keeps the last 20 checks, each once, to reopen', async () => {
   await openCalculator()
   const trades = ITEMS.slice(0, 3).flatMap(({ id }) =>

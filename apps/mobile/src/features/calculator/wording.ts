@@ -53,7 +53,7 @@ export const calculator = {
   },
 
   cautions: {
-    downgrade: 'Small items for one big one: your {{name}} will be hard to get back.',
+    downgrade: 'One big item for small ones: your {{name}} will be hard to get back.',
     lowDemand: '{{name}} is in low demand, so it may be hard to trade later.',
     age: 'Values do not count age. A grown pet is often worth more.',
   },

@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import IconButton from '@/components/IconButton'
-import { currentDraft, editDraft, useDraft } from '@/features/calculator/draft'
+import { currentDraft, editDraft, setDraft, useDraft } from '@/features/calculator/draft'
 import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { totalText } from '@/features/calculator/verdictText'
 import { SideCard } from '@/features/sides'
+import OfferBuilder from './offers/OfferBuilder'
 
 export interface SlotPlace {
   side: Side
@@ -28,7 +29,16 @@ function DraftSide({ side, onPressSlot }: BoardProps & { side: Side }): ReactEle
       lines={sides[side]}
       valueSet={reading.valueSet}
       onPressSlot={(line) => onPressSlot({ side, line })}
-    />
+    >
+      {side === 'give' && explanation.noVerdict === 'emptyGive' && (
+        <OfferBuilder
+          wanted={sides.get}
+          reading={reading}
+          onChoose={(give) => setDraft({ ...sides, give })}
+          className="min-h-13 rounded-xl"
+        />
+      )}
+    </SideCard>
   )
 }
 

@@ -7,6 +7,7 @@ import Sheet from '@/components/Sheet'
 import Text from '@/components/Text'
 import { ItemTile } from '@/features/items'
 import { VerdictBadge } from '@/features/sides'
+import { useHasExternalValues } from '@/lib/api/system'
 
 const SAMPLE_PET = { name: 'Dog', category: 'pet', rarity: 'common', imageUrl: null } as const
 const FORMS = ['NP', 'FR', 'N', 'M'] as const
@@ -14,6 +15,7 @@ const TIPS = ['units', 'estimates', 'external', 'safety'] as const
 
 export default function HelpSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation()
+  const hasExternal = useHasExternalValues()
   return (
     <Sheet title={t('calculator.help.title')} onClose={onClose}>
       <View className="gap-2">
@@ -39,7 +41,7 @@ export default function HelpSheet({ onClose }: { onClose: () => void }): ReactEl
         ))}
       </Section>
       <Section title={t('calculator.help.goodToKnow')}>
-        {TIPS.map((tip) => (
+        {TIPS.filter((tip) => hasExternal || tip !== 'external').map((tip) => (
           <Text key={tip} variant="meta">
             {t(`calculator.help.tips.${tip}`)}
           </Text>

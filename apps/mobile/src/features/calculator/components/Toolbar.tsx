@@ -1,7 +1,7 @@
 import { isEmptyTrade } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import Button from '@/components/Button'
 import IconButton from '@/components/IconButton'
 import { NO_SIDES, undoDraft, useDraft } from '@/features/calculator/draft'
@@ -10,20 +10,29 @@ import { goTo } from '@/lib/navigation'
 import TypedTradeSheet from './typed/TypedTradeSheet'
 
 const TOOL = { variant: 'secondary', size: 'sm', className: 'grow gap-1.5 px-2' } as const
+/** On a narrower phone they would push Undo and Clear on to a second row. */
+const ICONS_FROM_WIDTH = 375
 
-export default function Toolbar({ onTyped }: { onTyped: () => void }): ReactElement {
+export default function Toolbar(): ReactElement {
   const { t } = useTranslation()
   const [isTyping, setIsTyping] = useState(false)
   const isEmpty = useDraft(({ sides }) => isEmptyTrade(sides))
   const canUndo = useDraft(({ past }) => past.length > 0)
-  const stopTyping = (): void => {
-    setIsTyping(false)
-    onTyped()
-  }
+  const hasIcons = useWindowDimensions().width >= ICONS_FROM_WIDTH
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-1.5">
-      <Button {...TOOL} icon="flash-outline" label={t('calculator.typed.open')} onPress={() => setIsTyping(true)} />
-      <Button {...TOOL} icon="bag-handle-outline" label={t('picker.mine')} onPress={() => goTo('MyItems')} />
+      <Button
+        {...TOOL}
+        icon={hasIcons ? 'flash-outline' : undefined}
+        label={t('calculator.typed.open')}
+        onPress={() => setIsTyping(true)}
+      />
+      <Button
+        {...TOOL}
+        icon={hasIcons ? 'bag-handle-outline' : undefined}
+        label={t('picker.mine')}
+        onPress={() => goTo('MyItems')}
+      />
       <View className="flex-row">
         <IconButton icon="arrow-undo-outline" label={t('calculator.undo')} disabled={!canUndo} onPress={undoDraft} />
         <IconButton
@@ -33,7 +42,7 @@ export default function Toolbar({ onTyped }: { onTyped: () => void }): ReactElem
           onPress={() => replaceDraft(NO_SIDES)}
         />
       </View>
-      {isTyping && <TypedTradeSheet onClose={stopTyping} />}
+      {isTyping && <TypedTradeSheet onClose={() => setIsTyping(false)} />}
     </View>
   )
 }

@@ -1,9 +1,10 @@
 import { holdsAgedPet, itemIdsIn, type TradeSides } from '@pet-trade/core'
+import { useFocusEffect } from '@react-navigation/native'
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import OfflineNotice from '@/components/OfflineNotice'
-import { editDraft, useDraft } from '@/features/calculator/draft'
+import { editDraft, isDraftUnseen, useDraft } from '@/features/calculator/draft'
 import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { useVerdictFeedback } from '@/features/calculator/useVerdictFeedback'
 import { useHoldings } from '@/features/picker'
@@ -44,6 +45,14 @@ export default function Workbench(): ReactElement {
     editDraft(changed)
     showVerdict()
   }
+  const showIfUnseen = (): void => {
+    if (isDraftUnseen.getState()) showVerdict()
+    isDraftUnseen.setState(false)
+  }
+  useFocusEffect(() => {
+    showIfUnseen()
+    return isDraftUnseen.subscribe(showIfUnseen)
+  })
 
   return (
     <>
@@ -51,7 +60,7 @@ export default function Workbench(): ReactElement {
         <OfflineNotice message={t('common.savedValues')} />
         <DraftVerdict />
         <Board onPressSlot={setSlot} />
-        <Toolbar onTyped={showVerdict} />
+        <Toolbar />
         <ReadingControls />
         {/* A sheet covers the details, and each tap in it would work them out again. */}
         {!slot && <Details onChange={changeAndShow} />}

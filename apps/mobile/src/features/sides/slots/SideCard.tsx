@@ -1,5 +1,5 @@
 import { MAX_LINES, type TradeLine, type ValueSet } from '@pet-trade/core'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
@@ -17,6 +17,8 @@ interface SideCardProps {
   valueSet?: ValueSet
   /** Undefined for a free slot. */
   onPressSlot: (line: TradeLine | undefined) => void
+  /** For an empty side: another way to fill it, shown beside its first slot. */
+  children?: ReactNode
 }
 
 /** The rest of a row, as one button. */
@@ -39,7 +41,14 @@ function FreeSlots({ count, label, onPress }: { count: number; label: string; on
 }
 
 /** A side's title, total and nine slots. The second row opens when the first is full. */
-export default function SideCard({ title, total, lines, valueSet = 'values', onPressSlot }: SideCardProps): ReactElement {
+export default function SideCard({
+  title,
+  total,
+  lines,
+  valueSet = 'values',
+  onPressSlot,
+  children,
+}: SideCardProps): ReactElement {
   const { t } = useTranslation()
   const free = (lines.length < COLUMNS ? COLUMNS : MAX_LINES) - lines.length
   return (
@@ -58,8 +67,13 @@ export default function SideCard({ title, total, lines, valueSet = 'values', onP
           </Text>
         )}
         {free > 0 && (
-          <FreeSlots count={free} label={t('trade.side.add', { side: title })} onPress={() => onPressSlot(undefined)} />
+          <FreeSlots
+            count={children ? 1 : free}
+            label={t('trade.side.add', { side: title })}
+            onPress={() => onPressSlot(undefined)}
+          />
         )}
+        {children && <View className="w-4/5 px-2 pt-1 pb-2.5">{children}</View>}
       </View>
     </Card>
   )

@@ -7,6 +7,27 @@ import Text from '@/components/Text'
 import { lineText, shownItem, useCatalogue, valueText } from '@/features/items'
 import LineTile from '@/features/sides/LineTile'
 
+const LONG_WORD = /\s*([^\s-]{9,})\s*/
+
+/** A word that may be wider than its slot gets a line of its own, and ends in "…" rather than break in the middle. */
+function SlotName({ name }: { name: string }): ReactElement {
+  const parts = name.split(LONG_WORD).filter(Boolean)
+  return (
+    <View className="max-w-full">
+      {parts.map((part, at) => (
+        <Text
+          key={at}
+          numberOfLines={LONG_WORD.test(part) ? 1 : undefined}
+          maxFontSizeMultiplier={1.2}
+          className="text-center text-[12px] leading-[14px] tracking-tight"
+        >
+          {part}
+        </Text>
+      ))}
+    </View>
+  )
+}
+
 interface SlotProps {
   line: TradeLine
   valueSet: ValueSet
@@ -23,9 +44,7 @@ export default function Slot({ line, valueSet, onPress }: SlotProps): ReactEleme
       className="w-1/5 items-center pt-1 pb-1.5"
     >
       <LineTile line={line} size={52}>
-        <Text maxFontSizeMultiplier={1.2} className="max-w-full text-center text-[12px] leading-[14px] tracking-tight">
-          {shownItem(line.itemId, catalogue).name}
-        </Text>
+        <SlotName name={shownItem(line.itemId, catalogue).name} />
       </LineTile>
       {value === undefined && (
         <View className="bg-warn-soft absolute top-0 left-1/2 -ml-8 rounded-full">

@@ -5,7 +5,6 @@ import { View } from 'react-native'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
-import OfferBuilder from '@/features/calculator/components/offers/OfferBuilder'
 import { usePricedDraft } from '@/features/calculator/pricedTrade'
 import { useIsOffline } from '@/lib/connection'
 import { whenSignedIn } from '@/lib/gates'
@@ -53,9 +52,6 @@ export default function Details({ onChange }: { onChange: (sides: TradeSides) =>
         />
       )}
       <Falling trade={trade} />
-      {explanation.noVerdict === 'emptyGive' && (
-        <OfferBuilder wanted={sides.get} reading={reading} onChoose={(give) => onChange({ ...sides, give })} />
-      )}
       {isGood && post}
       <Fixes trade={trade} onChange={onChange} />
       {isEmptyTrade(sides) && <Notice icon="sparkles-outline" message={t('calculator.offers.tip')} />}

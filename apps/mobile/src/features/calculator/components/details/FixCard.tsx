@@ -30,7 +30,7 @@ export default function FixCard({ fix, action, reading, onPress }: FixCardProps)
         <Text variant="caption">{action}</Text>
         <Text variant="label">{names}</Text>
       </View>
-      <View className="flex-row items-center gap-1.5">
+      <View className="ml-auto flex-row items-center gap-1.5">
         <Text variant="figure" className="text-base">
           {worth}
         </Text>

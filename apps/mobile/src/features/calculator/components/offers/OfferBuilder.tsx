@@ -51,7 +51,12 @@ function Offers({ wanted, reading, onChoose }: OffersProps & { reading: Reading 
 }
 
 /** "Build my offer", and the Fair offers from My items that it opens. They are read in points unless `reading` says otherwise. */
-export default function OfferBuilder({ wanted, reading, onChoose }: OffersProps & { reading?: Reading }): ReactElement {
+export default function OfferBuilder({
+  wanted,
+  reading,
+  onChoose,
+  className,
+}: OffersProps & { reading?: Reading; className?: string }): ReactElement {
   const { t } = useTranslation()
   const plain = plainReading(useCatalogue())
   const [isOpen, setIsOpen] = useState(false)
@@ -61,7 +66,12 @@ export default function OfferBuilder({ wanted, reading, onChoose }: OffersProps 
   }
   return (
     <>
-      <Button icon="sparkles-outline" label={t('calculator.offers.build')} onPress={() => setIsOpen(true)} />
+      <Button
+        icon="sparkles-outline"
+        label={t('calculator.offers.build')}
+        onPress={() => setIsOpen(true)}
+        className={className}
+      />
       {isOpen && (
         <Sheet title={t('calculator.offers.build')} onClose={() => setIsOpen(false)}>
           <Offers wanted={wanted} reading={reading ?? plain} onChoose={choose} />

@@ -35,7 +35,7 @@ export default function OfferCard({ offer: { aims, lines, units }, reading, onPr
           {lines.map((line) => (
             <LineTile key={lineKeyOf(line)} line={line} size={48} />
           ))}
-          <Text variant="meta" className="w-[8rem] max-w-full grow">
+          <Text variant="meta" className="max-w-full">
             {linesText(lines, reading.catalogue)}
           </Text>
         </View>

@@ -36,7 +36,7 @@ export default function CheckPicture({ trade, ref }: { trade: PricedTrade; ref: 
       </View>
       <View className="flex-row flex-wrap gap-2">
         {SIDES.map((side) => (
-          <View key={side} className="border-line w-[7.5rem] grow gap-2 rounded-xl border p-2">
+          <View key={side} className="border-line w-[9.5rem] max-w-full grow gap-2 rounded-xl border p-2">
             <View className="flex-row flex-wrap items-baseline justify-between gap-x-1">
               <Text variant="label">{t(`trade.sides.${side}`)}</Text>
               <Text variant="figure">{totalText(sides, side, explanation, reading)}</Text>

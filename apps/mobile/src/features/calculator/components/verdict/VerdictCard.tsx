@@ -17,9 +17,9 @@ export default function VerdictCard({ trade }: { trade: PricedTrade }): ReactEle
     <View
       role="status"
       aria-label={t('calculator.verdict.label')}
-      className={cn('gap-1 rounded-xl px-4 pt-2.5 pb-2', toneOf(explanation).ground)}
+      className={cn('gap-1 rounded-xl px-2 pt-2.5 pb-2', toneOf(explanation).ground)}
     >
-      <View className="flex-row flex-wrap items-center justify-evenly gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-evenly pl-1">
         <Gauge position={explanation.gauge} verdict={explanation.verdict} />
         <View className="w-[8.25rem] max-w-full grow items-center">
           <VerdictWord trade={trade} />
