@@ -97,7 +97,7 @@ test('a Mega with four ages set takes 15 taps or fewer, and a pet added during a
     await page.getByRole('button', { name: 'Missing Cow' }).first().click()
     await sheet.getByRole('radio', { name, exact: true }).click()
   }
-  await expect(page.getByText('Next: grow Cow #3 to Post-Teen').last()).toBeVisible()
+  await expect(page.getByText('Grow #3 to Post-Teen').last()).toBeVisible()
   await expect(page.getByRole('button', { name: 'Missing Cow' })).toHaveCount(12)
   await expect(page.getByText(/counts the 12 pets you still need.*do not count age/)).toBeVisible()
   expect(await page.evaluate(() => window.taps)).toBe(12)

@@ -37,6 +37,7 @@ function OpenGoal({ goal, name }: { goal: Goal; name: string }): ReactElement {
   const [place, setPlace] = useState<{ pet?: Pet }>()
   const plan = planOf(goal, pets, rules)
   const { ready } = plan
+  const parts = [...plan.neons, ...plan.normals]
 
   const pick = (pet?: Pet): void => {
     if (canEdit) setPlace({ pet })
@@ -65,16 +66,16 @@ function OpenGoal({ goal, name }: { goal: Goal; name: string }): ReactElement {
     >
       <TrackerNotices />
       <GoalCard goal={goal} plan={plan} />
-      <Section title={t(canEdit ? 'tracker.goal.tapHint' : 'tracker.myPets')}>
+      <Section title={t(!canEdit ? 'tracker.myPets' : parts.length > 0 ? 'tracker.goal.tapHint' : 'tracker.goal.addHint')}>
         <GoalGrid itemId={goal.itemId} plan={plan} onPick={pick} />
       </Section>
       <WorkLeft plan={plan} />
       <MenuCard>
-        {canEdit && plan.left && <FinishRow goal={goal} />}
+        {canEdit && Boolean(plan.left?.tasks) && <FinishRow goal={goal} />}
         <ReminderRow onlyRepeats subject={goal} name={name} editFor={({ repeat }) => goalEdit(goal, { repeat })} />
-        <PenRow suggested={[...plan.neons, ...plan.normals]} />
+        <PenRow suggested={parts} />
       </MenuCard>
-      <GrowOrTrade plan={plan} name={name} />
+      <GrowOrTrade plan={plan} />
       {place && <PlaceSheet goal={goal} pet={place.pet} onClose={() => setPlace(undefined)} />}
     </Screen>
   )

@@ -15,7 +15,7 @@ import { goTo, goToTab, type ScreenProps } from '@/lib/navigation'
 import { useIsPro } from '@/lib/session'
 import { toast } from '@/lib/toasts'
 import AgeChoices from './components/AgeChoices'
-import DueCard from './components/DueCard'
+import DueCards from './components/DueCards'
 import Missing from './components/Missing'
 import PenRow from './components/PenRow'
 import PetCard from './components/PetCard'
@@ -105,7 +105,7 @@ export default function PetScreen({ route }: ScreenProps<'Pet'>): ReactElement {
       }
     >
       <TrackerNotices />
-      <DueCard id={pet.id} now={now} />
+      <DueCards pets={[pet]} now={now} />
       <PetCard id={pet.id} />
       {canEdit && variantOf(pet) !== 'mega' && (
         <Section title={t('tracker.age')}>

@@ -14,7 +14,7 @@ import {
 } from '@pet-trade/core'
 import { randomUUID } from 'expo-crypto'
 import { refresh } from '@/lib/api/queries'
-import { dayAndClockText } from '@/lib/dates'
+import { whenText } from '@/lib/dates'
 import { i18n } from '@/lib/i18n'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
 import { pushGateway } from '@/lib/platform/pushGateway'
@@ -87,7 +87,8 @@ export const snoozeEnd = (): string => new Date(Date.now() + SNOOZE_MS).toISOStr
 
 export const snoozePets = (pets: Pet[]): void => {
   const remindAt = snoozeEnd()
-  if (pets.length > 0 && pets.every((pet) => editPets(petEdit(pet, { remindAt })))) confirmReminder(dayAndClockText(remindAt))
+  if (pets.length > 0 && pets.every((pet) => editPets(petEdit(pet, { remindAt }))))
+    confirmReminder(whenText(remindAt, Date.now()))
 }
 
 /** Snoozes all that rang together at this time. */

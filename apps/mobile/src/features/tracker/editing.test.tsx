@@ -67,7 +67,7 @@ test('undoing a delete brings the pet back with its progress', async () => {
 
   expect(await screen.findByText(/^Junior · 4\//)).toBeOnTheScreen()
   const [[removal, undo]] = await send()
-  expect(undo.undoes).toBe(removal.id)
+  expect(undo).toMatchObject({ undoes: removal.id, series: { id: removal.series.id, number: removal.series.number + 1 } })
 })
 
 test('a pet that is set to Full Grown is no longer the one growing now', async () => {

@@ -13,11 +13,14 @@ import {
 } from '@pet-trade/core'
 import { format } from 'date-fns/format'
 import { shownItem } from '@/features/items'
-import { clockText, dayAndClockText } from '@/lib/dates'
+import { clockText, whenText } from '@/lib/dates'
 import { i18n } from '@/lib/i18n'
 
 export const goalName = ({ itemId, variant }: GoalKey, catalogue: Catalogue): string =>
   i18n.t(`tracker.goal.names.${variant}`, { name: shownItem(itemId, catalogue).name })
+
+/** A goal names the species itself. */
+export const nameInGoal = ({ nickname, number }: Pet): string => nickname ?? `#${number}`
 
 export const stageName = (pet: Pick<Pet, 'form' | 'stage'>, stage: Stage = pet.stage): string => {
   const variant = variantOf(pet)
@@ -45,8 +48,8 @@ const repeatText = ({ hour, minute, weekdays }: Repeat): string => {
 }
 
 /** Empty when there is none. */
-export const reminderText = ({ remindAt, repeat }: Partial<Pick<Pet, 'remindAt' | 'repeat'>>): string =>
-  [remindAt && dayAndClockText(remindAt), repeat && repeatText(repeat)].filter(Boolean).join(' · ')
+export const reminderText = ({ remindAt, repeat }: Partial<Pick<Pet, 'remindAt' | 'repeat'>>, now: number): string =>
+  [remindAt && whenText(remindAt, now), repeat && repeatText(repeat)].filter(Boolean).join(' · ')
 
 export const refusalText = (reason: EditRefusal | 'not_pro' | 'queue_full'): string =>
   i18n.t(`tracker.refusals.${reason}`, { pets: MAX_PETS, goals: MAX_GOALS })

@@ -102,6 +102,27 @@ test('the Pet Pen rings for the first pet, and its new age is offered and not as
   await waitFor(() => expect(schedule()).toEqual([START + 6 * HOUR_MS]))
 })
 
+test('pets that are due share one card, and one tap answers for all', async () => {
+  await launch(
+    [1, 2, 3].map((number) => aPet({ number, remindAt: inMinutes(number < 3 ? -number : 5) })),
+    ['Tracker']
+  )
+  await screen.findByText('Time to check on Owl and Owl #2')
+  await press('button', 'Done')
+  expect(useTracked.getState().pets.map(({ remindAt }) => remindAt)).toEqual([null, null, inMinutes(5)])
+})
+
+test('choosing Away puts no other pet of the goal in the Pen', async () => {
+  const goal = { itemId: 'owl', variant: 'neon' }
+  await launch([aPet({ pen: { stage: 'junior', at: inMinutes(1), mode: 'online' } }), aPet({ number: 2 })], ['Goal', goal])
+  await act(async () => editPets({ type: 'goal', goal, fields: {} }))
+  await press('button', /^Pet Pen/)
+  await press('radio', 'Away')
+  await press('button', 'Set reminder')
+  expect(useTracked.getState().pets).toMatchObject([{ pen: { at: inMinutes(4) } }, { pen: null }])
+  expect(screen.getByText(/^Check it (today|tomorrow) at \d/)).toBeOnTheScreen()
+})
+
 test('a pet can ring on chosen weekdays', async () => {
   const pet = aPet()
   phone.permission = 'granted'

@@ -1,4 +1,4 @@
-import { MINUTE_MS, nextStage, petName, todaysShare, type Goal, type Plan } from '@pet-trade/core'
+import { MINUTE_MS, nextStage, todaysShare, type Goal, type Plan } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -7,7 +7,7 @@ import Card from '@/components/Card'
 import ProgressBar from '@/components/ProgressBar'
 import Text from '@/components/Text'
 import { ItemTile, shownItem, useCatalogue } from '@/features/items'
-import { goalName, localDay, stageName, tasksText } from '@/features/tracker/petText'
+import { goalName, nameInGoal, localDay, stageName, tasksText } from '@/features/tracker/petText'
 import { useNow } from '@/lib/hooks/useNow'
 
 function Today({ goal, tasksLeft }: { goal: Goal; tasksLeft: number }): ReactElement {
@@ -36,22 +36,20 @@ export default function GoalCard({ goal, plan, onPress }: { goal: Goal; plan: Pl
     if (goal.madeId) return t('tracker.goal.made')
     if (ready) return t('tracker.goal.ready', { stage: stageName(ready[0]!) })
     if (!next) return t('tracker.goal.getMore', { total: missing })
-    return t('tracker.goal.growNext', { name: petName(next, catalogue, true), stage: stageName(next, nextStage(next.stage)) })
+    return t('tracker.goal.growNext', { name: nameInGoal(next), stage: stageName(next, nextStage(next.stage)) })
   }
 
   return (
     <Card
       onPress={onPress}
       picture={<ItemTile isFlush size={88} item={shownItem(goal.itemId, catalogue)} form={plan.form} />}
-      className="gap-1.5 py-3"
+      className="gap-0.5 py-2.5"
     >
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="heading" className="shrink">
-          {goalName(goal, catalogue)}
-        </Text>
-        <Text variant="figure">{`${progress < 1 ? Math.min(Math.round(progress * 100), 99) : 100}%`}</Text>
+      <Text variant="heading">{goalName(goal, catalogue)}</Text>
+      <View className="flex-row items-center gap-2">
+        <ProgressBar share={progress} color={progress === 1 ? 'win' : 'fill'} className="flex-1" />
+        <Text variant="figure" className="text-base">{`${progress < 1 ? Math.min(Math.round(progress * 100), 99) : 100}%`}</Text>
       </View>
-      <ProgressBar share={progress} color={progress === 1 ? 'win' : 'fill'} />
       <Text variant="meta" className="text-ink">
         {nextStep()}
       </Text>

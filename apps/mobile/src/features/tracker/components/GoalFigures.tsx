@@ -1,4 +1,4 @@
-import { displayValue, groupDigits, HOUR_MS, verdictOf, type Plan } from '@pet-trade/core'
+import { displayValue, groupDigits, HOUR_MS, variantOf, verdictOf, type Plan } from '@pet-trade/core'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -47,8 +47,9 @@ export function WorkLeft({ plan: { left } }: { plan: Plan }): ReactElement | nul
   )
 }
 
-export function GrowOrTrade({ plan, name }: { plan: Plan; name: string }): ReactElement {
+export function GrowOrTrade({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation()
+  const name = t(`item.variants.${variantOf(plan)}`)
   const { partsValue: parts, resultValue: result, neons, normals, missing } = plan
   const isListed = parts !== undefined && result !== undefined
   // Even a small loss is said plainly, since the growing is work too.
@@ -59,7 +60,7 @@ export function GrowOrTrade({ plan, name }: { plan: Plan; name: string }): React
         <View className="flex-row flex-wrap items-center gap-1">
           <Figure value={valueText(parts)} label={t('tracker.worth.parts', { total: neons.length + normals.length + missing })} />
           <Icon name="arrow-forward" />
-          <Figure value={valueText(result)} label={name} />
+          <Figure value={valueText(result)} label={t('tracker.worth.result', { name })} />
         </View>
         {isListed && verdict ? (
           <Notice

@@ -7,7 +7,7 @@ import Pressable from '@/components/Pressable'
 import ProgressBar from '@/components/ProgressBar'
 import Text from '@/components/Text'
 import { ItemTile, shownItem } from '@/features/items'
-import { stageName } from '@/features/tracker/petText'
+import { nameInGoal, stageName } from '@/features/tracker/petText'
 import { useRules } from '@/features/tracker/store'
 import { cn } from '@/lib/cn'
 import PetRow from './PetRow'
@@ -46,7 +46,7 @@ export default function GoalGrid({ itemId, plan: { neons, normals, missing, next
       <Pressable key={place} onPress={() => onPick(pet)} className={cn(CELL, look)}>
         <ItemTile item={item} form={pet.form} size={48} />
         <Text variant="label" numberOfLines={1} className="max-w-full pt-0.5">
-          {pet.nickname ?? `#${pet.number}`}
+          {nameInGoal(pet)}
         </Text>
         <Text variant="caption" className={cn('text-center', isGrown(pet) ? 'text-win' : 'text-muted')}>
           {stageName(pet)}

@@ -26,7 +26,7 @@ import Text from '@/components/Text'
 import { confirmReminder, editPets } from '@/features/tracker/editPets'
 import { stageName } from '@/features/tracker/petText'
 import { useRules, useTracked } from '@/features/tracker/store'
-import { dayAndClockText } from '@/lib/dates'
+import { useWhen, whenText } from '@/lib/dates'
 import { useIsPro } from '@/lib/session'
 import { toast } from '@/lib/toasts'
 
@@ -40,7 +40,7 @@ const fillPen = (ids: string[], mode: PenMode): void => {
     if (ids.includes(pet.id) ? !isInPen(pet) || pet.pen!.mode !== mode : isInPen(pet))
       editPets(petEdit(pet, { pen: ids.includes(pet.id) ? penStayFrom(now, pet, mode, rules) : null }))
   const first = firstOut(useTracked.getState())
-  if (first < Infinity) confirmReminder(dayAndClockText(first))
+  if (first < Infinity) confirmReminder(whenText(first, Date.now()))
 }
 
 function PenSheet({ suggested, onClose }: { suggested: Pet[]; onClose: () => void }): ReactElement {
@@ -48,7 +48,9 @@ function PenSheet({ suggested, onClose }: { suggested: Pet[]; onClose: () => voi
   const { pets, rules } = useTracked()
   const inPen = pets.filter(isInPen)
   const likely = [...new Set([...inPen, ...suggested])]
-  const [ids, setIds] = useState(likely.slice(0, Math.max(inPen.length, PEN_PLACES)).map(({ id }) => id))
+  // A player who comes back to choose Away has already said which of these went in.
+  const ticked = suggested.some(isInPen) ? inPen : likely.slice(0, Math.max(inPen.length, PEN_PLACES))
+  const [ids, setIds] = useState(ticked.map(({ id }) => id))
   const [mode, setMode] = useState(inPen[0]?.pen?.mode ?? 'online')
 
   const toggle = (id: string, isOn: boolean): void => {
@@ -105,12 +107,13 @@ export default function PenRow({ suggested }: { suggested: Pet[] }): ReactElemen
   const { t } = useTranslation()
   const rules = useRules()
   const canEdit = useIsPro()
+  const when = useWhen()
   const [isOpen, setIsOpen] = useState(false)
   const fitting = suggested.filter((pet) => canGoIn(pet, rules))
   if (!canEdit || fitting.length === 0) return null
 
   const first = firstOut({ pets: fitting })
-  const hint = first < Infinity ? t('tracker.pen.until', { time: dayAndClockText(first) }) : t('tracker.pen.hint')
+  const hint = first < Infinity ? t('tracker.pen.until', { time: when(first) }) : t('tracker.pen.hint')
   return (
     <>
       <MenuRow icon="home-outline" label={t('tracker.pen.title')} hint={hint} onPress={() => setIsOpen(true)} />

@@ -12,11 +12,11 @@ import { useTracked } from '@/features/tracker/store'
 import { useDueClock } from '@/features/tracker/useDueClock'
 import { goTo } from '@/lib/navigation'
 import { createSavedStore } from '@/lib/storage/savedStore'
-import DueCard from './DueCard'
+import DueCards from './DueCards'
 import Overview from './Overview'
 import PetRow from './PetRow'
 
-type Row = { kind: 'due' | 'pet'; id: string } | { kind: 'overview' | 'sorts' | 'fold'; id?: never }
+type Row = { kind: 'pet'; id: string } | { kind: 'due' | 'overview' | 'sorts' | 'fold'; id?: never }
 
 /** A shorter list needs no sorting. */
 const SORTS_FROM = 8
@@ -25,7 +25,7 @@ const useOrder = createSavedStore<{ sort: PetSort }>('pet-order', { sort: 'remin
 
 const setSort = (sort: PetSort): void => useOrder.setState({ sort })
 const openPet = ({ id }: Pet): void => goTo('Pet', { id })
-const rowsOf = (kind: 'due' | 'pet', pets: Pet[]): Row[] => pets.map(({ id }) => ({ kind, id }))
+const rowsOf = (pets: Pet[]): Row[] => pets.map(({ id }) => ({ kind: 'pet', id }))
 
 export default function PetList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation()
@@ -44,23 +44,20 @@ export default function PetList({ query }: { query: string }): ReactElement {
   const sorted = sortPets(listed, sort, rules)
   const grown = sorted.filter(isGrown)
   const rows: Row[] = query
-    ? rowsOf('pet', createPetFilter(sorted, rules)(query))
+    ? rowsOf(createPetFilter(sorted, rules)(query))
     : [
-        ...rowsOf('due', due),
+        ...(due.length > 0 ? [{ kind: 'due' } as const] : []),
         { kind: 'overview' },
         ...(sorted.length >= SORTS_FROM ? [{ kind: 'sorts' } as const] : []),
-        ...rowsOf(
-          'pet',
-          sorted.filter((pet) => !isGrown(pet))
-        ),
+        ...rowsOf(sorted.filter((pet) => !isGrown(pet))),
         ...(grown.length > 0 ? [{ kind: 'fold' } as const] : []),
-        ...rowsOf('pet', isUnfolded ? grown : []),
+        ...rowsOf(isUnfolded ? grown : []),
       ]
 
   const renderRow = ({ item }: { item: Row }): ReactElement => {
     switch (item.kind) {
       case 'due':
-        return <DueCard id={item.id} now={now} />
+        return <DueCards pets={due} now={now} />
       case 'overview':
         return <Overview growingId={growingId} />
       case 'sorts':

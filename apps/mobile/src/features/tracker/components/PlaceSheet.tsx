@@ -2,7 +2,6 @@ import { petFrom, petName, type Goal, type Pet, type Stage } from '@pet-trade/co
 import { randomUUID } from 'expo-crypto'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import MenuRow from '@/components/MenuRow'
 import Sheet from '@/components/Sheet'
 import SwitchRow from '@/components/SwitchRow'
@@ -33,14 +32,12 @@ export default function PlaceSheet({ goal, pet, onClose }: { goal: Goal; pet?: P
 
   return (
     <Sheet title={pet ? t('tracker.goal.howOld', { name: petName(pet, catalogue) }) : t('tracker.goal.gotOne')} onClose={onClose}>
+      {!pet && goal.variant === 'mega' && <SwitchRow label={t('tracker.goal.isNeon')} isOn={isNeon} onChange={setIsNeon} />}
       <AgeChoices form={form} value={pet?.stage} onChange={choose} />
       {pet ? (
         <MenuRow icon="paw-outline" label={t('tracker.goal.openPet')} hint={t('tracker.goal.openPetHint')} onPress={leave} />
       ) : (
-        <View>
-          {goal.variant === 'mega' && <SwitchRow label={t('tracker.goal.isNeon')} isOn={isNeon} onChange={setIsNeon} />}
-          <MenuRow icon="swap-horizontal-outline" label={t('tracker.goal.find')} onPress={leave} />
-        </View>
+        <MenuRow icon="swap-horizontal-outline" label={t('tracker.goal.find')} onPress={leave} />
       )}
     </Sheet>
   )

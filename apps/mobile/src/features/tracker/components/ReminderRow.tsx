@@ -1,4 +1,4 @@
-import type { PetEdit } from '@pet-trade/core'
+import { MINUTE_MS, type PetEdit } from '@pet-trade/core'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '@/components/Button'
@@ -13,6 +13,7 @@ import {
   type ReminderChoice,
   type ReminderFields,
 } from '@/features/tracker/reminderChoice'
+import { useNow } from '@/lib/hooks/useNow'
 import { useIsPro } from '@/lib/session'
 import ReminderField from './ReminderField'
 import ReminderNotice from './ReminderNotice'
@@ -36,7 +37,7 @@ function ReminderForm({ subject, onlyRepeats, editFor, onDone }: ReminderRowProp
     const problem = problemWith(chosen)
     if (problem) return setError(problem)
     const fields = reminderFields(chosen)
-    if (editPets(editFor(fields)) && chosen !== null) confirmReminder(reminderText(fields))
+    if (editPets(editFor(fields)) && chosen !== null) confirmReminder(reminderText(fields, Date.now()))
     onDone()
   }
   const choose = (chosen: ReminderChoice): void => {
@@ -49,7 +50,7 @@ function ReminderForm({ subject, onlyRepeats, editFor, onDone }: ReminderRowProp
     <>
       {canSet && <ReminderField onlyRepeats={onlyRepeats} value={choice} error={error} onChange={choose} />}
       {canSet && choice !== null && <Button label={t('tracker.reminder.save')} onPress={() => save(choice)} />}
-      {reminderText(subject) !== '' && (
+      {(subject.remindAt ?? subject.repeat) && (
         <Button
           variant="secondary"
           icon="notifications-off-outline"
@@ -66,7 +67,7 @@ export default function ReminderRow(props: ReminderRowProps): ReactElement {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
   const close = (): void => setIsOpen(false)
-  const hint = reminderText(props.subject) || t('tracker.reminder.none')
+  const hint = reminderText(props.subject, useNow(MINUTE_MS)) || t('tracker.reminder.none')
   return (
     <>
       <MenuRow icon="notifications-outline" label={t('tracker.reminder.title')} hint={hint} onPress={() => setIsOpen(true)} />
