@@ -50,6 +50,10 @@ test('check 4: a boosted trade is first for everyone, and a second boost that da
   await expect(owner.getByText("You have used today's boost. The next is ready")).toBeVisible()
   await expect(button(owner, 'Boost now')).toBeDisabled()
   expect((await server.call(`POST /trades/${second.id}/boost`, { as: pro })).body.code).toBe('boost_used')
+
+  await owner.goto(`/trades/${second.id}`)
+  await expect(owner.getByText(/^The next is ready (today|tomorrow) at/)).toBeVisible()
+  await expect(button(owner, 'Boost this trade')).toHaveCount(0)
 })
 
 test('a guest’s wish finds a boost, which counts their offer and runs on after a deal is called off', async ({

@@ -47,6 +47,12 @@ describe('My boosts', () => {
     expect(screen.getByLabelText('Offers in each boosted hour: 0, 1')).toBeOnTheScreen()
   })
 
+  test('draws no empty chart', async () => {
+    await open([{ ...results, ...running, during: { ...results.during, reached: [0, 0] } }])
+    await screen.findByText(/too soon to tell/)
+    expect(screen.queryByLabelText(/in each boosted hour/)).toBeNull()
+  })
+
   test('promises no boost for after Pro has ended', async () => {
     await open([], { left: 0 }, { ...pro, proExpiresAt: inMs(HOUR_MS) })
     expect(await screen.findByText(/Your Pro ends before the next one/)).toBeOnTheScreen()

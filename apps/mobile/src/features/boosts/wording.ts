@@ -17,6 +17,7 @@ export const boosts = {
     wishers_one: '{{count}} player wishes for what you give',
     wishers_other: '{{count}} players wish for what you give',
     wishersHint: 'They were here this week. A boost pins it for them and can tell them.',
+    noWishersHint: 'A boost still pins it near the top.',
     preview: 'How visitors will see it',
     verdicts: {
       win: 'Visitors will see a Win, so they get more than they give.',
@@ -53,8 +54,8 @@ export const boosts = {
       'Your boost reached {{count}} person, while a typical trade with no boost reached {{typical}} in the same hours.',
     compared_other:
       'Your boost reached {{count}} people, while a typical trade with no boost reached {{typical}} in the same hours.',
-    tooSoon: 'There is too little so far to tell how this compares with no boost.',
-    tooLittle: 'There is too little to tell how this compared with no boost.',
+    tooSoon: 'It is too soon to tell how much this boost helps.',
+    tooLittle: 'There is too little to tell how much this boost helped.',
     bars: { boosted: 'Your boost', typical: 'No boost' },
     resumes: 'If the trade opens again, your boost runs on until {{time}}.',
     measures: { reached: 'Reached', opens: 'Opens', offers: 'Offers' },
@@ -62,7 +63,7 @@ export const boosts = {
     chartOf: 'Show hour by hour',
     chart: '{{name}} in each boosted hour: {{counts}}',
     peak: '{{name}}, hour by hour. Most in one hour: {{most}}',
-    how: 'Reached and Opens count each person once, and leave you out.',
+    how: 'Reached is who saw it, and Opens is who tapped it. Each other player counts once.',
     beforeWas: '“Before” covers {{length}} before its first boost.',
     see: 'Results',
   },

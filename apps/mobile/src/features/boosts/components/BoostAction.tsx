@@ -12,7 +12,7 @@ import { refresh } from '@/lib/api/queries'
 import { queryClient } from '@/lib/api/queryClient'
 import { confirm } from '@/lib/confirm'
 import { useIsOffline } from '@/lib/connection'
-import { dayAndClockText } from '@/lib/dates'
+import { useWhen } from '@/lib/dates'
 import { useIsBefore } from '@/lib/hooks/useIsBefore'
 import { i18n } from '@/lib/i18n'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
@@ -42,6 +42,7 @@ interface BoostActionProps {
 /** The button that spends a boost, with whatever stands in its way. */
 export default function BoostAction({ trade, shortLength, onDone }: BoostActionProps): ReactElement {
   const { t } = useTranslation()
+  const when = useWhen()
   const isOffline = useIsOffline()
   const allowance = useBoostAllowance()
   const runningUntil = allowance?.recent.find(({ tradeId }) => tradeId === trade.id)?.endsAt
@@ -66,7 +67,7 @@ export default function BoostAction({ trade, shortLength, onDone }: BoostActionP
   if (runningUntil && isRunning && !boost.isPending)
     return (
       <>
-        <Notice tone="boost" icon="rocket" message={t('boosts.sheet.running', { time: dayAndClockText(runningUntil) })} />
+        <Notice tone="boost" icon="rocket" message={t('boosts.sheet.running', { time: when(runningUntil) })} />
         <Button label={t('common.done')} onPress={onDone} />
       </>
     )

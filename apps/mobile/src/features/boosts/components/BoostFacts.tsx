@@ -7,7 +7,7 @@ import Icon, { type IconName } from '@/components/Icon'
 import Text from '@/components/Text'
 import { busyHoursQuery } from '@/features/boosts/api'
 import { useBoostAllowance } from '@/features/boosts/useBoostAllowance'
-import { clockText, dayAndClockText } from '@/lib/dates'
+import { clockText, whenText } from '@/lib/dates'
 import { useIsPro } from '@/lib/session'
 
 function Fact({ icon, name, value }: { icon: IconName; name: string; value: string }): ReactElement {
@@ -32,7 +32,7 @@ export default function BoostFacts({ now, endsAt }: { now: number; endsAt: numbe
 
   return (
     <View className="gap-3">
-      <Fact icon="time-outline" name={t('boosts.sheet.ends')} value={dayAndClockText(endsAt)} />
+      <Fact icon="time-outline" name={t('boosts.sheet.ends')} value={whenText(endsAt, now)} />
       {left && <Fact icon="rocket-outline" name={t('boosts.sheet.left')} value={left} />}
       {busiest && Date.parse(busiest.to) > now && (
         <Fact

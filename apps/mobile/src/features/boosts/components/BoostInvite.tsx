@@ -13,10 +13,11 @@ interface BoostInviteProps {
 export default function BoostInvite({ isProminent, isRepeat, onPress }: BoostInviteProps): ReactElement {
   const { t } = useTranslation()
   const obstacle = useBoostAllowance()?.obstacle
+  if (obstacle) return <Highlight icon="time-outline" {...obstacle} />
   return (
-    <Highlight title={t('boosts.invite')} hint={t('boosts.pitch')} {...obstacle}>
+    <Highlight title={t('boosts.invite')} hint={t('boosts.pitch')}>
       <Button
-        variant={isProminent && !obstacle ? 'primary' : 'secondary'}
+        variant={isProminent ? 'primary' : 'secondary'}
         size="sm"
         label={t(isRepeat ? 'boosts.boostAgain' : 'boosts.boostTrade')}
         onPress={onPress}

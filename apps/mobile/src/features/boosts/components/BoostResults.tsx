@@ -9,7 +9,7 @@ import Notice from '@/components/Notice'
 import Text from '@/components/Text'
 import { lengthText } from '@/features/boosts/lengthText'
 import { cn } from '@/lib/cn'
-import { dayAndClockText } from '@/lib/dates'
+import { useWhen } from '@/lib/dates'
 import { useIsBefore } from '@/lib/hooks/useIsBefore'
 import Comparison from './Comparison'
 import Countdown from './Countdown'
@@ -26,6 +26,7 @@ interface BoostResultsProps {
 
 export default function BoostResults({ boost, hasChart = true, subject }: BoostResultsProps): ReactElement {
   const { t } = useTranslation()
+  const when = useWhen()
   const [charted, setCharted] = useState<Measure | null>(hasChart ? 'reached' : null)
   const isRunning = useIsBefore(boost.endsAt)
   const wasShort = Date.parse(boost.endsAt) - Date.parse(boost.startedAt) < BOOST_MS
@@ -47,7 +48,7 @@ export default function BoostResults({ boost, hasChart = true, subject }: BoostR
           <Countdown endsAt={boost.endsAt} />
         ) : (
           <Text variant="caption" className="text-muted">
-            {dayAndClockText(boost.endsAt)}
+            {when(boost.endsAt)}
           </Text>
         )}
       </View>
@@ -56,11 +57,7 @@ export default function BoostResults({ boost, hasChart = true, subject }: BoostR
         <Comparison boost={boost} isRunning={isRunning} />
         <Counts during={boost.during} before={before} charted={charted} onChart={setCharted} />
         {boost.resumesUntil && (
-          <Notice
-            tone="boost"
-            icon="refresh"
-            message={t('boosts.results.resumes', { time: dayAndClockText(boost.resumesUntil) })}
-          />
+          <Notice tone="boost" icon="refresh" message={t('boosts.results.resumes', { time: when(boost.resumesUntil) })} />
         )}
         {charted && <HourlyChart boost={boost} measure={charted} />}
         {charted && (

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, lineOf, MINUTE_MS } from '@pet-trade/core'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { currentDraft } from '@/features/calculator/draft'
 import { useConnection } from '@/lib/connection'
-import { clockText, dayAndClockText } from '@/lib/dates'
+import { clockText, whenText } from '@/lib/dates'
 import { navigationRef } from '@/lib/navigation'
 import { anAllowance, aPage, aTrade, inMs, press, pro, sentTo } from '@/testing/boostSamples'
 import { refusal } from '@/testing/fakeApi'
@@ -78,7 +78,7 @@ test("the server's refusal of a second boost names the local time of the next", 
   const refuse = () => ((allowance = anAllowance({ left: 0 })), refusal(429, 'boost_used', 'Ready at 00:00 UTC.'))
   await openSheet({ api: { 'GET /boosts/allowance': () => allowance, [BOOST]: refuse } })
   await press('Boost now')
-  const time = dayAndClockText(allowance.resetsAt)
+  const time = whenText(allowance.resetsAt, Date.now())
   expect(await screen.findByText(`You have used today's boost. The next is ready ${time}.`)).toBeOnTheScreen()
 })
 

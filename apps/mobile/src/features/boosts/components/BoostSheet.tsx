@@ -38,8 +38,8 @@ export default function BoostSheet({ trade, onClose }: { trade: TradeSummary; on
       )}
       <Wishers tradeId={trade.id} />
       <Section title={t('boosts.sheet.preview')}>
-        <TradeFace testID="boost-preview" trade={trade} viewerId={undefined} boostBadge={<BoostedBadge />} />
         <VisitorVerdict trade={trade} onLeave={onClose} />
+        <TradeFace testID="boost-preview" trade={trade} viewerId={undefined} boostBadge={<BoostedBadge />} />
       </Section>
       <BoostFacts now={now} endsAt={endsAt} />
     </Sheet>

@@ -5,23 +5,26 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Text from '@/components/Text'
 import { cn } from '@/lib/cn'
-import { dayAndClockText } from '@/lib/dates'
+import { useWhen } from '@/lib/dates'
 
 /** The chart is never shorter than this, so that one person is not drawn as a tower. */
 const MIN_SCALE = 4
 
-/** A bar for each of the boost's hours. Those still to come are grey. */
-export default function HourlyChart({ boost, measure }: { boost: Boost; measure: Measure }): ReactElement {
+/** A bar for each of the boost's hours. Those still to come are grey. With no count, or one hour, there is nothing to draw. */
+export default function HourlyChart({ boost, measure }: { boost: Boost; measure: Measure }): ReactElement | null {
   const { t } = useTranslation()
+  const when = useWhen()
   const counts = boost.during[measure]
   const most = Math.max(...counts)
   const name = t(`boosts.results.measures.${measure}`)
+  const hours = hoursIn(Date.parse(boost.endsAt) - Date.parse(boost.startedAt))
+  if (!counts.some(Boolean) || hours < 2) return null
 
   return (
     <View accessible role="img" aria-label={t('boosts.results.chart', { name, counts: counts.join(', ') })} className="gap-1">
       <Text variant="caption">{t('boosts.results.peak', { name, most })}</Text>
       <View className="h-16 flex-row items-end justify-around gap-0.5">
-        {Array.from({ length: hoursIn(Date.parse(boost.endsAt) - Date.parse(boost.startedAt)) }, (_, hour) => (
+        {Array.from({ length: hours }, (_, hour) => (
           <View
             key={hour}
             className={cn(
@@ -33,8 +36,8 @@ export default function HourlyChart({ boost, measure }: { boost: Boost; measure:
         ))}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Text variant="caption">{dayAndClockText(boost.startedAt)}</Text>
-        <Text variant="caption">{dayAndClockText(boost.endsAt)}</Text>
+        <Text variant="caption">{when(boost.startedAt)}</Text>
+        <Text variant="caption">{when(boost.endsAt)}</Text>
       </View>
     </View>
   )

@@ -14,7 +14,7 @@ export default function Wishers({ tradeId }: { tradeId: string }): ReactElement 
     <Highlight
       icon={count > 0 ? 'star' : 'star-outline'}
       title={t('boosts.sheet.wishers', { count })}
-      hint={t(count > 0 ? 'boosts.sheet.wishersHint' : 'boosts.pitch')}
+      hint={t(count > 0 ? 'boosts.sheet.wishersHint' : 'boosts.sheet.noWishersHint')}
     />
   )
 }

@@ -20,18 +20,12 @@ function OwnTrade({ trade, onBoost }: { trade: FeedTrade; onBoost: () => void })
       <TradeCard trade={trade} />
       {trade.status === 'open' && (
         <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-3">
-          <View className="shrink grow flex-row flex-wrap items-center gap-x-2">
+          <View className="shrink grow flex-row flex-wrap items-center gap-x-2 py-2">
             {trade.waitingOffers ? <Badge tone="warn" label={t('feed.waitingOffers', { count: trade.waitingOffers })} /> : null}
             {isBoosted && <Countdown endsAt={boostEndTimeOf(trade)!} />}
           </View>
           {isBoosted ? (
-            <Button
-              variant="ghost"
-              size="sm"
-              icon="stats-chart-outline"
-              label={t('boosts.results.see')}
-              onPress={() => goTo('MyBoosts')}
-            />
+            <Button variant="ghost" size="sm" label={t('boosts.results.see')} onPress={() => goTo('MyBoosts')} />
           ) : (
             <Button variant="ghost" size="sm" icon="rocket-outline" label={t('boosts.boost')} onPress={onBoost} />
           )}
