@@ -66,6 +66,16 @@ test('holds still until the reader asks for new trades, or posts one', async () 
   expect(await screen.findByText('Own')).toBeOnTheScreen()
 })
 
+test('an empty list shows its first trade unasked', async () => {
+  const trades = []
+  const api = { 'GET /trades': () => aPage([...trades]), 'GET /feed/news': () => ({ hasNew: trades.length > 0 }) }
+  await renderApp({ tab: 'Trades', api })
+  await screen.findByText('No open trades yet')
+  trades.push(aTrade('t1', stranger))
+  await act(() => queryClient.invalidateQueries())
+  expect(await screen.findByTestId('trade-card')).toBeOnTheScreen()
+})
+
 test('Mine asks a guest to sign in, and shows a player their waiting offers', async () => {
   const answer = ({ params }) => aPage(params.mine ? [aTrade('own', pro, { waitingOffers: 2 })] : [])
   await openFeed(answer)

@@ -35,5 +35,9 @@ export const useFeed = (filter: FeedFilter) => {
     return () => void socket.off(DATA_CHANGED, listener)
   }, [])
 
-  return { listRef, query: { ...query, refetch: restart }, first, hasNew: Boolean(hasNew) && !filter.boosted }
+  // An empty list has nothing to hold still.
+  const isEmpty = first?.trades.length === 0
+  useEffect(() => void (hasNew && isEmpty && onTopic('feed')), [hasNew, isEmpty])
+
+  return { listRef, query: { ...query, refetch: restart }, first, hasNew: Boolean(hasNew) && !isEmpty && !filter.boosted }
 }
