@@ -13,6 +13,12 @@ test('however a fetch and arrivals overlap, each message shows once, in order', 
   )
 })
 
+test('a time shows once for what one player sends in one minute', () => {
+  const later = { sentAt: '2027-01-01T12:01:00Z' }
+  const messages = [aMessage(1), aMessage(2), aMessage(3, later), aMessage(4, { ...later, senderId: 'peer' })]
+  expect(threadRowsOf(messages, [], 'me').map(({ endsRun }) => endsRun)).toEqual([false, true, true, true])
+})
+
 test('a message that was stored but not acknowledged shows once, and the other player cannot pass for it', () => {
   const messages = [aMessage(1, { clientId: 'a' }), aMessage(2, { clientId: 'b', senderId: 'peer' })]
   const rows = threadRowsOf(messages, [{ clientId: 'a' }, { clientId: 'b' }], 'me')

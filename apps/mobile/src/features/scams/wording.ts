@@ -11,7 +11,7 @@ export const scams = {
   reportCount: 'Reports: {{total}}',
   notListed: 'No confirmed reports for “{{username}}”',
   notSafe: 'That does not mean they are safe. Scammers change names and make new accounts, so never go first.',
-  otherNames: 'These are other names that start the same way.',
+  otherNames: 'Other names that start the same way',
   more: 'There are more. Type more of the name.',
   commonScams: 'Common scams',
   kinds: {

@@ -9,9 +9,12 @@ import LineTile from './LineTile'
 import { sideText } from './sideText'
 import StatusBadge, { type Status } from './StatusBadge'
 
+/** Left at the end of a line, a code would seem to belong to the name before it. */
+const FORM_CODE = /(, [NMFR]{1,3}) /g
+
 function Tiles({ lines }: { lines: TradeLine[] }): ReactElement {
   return (
-    <View className="flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 px-1 py-1.5">
+    <View className="flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 py-1.5">
       {lines.map((line, slot) => (
         <LineTile key={slot} line={line} size={lines.length > 2 ? 46 : 56} />
       ))}
@@ -40,7 +43,7 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
 
   return (
     <View className="gap-0.5">
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-6">
         <Tiles lines={sides.give} />
         <Tiles lines={sides.get} />
         {finished && <View className="bg-backdrop absolute inset-0 rounded-lg opacity-60" />}
@@ -48,9 +51,9 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
           {finished ? <StatusBadge status={finished} /> : <Icon name="swap-horizontal" size={16} color="subtle" />}
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-6">
         {SIDES.map((side) => (
-          <View key={side} className="flex-1 px-1">
+          <View key={side} className="flex-1">
             <View className="min-h-6 flex-row flex-wrap content-center items-center justify-center gap-x-1.5">
               <Text variant="caption">{t(`trade.sides.${side}`)}</Text>
               {(sides[side].length > 0 || totals[side] > 0) && (
@@ -60,7 +63,7 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
               )}
             </View>
             <Text variant="meta" numberOfLines={2} className="text-ink text-center">
-              {sideText(sides[side], catalogue, finished)}
+              {sideText(sides[side], catalogue, finished).replace(FORM_CODE, '$1\u00a0')}
             </Text>
           </View>
         ))}

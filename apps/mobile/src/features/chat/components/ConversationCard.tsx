@@ -11,6 +11,7 @@ import { useRefetchOn } from '@/lib/api/watch'
 import { cn } from '@/lib/cn'
 import { useTimeAgo } from '@/lib/dates'
 import { goTo } from '@/lib/navigation'
+import { roomForText } from '@/lib/roomForText'
 
 const refreshChat = (): Promise<void> => refresh('chat')
 
@@ -27,7 +28,7 @@ export default function ConversationCard({ entry }: { entry: InboxEntry }): Reac
       <Avatar user={peer} size={44} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="heading" numberOfLines={1} className="shrink grow">
+          <Text variant="heading" numberOfLines={1} className="shrink grow" style={roomForText(96)}>
             {peer.displayName}
           </Text>
           {peer.isModerator && <ModeratorBadge />}

@@ -85,7 +85,13 @@ export default function MessageList({ conversationId, onEdit }: MessageListProps
           item.kind === 'unsent' ? (
             <UnsentMessage unsent={item.unsent} onEdit={onEdit} />
           ) : (
-            <SentMessage message={item.message} isMine={item.isMine} newDay={item.newDay} onReport={setReportedId} />
+            <SentMessage
+              message={item.message}
+              isMine={item.isMine}
+              newDay={item.newDay}
+              endsRun={item.endsRun}
+              onReport={setReportedId}
+            />
           )
         }
       />

@@ -10,11 +10,7 @@ export default function PeerActions({ peer, canBlock }: { peer: UserSummary; can
   const { block, isBusy } = useBlocking(peer)
   return (
     <>
-      <IconButton
-        icon="person-circle-outline"
-        label={t('chat.viewProfile')}
-        onPress={() => goTo('Player', { userId: peer.id })}
-      />
+      <IconButton icon="person-outline" label={t('chat.viewProfile')} onPress={() => goTo('Player', { userId: peer.id })} />
       {canBlock && <IconButton icon="ban-outline" label={t('reporting.block')} disabled={isBusy} onPress={block} />}
     </>
   )

@@ -14,10 +14,11 @@ interface SentMessageProps {
   isMine: boolean
   /** The date, on the first message of a day. */
   newDay: string | null
+  endsRun: boolean
   onReport: (messageId: string) => void
 }
 
-export default function SentMessage({ message, isMine, newDay, onReport }: SentMessageProps): ReactElement {
+export default function SentMessage({ message, isMine, newDay, endsRun, onReport }: SentMessageProps): ReactElement {
   const { t } = useTranslation()
   const { id, text, trade, isHidden, sentAt } = message
   const hasContent = Boolean(text ?? trade)
@@ -48,9 +49,11 @@ export default function SentMessage({ message, isMine, newDay, onReport }: SentM
           />
         )}
       </View>
-      <Text variant="caption" className={cn('px-1', isMine && 'text-right')}>
-        {isMine ? t('chat.sentAt', { time }) : time}
-      </Text>
+      {endsRun && (
+        <Text variant="caption" className={cn('px-1', isMine && 'text-right')}>
+          {isMine ? t('chat.sentAt', { time }) : time}
+        </Text>
+      )}
       {text && !isMine ? <ScamLineWarning text={text} /> : null}
     </View>
   )

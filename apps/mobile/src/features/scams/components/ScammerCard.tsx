@@ -12,13 +12,11 @@ export default function ScammerCard({ scammer }: { scammer: Scammer }): ReactEle
   const { gameUsername, status, reportCount, imageUrls } = scammer
   return (
     <Card className="gap-2">
-      <View className="flex-row flex-wrap items-start justify-between gap-x-2">
-        <View className="max-w-full">
-          <Text variant="heading">{gameUsername}</Text>
-          <Text variant="caption">{t('scams.reportCount', { total: reportCount })}</Text>
-        </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Badge tone={status === 'confirmed' ? 'lose' : 'warn'} icon="warning-outline" label={t(`scams.statuses.${status}`)} />
+        <Text variant="caption">{t('scams.reportCount', { total: reportCount })}</Text>
       </View>
+      <Text variant="heading">{gameUsername}</Text>
       <Text variant="meta">{t(`scams.statusMeanings.${status}`)}</Text>
       <EvidenceStrip urls={imageUrls} />
     </Card>
