@@ -13,6 +13,7 @@ export const NOTICE_KINDS = [
   'report_rejected',
   'flag_upheld',
   'flag_dismissed',
+  'profile_moderated',
 ] as const
 export type NoticeKind = (typeof NOTICE_KINDS)[number]
 

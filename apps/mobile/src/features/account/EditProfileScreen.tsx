@@ -10,7 +10,7 @@ import FormField from '@/components/FormField'
 import Notice from '@/components/Notice'
 import OfflineNotice from '@/components/OfflineNotice'
 import Screen from '@/components/Screen'
-import { AgeNotice } from '@/features/players'
+import { AgeNotice, SuspensionNotice, useIsSuspended, usernameOf } from '@/features/players'
 import { fieldErrorOf, showBesideField } from '@/lib/api/errors'
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard'
 import { goBack, goTo } from '@/lib/navigation'
@@ -22,16 +22,17 @@ import BannerField from './components/BannerField'
 import FailureNotice from './components/FailureNotice'
 import NameFields from './components/NameFields'
 
-const valuesOf = ({ displayName, gameUsername, bio, bannerColor }: Me): ProfileEdit => ({
-  displayName,
-  gameUsername,
-  bio: bio ?? '',
-  bannerColor,
+const valuesOf = (me: Me): ProfileEdit => ({
+  displayName: me.displayName,
+  gameUsername: usernameOf(me) ?? '',
+  bio: me.bio ?? '',
+  bannerColor: me.bannerColor,
 })
 
 export default function EditProfileScreen(): ReactElement {
   const { t } = useTranslation()
   const me = useMe()
+  const isSuspended = useIsSuspended()
   // What was typed outlasts a change to the account: a new picture, Pro, or signing in again.
   const { control, handleSubmit, setError, formState } = useForm<ProfileEdit>({
     resolver: zodResolver(profileEditSchema),
@@ -55,8 +56,9 @@ export default function EditProfileScreen(): ReactElement {
 
   const footer = (
     <>
+      <SuspensionNotice />
       <FailureNotice error={!fieldErrorOf(saving.error) && saving.error} />
-      <Button label={t('common.save')} isBusy={saving.isPending} onPress={() => submit()} />
+      <Button label={t('common.save')} disabled={isSuspended} isBusy={saving.isPending} onPress={() => submit()} />
     </>
   )
   return (

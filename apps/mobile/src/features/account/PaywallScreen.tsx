@@ -8,6 +8,7 @@ import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
+import { SuspensionNotice } from '@/features/players'
 import { useHasExternalValues } from '@/lib/api/system'
 import { whenSignedIn } from '@/lib/gates'
 import { goBack } from '@/lib/navigation'
@@ -42,8 +43,9 @@ export default function PaywallScreen(): ReactElement {
 
   return (
     <Screen title={t('account.pro.title')}>
+      <SuspensionNotice />
       <Intro icon="diamond" title={t(me?.isPro ? 'account.pro.active' : 'account.pro.pitch')} text={planText(me)} />
-      <Card className="gap-3 rounded-2xl p-4">
+      <Card className="gap-2 rounded-2xl px-4 py-3">
         {BENEFITS.filter(([name]) => name !== 'external' || hasExternalValues).map(([name, icon]) => (
           <View key={name} className="flex-row items-center gap-3">
             <Icon name={icon} color="brand" />

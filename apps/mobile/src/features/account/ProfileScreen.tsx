@@ -69,7 +69,7 @@ export default function ProfileScreen(): ReactElement {
   const settings = <IconButton icon="settings-outline" label={t('account.settings.title')} onPress={() => goTo('Settings')} />
   return (
     <Screen title={t('common.tabs.Profile')} isTab actions={settings}>
-      <SuspensionNotice />
+      <SuspensionNotice hasReason />
       {me?.hasProfile ? (
         <ProfileCard profile={me}>
           <Button

@@ -37,6 +37,11 @@ describe('the Profile tab', () => {
     expect(save.mock.lastCall[0].body).toEqual({ displayName: 'Owl Fan', gameUsername: 'player_one' })
   })
 
+  test('a username that a moderator removed leaves its field empty', async () => {
+    await renderApp({ me: aPlayer({ gameUsername: '(removed)' }), open: ['EditProfile'] })
+    expect(await screen.findByLabelText('Game username')).toHaveDisplayValue('')
+  })
+
   test('the page of a deleted player says so', async () => {
     await renderApp({ open: ['Player', { userId: 'gone' }] })
     expect(await screen.findByText('This player is not here')).toBeOnTheScreen()

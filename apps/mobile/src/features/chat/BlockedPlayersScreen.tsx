@@ -12,8 +12,8 @@ import UnblockButton from './components/UnblockButton'
 
 function BlockedCard({ player }: { player: UserSummary }): ReactElement {
   return (
-    <Card className="flex-row flex-wrap items-center justify-between gap-2">
-      <UserLine user={player} detail={`@${player.gameUsername}`} />
+    <Card className="flex-row flex-wrap items-center gap-2">
+      <UserLine user={player} className="grow-[99]" />
       <UnblockButton key={player.id} player={player} />
     </Card>
   )

@@ -3,8 +3,8 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Padded from '@/components/Padded'
 import Screen from '@/components/Screen'
+import { SuspensionNotice, useIsSuspended } from '@/features/players'
 import { queryClient } from '@/lib/api/queryClient'
 import type { ScreenProps, StackParamList } from '@/lib/navigation'
 import { conversationQuery, openingQuery } from './api'
@@ -23,20 +23,15 @@ function Opening(target: OpenConversation): ReactElement {
     navigation.replaceParams({ conversationId: conversation.id })
   }, [conversation, navigation])
 
-  return (
-    <Padded>
-      <NoThread query={query} />
-    </Padded>
-  )
+  return <NoThread query={query} />
 }
 
 export default function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   const { t } = useTranslation()
   const { conversationId, userId = '', tradeId } = route.params ?? {}
+  const isSuspended = useIsSuspended()
   if (conversationId) return <OpenThread key={conversationId} conversationId={conversationId} />
   return (
-    <Screen title={t('chat.title')} scrolls={false}>
-      <Opening userId={userId} tradeId={tradeId} />
-    </Screen>
+    <Screen title={t('chat.title')}>{isSuspended ? <SuspensionNotice /> : <Opening userId={userId} tradeId={tradeId} />}</Screen>
   )
 }

@@ -19,7 +19,6 @@ export const chat = {
   threadEmptyHint: 'Never share your password, and never go first in a trade.',
   viewProfile: 'View profile',
   loadOlder: 'Show earlier messages',
-  inGame: 'In game: @{{name}}',
   newMessages_one: '{{count}} new message',
   newMessages_other: '{{count}} new messages',
   report: 'Report message',

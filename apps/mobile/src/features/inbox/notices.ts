@@ -30,6 +30,7 @@ const LOOKS: Record<NoticeKind, Look> = {
   report_rejected: { icon: 'shield-outline', tone: 'neutral', path: '/scams/mine' },
   flag_upheld: { icon: 'flag-outline', tone: 'win' },
   flag_dismissed: { icon: 'flag-outline', tone: 'neutral' },
+  profile_moderated: { icon: 'person-outline', tone: 'lose', path: '/profile/edit' },
 }
 
 /** A newer server may send kinds that this app has no words for. */

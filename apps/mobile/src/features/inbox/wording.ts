@@ -27,5 +27,9 @@ export const inbox = {
     report_rejected: { title: 'Your scam report was not confirmed', body: 'A moderator did not find enough proof.' },
     flag_upheld: { title: 'Thanks for your report', body: 'A moderator agreed, and dealt with it.' },
     flag_dismissed: { title: 'We checked your report', body: 'A moderator found that it breaks no rule.' },
+    profile_moderated: {
+      title: 'A moderator changed your profile',
+      body: 'Part of it broke the rules. Tap to choose something else.',
+    },
   },
 } as const

@@ -20,8 +20,8 @@ export default function ModerationLogScreen(): ReactElement {
         keyExtractor={(entry) => String(entry.seq)}
         renderItem={({ item: { detail, moderator, player, at } }) => (
           <Card className="gap-1">
-            {player && <Text variant="label">{player.displayName}</Text>}
             <Text>{detail}</Text>
+            {player && <Text variant="meta">{t('moderation.logPlayer', { name: player.displayName })}</Text>}
             <Text variant="caption">
               {t('moderation.logLine', { who: moderator ?? t('moderation.nobody'), day: dayText(at), clock: clockText(at) })}
             </Text>

@@ -22,12 +22,18 @@ function AccountCard({ account }: { account: UserSummary }): ReactElement {
   const { t } = useTranslation()
   return (
     <Card className="gap-2">
-      <UserLine user={account} detail={`@${account.gameUsername}`} />
+      <UserLine user={account} />
       <View className="flex-row flex-wrap gap-2">
         {PROFILE_RESETS.map((reset) => {
           const { label, done, ...question } = t(`moderation.record.${reset}`, { returnObjects: true })
           return (
-            <ActionButton key={reset} label={label} question={question} act={() => resetProfile(account.id, reset)} done={done} />
+            <ActionButton
+              key={reset}
+              label={label}
+              question={{ ...question, message: t('moderation.record.forGood'), isDestructive: true }}
+              act={() => resetProfile(account.id, reset)}
+              done={done}
+            />
           )
         })}
       </View>

@@ -20,7 +20,8 @@ function Background({ report: { reporter, isRepeat, named } }: { report: QueuedR
     <View className="border-line gap-2 border-t pt-2">
       <Text variant="meta">
         {accountDays === null ? t('moderation.reporter.gone') : t('moderation.reporter.age', { count: accountDays })}{' '}
-        {t('moderation.reporter.record', record)} {isRepeat && t('moderation.reporter.repeat')}
+        {Object.values(record).some(Boolean) ? t('moderation.reporter.record', record) : t('moderation.reporter.noRecord')}{' '}
+        {isRepeat && t('moderation.reporter.repeat')}
       </Text>
       {named.length > 0 && <Text variant="label">{t('moderation.named')}</Text>}
       {named.map((one) => (

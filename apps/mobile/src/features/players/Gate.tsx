@@ -11,7 +11,7 @@ import { useMe } from '@/lib/session'
 const GATES = {
   player: {
     admits: (me: Me) => me.hasProfile,
-    icon: 'person-circle-outline',
+    icon: 'person-outline',
     title: 'common.signInTitle',
     wayIn: { label: 'common.signIn', open: () => openSignIn() },
   },

@@ -1,28 +1,30 @@
 import type { Suspension } from '@pet-trade/core/api/users'
 import { useEffect } from 'react'
 import { confirm } from '@/lib/confirm'
-import { clockText, dayText } from '@/lib/dates'
+import { dayAndClockText } from '@/lib/dates'
 import { useIsBefore } from '@/lib/hooks/useIsBefore'
 import { i18n } from '@/lib/i18n'
 import { useMe } from '@/lib/session'
 
-export const suspensionText = ({ reason, endsAt }: Suspension): string =>
-  endsAt
-    ? i18n.t('moderation.suspension.until', { day: dayText(endsAt), clock: clockText(endsAt), reason })
-    : i18n.t('moderation.suspension.forGood', { reason })
+export const suspendedUntilText = ({ endsAt }: Suspension): string =>
+  endsAt ? i18n.t('moderation.suspension.until', { time: dayAndClockText(endsAt) }) : i18n.t('moderation.suspension.forGood')
 
-/** What to tell the signed-in player while they are suspended. It ends on time with no word from the server. */
-export const useSuspensionMessage = (): string | null => {
+export const suspensionText = (suspension: Suspension): string =>
+  `${suspendedUntilText(suspension)}\n${i18n.t('moderation.suspension.reason', { reason: suspension.reason })}`
+
+/** The signed-in player's. It ends on time with no word from the server. */
+export const useSuspension = (): Suspension | null => {
   const suspension = useMe()?.suspension
   const isRunning = useIsBefore(suspension?.endsAt) || suspension?.endsAt === null
-  return suspension && isRunning ? `${suspensionText(suspension)}\n\n${i18n.t('moderation.suspension.meaning')}` : null
+  return suspension && isRunning ? suspension : null
 }
 
-export const useIsSuspended = (): boolean => useSuspensionMessage() !== null
+export const useIsSuspended = (): boolean => useSuspension() !== null
 
 /** Says so at once, and each time the app is opened. */
 export const useSuspensionAlert = (): void => {
-  const message = useSuspensionMessage()
+  const suspension = useSuspension()
+  const message = suspension && `${suspensionText(suspension)}\n\n${i18n.t('moderation.suspension.meaning')}`
   useEffect(() => {
     if (message)
       void confirm({

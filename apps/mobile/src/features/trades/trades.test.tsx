@@ -1,10 +1,11 @@
-import { lineOf } from '@pet-trade/core'
+import { lineOf, REMOVED_USERNAME } from '@pet-trade/core'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { AppState, Share } from 'react-native'
 import { currentDraft, setDraft } from '@/features/calculator/draft'
 import { useQuestion } from '@/lib/confirm'
 import { useConnection } from '@/lib/connection'
 import { goBack, goTo } from '@/lib/navigation'
+import { setMe } from '@/lib/session'
 import { refusal } from '@/testing/fakeApi'
 import { socketServer } from '@/testing/fakeSocket'
 import { aPlayer, renderApp } from '@/testing/renderApp'
@@ -182,6 +183,31 @@ describe('a trade', () => {
     act(() => useConnection.setState({ isDeviceOffline: true }))
     expect(screen.getByText(/You are offline\. Offers/)).toBeTruthy()
     for (const name of ['Make Offer', 'Accept as posted']) expect(button(name)).toBeDisabled()
+  })
+
+  test('disables offers while suspended, and says so in short', async () => {
+    await open(aTrade(other))
+    await act(async () => setMe({ ...me, suspension: { reason: 'Spam', endsAt: null } }))
+    await press('OK')
+    expect(await screen.findByText('Suspended for good. Your Profile says why.')).toBeTruthy()
+    expect(button('Accept as posted')).toBeDisabled()
+    expect(screen.queryByText('Make Offer')).toBeNull()
+  })
+
+  test.each([
+    ['the owner', aTrade(me, { offers: [anOffer(other)] }), ['An offer below needs your answer.']],
+    ['its maker', aTrade(other, { offers: [anOffer(me)] }), ['Your offer is waiting for an answer.']],
+    ['nobody else', aTrade(other, { offers: [anOffer(aPlayer({ id: 'third' }))] }), []],
+  ])('points out a waiting offer to %s', async (_who, trade, notices) => {
+    await open(trade)
+    expect(screen.queryAllByText(/answer\.$/).map(({ props }) => props.children)).toEqual(notices)
+  })
+
+  test('has no username to copy once a moderator has removed the partner’s', async () => {
+    const offers = [anOffer({ ...other, gameUsername: REMOVED_USERNAME }, { status: 'accepted' })]
+    await open(aTrade(me, { status: 'pending', agreed: SIDES.get, offers }))
+    expect(screen.getByText(/has no game username just now/)).toBeTruthy()
+    expect(screen.queryAllByText(/Copy username|\(removed\)/)).toHaveLength(0)
   })
 
   test('once completed shows the values of that day, from the side of the partner', async () => {

@@ -1,6 +1,7 @@
 import type { TradeLine } from '@pet-trade/core'
 import { useMutation } from '@tanstack/react-query'
 import { askToAnnounce } from '@/features/inbox'
+import { useIsSuspended } from '@/features/players'
 import { refresh } from '@/lib/api/queries'
 import { confirm, type Question } from '@/lib/confirm'
 import { useIsOffline } from '@/lib/connection'
@@ -31,7 +32,8 @@ export const useTradeAction = ({ send, done, question }: TradeAction): ActionCon
   const onPress = async (): Promise<void> => {
     if (!question || (await confirm(question))) mutate()
   }
-  return { onPress, isBusy: isPending, disabled: useIsOffline() }
+  const isSuspended = useIsSuspended()
+  return { onPress, isBusy: isPending, disabled: useIsOffline() || isSuspended }
 }
 
 export const sendOffer = (tradeId: string, items: TradeLine[]): Promise<unknown> =>

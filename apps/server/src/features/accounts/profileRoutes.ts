@@ -21,9 +21,10 @@ const repliesMe = { response: { 200: meSchema } }
 export const profileRoutes = (api: Api, context: Context): void => {
   const { db, config, clock, live } = context
 
-  /** Tells the player's other devices, and makes the reply for this one. */
+  /** Tells the player's other devices and whoever is looking at them, and makes the reply for this one. */
   const announce = (user: UserRow): Me => {
     live.refresh([user.id], 'me')
+    live.publish(`player:${user.id}`)
     return meOf(user, config, clock.now())
   }
 

@@ -100,6 +100,7 @@ test('lifting and resetting are logged, and a second lift is not', async () => {
     suspension: null,
   })
   expect((await server.call(`GET ${picture}`)).status).toBe(404)
+  expect((await my.call(player, 'GET /notifications')).notifications).toMatchObject([{ kind: 'profile_moderated', count: 3 }])
   expect((await logOf(player)).map(({ moderator, detail }) => `${moderator}: ${detail}`)).toEqual([
     'Mod: Removed a player’s picture and bio',
     'Mod: Removed a player’s game username',

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto'
 import { DAY_MS, REMOVED_USERNAME } from '@pet-trade/core'
 import type { Suspend } from '@pet-trade/core/api/moderation'
 import { removeFromProfile } from '#features/accounts'
+import { notify } from '#features/inbox'
 import {
   accountsOf,
   isModerator,
@@ -66,9 +67,10 @@ export const liftSuspension: Sanction = async ({ db, clock }, personId) => {
 const removal =
   (action: string, detail: string, replacements: () => Parameters<typeof removeFromProfile>[2]) =>
   (userId: string): Sanction =>
-  async ({ db }) => {
-    await requirePlayer(db, userId)
-    await removeFromProfile(db, userId, replacements())
+  async (context) => {
+    await requirePlayer(context.db, userId)
+    await removeFromProfile(context.db, userId, replacements())
+    await notify(context, [userId], { kind: 'profile_moderated' })
     return { action, detail }
   }
 

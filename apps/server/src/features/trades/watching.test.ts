@@ -38,6 +38,14 @@ test('a card is sent as it stands and after each change, to its watchers alone, 
   expect([card, elsewhere].map(({ changes }) => changes.length)).toEqual([2, 1])
 })
 
+test('whoever is looking at a player hears that their names changed', async () => {
+  const owner = await server.addPlayer()
+  const { newsOf } = await watching(await server.addTrade(owner), [`player:${owner.id}`])
+  const heard = newsOf(`player:${owner.id}`).length
+  await server.call('PUT /me', { as: owner, body: { displayName: 'Hoppy', gameUsername: 'hoppy_5' } })
+  await vi.waitFor(() => expect(newsOf(`player:${owner.id}`)).toHaveLength(heard + 1))
+})
+
 test('news holds no words and nothing of a hidden trade, and a card that left the screen is followed no more', async () => {
   const owner = await server.addPlayer()
   const [shown, hidden] = [

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
-import { Avatar, ModeratorBadge, ProBadge } from '@/features/players'
+import { Avatar, handleOf, ModeratorBadge, ProBadge } from '@/features/players'
 import { dayText } from '@/lib/dates'
 import { roomForText } from '@/lib/roomForText'
 
@@ -37,7 +37,7 @@ export default function ProfileCard({ profile, children }: { profile: Profile; c
             {profile.isPro && <ProBadge />}
           </View>
           <Text selectable variant="meta">
-            {t('account.profile.handle', { name: profile.gameUsername })}
+            {handleOf(profile)}
           </Text>
           <Text variant="caption">{t('account.profile.joined', { day: dayText(profile.createdAt) })}</Text>
         </View>

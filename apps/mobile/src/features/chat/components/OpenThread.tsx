@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import Screen from '@/components/Screen'
 import { conversationQuery } from '@/features/chat/api'
 import { queueMessage, useOutbox, type Content } from '@/features/chat/outbox'
+import { handleOf } from '@/features/players'
 import { ApiError } from '@/lib/api/errors'
 import { useRefetchOn } from '@/lib/api/watch'
 import { useNotificationSettings } from '@/lib/platform/notificationSettings'
@@ -49,7 +50,7 @@ export default function OpenThread({ conversationId }: { conversationId: string 
   return (
     <Screen
       title={peerName}
-      subtitle={conversation?.peer ? t('chat.inGame', { name: conversation.peer.gameUsername }) : undefined}
+      subtitle={conversation?.peer ? handleOf(conversation.peer) : undefined}
       scrolls={false}
       actions={conversation?.peer && <PeerActions peer={conversation.peer} canBlock={conversation.blockedBy !== 'me'} />}
       footer={

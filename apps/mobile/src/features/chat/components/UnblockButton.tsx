@@ -9,6 +9,14 @@ export default function UnblockButton({ player }: { player: UserSummary }): Reac
   const { unblock, isBusy } = useBlocking(player)
   const name = t('chat.unblockPlayer', { name: player.displayName })
   return (
-    <Button variant="secondary" size="sm" label={t('reporting.unblock')} aria-label={name} isBusy={isBusy} onPress={unblock} />
+    <Button
+      variant="secondary"
+      size="sm"
+      label={t('reporting.unblock')}
+      aria-label={name}
+      isBusy={isBusy}
+      onPress={unblock}
+      className="grow"
+    />
   )
 }

@@ -17,12 +17,19 @@ export default function RecordLink({ player, personId }: RecordLinkProps): React
   const { t } = useTranslation()
   const name = player?.displayName ?? t('moderation.deletedUser')
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
-      {player ? <UserLine user={player} detail={`@${player.gameUsername}`} /> : <Text variant="label">{name}</Text>}
+    <View className="flex-row flex-wrap items-center gap-2">
+      {player ? (
+        <UserLine user={player} className="grow-[99]" />
+      ) : (
+        <Text variant="label" className="grow-[99]">
+          {name}
+        </Text>
+      )}
       {personId && (
         <Button
           variant="secondary"
           size="sm"
+          className="grow"
           label={t('moderation.record.open')}
           aria-label={`${t('moderation.record.open')} ${name}`}
           onPress={() => goTo('PlayerRecord', { id: player?.id ?? personId })}

@@ -18,6 +18,7 @@ export default function SuspendForm({ id }: { id: string }): ReactElement {
   return (
     <>
       <ChipGroup
+        fills
         label={t('moderation.record.howLong')}
         options={LENGTHS}
         value={length}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '@/components/Button'
+import { SuspensionNotice, useIsSuspended } from '@/features/players'
 import type { Viewpoint } from '@/features/trades/viewpoint'
 import { useIsOffline } from '@/lib/connection'
 import { goTo } from '@/lib/navigation'
@@ -18,6 +19,7 @@ export default function MainActions({
 }): ReactElement {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
+  if (useIsSuspended()) return <SuspensionNotice />
   return (
     <View className="flex-row flex-wrap gap-2">
       <ChatButton user={contact} tradeId={trade.id} />

@@ -32,7 +32,7 @@ export default function PlayerRow({ user, since, children }: PlayerRowProps): Re
             onPress={() => goTo('Player', { userId: user.id })}
             className="min-h-11 justify-center"
           >
-            <UserLine user={user} detail={`@${user.gameUsername}`} />
+            <UserLine user={user} />
           </Pressable>
         )}
       </View>

@@ -68,7 +68,8 @@ export default function Terms({ view }: { view: Viewpoint }): ReactElement {
       ))}
       {trade.note ? (
         <>
-          <Card className="max-w-full self-start rounded-2xl rounded-bl-md py-2">
+          <Card className="py-2">
+            <Text variant="caption">{t(isOwner ? 'trades.detail.ownNote' : 'trades.detail.note')}</Text>
             <Text>{trade.note}</Text>
           </Card>
           {!isOwner && <ScamLineWarning text={trade.note} />}
