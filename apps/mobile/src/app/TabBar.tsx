@@ -13,7 +13,13 @@ import { healthQuery } from '@/lib/api/system'
 import { cn } from '@/lib/cn'
 import type { TabName } from '@/lib/navigation'
 
-const ICONS = { Values: 'paw', Calculator: 'calculator', Trades: 'storefront', Chat: 'chatbubbles', Profile: 'person' } as const
+const ICONS = {
+  Values: { open: 'paw', closed: 'paw-outline' },
+  Calculator: { open: 'calculator', closed: 'calculator-outline' },
+  Trades: { open: 'storefront', closed: 'storefront-outline' },
+  Chat: { open: 'chatbubbles', closed: 'chatbubbles-outline' },
+  Profile: { open: 'person', closed: 'person-outline' },
+} as const
 /** A browser's keyboard shrinks the window, and the banners would then cover the search results. */
 const BANNERS_FROM_HEIGHT = 480
 
@@ -50,7 +56,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                 }}
                 className="min-h-14 flex-1 items-center justify-center gap-0.5"
               >
-                <Icon name={isOpen ? ICONS[tab] : `${ICONS[tab]}-outline`} size={24} color={isOpen ? 'brand' : 'subtle'} />
+                <Icon name={ICONS[tab][isOpen ? 'open' : 'closed']} size={24} color={isOpen ? 'brand' : 'subtle'} />
                 {/* Five labels cannot grow on a narrow phone. The system tab bars do not grow theirs either. */}
                 <Text
                   variant="label"
