@@ -10,10 +10,6 @@ const FOLLOW_TOP = { disabled: true }
 /** What phones get by default. In a browser it is twice as far, and the rows out of view delay those in it. */
 const DRAW_DISTANCE = 250
 
-function Gap(): ReactElement {
-  return <View className="h-2" />
-}
-
 function Cell({ index, ref, onLayout, ...view }: ViewProps & { index: number; ref: RefObject<View> }): ReactElement {
   const shownIndex = useRef<number>(null)
   useLayoutEffect(() => {
@@ -22,7 +18,7 @@ function Cell({ index, ref, onLayout, ...view }: ViewProps & { index: number; re
     return () => void (shownIndex.current = null)
   }, [index, ref])
   // A size is reported late, when its row may be gone. FlashList throws if it hears of such a row.
-  return <View ref={ref} onLayout={(event) => shownIndex.current === index && onLayout?.(event)} {...view} />
+  return <View ref={ref} className="pb-2" onLayout={(event) => shownIndex.current === index && onLayout?.(event)} {...view} />
 }
 
 /**
@@ -44,9 +40,8 @@ export default function List<Row>(props: ListProps<Row>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: use(HasFloatingButton) ? 88 : 24 }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: use(HasFloatingButton) ? 80 : 16 }}
       drawDistance={DRAW_DISTANCE}
-      ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_TOP}
       tabIndex={0}

@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { useLayoutEffect, useRef, type ReactElement } from 'react'
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react'
 import List from '@/components/List'
 
-/** Every row that is drawn beyond the screen is drawn again on each keystroke. */
+/** Every row that is drawn beyond the screen is drawn again on each keystroke, so there are none until the list moves. */
 const DRAW_DISTANCE = 100
 
 interface ItemListProps<Item> {
@@ -19,6 +19,7 @@ interface ItemListProps<Item> {
 /** Search results, which change on every keystroke. Rows have no keys, so that each is reused in its place. */
 export default function ItemList<Item>(props: ItemListProps<Item>): ReactElement {
   const { items, renderRow, listing, header, empty, footer, columns } = props
+  const [isAtTop, setIsAtTop] = useState(true)
   const list = useRef<FlashListRef<Item>>(null)
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing])
   return (
@@ -26,7 +27,8 @@ export default function ItemList<Item>(props: ItemListProps<Item>): ReactElement
       ref={list}
       data={items}
       numColumns={columns}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isAtTop ? 0 : DRAW_DISTANCE}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       renderItem={({ item }) => renderRow(item)}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

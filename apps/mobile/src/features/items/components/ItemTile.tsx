@@ -47,8 +47,8 @@ export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: Item
   return (
     <View
       aria-hidden
-      className={`items-center justify-center ${ground} ${isFlush ? 'grow' : 'rounded-xl'}`}
-      style={{ width: size, height: size }}
+      className={`items-center justify-center ${ground} ${isFlush ? '' : 'rounded-xl'}`}
+      style={isFlush ? { width: size, minHeight: size } : { width: size, height: size }}
     >
       {variant !== 'normal' && <Layer name={variant} side={size} />}
       {item.imageUrl ? (

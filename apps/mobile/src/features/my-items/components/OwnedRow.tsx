@@ -22,9 +22,7 @@ export default function OwnedRow({ owned, onOpen }: { owned: OwnedItem; onOpen: 
   return (
     <Card className="flex-row items-center overflow-hidden p-0 pr-1">
       <Pressable onPress={() => onOpen(owned)} className="flex-1 flex-row gap-3">
-        <View>
-          <ItemTile isFlush item={item} form={form} size={68} />
-        </View>
+        <ItemTile isFlush item={item} form={form} size={68} />
         <View className="flex-1 justify-center py-1.5">
           <View className="flex-row flex-wrap gap-1">
             {isLocked && <Badge tone="brand" label={t('picker.locked')} />}
