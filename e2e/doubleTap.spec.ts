@@ -20,10 +20,10 @@ const tapSpot = async (control, gaps, across = 0.5) => {
   await page.waitForTimeout(500)
 }
 
-test('in the tracker, a double tap on Save or Done is one action, and +1 takes every tap', async ({ server, device }) => {
+test('in the tracker, a double tap on Save or Yes is one action, and +1 takes every tap', async ({ server, device }) => {
   const player = await server.addPlayer({ pro: true })
   const stored = async () => (await server.call('GET /pets', { as: player })).body.pets
-  const [pet] = await addPets(server, player, 4, { remindAt: new Date(Date.now() + 3000).toISOString() })
+  const [pet] = await addPets(server, player, 4, { pen: { stage: 'pre_teen', at: new Date().toISOString() } })
   const page = await device(player, `/pets/${pet.id}`)
 
   for (const gap of [120, 250]) {
@@ -36,9 +36,9 @@ test('in the tracker, a double tap on Save or Done is one action, and +1 takes e
   await expect.poll(async () => (await stored()).find(({ id }) => id === pet.id).tasks).toBe(4)
 
   await page.goto('/pets')
-  for (const gap of [120, 250]) await tapSpot(button(page, 'Done').first(), [gap])
-  await expect(button(page, 'Done')).toHaveCount(2)
-  await expect.poll(async () => (await stored()).filter(({ remindAt }) => remindAt)).toHaveLength(2)
+  for (const gap of [120, 250]) await tapSpot(button(page, 'Yes').first(), [gap])
+  await expect(button(page, 'Yes')).toHaveCount(2)
+  await expect.poll(async () => (await stored()).filter(({ stage }) => stage === 'pre_teen')).toHaveLength(2)
 })
 
 test('a double tap on Dismiss leaves the next case waiting', async ({ server, device }) => {

@@ -67,8 +67,8 @@ export const stageOf = (pet: Pick<Pet, 'form' | 'stage'>): Stage => (variantOf(p
 export const isGrown = (pet: Pick<Pet, 'form' | 'stage'>): boolean => stageOf(pet) === 'full_grown'
 
 /** Its nickname, or else "Cow", "FR Cow #2" and so on. */
-export const petName = ({ nickname, itemId, form, number }: Pet, catalogue: Catalogue, isNumbered = number > 1): string =>
-  nickname ?? `${form === 'NP' ? '' : `${form} `}${catalogue.byId.get(itemId)?.name ?? itemId}${isNumbered ? ` #${number}` : ''}`
+export const petName = ({ nickname, itemId, form, number }: Pet, catalogue: Catalogue): string =>
+  nickname ?? `${form === 'NP' ? '' : `${form} `}${catalogue.byId.get(itemId)?.name ?? itemId}${number > 1 ? ` #${number}` : ''}`
 
 /** Null for a pet of unknown rarity, which is tracked by stage alone. */
 export const sizesOf = (itemId: string, { catalogue, table }: GrowthRules): StageSizes | null => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, nextStage, todaysShare, type Goal, type Plan } from '@pet-trade/core'
+import { MINUTE_MS, nextStage, petName, todaysShare, type Goal, type Plan } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -36,7 +36,8 @@ export default function GoalCard({ goal, plan, onPress }: { goal: Goal; plan: Pl
     if (goal.madeId) return t('tracker.goal.made')
     if (ready) return t('tracker.goal.ready', { stage: stageName(ready[0]!) })
     if (!next) return t('tracker.goal.getMore', { total: missing })
-    return t('tracker.goal.growNext', { name: nameInGoal(next), stage: stageName(next, nextStage(next.stage)) })
+    const name = plan.neons.includes(next) ? petName(next, catalogue) : nameInGoal(next)
+    return t('tracker.goal.growNext', { name, stage: stageName(next, nextStage(next.stage)) })
   }
 
   return (
