@@ -1,7 +1,6 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { messages } from '../apps/server/src/db/schema/chat'
+import { removeFolder, temporaryFolder } from '../apps/server/src/testing/folders'
+import { startedDataDir } from '../apps/server/src/testing/templateDatabase'
 import { startTestServer } from '../apps/server/src/testing/testServer'
 import { spawnServer } from '../scripts/serverProcess'
 import { signedInDevice } from '../scripts/signedInDevice'
@@ -147,7 +146,7 @@ test('three messages queued offline arrive once each, in order, after the app an
   browser,
 }) => {
   test.slow()
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'pet-trade-chat-'))
+  const DATA_DIR = await startedDataDir(temporaryFolder())
   const seeding = await startTestServer({ DATA_DIR })
   const { ann, ben, id, path } = await pairOn(seeding).finally(seeding.stop)
   let server = await spawnServer({ DATA_DIR })
@@ -178,6 +177,6 @@ test('three messages queued offline arrive once each, in order, after the app an
     expect((await stored.json()).messages.map(({ text }) => text)).toEqual(['three', 'two', 'one'])
   } finally {
     await Promise.all([annPhone.close(), benPhone.close(), server.stop()])
-    rmSync(DATA_DIR, { recursive: true })
+    removeFolder(DATA_DIR)
   }
 })

@@ -31,7 +31,7 @@ test.each(Object.keys(SOURCES))('installed from %s, pet-trade serves a verdict',
 
   const server = spawn(join(folder, 'node_modules/.bin/pet-trade'), {
     cwd: folder,
-    env: { PATH: env.PATH, PORT: '0' },
+    env: { PATH: env.PATH, PORT: '0', LOG_LEVEL: 'error' },
     stdio: ['ignore', 'pipe', 'inherit'],
   })
   const exited = once(server, 'exit')

@@ -1,19 +1,21 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { WEB_BUILD_DIR } from '../../apps/server/src/paths'
+import { copyTemplate, removeFolder, temporaryFolder } from '../../apps/server/src/testing/folders'
+import { startedDataDir } from '../../apps/server/src/testing/templateDatabase'
 import { startTestServer } from '../../apps/server/src/testing/testServer'
 import { fillWithSamples, sampleSettings } from '../../scripts/sample/fill'
 import { callerOf, FREE_EMAIL, PRO_EMAIL, signInAs } from '../../scripts/sample/stage'
 import { trades } from '../../apps/server/src/db/schema/trades'
 import { test as base } from './fixtures'
 
-/** Tests that share one server with the demo's data, where the Pro trader also moderates. */
+/** Tests whose server has the demo's data, where the Pro trader also moderates. */
 export const test = base.extend({
   world: [
-    async ({}, use) => {
-      const dataDir = mkdtempSync(join(tmpdir(), 'pet-trade-test-'))
-      await fillWithSamples(dataDir)
+    async ({}, use, { project }) => {
+      // Playwright empties its output folder before each run, so the data is made once a run and is never old.
+      const dataDir = await copyTemplate(join(project.outputDir, 'samples'), temporaryFolder(), (folder) =>
+        startedDataDir(folder).then(fillWithSamples)
+      )
       const settings = { ...sampleSettings(dataDir), MODERATOR_EMAILS: PRO_EMAIL, WEB_DIR: WEB_BUILD_DIR }
       const server = await startTestServer(settings, { clock: { now: () => new Date() } })
       const signIn = async (email) => {
@@ -27,9 +29,9 @@ export const test = base.extend({
 
       await use({ server, pro, free, tradeOf, petId: pets[0].id })
       await server.stop()
-      rmSync(dataDir, { recursive: true })
+      removeFolder(dataDir)
     },
-    { scope: 'worker', timeout: 240_000 },
+    { timeout: 240_000 },
   ],
   server: ({ world }, use) => use(world.server),
 })

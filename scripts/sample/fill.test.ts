@@ -1,17 +1,16 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { TRADE_STATUSES } from '@pet-trade/core'
 import { expect, onTestFinished, test } from 'vitest'
 import { users } from '../../apps/server/src/db/schema/accounts'
 import { trades } from '../../apps/server/src/db/schema/trades'
+import { removeFolder, temporaryFolder } from '../../apps/server/src/testing/folders'
+import { startedDataDir } from '../../apps/server/src/testing/templateDatabase'
 import { startTestServer } from '../../apps/server/src/testing/testServer'
 import { fillWithSamples, sampleSettings } from './fill'
 import { CHILD_EMAIL, MODERATOR_EMAIL, PRO_EMAIL } from './stage'
 
 test('the demo holds sample traders, trades in every state, boosts and history', { timeout: 240_000 }, async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'pet-trade-test-'))
-  onTestFinished(() => rmSync(dataDir, { recursive: true }))
+  const dataDir = await startedDataDir(temporaryFolder())
+  onTestFinished(() => removeFolder(dataDir))
   await fillWithSamples(dataDir, Date.parse('2027-03-10T12:00:00Z'))
   const { db, call, stop } = await startTestServer(sampleSettings(dataDir))
   onTestFinished(stop)

@@ -7,7 +7,7 @@ import { readConfig } from '#server/config'
 import { images } from '#server/db/schema/system'
 import { openContext } from '#server/openContext'
 import { serverForTests } from '#server/testing/serverForTests'
-import { freshDatabaseSettings } from '#server/testing/testDatabase'
+import { blankDatabaseSettings, blankDataDir } from '#server/testing/templateDatabase'
 import { startTestServer } from '#server/testing/testServer'
 import { restoreBackup } from './restoreBackup'
 import { writeBackup } from './writeBackup'
@@ -25,7 +25,7 @@ const contentOf = (path) => textOf(path).split('\n').sort()
 const saved = (name, data) => (writeFileSync(join(folder, name), data), join(folder, name))
 
 const emptyDatabase = async (settings) => {
-  const { database } = await openContext(readConfig(settings ?? (await freshDatabaseSettings())))
+  const { database } = await openContext(readConfig(settings ?? (await blankDatabaseSettings(folder))))
   onTestFinished(() => database.close())
   return database.db
 }
@@ -40,7 +40,7 @@ afterAll(() => rmSync(folder, { recursive: true }))
 
 test('a backup restores to identical data, through the embedded database and back', async () => {
   let previous = original
-  for (const [step, settings] of [{ DATA_DIR: 'memory' }, undefined].entries()) {
+  for (const [step, settings] of [{ DATA_DIR: await blankDataDir(join(folder, 'data')) }, undefined].entries()) {
     const db = await emptyDatabase(settings)
     await restoreBackup(db, previous)
     previous = join(folder, `copy-${step}.gz`)
@@ -50,8 +50,7 @@ test('a backup restores to identical data, through the embedded database and bac
 })
 
 test('a restored community carries on: sessions, pictures and numbering', async () => {
-  const fresh = await freshDatabaseSettings()
-  const settings = fresh.DATABASE_URL ? fresh : { DATA_DIR: join(folder, 'data') }
+  const settings = await blankDatabaseSettings(folder)
   const { database } = await openContext(readConfig(settings))
   await restoreBackup(database.db, original)
   await database.close()

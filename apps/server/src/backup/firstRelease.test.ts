@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
-import { PGlite } from '@electric-sql/pglite'
 import { CHILDHOOD_OVER } from '@pet-trade/core'
 import { drizzle as overPostgres } from 'drizzle-orm/node-postgres'
 import { migrate as migratePostgres } from 'drizzle-orm/node-postgres/migrator'
@@ -16,7 +15,8 @@ import { openContext } from '#server/openContext'
 import { MIGRATIONS_DIR } from '#server/paths'
 import { connectChat, threadOf } from '#server/testing/chatClient'
 import { SIDES } from '#server/testing/ownedThings'
-import { freshDatabaseSettings, POSTGRES_URL } from '#server/testing/testDatabase'
+import { blankDatabaseSettings, openDataDir } from '#server/testing/templateDatabase'
+import { POSTGRES_URL } from '#server/testing/testDatabase'
 import { startTestServer } from '#server/testing/testServer'
 import { restoreBackup } from './restoreBackup'
 import { writeBackup } from './writeBackup'
@@ -31,8 +31,6 @@ const MIGRATED = `blocks.blocked_id daily_counters.user_id flags.reporter_id sca
 
 const folder = mkdtempSync(join(tmpdir(), 'pet-trade-release-'))
 afterAll(() => rmSync(folder, { recursive: true }))
-
-const lastingDatabase = () => (POSTGRES_URL ? freshDatabaseSettings() : { DATA_DIR: mkdtempSync(join(folder, 'data-')) })
 
 const contentOf = (path) => {
   const [header, ...lines] = gunzipSync(readFileSync(path)).toString().trimEnd().split('\n')
@@ -114,7 +112,7 @@ test('the fixture holds a row of every table of the first release', () => {
 })
 
 test('a backup from the first release restores to the same rows, and serves them', async () => {
-  const settings = await lastingDatabase()
+  const settings = await blankDatabaseSettings(folder)
   const { database } = await openContext(readConfig(settings))
   await restoreBackup(database.db, FIXTURE)
   await writeBackup(database.db, join(folder, 'again.gz'))
@@ -132,8 +130,8 @@ test('a backup from the first release restores to the same rows, and serves them
 })
 
 test('a database of the first release migrates, and serves its rows', async () => {
-  const settings = await lastingDatabase()
-  const db = POSTGRES_URL ? overPostgres(settings.DATABASE_URL) : overEmbedded(new PGlite(join(settings.DATA_DIR, 'database')))
+  const settings = await blankDatabaseSettings(folder)
+  const db = POSTGRES_URL ? overPostgres(settings.DATABASE_URL) : overEmbedded(await openDataDir(settings.DATA_DIR))
   await (POSTGRES_URL ? migratePostgres : migrateEmbedded)(db, firstMigrationOnly())
   await restoreBackup(db, FIXTURE)
   await (POSTGRES_URL ? db.$client.end() : db.$client.close())

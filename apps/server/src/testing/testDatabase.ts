@@ -13,6 +13,3 @@ export const createPostgresDatabase = async (serverUrl = POSTGRES_URL, template 
   await admin.end()
   return new URL(`/${name}`, serverUrl).href
 }
-
-export const freshDatabaseSettings = async () =>
-  POSTGRES_URL ? { DATABASE_URL: await createPostgresDatabase() } : { DATA_DIR: 'memory' }

@@ -7,7 +7,8 @@ import { restoreBackup } from '#server/backup/restoreBackup'
 import { readConfig } from '#server/config'
 import { valuePoints } from '#server/db/schema/catalogue'
 import { openContext } from '#server/openContext'
-import { freshDatabaseSettings } from '#server/testing/testDatabase'
+import { removeFolder, temporaryFolder } from '#server/testing/folders'
+import { blankDatabaseSettings } from '#server/testing/templateDatabase'
 import { seedCatalogue } from './seed'
 
 const starter = decodeCatalogue(wire)
@@ -26,7 +27,8 @@ const MODERATORS_WORK = [
 
 let context, before, after, pointsBefore
 beforeAll(async () => {
-  const opened = await openContext(readConfig(await freshDatabaseSettings()))
+  const folder = temporaryFolder()
+  const opened = await openContext(readConfig(await blankDatabaseSettings(folder)))
   context = opened.context
   await restoreBackup(context.db, fileURLToPath(new URL('../../backup/fixtures/first-release.gz', import.meta.url)))
   for (const statement of MODERATORS_WORK) await context.db.execute(sql.raw(statement))
@@ -34,7 +36,7 @@ beforeAll(async () => {
   pointsBefore = await context.db.$count(valuePoints)
   await Promise.all([1, 2, 3].map(() => seedCatalogue(context)))
   after = (await context.catalogue.current()).byId
-  return opened.database.close
+  return () => opened.database.close().then(() => removeFolder(folder))
 })
 
 test("the starter still has every one of the first release's ids", () =>

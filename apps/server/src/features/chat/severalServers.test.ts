@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { chattingPair, threadOf } from '#server/testing/chatClient'
-import { freshDatabaseSettings, POSTGRES_URL } from '#server/testing/testDatabase'
+import { startedDatabase } from '#server/testing/templateDatabase'
+import { POSTGRES_URL } from '#server/testing/testDatabase'
 import { startTestServer } from '#server/testing/testServer'
 
 const PATIENTLY = { timeout: 20_000 }
@@ -9,7 +10,7 @@ const PATIENTLY = { timeout: 20_000 }
 describe.skipIf(!POSTGRES_URL)('two servers on one PostgreSQL', () => {
   let one, two
   beforeAll(async () => {
-    const settings = { ...(await freshDatabaseSettings()), LOG_LEVEL: 'silent' }
+    const settings = { ...(await startedDatabase()).settings, LOG_LEVEL: 'silent' }
     one = await startTestServer(settings)
     two = await startTestServer(settings)
   })

@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { PGlite } from '@electric-sql/pglite'
 import { expect, onTestFinished, test } from 'vitest'
 import { MIGRATIONS_DIR } from '#server/paths'
+import { removeFolder, temporaryFolder } from '#server/testing/folders'
+import { blankDataDir, openDataDir } from '#server/testing/templateDatabase'
 
 const id = (name) => `md5(${name})::uuid`
 const TWINS = `from users where email like 'twin%'`
@@ -24,8 +25,9 @@ const FIRST_RELEASE_ROWS = `
   insert into flags select ${STAR}, id, 'spam' ${TWINS}`
 
 test('the first release’s +tag accounts become one person', async () => {
-  const db = new PGlite()
-  onTestFinished(() => db.close())
+  const dataDir = await blankDataDir(temporaryFolder())
+  const db = await openDataDir(dataDir)
+  onTestFinished(() => db.close().then(() => removeFolder(dataDir)))
   const [first, ...later] = readdirSync(MIGRATIONS_DIR)
     .filter((name) => name.endsWith('.sql'))
     .map((name) => readFileSync(join(MIGRATIONS_DIR, name), 'utf8'))
