@@ -33,10 +33,14 @@ export const trades = pgTable(
   },
   (table) => [
     index().on(table.ownerId, table.seq),
+    index().on(table.createdAt),
     unique().on(table.ownerId, table.idempotencyKey),
     index('trades_closing_index')
       .on(table.status, table.closesAt)
       .where(sql`${table.status} in ('open', 'pending')`),
+    index('trades_completed_index')
+      .on(table.completedAt)
+      .where(sql`${table.status} = 'completed'`),
     index('trades_feed_index')
       .on(table.seq)
       .where(sql`${table.status} = 'open'`),
@@ -89,6 +93,7 @@ export const offers = pgTable(
   (table) => [
     index().on(table.tradeId),
     index().on(table.fromUserId, table.seq),
+    index().on(table.createdAt),
     unique().on(table.fromUserId, table.idempotencyKey),
   ]
 )
