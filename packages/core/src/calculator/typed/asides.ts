@@ -18,6 +18,13 @@ export type Role = 'added' | 'repeat' | 'talk' | 'stray'
 export const isTalk = ({ lead, tail }: CuedGroup): boolean =>
   holds([...since(lead, SENTENCE_ENDS), ...tail], [...TALK, 'ask', 'not'])
 
+/** "Gonna miss the parrot" and "parrots are the best", but not "is the parrot worth it" or "omg a parrot". */
+export const isStatement = (mention: Mention, { lead, tail }: CuedGroup): boolean =>
+  (isDefinite(mention) || holds(tail, ['copula'])) &&
+  holds([...lead, ...tail], ['remark']) &&
+  !holds(lead, ['copula', 'hedge']) &&
+  !holds(tail, ['ask'])
+
 /** Only a bare statement is sure: "they add a cow", but not "do I add a cow" or "I told him to add a cow". */
 const isHedged = ({ lead, tail }: CuedGroup): boolean =>
   since(lead, SENTENCE_ENDS).some((part) => isOne(part, ['hedge', 'has', 'wants', 'link']) && part.keys[0] !== 'but') ||
@@ -29,12 +36,7 @@ const isAddition = ({ lead, labels, mentions, tag }: CuedGroup): boolean =>
   holds(labels, ['adds']) ||
   (holds(since(lead, [...SENTENCE_ENDS, 'remark', 'copula', 'wants', 'hedge']), ['plus']) && !mentions.some(isDefinite))
 
-export const roleOf = (
-  mention: Mention,
-  { group, isTitle, runsOn }: Aside,
-  isTraded: boolean,
-  couldBeItem: () => boolean
-): Role => {
+export const roleOf = (mention: Mention, { group, isTitle, runsOn }: Aside, isTraded: boolean): Role => {
   const isPutIn = !isTitle && isOne(mention.tokens[0], ['vague', 'count']) && isOne(group.labels.at(-1), [...PEOPLE, 'gives'])
   const isAdded = runsOn || isPutIn || isAddition(group)
   const isSubject = isOne(group.tail[0], ['copula', 'has']) && !holds(group.lead, ['plus'])
@@ -52,7 +54,12 @@ export const roleOf = (
     (isTalk(group) || holds([...group.lead, ...group.tail], [...PIVOTS, 'stop']))
 
   if (isTraded && (isDefinite(mention) || mention.isUnsure || isSubject || (isRemark && !isListed))) return 'repeat'
-  if (mention.items.length === 0 && (isAdded ? isHedged(group) : isRemark || isTitle) && !couldBeItem()) return 'talk'
+  if (
+    mention.items.length === 0 &&
+    (isAdded ? isHedged(group) : isRemark || isTitle) &&
+    !holds([...mention.tokens, ...mention.modifiers], ['name', 'form'])
+  )
+    return 'talk'
 
   const isNew = !isTraded || holds(group.labels, ['adds']) || group.tag.length > 0
   return isAdded && isNew && !isHedged(group) && (runsOn || group.firmness > FIRMNESS.verb) ? 'added' : 'stray'

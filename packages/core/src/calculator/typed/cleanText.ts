@@ -1,3 +1,4 @@
+import { formWordAt } from '../../search/formWords'
 import { VERDICT_LINE } from '../share/tradeText'
 import { withoutTable } from './tables'
 
@@ -25,20 +26,21 @@ const NUMBERED_TITLE =
 /** What says nothing about the trade, though it holds digits or letters that would read as counts and forms. */
 const NOISE = anyOf(
   /~~[^~]*~~/,
-  /https?:\/\/\S+|<[@#][!&]?\d+>|@[\w.]+|#[a-z]\w+|\b[ru]\/(?!ride\b|fly\b)[\w-]{4,}/,
-  /^(?:ign|user(?:name)?|roblox) ?: ?\S+/,
+  /https?:\/\/\S+|<[@#][!&]?\d+>|@[\w.]+|\b[ru]\/(?!ride\b|fly\b)[\w-]{4,}/,
+  /^(?:ign|user(?:name)?|roblox) ?: ?\S+|\bmy (?:ign|user(?:name)?) is \S+|^pov\b:?/,
   TIME,
   DATE,
   // Emoticons.
   /<\/?3+\b|(?:^|\s)>?[:;=]['-]?(?:[()[\]/|*<>]+|[dpo]\b|3+\b(?! *[a-z]))|\b[tou0][_.-][tou0]\b|>[._w]?<|\^[_.-]?\^|-[_.]-|;[-_];/,
   // Asking for a verdict.
-  /\b(?:w|win)[ /,|.\\-]{1,3}(?:or )?(?:f|fair)[ /,|.\\-]{1,3}(?:or )?(?:l|lose|loss)\b\?*|\b(?:wfl(?! ?\d)|y\/n)\b\?*/,
+  /\b(?:w|win)[ /,|.\\-]{1,3}(?:or )?(?:f|fair)[ /,|.\\-]{1,3}(?:or )?(?:l|lose|loss)\b\?*|\b(?:wfl(?! ?\d)|y\/n|yes\/no)\b\?*/,
   /\b(?:[wfl]|win|fair|lose|loss)(?:(?: ?[/|\\] ?| or )(?:[wfl]|win|fair|lose|loss)\b(?![:\]])){1,2}\?*/,
   /\b(?:mega|big|small|huge|tiny|slight|massive|little) (?:[wl]|win|lose|loss|op|overpay)\b(?!\/)|\b(?:no|without) adds?\b/,
   // Numbers that measure something else.
-  /\([\d.,]+\)(?=:)|\b\d for \d(?= *(?:$|[^\w\s]|trade))/,
+  /\([\d.,]+\)(?=:)|\b\d for \d(?= *(?:$|[^\w\s]|trade))|\b(?:1 ?(?:-|to) ?|out of )10\b(?! *[a-z])/,
   /(?:\b(?:worth|values?|val|total)\b[ :=~]*|[~≈$] ?)\d[\d.,]*k?(?= *(?:$|[^\w\s]|(?:for|and|vs)\b))/,
   /[+-]?\b\d[\d.,]* ?(?:%|\/10\b|(?:k|points?|pts|value|val|[ap]m|y\/?o|(?:sec|second|min|minute|hr|hour|day|week|month|yr|year)s?(?: old)?)\b)/,
+  /\b(?:few|couple(?: of)?|one|two|three) (?:min|minute|hour|day|week|month|year)s?\b/,
   /[([][ ~]*\d+\.\d+ *[)\]]|(?:[=:-] *)?\b\d+\.\d+(?= *(?:$|[,+]|for\b))/,
   /\b(?:i['’]?m|i am|i was|age) (?:only )?(?:[6-9]|1\d)\b(?! ?x\b)(?!(?: \w+){1,3}s\b)|\b(?:from|since|in) 20\d\d\b/,
   // Bullets, rules and quotation marks at the start of a line.
@@ -77,5 +79,6 @@ export const cleanText = (typed: string, isTradeWord: (word: string) => boolean)
       .replace(NUMBERED_TITLE, `?${NUMBER_MARK}`)
       .replace(NUMBERING, NUMBER_MARK)
       .replace(NOISE, (noise) => (noise.startsWith('\n') ? '\n' : ' '))
+      .replace(/#([a-z]\w+)/gi, (_, tag: string) => (formWordAt([tag.toLowerCase()], 0) ? `\n${tag}\n` : ' '))
       .replace(/\bw\//gi, 'with ')
   )

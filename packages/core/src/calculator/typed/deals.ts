@@ -98,7 +98,9 @@ export const firstSideOf = (deal: Deal, parts: Part[]): { side: Side; isUnsure: 
   const side = !isAnchored ? 'give' : first.firmness >= second.firmness ? first.side : otherSide(second.side)
   const overruled = deal.filter((group) => group.firmness > 0 && (group.side === side) !== (group === first))
   const labels = deal.flatMap((group) => group.labels)
-  const isQuoted = holds(parts.slice(0, parts.indexOf(second.mentions[0]!)), ['speaker'])
+  const isIntroduced = holds(first.lead, ['they', 'their', 'friend']) || (!first.isHeaded && holds(first.lead, ['colon']))
+  const isQuoted =
+    holds(parts.slice(0, parts.indexOf(second.mentions[0]!)), ['speaker']) || (isIntroduced && holds(labels, ['you', 'your']))
 
   const doubts = [
     deal.some((group) => group.isUnsure),

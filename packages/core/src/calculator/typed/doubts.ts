@@ -1,8 +1,9 @@
-import { beside, BREAKS, isKnown, isMention, isOne, PEOPLE, SENTENCE_ENDS } from './parts'
+import { TALK } from './groups'
+import { beside, BREAKS, groupBy, isBreak, isKnown, isMention, isOne } from './parts'
 import type { Mention, Modifier, Part, PartType, Token } from './parts'
 import { mentionOf } from './phrases'
 
-/** The items that a "not", an "or", a slash, a bracket or a correction puts in doubt. */
+/** The items that a "not", an "or", a slash or a bracket puts in doubt. */
 const doubtedAt = (parts: Part[], at: number): (Part | undefined)[] => {
   const nearest = (step: 1 | -1, until: PartType[]): Mention | undefined => beside(parts, at, step, until).find(isKnown)
   const [before, part, after] = [parts[at - 1], parts[at]!, parts[at + 1]]
@@ -12,17 +13,12 @@ const doubtedAt = (parts: Part[], at: number): (Part | undefined)[] => {
       return part.bracketed && isMention(before) && !before.bracketed ? [part] : []
     case 'slash':
       return isMention(before) && isMention(after) ? [before, after] : []
-    case 'correction':
-      return [nearest(-1, []), nearest(-1, []) && nearest(1, [...SENTENCE_ENDS, 'pivot'])]
     case 'or': {
       const other = nearest(1, ['remark', 'ask'])
-      return other ? [nearest(-1, []), nearest(-1, []) && other] : [before]
+      return other ? [nearest(-1, []), nearest(-1, []) && other] : []
     }
-    case 'not': {
-      const denied = nearest(1, ['remark', ...BREAKS.filter((type) => after?.type !== 'colon' || type === 'pivot')])
-      const isAboutTalk = isOne(after, ['remark', 'mention']) || isOne(before, ['i', 'you'])
-      return [denied ?? (isAboutTalk ? undefined : nearest(-1, ['remark', 'says', 'hedge', 'or', ...SENTENCE_ENDS]))]
-    }
+    case 'not':
+      return [nearest(1, ['remark', ...BREAKS.filter((type) => after?.type !== 'colon' || type === 'pivot')])]
     default:
       return []
   }
@@ -38,22 +34,22 @@ const doubtClosingForm = (parts: Part[], text: string): void => {
   const form = closingOf(mention).at(-1)!
   const typed = text.slice(mention.end, form.end)
   const isLast = mention === parts.findLast(isKnown) && /^(?:[ ,-]*[fF]| fr)$/.test(typed)
-  const leadsTalk = /^ [nrm]$/.test(typed) && isOne(parts[parts.indexOf(mention) + 1], [...PEOPLE, 'remark', 'hedge', 'copula'])
+  const leadsTalk = /^ [nrm]$/.test(typed) && isOne(parts[parts.indexOf(mention) + 1], [...TALK, 'prose'])
   if (isLast || leadsTalk) mention.doubtful.push(...mention.modifiers.splice(mention.modifiers.indexOf(form), 1))
 }
 
-/** What follows a plus sign is part of the trade even if it names nothing, and so is a word or two after "and": "owl and more". */
-const withAdded = (part: Part, at: number, parts: Part[]): Part[] => {
-  const added = part.type === 'plus' && isMention(parts[at - 1]) ? beside(parts, at, 1, BREAKS) : []
-  const isClause =
-    part.keys.length > 0 && (added.length > 2 || added.some(({ type, keys }) => type !== 'remark' || keys.length > 1))
-  if (added.length === 0 || added.some(isMention) || isClause) return [part]
-  return [part, mentionOf(added.map((word) => ({ ...word, type: 'vague' }) as Token))]
-}
-
 /** Marks each item that the words around it put in doubt. */
-export const raiseDoubts = (parts: Part[], text: string): Part[] => {
+export const raiseDoubts = (parts: Part[], text: string): void => {
   for (const at of parts.keys()) for (const part of doubtedAt(parts, at)) if (isMention(part)) part.isUnsure = true
   doubtClosingForm(parts, text)
-  return parts.flatMap(withAdded)
 }
+
+/** What is added to an item is part of the trade even if it names nothing: "owl + whatever", "owl and a good pet". */
+export const withUnnamed = (parts: Part[]): Part[] =>
+  groupBy(parts, (a, b) => !isBreak(a) && !isBreak(b)).flatMap((run, at, runs) => {
+    const [sign] = runs[at - 1] ?? []
+    const isAdded =
+      sign?.type === 'plus' &&
+      run.every((word) => (sign.keys[0] ? word.type === 'remark' && !word.keys[1] : !isBreak(word) && !isMention(word)))
+    return isAdded && isMention(runs[at - 2]?.at(-1)) ? mentionOf(run.map((word) => ({ ...word, type: 'vague' }) as Token)) : run
+  })

@@ -22,6 +22,8 @@ export type QuestionReason =
   | 'whichWay'
   /** A further trade, whose words are the `text`. */
   | 'otherTrade'
+  /** Words that were not understood, and so may change anything. Leaving them out keeps the trade. See `changesFor`. */
+  | 'unread'
   /** Nothing was found for this side: the text has no "for", or the like. Its `text` is empty. */
   | 'noSides'
 
@@ -33,6 +35,13 @@ export interface UnderstoodEntry {
   line: TradeLine
 }
 
+/** What `unread` words name: items, a form's letters, a count. */
+export interface Clue {
+  itemIds: string[]
+  marks: string
+  count?: number
+}
+
 export interface QuestionEntry {
   kind: 'question'
   text: string
@@ -42,6 +51,7 @@ export interface QuestionEntry {
   /** The form and quantity that were typed, for an answer chosen in the picker. */
   form: Form
   qty: number
+  clue?: Clue
 }
 
 export type TypedEntry = UnderstoodEntry | QuestionEntry

@@ -1,26 +1,10 @@
 import { isSameItem } from './groups'
 import { has, takesForm } from './mentions'
-import {
-  beside,
-  BREAKS,
-  holds,
-  isBreak,
-  isKnown,
-  isMention,
-  isModifier,
-  isOne,
-  LABELS,
-  OWNERS,
-  PEOPLE,
-  SENTENCE_ENDS,
-} from './parts'
-import type { Mention, Modifier, Part, PartType } from './parts'
+import { beside, BREAKS, isBreak, isKnown, isMention, isModifier, isOne, LABELS, OWNERS, SENTENCE_ENDS } from './parts'
+import type { Mention, Modifier, Part, PartType, Token } from './parts'
 import { mentionOf } from './phrases'
 
-/** Forms and counts that are also chat: Fair, for real, are, and, no problem. */
-const CHAT = ['f', 'fr', 'r', 'n', 'm', 'np', 'mr', 'normal', 'regular', 'one', '1']
 const BEFORE_ITEMS: PartType[] = ['plus', 'pivot', 'arrow', 'adds', 'gives', 'gets', ...OWNERS]
-const BEFORE_STATEMENTS: PartType[] = ['copula', 'correction', 'or', 'not', 'they', 'link', 'has']
 
 const suits = (mention: Mention, run: Modifier[]): boolean => has(run, 'count') || takesForm(mention)
 const lacks = (mention: Mention, run: Modifier[]): boolean => run.every(({ type }) => !has(mention.modifiers, type))
@@ -43,10 +27,11 @@ const spread = (parts: Part[], at: number, run: Modifier[]): void => {
 /** "owl - nfr", "owl, x2" and "owl with ride" go on about the item before. "owl, ride" may be a potion. */
 const goesOn = (before: Part | undefined, run: Modifier[]): boolean =>
   isOne(before, ['dash', 'colon', 'bar']) ||
+  (before?.type === 'arrow' && !has(run, 'form')) ||
   (before?.type === 'comma' && (run.length > 1 || !['fly', 'ride'].includes(run[0]!.keys[0]!))) ||
   (['with', 'w'].includes(before?.keys[0] ?? '') && !has(run, 'count'))
 
-/** Settles forms and counts that touch no name. Returns what stands in their place: an item with no name, if anything. */
+/** Settles forms and counts that touch no name. In their place comes a filler once they are used, or an item with no name. */
 const settleRun = (parts: Part[], at: number, run: Modifier[]): Part[] => {
   const [owner, before, after] = [parts[at - 2], parts[at - 1], parts[at + run.length]]
   const key = run.flatMap(({ keys }) => keys).join(' ')
@@ -60,22 +45,10 @@ const settleRun = (parts: Part[], at: number, run: Modifier[]): Part[] => {
   else if (isAfterthought && isMention(owner)) owner.modifiers.push(...run)
   else if (isOne(before, BEFORE_ITEMS) || (isBreak(before) && isOne(after, ['plus', 'pivot'])))
     return [{ ...mentionOf(run), modifiers: run }]
-  else {
-    const near = after?.type === 'colon' ? undefined : (earlier.find(isKnown) ?? later.find(isKnown))
-    const standsOut = earlier.length === 0 && (later.length === 0 || after?.type === 'colon')
-    const isChat =
-      CHAT.includes(key) && !standsOut && !isOne(earlier[0], [...BEFORE_STATEMENTS, 'mention']) && !isMention(later[0])
-    // "He went up to 7" may be about what was counted before.
-    const mayRecount = holds(earlier, PEOPLE) && parts.some((part) => isKnown(part) && has(part.modifiers, 'count'))
-    const countsOtherThings =
-      !near && !mayRecount && !has(run, 'form') && earlier[0]?.type !== 'copula' && holds([...earlier, ...later], ['remark'])
-    if (isChat || countsOtherThings || key === 'one') return []
-
-    const suited = parts.filter(isKnown).filter((mention) => suits(mention, run))
-    const bare = suited.filter((mention) => lacks(mention, run))
-    for (const { doubtful } of near && suits(near, run) ? [near] : bare.length > 0 ? bare : suited) doubtful.push(...run)
-  }
-  return []
+  else if (after?.type === 'colon' && !has(run, 'count'))
+    for (const { doubtful } of beside(parts, at, 1, []).filter(isKnown).filter(takesForm)) doubtful.push(...run)
+  else return run
+  return [{ ...run[0]!, type: 'filler' }]
 }
 
 /** One item's forms and counts may be meant for its whole list: "all fr owl, cow", "owl, cow x2 each", "2x (owl + cow)". */
@@ -90,19 +63,22 @@ const offerToList = (parts: Part[], at: number, mention: Mention): void => {
   for (const other of list) if (isForAll || other.bracketed) other.doubtful.push(...shared.filter((one) => lacks(other, [one])))
 }
 
-/** "Omg a parrot" is a remark on the parrot already named. */
-const exclaims = (parts: Part[], at: number): boolean => {
-  const [next, before] = [parts[at + 1], withoutFillers(parts.slice(0, at))]
-  if (!isMention(next) || next.modifiers.length > 0 || !isOne(before.at(-1), ['mention', 'comma', ...SENTENCE_ENDS])) return false
-  return before.some((other) => isMention(other) && isSameItem(other, next))
+/** A word that breaks into a list is a remark on an item already named, "omg a parrot", or else may correct one: "actually a cow". */
+const interjected = (parts: Part[], at: number, filler: Token): Token => {
+  const next = parts[at + ([-1, 1].every((step) => parts[at + step]?.type === 'comma') ? 2 : 1)]
+  const before = isMention(next) ? withoutFillers(beside(parts, at, -1, [])) : []
+  if (!isMention(next) || !isMention(before.find((part) => !isOne(part, ['comma', ...SENTENCE_ENDS])))) return filler
+  const isRepeat = before.some((other) => isMention(other) && isSameItem(other, next))
+  return { ...filler, type: isRepeat ? 'remark' : 'prose' }
 }
 
-/** Accounts for each form and count outside an item: it is applied, or is plainly chat, or raises a question on the item. */
+/** Accounts for each form and count outside an item: it is applied, raises a question on an item, or is left unread. */
 export const settleLooseModifiers = (parts: Part[]): Part[] =>
   parts.flatMap((part, at): Part[] => {
     if (isMention(part)) offerToList(parts, at, part)
-    if (part.type === 'filler' && exclaims(parts, at)) return [{ ...part, type: 'remark' }]
-    if (!isModifier(part)) return isOne(part, ['filler', 'all']) ? [] : [part]
+    if (part.type === 'filler') return [interjected(parts, at, part)]
+    if (part.type === 'all' && [parts[at - 1], ...beside(parts, at, 1, BREAKS)].some(isModifier)) return []
+    if (!isModifier(part)) return [part]
     if (isModifier(parts[at - 1])) return []
     let end = at
     while (isModifier(parts[end])) end++

@@ -1,13 +1,12 @@
 import { formFor, type Catalogue, type Item } from '../../catalogue/item'
-import { nameIndexOf } from '../../search/catalogueSearch'
 import { formBeside } from '../../search/createSearch'
 import { formOfMarks } from '../../search/formWords'
-import { FIT, matchWords, type Matches } from '../../search/matching'
+import { FIT } from '../../search/matching'
 import { lineOf, type TradeLine } from '../../trades/lines'
 import type { Form } from '../../values/forms'
 import { question, type QuestionReason, type TypedEntry } from './entries'
-import { holds, isModifier, textOf, type Mention, type Token, type TokenOf } from './parts'
-import { MAX_PHRASE_WORDS } from './phrases'
+import { isModifier, textOf, type Mention, type Token, type TokenOf } from './parts'
+import { matchesOf } from './phrases'
 
 const MAX_OPTIONS = 5
 
@@ -22,26 +21,14 @@ const isPet = ({ category }: Item): boolean => category === 'pet'
 const marksOf = (tokens: Token[]): string[] => tokens.flatMap((token) => (token.type === 'form' ? [token.marks] : []))
 const countsOf = (tokens: Token[]): number[] => unique(tokens.flatMap((token) => (token.type === 'count' ? [token.count] : [])))
 
-/** "No pot" beside a potion, or two whole codes. */
+/** What is left of a form's letters once `later` ones have added to them or denied some. */
+export const marksAfter = (marks: string, later: string): string =>
+  [...marks, ...later].filter((letter) => !later.includes(letter.toLowerCase())).join('')
+
+/** "No ride" beside "fr", or two whole codes. */
 const contradicts = (marks: string[]): boolean =>
-  /P.*[FR]|[FR].*P/.test(marks.join('')) || new Set(marks.filter((mark) => /[FR]/.test(mark) && mark.length > 1)).size > 1
-
-const matchesOf = ({ keys }: Mention, catalogue: Catalogue): Matches<Item> =>
-  matchWords(nameIndexOf(catalogue), keys.length <= MAX_PHRASE_WORDS ? keys : [])
-
-/** Whether unknown words amid talk have a form, speak of potions, hold a name, or are a slip away from one. */
-export const couldBeItem = (mention: Mention, catalogue: Catalogue): boolean => {
-  if (
-    holds([...mention.tokens, ...mention.modifiers], ['name', 'form']) ||
-    mention.keys.some((key) => /^pot(s|ions?|ted)?$/.test(key))
-  )
-    return true
-  return (
-    mention.tokens[0]!.type === 'other' &&
-    mention.keys.join('').length > 4 &&
-    matchesOf(mention, catalogue).fit === FIT.misspeltName
-  )
-}
+  marksAfter('', marks.join('')) !== marks.join('').replace(/[a-z]/g, '') ||
+  new Set(marks.filter((mark) => /[FR]/.test(mark) && mark.length > 1)).size > 1
 
 /** In a trade, "owl (120)" gives the owl's value: no trade holds that many. */
 export const withoutPrice = (mention: Mention): Mention => {
@@ -73,7 +60,7 @@ const quantitiesOf = ({ modifiers, doubtful, plural, end }: Mention): number[] =
 /** The forms that the words could mean, likeliest first. */
 const formsOf = ({ modifiers, doubtful }: Mention): Form[] => {
   const [marks, loose] = [marksOf(modifiers), marksOf(doubtful)]
-  const readings = contradicts(marks) ? marks : [marks.join('')]
+  const readings = contradicts(marks) ? [marksAfter('', marks.join('')), ...marks] : [marks.join('')]
   if (loose.length > 0) readings.unshift(marks.join('') + loose.join(''))
   // A lone F beside "fr owl" is no correction, as "r owl" or "no pot" would be.
   if (loose.length > 0 && loose.join('') !== 'F') readings.push(loose.join(''))
@@ -97,7 +84,7 @@ export const entryOf = (mention: Mention, text: string, catalogue: Catalogue, do
   if (tokens[0]!.type === 'vague') return ask('vague', [])
   if (mention.items.length === 0) {
     const formKeys = modifiers.flatMap((token) => (token.type === 'form' ? token.keys : []))
-    const { items, fit } = matchesOf(tokens.every(isModifier) ? { ...mention, keys: formKeys } : mention, catalogue)
+    const { items, fit } = matchesOf(tokens.every(isModifier) ? { keys: formKeys } : mention, catalogue)
     const near =
       items.length > 0
         ? items.slice(0, MAX_OPTIONS)

@@ -1,5 +1,5 @@
 import type { Catalogue } from '../../catalogue/item'
-import { CONTENT, isModifier, isOne, type Mention, type Modifier, type Part, type Token } from './parts'
+import { CONTENT, groupBy, isModifier, isOne, type Mention, type Modifier, type Part, type Token } from './parts'
 import { phrasesOf } from './phrases'
 
 export const has = (modifiers: Modifier[], type: Modifier['type']): boolean =>
@@ -10,15 +10,6 @@ export const takesForm = ({ items, tokens }: Mention): boolean =>
 
 const isWrittenAfter = (modifier: Modifier): boolean =>
   modifier.bracketed || (modifier.type === 'count' && modifier.style === 'after')
-
-const groupBy = <T>(list: T[], together: (before: T, next: T) => boolean): T[][] => {
-  const groups: T[][] = []
-  for (const [at, entry] of list.entries()) {
-    if (at > 0 && together(list[at - 1]!, entry)) groups.at(-1)!.push(entry)
-    else groups.push([entry])
-  }
-  return groups
-}
 
 /**
  * How many of the modifiers between two items belong to the first, or null if that cannot be told.

@@ -2,15 +2,28 @@ import type { Item } from '../../catalogue/item'
 import type { WordType } from './vocabulary'
 
 export type MarkType =
-  'comma' | 'dash' | 'slash' | 'bar' | 'colon' | 'arrow' | 'stop' | 'ask' | 'line' | 'paragraph' | 'speaker' | 'number'
+  | 'comma'
+  | 'dash'
+  | 'slash'
+  | 'bar'
+  | 'colon'
+  | 'arrow'
+  | 'stop'
+  | 'ask'
+  | 'line'
+  | 'paragraph'
+  | 'speaker'
+  | 'number'
+  | 'reversal'
+  | 'cross'
 
 export type Meaning =
   | { type: 'name'; items: Item[]; plural: boolean }
   | { type: 'form'; marks: string }
   /** `bare` is a plain number, `after` is written to follow its item ("x2"), and `title` may only number the trade. */
   | { type: 'count'; count: number; style: 'bare' | 'before' | 'after' | 'title' }
-  /** `other` is a word that is not known, and `picture` an emoji that could be an item. */
-  | { type: WordType | MarkType | 'other' | 'picture' }
+  /** `other` is an unknown word and `picture` an emoji, either of which could be an item. `prose` is one that could not. */
+  | { type: WordType | MarkType | 'other' | 'picture' | 'prose' }
 
 export interface Span {
   start: number
@@ -57,7 +70,7 @@ export const BREAKS: PartType[] = [...JOINERS, ...SENTENCE_ENDS, 'pivot', 'arrow
 export const isOne = (part: Part | undefined, types: PartType[]): boolean => part !== undefined && types.includes(part.type)
 export const holds = (parts: Part[], types: PartType[]): boolean => parts.some((part) => types.includes(part.type))
 export const isMention = (part: Part | undefined): part is Mention => part?.type === 'mention'
-export const isKnown = (part: Part): part is Mention => isMention(part) && part.items.length > 0
+export const isKnown = (part: Part | undefined): part is Mention => isMention(part) && part.items.length > 0
 export const isModifier = (part: Part | undefined): part is Modifier => isOne(part, MODIFIERS)
 
 /** The text's edge counts as a break. */
@@ -66,6 +79,19 @@ export const isBreak = (part: Part | undefined): boolean => !part || isOne(part,
 /** What follows the last part of these types, or all. */
 export const since = <T extends Part>(parts: T[], types: PartType[]): T[] =>
   parts.slice(parts.findLastIndex((part) => isOne(part, types)) + 1)
+
+/** Parts a list into runs of neighbours that belong together. */
+export const groupBy = <T>(list: T[], together: (before: T, next: T) => boolean): T[][] => {
+  const groups: T[][] = []
+  for (const [at, entry] of list.entries()) {
+    if (at > 0 && together(list[at - 1]!, entry)) groups.at(-1)!.push(entry)
+    else groups.push([entry])
+  }
+  return groups
+}
+
+/** The parts that can say whose an item is. The rest matter only to `unreadIn`. */
+export const shapingParts = (parts: Part[]): Part[] => parts.filter((part) => !isOne(part, ['filler', 'all', 'form', 'count']))
 
 /** Further than any trade's words reach. It keeps a long list quick. */
 const MAX_REACH = 200

@@ -1,12 +1,15 @@
 import type { Catalogue, Item } from '../../catalogue/item'
 import { nameKeyOf } from '../../catalogue/names'
 import { nameIndexOf } from '../../search/catalogueSearch'
-import { FIT, matchWords } from '../../search/matching'
+import { FIT, matchWords, type Matches } from '../../search/matching'
 import { WELL_KNOWN } from '../../search/nicknames'
 import type { Mention, Token, TokenOf } from './parts'
 
 /** No name is longer, so longer runs of words are not looked up. */
-export const MAX_PHRASE_WORDS = 10
+const MAX_PHRASE_WORDS = 10
+
+export const matchesOf = ({ keys }: { keys: string[] }, catalogue: Catalogue, forgiving = true): Matches<Item> =>
+  matchWords(nameIndexOf(catalogue), keys.length <= MAX_PHRASE_WORDS ? keys : [], forgiving)
 
 export const mentionOf = (tokens: Token[], items: Item[] = [], plural = false): Mention => ({
   type: 'mention',
@@ -30,8 +33,7 @@ const standsAlone = (token: Token): token is TokenOf<'name'> =>
 
 /** The one item whose whole name these words are, in another order or spacing. */
 const itemNamedBy = (keys: string[], catalogue: Catalogue): Item | null => {
-  if (keys.length > MAX_PHRASE_WORDS) return null
-  const { items, fit, tied } = matchWords(nameIndexOf(catalogue), keys, false)
+  const { items, fit, tied } = matchesOf({ keys }, catalogue, false)
   return fit <= FIT.allWords && !tied ? items[0]! : null
 }
 

@@ -1,11 +1,12 @@
 import { otherSide, type Side } from '../../trades/lines'
-import { isTalk, roleOf } from './asides'
+import { isStatement, isTalk, roleOf } from './asides'
 import { isFirm } from './claims'
 import type { CuedGroup } from './cues'
 import { firstSideOf, isNumbered, isWithin, mentionsOf, namesItems, type Deal, type Layout } from './deals'
 import { isSameItem } from './groups'
-import { holds, isOne, SENTENCE_ENDS, type Mention, type Span } from './parts'
-import { isQualified, mayTakeOut } from './qualifiers'
+import type { Reading } from './harmless'
+import { holds, isOne, SENTENCE_ENDS, type Mention, type Part, type Span } from './parts'
+import { isQualified } from './qualifiers'
 
 export interface Placed {
   mention: Mention
@@ -14,7 +15,7 @@ export interface Placed {
   isStray?: boolean
 }
 
-export interface Placing {
+export interface Placing extends Reading {
   placed: Placed[]
   /** The sides may be the other way round. */
   isUnsure: boolean
@@ -23,13 +24,13 @@ export interface Placing {
 }
 
 /** An item that is named again adds nothing, but what is said of it there may change it. */
-const passOn = (again: Mention, mayBeOut: boolean, twins: Placed[], traded: Placed[]): void => {
+const passOn = (again: Mention, twins: Placed[], traded: Placed[]): void => {
   const spelling = ({ modifiers }: Mention): string => modifiers.flatMap(({ keys }) => keys).join()
   const isRestated = twins.some(({ mention }) => spelling(mention) === spelling(again))
   for (const { mention, side } of twins) {
     mention.doubtful.push(...again.doubtful, ...(isRestated ? [] : again.modifiers))
     // "Should I keep my frost?" cannot take away all that a side has.
-    mention.isUnsure ||= mayBeOut && traded.some((other) => other.side === side && other.mention !== mention)
+    mention.isUnsure ||= again.isUnsure && traded.some((other) => other.side === side && other.mention !== mention)
   }
 }
 
@@ -57,19 +58,15 @@ const wordsOf = (deal: Deal): Span[] => [
  * Puts the items of a text on their sides. One pair of lists is the trade. An item outside it is added if the words plainly say
  * so, and passed over if it only repeats one or is mere talk. Any other is asked about.
  */
-export const placeMentions = (
-  { parts, groups, deals }: Layout,
-  text: string,
-  couldBeItem: (mention: Mention) => boolean
-): Placing => {
+export const placeMentions = ({ parts, groups, deals }: Layout, text: string): Placing => {
   const [deal, ...others] = tradesOf(deals)
   const lists = deal ?? [groups.find(namesItems) ?? groups[0] ?? []].flat()
-  if (!lists[0]) return { placed: [], isUnsure: false, others: [] }
+  if (!lists[0]) return { placed: [], isUnsure: false, others: [], used: new Set(), alone: new Set() }
 
   const first = deal ? firstSideOf(deal, parts) : { side: lists[0].side, isUnsure: false }
   const sideOf = (list: CuedGroup): Side => (list === lists[0] ? first.side : otherSide(first.side))
   const traded = lists.flatMap((list) => list.mentions.map((mention): Placed => ({ mention, side: sideOf(list) })))
-  const placing: Placing = { placed: [...traded], isUnsure: first.isUnsure, others: others.map(wordsOf) }
+  const placing = { placed: [...traded], isUnsure: first.isUnsure, others: others.map(wordsOf) }
 
   for (const [at, group] of groups.entries()) {
     if (lists.includes(group) || others.flat().includes(group)) continue
@@ -82,23 +79,32 @@ export const placeMentions = (
 
     for (const mention of group.mentions) {
       const twins = traded.filter((twin) => isSameItem(twin.mention, mention))
-      const role = roleOf(mention, aside, twins.length > 0, () => couldBeItem(mention))
+      const role = roleOf(mention, aside, twins.length > 0)
       if (role === 'added' || role === 'stray') placing.placed.push({ mention, side, isStray: role === 'stray' })
       if (role !== 'repeat') continue
-      passOn(mention, mention.isUnsure || mayTakeOut(mention, aside, parts), twins, traded)
-      placing.isUnsure ||=
-        isFirm(group) &&
-        (mention.isUnsure
-          ? !holds(group.lead, ['hedge']) && !twins[0]!.mention.isUnsure
-          : twins.every((twin) => twin.side !== side))
+      passOn(mention, twins, traded)
+      // With no label to go by, any statement about an item may tell whose it is.
+      placing.isUnsure ||= isFirm(group)
+        ? !mention.isUnsure && twins.every((twin) => twin.side !== side)
+        : !lists.some(isFirm) && !isTitle && isStatement(mention, group)
     }
   }
   // With one side empty, that is the question to ask.
   if (placing.placed.every(({ side }) => side === first.side)) for (const placed of placing.placed) placed.isStray = false
   placing.placed.sort((a, b) => a.mention.start - b.mention.start)
+  const alone = new Set<Part>()
   for (const { mention, side } of placing.placed) {
     const fellows = placing.placed.flatMap((other) => (other.side === side ? other.mention : []))
     mention.isUnsure ||= isQualified(mention, fellows, parts, text)
+    if (fellows.length === 1)
+      for (const twin of mentionsOf(groups)) if (twin === mention || isSameItem(twin, mention)) alone.add(twin)
   }
-  return placing
+
+  const denied = mentionsOf(groups).filter((mention) => mention.isUnsure && !alone.has(mention))
+  const listed = [...placing.placed.map(({ mention }) => mention), ...denied, ...mentionsOf(others.flat())]
+  const labels = groups
+    .filter(({ mentions }) => mentions.some((mention) => listed.includes(mention)))
+    .flatMap(({ labels, tag }) => [...labels, ...tag.filter(({ type }) => type !== 'copula')])
+  const speakers = placing.isUnsure ? parts.filter(({ type }) => type === 'speaker') : []
+  return { ...placing, used: new Set([...listed, ...labels, ...speakers]), alone }
 }

@@ -3,11 +3,11 @@ import { wordsOf } from '../../catalogue/names'
 import { formWordAt } from '../../search/formWords'
 import { cleanText } from './cleanText'
 import { inContext } from './context'
-import { raiseDoubts } from './doubts'
+import { raiseDoubts, withUnnamed } from './doubts'
 import { knownNamesOf } from './knownNames'
 import { settleLooseModifiers } from './looseModifiers'
 import { withMentions } from './mentions'
-import type { Part, Token } from './parts'
+import { shapingParts, type Part, type Token } from './parts'
 import { tokenize } from './tokens'
 
 /** The cleaned text, and its tokens. */
@@ -22,5 +22,8 @@ export const readTokens = (typed: string, catalogue: Catalogue): { text: string;
 }
 
 /** The items that the tokens name, among the words and marks that say whose they are. */
-export const readParts = (tokens: Token[], text: string, catalogue: Catalogue): Part[] =>
-  raiseDoubts(settleLooseModifiers(withMentions(tokens, catalogue)), text)
+export const readParts = (tokens: Token[], text: string, catalogue: Catalogue): Part[] => {
+  const parts = withUnnamed(settleLooseModifiers(withMentions(tokens, catalogue)))
+  raiseDoubts(shapingParts(parts), text)
+  return parts
+}

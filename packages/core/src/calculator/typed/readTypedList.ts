@@ -4,6 +4,7 @@ import { entryOf } from './mentionEntry'
 import { isMention, isOne, LABELS } from './parts'
 import { readParts, readTokens } from './readParts'
 import { withLongerName } from './shortNames'
+import { unreadIn } from './unread'
 
 const MAX_LIST_LENGTH = 30_000
 const MAX_LIST_ENTRIES = 1000
@@ -15,13 +16,17 @@ export const readTypedList = (typed: string, catalogue: Catalogue): TypedEntry[]
   if (typed.length > MAX_LIST_LENGTH) return 'listTooLong'
   const { text, tokens } = readTokens(typed, catalogue)
   const parts = readParts(tokens, text, catalogue)
-  const count = parts.filter(isMention).length
-  if (count === 0 || count > MAX_LIST_ENTRIES) return count === 0 ? 'emptyList' : 'listTooLong'
+  const used = new Set(parts.filter(isMention))
+  if (used.size === 0) return 'emptyList'
+  if (used.size > MAX_LIST_ENTRIES) return 'listTooLong'
 
   // What follows "lf" or "for" is wanted, and may not be owned.
   let isWanted = false
-  return parts.flatMap((part) => {
+  const entries = parts.flatMap((part) => {
     if (isOne(part, [...LABELS, 'pivot'])) isWanted = isOne(part, ['wants', 'pivot', 'they', 'their'])
     return isMention(part) ? entryOf(withLongerName(part, catalogue), text, catalogue, isWanted ? 'maybe' : undefined) : []
   })
+  // A list has no verdict to get wrong, and is often decorated line by line.
+  const words = parts.filter(({ type, keys }) => type !== 'prose' || keys.length > 0)
+  return [...entries, ...unreadIn(words, { used, alone: used }, text)]
 }

@@ -142,7 +142,7 @@ test.each([
   ['fr bat for fr shadow', 'ambiguous?fr bat > FR Shadow Dragon'],
   ['owl + bat for crow', 'NP Owl, NP Bat > NP Crow'],
   ['owl + cow for crow, actually no cow', 'NP Owl, maybe?cow > NP Crow'],
-  ['owl for crow. the owl is neon btw', 'whichForm?owl > NP Crow'],
+  ['owl for crow. the owl is neon btw', 'NP Owl > NP Crow, unread?the owl is neon btw'],
   ['he said "my crow for your owl"', 'NP Crow > NP Owl, whichWay?'],
   [' wfl? 🙏 ', 'nothingFound'],
   ['https://example.com/check/1D1owlXZ', 'damagedLink'],

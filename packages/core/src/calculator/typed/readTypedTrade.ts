@@ -5,12 +5,14 @@ import { formOf } from '../../values/forms'
 import { decodeTrade, MAX_CODE_LENGTH, type DecodedTrade } from '../share/tradeCode'
 import { lineTextOf, TRADE_LINK } from '../share/tradeText'
 import { layoutOf, namesItems, type Layout } from './deals'
-import { question, typedLinesOf, typedSidesOf, type TypedEntry, type TypedTrade } from './entries'
-import { couldBeItem, entryOf, MAX_TYPED_ITEMS, withoutPrice } from './mentionEntry'
-import { isOne, NEW_LINES, textOf, WORDING, type Mention, type Token } from './parts'
+import { question, typedLinesOf, typedSidesOf, type QuestionEntry, type TypedEntry, type TypedTrade } from './entries'
+import { entryOf, MAX_TYPED_ITEMS, withoutPrice } from './mentionEntry'
+import { isOne, NEW_LINES, shapingParts, textOf, WORDING, type Mention, type Part, type Token } from './parts'
 import { placeMentions } from './placing'
+import { withProse } from './prose'
 import { readParts, readTokens } from './readParts'
 import { withLongerName } from './shortNames'
+import { unreadIn } from './unread'
 import { weakPivotIn } from './weakPivots'
 
 /** A trade's link does not count towards it, so that any shared text can be pasted whole. Give the field no `maxLength`. */
@@ -23,21 +25,24 @@ export type TypedRefusal = 'tooLong' | 'tooManyItems' | 'nothingFound' | 'damage
 
 const bySide = (entriesOf: (side: Side) => TypedEntry[]): TypedTrade => ({ give: entriesOf('give'), get: entriesOf('get') })
 
-const withQuestions = (trade: TypedTrade, questions: TypedEntry[]): TypedTrade => ({
-  ...trade,
-  get: [...trade.get, ...questions],
-})
-
-const tradeLayoutOf = (tokens: Token[], text: string, catalogue: Catalogue): Layout => {
-  const layout = layoutOf(readParts(tokens, text, catalogue))
-  const pivot = layout.deals.some((deal) => deal.some(namesItems)) ? undefined : weakPivotIn(tokens)
-  if (!pivot) return layout
-  const parting: Token[] = [...(isOne(pivot, NEW_LINES) ? [pivot] : []), { ...pivot, type: 'pivot' }]
-  const parted = tokens.flatMap((token) => (token === pivot ? parting : token))
-  return layoutOf(readParts(parted, text, catalogue))
+/** A trade's lines, and the questions that are about no one line. */
+interface Written {
+  trade: TypedTrade
+  questions: QuestionEntry[]
 }
 
-const readText = (typed: string, catalogue: Catalogue): TypedTrade | TypedRefusal => {
+/** The parts and their layout. Where no word sets two lists against each other, a slash, a new line or the like may. */
+const laidOut = (tokens: Token[], text: string, catalogue: Catalogue, mayPart = true): [Part[], Layout] => {
+  const parts = readParts(withProse(tokens, catalogue), text, catalogue)
+  const layout = layoutOf(shapingParts(parts))
+  const pivot = mayPart && !layout.deals.some((deal) => deal.some(namesItems)) && weakPivotIn(tokens)
+  if (!pivot) return [parts, layout]
+  const parting: Token[] = [...(isOne(pivot, NEW_LINES) ? [pivot] : []), { ...pivot, type: 'pivot' }]
+  const parted = tokens.flatMap((token) => (token === pivot ? parting : token))
+  return laidOut(parted, text, catalogue, false)
+}
+
+const readText = (typed: string, catalogue: Catalogue): Written | TypedRefusal => {
   if (typed.length > MAX_TYPED_LENGTH) return 'tooLong'
   const { text, tokens } = readTokens(typed, catalogue)
   if (
@@ -46,8 +51,8 @@ const readText = (typed: string, catalogue: Catalogue): TypedTrade | TypedRefusa
   )
     return 'tooManyItems'
 
-  const layout = tradeLayoutOf(tokens, text, catalogue)
-  const { placed, isUnsure, others } = placeMentions(layout, text, (mention) => couldBeItem(mention, catalogue))
+  const [parts, layout] = laidOut(tokens, text, catalogue)
+  const { placed, isUnsure, others, ...reading } = placeMentions(layout, text)
   const entryFor = (mention: Mention, isStray?: boolean): TypedEntry =>
     entryOf(withoutPrice(mention), text, catalogue, isStray ? 'whichSide' : undefined)
   const sided = (entries: TypedEntry[]): TypedTrade => bySide((side) => entries.filter((_, at) => placed[at]!.side === side))
@@ -59,10 +64,12 @@ const readText = (typed: string, catalogue: Catalogue): TypedTrade | TypedRefusa
     const widened = withLongerName(mention, catalogue, { give: give!, get: get! })
     return widened === mention ? entries[at]! : entryFor(widened, isStray)
   })
-  return withQuestions(sided(checked), [
+  const questions = [
     ...others.map((words) => question('otherTrade', textOf(text, words))),
     ...(isUnsure ? [question('whichWay', '')] : []),
-  ])
+    ...unreadIn(parts, reading, text),
+  ]
+  return { trade: sided(checked), questions }
 }
 
 const readLink = ({ sides, missing }: DecodedTrade, catalogue: Catalogue): TypedTrade =>
@@ -86,10 +93,11 @@ const isOtherTrade = (written: TradeSides, linked: TradeSides): boolean => {
   )
 }
 
-const askForSides = (trade: TypedTrade): TypedTrade | TypedRefusal =>
-  SIDES.every((side) => trade[side].length === 0)
-    ? 'nothingFound'
-    : bySide((side) => (trade[side].length > 0 ? trade[side] : [question('noSides', '')]))
+const withQuestions = ({ trade, questions }: Written): TypedTrade | TypedRefusal => {
+  if (SIDES.every((side) => trade[side].length === 0)) return 'nothingFound'
+  const { give, get } = bySide((side) => (trade[side].length > 0 ? trade[side] : [question('noSides', '')]))
+  return { give, get: [...get, ...questions] }
+}
 
 /**
  * Reads a trade as traders write it, a shared text or a link, or returns why not.
@@ -101,16 +109,16 @@ export const readTypedTrade = (typed: string, catalogue: Catalogue): TypedTrade 
   const [link, ...moreLinks] = typed.matchAll(everyLink)
   const words = typed.replace(everyLink, '')
   const written = readText(words, catalogue)
-  if (!link) return typeof written === 'string' ? written : askForSides(written)
+  if (!link) return typeof written === 'string' ? written : withQuestions(written)
 
   const decoded = decodeTrade(link[1]!, catalogue)
   if (!decoded) return 'damagedLink'
   const others = moreLinks.filter(([, code]) => code !== link[1]).map(([whole]) => whole)
-  if (typeof written !== 'string' && isOtherTrade(typedSidesOf(written), decoded.sides)) others.push(words.trim())
-  return askForSides(
-    withQuestions(
-      readLink(decoded, catalogue),
-      others.map((text) => question('otherTrade', text))
-    )
-  )
+  const isRead = typeof written !== 'string'
+  if (isRead && isOtherTrade(typedSidesOf(written.trade), decoded.sides)) others.push(words.trim())
+  const unread = isRead ? written.questions.filter(({ reason }) => reason === 'unread') : []
+  return withQuestions({
+    trade: readLink(decoded, catalogue),
+    questions: [...others.map((text) => question('otherTrade', text)), ...unread],
+  })
 }

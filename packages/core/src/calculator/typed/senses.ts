@@ -1,3 +1,4 @@
+import { isAge } from './remarks'
 import type { KnownNames } from './knownNames'
 import {
   beside,
@@ -33,11 +34,15 @@ export interface Place {
 }
 
 /** What a token means in its place, if that is not what it means by itself. */
-export type Sense = (place: Place) => Meaning | Exclude<Token['type'], 'name' | 'form' | 'count'> | false | undefined
+export type Sense = (
+  place: Place
+) => (Meaning & { keys?: string[] }) | Exclude<Token['type'], 'name' | 'form' | 'count'> | false | undefined
+
+/** A word that is mere talk here, though it could change a trade elsewhere. */
+const CHAT: ReturnType<Sense> = { type: 'remark', keys: ['talk'] }
 
 const SIZES = ['big', 'small', 'huge', 'little', 'tiny']
 const GETTING = ['won', 'found', 'find', 'love', 'like', 'prefer']
-const FURTHER = ['another', 'more', 'something', 'some']
 const SOMEBODY = ['bro', 'dude', 'man', 'noob', 'ppl', 'people']
 const isHeading = ({ after, token }: Place): boolean => isOne(after, ['colon', 'dash']) || token.bracketed
 
@@ -68,8 +73,7 @@ const textSpeak: Sense = ({ key, before, after, tokens, at }) => {
   if (key === '2') return isAmidTalk && !isOne(before, ['gives', 'gets', 'has', 'adds', 'plus', 'pivot']) && 'link'
   if (key === 'n') return isAmidTalk && 'plus'
   return (
-    key === 'r' &&
-    (isAmidTalk || after?.type === 'you' ? 'remark' : before?.keys[0] === 'they' && after?.type !== 'name' && 'copula')
+    key === 'r' && (isAmidTalk || after?.type === 'you' ? CHAT : before?.keys[0] === 'they' && after?.type !== 'name' && 'copula')
   )
 }
 
@@ -85,33 +89,32 @@ const potions: Sense = ({ key, before, after, tokens, at, names }) => {
 const nameParts: Sense = ({ token, key, before, after, names }) => {
   if (key === 'fly') return after?.type !== 'form' && names.words.has(`${before?.keys.at(-1)}fly`) && !token.bracketed && 'other'
   if (SIZES.includes(key)) return !isOne(after, WORDING) && 'glue'
-  if (!isOne(token, ['remark', 'describing', 'filler', 'place']) || !isOne(after, WORDING)) return false
+  if (!isOne(token, ['remark', 'describing', 'filler']) || !isOne(after, WORDING)) return false
   return names.followers.get(key)?.some((word) => word.startsWith(after!.keys[0]!)) && 'other'
 }
 
 /** Words that are one thing before an item and another elsewhere: "good", "both", "adds", "my dream pet". */
 const beforeItems: Sense = ({ token, key, before, after, next, leadsItem }) => {
-  if (token.type === 'describing')
-    return leadsItem && !(key === 'this' && before?.type === 'gets')
-      ? 'glue'
-      : isOne(after, ['they', 'friend'])
-        ? 'filler'
-        : 'remark'
+  if (token.type === 'describing') {
+    if (isOne(after, ['they', 'friend', 'other']) && !isOne(before, CONTENT)) return 'filler'
+    return leadsItem && !(key === 'this' && before?.type === 'gets') ? 'glue' : 'remark'
+  }
   if (token.type === 'dream') return !leadsItem ? 'remark' : isOne(before, VERBS) ? 'filler' : 'wants'
   if (token.type === 'vague') return isOne(after, ['colon', 'name', 'form', 'count']) && 'glue'
   if (key === 'both')
     return (isOne(next, OWNERS) || (next?.type === 'name' && next.plural)) && { type: 'count', count: 2, style: 'bare' }
-  if (key === 'actually') return leadsItem && (isBreak(before) || isOne(before, CONTENT)) && 'correction'
+  if (token.type === 'glue') return isAge(token) && !isOne(next, CONTENT) && 'filler'
   if (token.type !== 'adds') return false
   if (after?.type === 'colon') return !isOne(before, [...PEOPLE, ...OWNERS]) && 'plus'
   return !leadsItem && !isOne(next, CONTENT) && 'vague'
 }
 
-/** "Trade" is a verb in "should I trade" and "trade me a cow", and a noun in "my trade" and "this trade". */
+/** "Trade" is a verb in "should I trade" and "trade me a cow", and a noun in "my trade" and "this trade". "An offer on my owl" is one for it. */
 const tradeWord: Sense = ({ key, before, after, leadsItem, tokens, at }) => {
+  if (key === 'on') return before?.keys.at(-1) === 'offer' && isOne(after, OWNERS) && 'pivot'
   if (key !== 'trade' && key !== 'trades') return false
   const isOrder = isBreak(before) && (leadsItem || (isOne(after, PEOPLE) && !isOne(tokens[at + 2], ['colon', 'dash'])))
-  return !isOrder && !isOne(before, [...PEOPLE, 'their', 'link', 'hedge', 'count']) && 'remark'
+  return !isOrder && !isOne(before, [...PEOPLE, 'their', 'link', 'hedge', 'count', 'not']) && CHAT
 }
 
 /** An emoji is an item where only an item could stand: "owl + 🐄". */
@@ -123,20 +126,11 @@ const pictures: Sense = ({ token, before, after }) => {
     : 'glue'
 }
 
-/** "Mine is on the left" and "crow for me" say whose is whose in a way that is asked about. "My first trade" does not. */
+/** "Crow for me" and "owl ← crow" say whose is whose in a way that is asked about. */
 const directions: Sense = ({ token, before, after, tokens, at }) => {
-  if (isOne(token, PEOPLE) && before?.type === 'pivot' && !isOne(after, VERBS))
-    return isOne(tokens[at - 2], CONTENT)
-      ? isBreak(after) && 'reversal'
-      : isOne(tokens[at - 2], ['remark', 'describing']) && 'remark'
-  if (token.type === 'reversal') return token.keys.length === 0 && isOne(after, LABELS) && 'dash'
-  if (token.type !== 'place') return false
-  if (after?.type === 'colon') return 'other'
-  const clause = [...beside(tokens, at, -1, BREAKS), ...beside(tokens, at, 1, BREAKS)]
-  const isNamed = isBreak(after) || isOne(after, ['copula', 'link', 'filler', 'count']) || after!.bracketed !== token.bracketed
-  return isNamed && holds(clause, [...PEOPLE, ...OWNERS]) && !(before?.type === 'they' && token.keys[0] === 'left')
-    ? 'reversal'
-    : 'remark'
+  if (token.type === 'reversal') return isOne(after, LABELS) && 'dash'
+  if (!isOne(token, PEOPLE) || before?.type !== 'pivot' || isOne(after, VERBS)) return false
+  return isOne(tokens[at - 2], CONTENT) ? isBreak(after) && 'reversal' : isOne(tokens[at - 2], ['remark', 'describing']) && CHAT
 }
 
 /** An unknown word that does the giving is somebody's name: "Sam offered a crow". */
@@ -144,7 +138,7 @@ const subjects: Sense = ({ token, key, before, after, tokens, at }) =>
   (token.type === 'other' ? !before || isOne(before, [...SENTENCE_ENDS, 'glue', 'describing']) : SOMEBODY.includes(key)) &&
   isOne(after?.type === 'copula' ? tokens[at + 2] : after, VERBS) &&
   !/^(?:trade|offer)$|ing$/.test(after!.keys[0]!) &&
-  'speaker'
+  (SOMEBODY.includes(key) && /^(?:offer|wants)/.test(after!.keys[0]!) ? 'they' : 'speaker')
 
 /** "Trade 2 owl for crow" and "(2) owl for crow" may be the second trade. */
 const titleNumbers: Sense = ({ token, before, after, tokens, at }) => {
@@ -158,27 +152,13 @@ const titleNumbers: Sense = ({ token, before, after, tokens, at }) => {
 const getting: Sense = ({ key, before, after, leadsItem }) => {
   if (key === 'got') return /^(?:any|who)/.test(before?.keys[0] ?? '') && 'has'
   const isNew = leadsItem && !isOne(after, OWNERS) && after!.keys[0] !== 'the' && !(after!.type === 'name' && after!.plural)
+  if (key === 'like' && after?.keys[0] === 'the') return 'remark'
   return isNew && GETTING.includes(key) && isOne(before, ['i', 'hedge']) && 'reversal'
 }
-
-/** What is put in without a name: "he put another", "they gave a second crow", "and a second one". */
-const unnamed: Sense = ({ key, leadsItem, tokens, at }) =>
-  (key === 'second' || (!leadsItem && FURTHER.includes(key))) &&
-  isOne(
-    beside(tokens, at, -1, SENTENCE_ENDS).find((token) => !isOne(token, ['glue', 'link', 'i'])),
-    ['gives', 'adds', 'plus']
-  ) &&
-  'vague'
-
-/** An unknown thing done to an item may have changed it: "he doubled it". */
-const unknownActs: Sense = ({ token, before, after }) =>
-  token.type === 'other' && before?.type === 'they' && after?.keys.join() === 'it' && 'correction'
 
 export const SENSES: Sense[] = [
   titleNumbers,
   getting,
-  unnamed,
-  unknownActs,
   subjects,
   textSpeak,
   shortHeadings,

@@ -1,11 +1,16 @@
-import { formWordAt } from '../../search/formWords'
+import { formWordAt, type FormWord } from '../../search/formWords'
 import { NUMBER_MARK, SPEAKER_MARK } from './cleanText'
+import { isRemark } from './remarks'
 import { nameAt, type KnownNames } from './knownNames'
 import type { MarkType, Meaning, Token } from './parts'
 import { COUNT_WORDS, MAX_VOCABULARY_WORDS, VOCABULARY, type WordType } from './vocabulary'
 import { splitWords, type Word } from './words'
 
-const MARKS: [MarkType | WordType, RegExp][] = [
+/** Faces, hands, hearts, shapes and the like. Any other emoji may stand for a form or an item. */
+const DECORATION =
+  /[\u{1f600}-\u{1f64f}\u{1f90c}-\u{1f937}\u{1f970}-\u{1f97a}\u{1fae0}-\u{1faf8}\u{1f3fb}-\u{1f3ff}\u{1f440}-\u{1f447}\u{1f44a}-\u{1f451}\u{1f493}-\u{1f49f}\u{1fa75}-\u{1fa77}\u{1f534}-\u{1f53b}\u{1f7e0}-\u{1f7eb}💀🔥🎉🎊💯💫💥💪💅🌟🌸🌷🎀🧡🧐🗿🚨📈📉🏆🥀]/u
+
+const MARKS: [MarkType | WordType | 'prose', RegExp][] = [
   ['paragraph', /\n\s*\n/],
   ['line', /\n/],
   ['arrow', /<?[-=–—]*>+|=+|[→⇒➡➔➜➝⟶↔⇄⇆⇔⟷⬇↓]|🔁|🔄|🆚|👉/],
@@ -18,18 +23,21 @@ const MARKS: [MarkType | WordType, RegExp][] = [
   ['colon', /:/],
   ['ask', /[.!]*\?[?!]*/],
   ['stop', /[.!]+/],
-  ['not', /[❌❎⛔➖]|🚫/],
   ['or', /\*/],
   ['speaker', new RegExp(SPEAKER_MARK)],
   ['number', new RegExp(NUMBER_MARK)],
+  ['cross', /[❌❎⛔➖]|🚫/],
+  ['prose', /[\ud83c-\ud83e][\udc00-\udfff]/],
 ]
 const ANY_MARK = new RegExp(MARKS.map(([, { source }]) => `(${source})`).join('|'), 'g')
 
 const marksIn = (gap: string, from: number): Token[] =>
-  [...(gap === ' ' ? [] : gap.matchAll(ANY_MARK))].map((found) => {
-    const [type] = MARKS[found.slice(1).findIndex(Boolean)]!
-    return { type, keys: [], start: from + found.index, end: from + found.index + found[0].length, bracketed: false }
-  })
+  [...(gap === ' ' ? [] : gap.matchAll(ANY_MARK))]
+    .filter(([mark]) => !DECORATION.test(mark))
+    .map((found) => {
+      const [type] = MARKS[found.slice(1).findIndex(Boolean)]!
+      return { type, keys: [], start: from + found.index, end: from + found.index + found[0].length, bracketed: false }
+    })
 
 type Reading = [meaning: Meaning, length: number]
 
@@ -47,6 +55,10 @@ const countAt = ([word, next]: Word[]): Reading | null => {
   return [{ type: 'count', count, style }, style === 'bare' ? 1 : 2]
 }
 
+/** A form word's letters, with those that it denies in lower case: "no pot" is `fr`, "not neon" `n` and "normal" `nm`. */
+const marksOf = ({ marks, length }: FormWord, keys: string[]): string =>
+  marks.replace('P', 'fr') || (length > 1 ? formWordAt(keys, 1)!.marks : 'NM').toLowerCase()
+
 /** The longest reading of the words that start here. Of two as long, an item's name is the last choice: one is called "Add". */
 const readAt = (words: Word[], at: number, names: KnownNames): Reading => {
   const near = words.slice(at, at + MAX_VOCABULARY_WORDS)
@@ -60,14 +72,19 @@ const readAt = (words: Word[], at: number, names: KnownNames): Reading => {
   const deniesName = form?.length === 2 && nameAt(names, words, at + 1) !== null
   const readings: (Reading | null)[] = [
     countAt(run),
-    form && !deniesName ? [{ type: 'form', marks: form.marks }, form.length] : null,
+    form && !deniesName ? [{ type: 'form', marks: marksOf(form, keys) }, form.length] : null,
     ...keys.map((_, last): Reading | null => {
       const type = VOCABULARY.get(keys.slice(0, last + 1).join('_'))
       return type ? [{ type }, last + 1] : null
     }),
     name && [{ type: 'name', items: name.items, plural: name.plural }, name.length],
   ]
-  return readings.reduce((best, next) => (next && next[1] > (best?.[1] ?? 0) ? next : best)) ?? [{ type: 'other' }, 1]
+  return (
+    readings.reduce((best, next) => (next && next[1] > (best?.[1] ?? 0) ? next : best)) ?? [
+      { type: isRemark(keys[0]) ? 'remark' : 'other' },
+      1,
+    ]
+  )
 }
 
 /** Every word and mark, with what it means by itself. See `inContext` for what its neighbours make of it. */

@@ -1,6 +1,6 @@
 import { TALK } from './talk'
 
-const OTHER_PEOPLE = 'friend bff bestie bsf sister sis brother cousin mom mum dad'
+const OTHER_PEOPLE = 'friend bff bestie bsf sister sis brother cousin mom mum dad son daughter'
   .split(' ')
   .map((person) => `${person} ${person}s my_${person} my_${person}s`)
   .join(' ')
@@ -16,38 +16,31 @@ const TRADE_WORDS = {
   your: 'your yours ur urs',
   their: 'their theirs thier thiers there his her hers someones somebodys persons',
   gives: `give gives giving givin gave giv offer offers offering offered offerd ofer trade trades trading traded swap swapping swapped
-    sell sells selling sold pay pays paying paid put puts putting ft uft for_trade wtt wts getting_rid_of
+    sell sells selling sold pay pays paying paid put puts putting ft uft for_trade wtt wts getting_rid_of got_rid_of tradeing
     ofered oferred offerred offerin send sends sending sent proposed showed showing`,
   gets: `get gets getting gettin got receive receives receiving received recieve recieving recieved gain buy buying bought gimme
     recived can_i_have could_i_have
-    accept accepts accepting accepted decline declined declining reject rejected take takes taking took turn_down turned_down
+    acc accept accepts accepting accepted decline declined declining reject rejected take takes taking took turn_down turned_down
     say_yes_to said_yes_to say_no_to said_no_to got_offered get_offered getting_offered was_offered been_offered being_offered
     am_offered im_offered was_given got_an_offer have_an_offer got_a_offer got_offer received_an_offer`,
   has: 'have has had own owns',
   wants: `want wants wanted wanting need needs lf iso wtb seeking looking_for looking_4
-    hoping_for wish_i_had asked_me_for ask_for asks_for asked_for asking_for asking`,
+    hoping_for trying_to_get tryna_get wish_i_had asked_me_for ask_for asks_for asked_for asking_for asking`,
   adds: 'add adds adding added throw_in throws_in threw_in throwing_in',
-  says: 'said says saying wrote messaged texted dmed asked asks',
+  says: 'said says saying told wrote messaged texted dmed asked asks',
   dream: 'my_dream_pet my_dream dream_pet my_dp dp',
 
-  pivot: 'for fo fer vs versus against worth equal equals',
+  pivot: 'for fo fer vs versus against worth equal equals enough_for',
   plus: 'and nd plus with also amp another as_well_as along_with including',
   all: 'both all each everything every',
   /** Things that have no value of their own. */
   vague: 'extra extras pets items stuff things others etc legendaries legs robux rbx bucks money cash',
 
   /** These put in doubt whether the item beside them is in the trade. */
-  not: `no not non never without wo except excluding minus dont doesnt didnt wont isnt arent wasnt cant wouldnt nft keep keeping kept
+  not: `no not non never without wo except excluding minus dont doesnt didnt wont isnt arent wasnt havent hasnt couldnt shouldnt cannot aint cant wouldnt nft keep keeping kept
     maybe mby possibly perhaps optional unless forget drop skip leave_out almost either any_of pick choose
     used_to worth_of in_value`,
   or: 'or instead rather what_about how_about otherwise replace replaced replacing',
-  correction: `nvm nevermind never_mind jk kidding oops whoops typo meant i_mean no_wait wait_no scratch_that correction
-    remove removes removed removing took_out take_out took_off take_off took_away took_back changed anymore ignore gone
-    took_it_out took_it_off took_it_away took_it_back`,
-  /** These may turn the whole trade round. */
-  reversal:
-    'other_way other_way_round other_way_around vice_versa reverse reversed opposite backwards flipped flip switched switch_sides swap_sides wrong_way pov',
-  place: 'left right first second 1st 2nd last top bottom former latter',
 }
 
 export type WordType = keyof typeof TRADE_WORDS | keyof typeof TALK

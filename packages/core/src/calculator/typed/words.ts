@@ -4,6 +4,7 @@ import { SHORT_WORDS } from '../../search/nicknames'
 import { singularsOf } from '../../search/spelling'
 import type { KnownNames } from './knownNames'
 import type { Span } from './parts'
+import { isRemark } from './remarks'
 import { VOCABULARY } from './vocabulary'
 
 export interface Word extends Span {
@@ -27,8 +28,10 @@ const GLUED_FORMS = [/^([nm]?fr|neon|mega)(.{2,})$/i, /^([nm][fr]|np)(.{3,})$/i,
 export const isNameWord = (key: string, { words }: KnownNames): boolean =>
   singularsOf(key).some((word) => words.has(word) || SHORT_WORDS.has(word))
 
+const isEnglish = (key: string): boolean => VOCABULARY.has(key) || isRemark(key)
+
 const isKnown = (key: string, names: KnownNames): boolean =>
-  VOCABULARY.has(key) || formWordAt([key], 0) !== null || isNameWord(key, names)
+  formWordAt([key], 0) !== null || isNameWord(key, names) || isEnglish(key)
 
 /** The known words that were typed without a space between them, or else the word itself. */
 const unglued = (word: string, names: KnownNames): string[] => {
@@ -55,7 +58,7 @@ const unglued = (word: string, names: KnownNames): string[] => {
 const keyOf = (raw: string, names: KnownNames): string => {
   const key = nameKeyOf(raw)
   if (isKnown(key, names)) return key
-  return ['$1$1', '$1'].map((kept) => key.replace(/([a-z])\1+/g, kept)).find((short) => VOCABULARY.has(short)) ?? key
+  return ['$1$1', '$1'].map((kept) => key.replace(/([a-z])\1+/g, kept)).find(isEnglish) ?? key
 }
 
 export const splitWords = (text: string, names: KnownNames): Word[] => {

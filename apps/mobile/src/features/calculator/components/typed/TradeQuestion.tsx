@@ -1,9 +1,8 @@
-import { answerEntry, isQuestion, moveEntry, SIDES, type TradeLine, type TypedTrade } from '@pet-trade/core'
+import { answerEntry, changesFor, isQuestion, moveEntry, SIDES, type TradeLine, type TypedTrade } from '@pet-trade/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import Chip from '@/components/Chip'
 import { lineText, useCatalogue } from '@/features/items'
-import TypedQuestion from './TypedQuestion'
+import TypedQuestion, { type Answer } from './TypedQuestion'
 
 interface TradeQuestionProps {
   /** Has a question. */
@@ -20,37 +19,45 @@ export default function TradeQuestion({ typed, onChange, onRetype }: TradeQuesti
   const entry = typed[side].find(isQuestion)!
   const index = typed[side].indexOf(entry)
   const answered = (line: TradeLine | null): TypedTrade => answerEntry(typed, side, index, line)
-  const chip = (label: string, onPress: () => void, key = 0): ReactElement => (
-    <Chip isOn key={key} label={label} onPress={onPress} className="max-w-full" />
-  )
+  const { give, get } = answered(null)
+  const [kept, swapped] = [
+    { give, get },
+    { give: get, get: give },
+  ]
+  const nameOf = (line: TradeLine): { name: string } => ({ name: lineText(line, catalogue) })
+  const leadsTo = (label: string, trade: TypedTrade): Answer => ({ label, run: () => onChange(trade) })
 
-  const answersOf = (): ReactElement[] | undefined => {
-    const { give, get } = answered(null)
+  const answersOf = (): Answer[] | undefined => {
     const line = entry.options[0]!
-    if (entry.reason === 'otherTrade') return [chip(t('calculator.typed.useOther'), () => onRetype(entry.text))]
-    if (entry.reason === 'whichSide')
-      return SIDES.map((to, at) =>
-        chip(t(`trade.sides.${to}`), () => onChange(to === side ? answered(line) : moveEntry(typed, side, index, line)), at)
-      )
-    if (entry.reason !== 'whichWay') return undefined
-    return [
-      { give, get },
-      { give: get, get: give },
-    ].map((way, at) => {
-      const [first] = way.give
-      return chip(
-        t('calculator.typed.iGive', {
-          name: first?.kind === 'line' ? lineText(first.line, catalogue) : t('calculator.typed.nothing'),
-        }),
-        () => onChange(way),
-        at
-      )
-    })
+    switch (entry.reason) {
+      case 'otherTrade':
+        return [{ label: t('calculator.typed.useOther'), run: () => onRetype(entry.text) }]
+      case 'whichSide':
+        return SIDES.map((to) =>
+          leadsTo(t(`trade.sides.${to}`), to === side ? answered(line) : moveEntry(typed, side, index, line))
+        )
+      case 'whichWay':
+        return [kept, swapped].map((way) => {
+          const [first] = way.give
+          return leadsTo(
+            t('calculator.typed.iGive', first?.kind === 'line' ? nameOf(first.line) : { name: t('calculator.typed.nothing') }),
+            way
+          )
+        })
+      case 'unread':
+        return [
+          ...changesFor(kept, entry.clue!, catalogue).map((change) =>
+            leadsTo(
+              t(change.to ? 'calculator.typed.makeIt' : 'calculator.typed.takeOut', nameOf(change.to ?? change.from)),
+              answerEntry(kept, change.side, change.index, change.to)
+            )
+          ),
+          leadsTo(t('calculator.swap'), swapped),
+        ]
+      default:
+        return undefined
+    }
   }
 
-  return (
-    <TypedQuestion entry={entry} onAnswer={(line) => onChange(answered(line))}>
-      {answersOf()}
-    </TypedQuestion>
-  )
+  return <TypedQuestion entry={entry} answers={answersOf()} onAnswer={(line) => onChange(answered(line))} />
 }

@@ -1,5 +1,5 @@
 import { lineOf, lineTextOf, lineValueOf, type QuestionEntry, type QuestionReason, type TradeLine } from '@pet-trade/core'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import Chip from '@/components/Chip'
@@ -13,15 +13,20 @@ import { useIsKeyboardUp } from '@/lib/hooks/useIsKeyboardUp'
 /** Where another item could be the answer. */
 const SEARCHABLE: QuestionReason[] = ['unknown', 'ambiguous', 'vague', 'notAPet', 'noSides']
 
+export interface Answer {
+  label: string
+  run: () => void
+}
+
 interface TypedQuestionProps {
   entry: QuestionEntry
   /** Null leaves the words out. */
   onAnswer: (line: TradeLine | null) => void
   /** Answers to show in place of the entry's own options. */
-  children?: ReactNode
+  answers?: Answer[]
 }
 
-export default function TypedQuestion({ entry, onAnswer, children }: TypedQuestionProps): ReactElement {
+export default function TypedQuestion({ entry, onAnswer, answers }: TypedQuestionProps): ReactElement {
   const { t } = useTranslation()
   const { catalogue, valueSet } = useReading()
   // Above a keyboard there is room for one row of answers.
@@ -36,12 +41,13 @@ export default function TypedQuestion({ entry, onAnswer, children }: TypedQuesti
     const value = others.length > 0 && valueText(lineValueOf(line, catalogue, valueSet))
     return [lineTextOf(line, catalogue), sharesName && kindText(item), value].filter(Boolean).join(' · ')
   }
+  const offered = answers ?? options.map((line) => ({ label: labelOf(line), run: () => onAnswer(line) }))
 
   return (
     <Notice
       tone="warn"
       icon="help-circle-outline"
-      message={t(`calculator.typed.questions.${reason}`, { text: text.replace(/\s+/g, ' ').replace(/^(.{60}).+/, '$1…') })}
+      message={t(`calculator.typed.questions.${reason}`, { text: text.replace(/\s+/g, ' ').replace(/^(.{120}).+/, '$1…') })}
     >
       <ScrollView
         horizontal={isKeyboardUp}
@@ -49,17 +55,16 @@ export default function TypedQuestion({ entry, onAnswer, children }: TypedQuesti
         className="-my-1"
         contentContainerClassName={cn('flex-row gap-x-1.5', !isKeyboardUp && 'flex-wrap')}
       >
-        {children ??
-          options.map((line, at) => (
-            <Chip isOn key={at} label={labelOf(line)} onPress={() => onAnswer(line)} className="max-w-full" />
-          ))}
+        {offered.map(({ label, run }, at) => (
+          <Chip isOn key={at} label={label} onPress={run} className="max-w-full" />
+        ))}
         {SEARCHABLE.includes(reason) && (
           <Chip icon="search-outline" label={t('calculator.typed.find')} onPress={() => setIsPicking(true)} />
         )}
         {reason !== 'whichWay' && (
           <Chip
-            icon="close"
-            label={t(reason === 'noSides' ? 'calculator.typed.leaveEmpty' : 'calculator.typed.leaveOut')}
+            icon={reason === 'unread' ? 'checkmark' : 'close'}
+            label={t(`calculator.typed.leave.${reason === 'noSides' || reason === 'unread' ? reason : 'out'}`)}
             onPress={() => onAnswer(null)}
           />
         )}
