@@ -1,5 +1,9 @@
 import { formFor, weekChangeOf, type Form, type Item, type Rarity } from '@pet-trade/core'
+import type { StoreApi } from 'zustand'
 import { isInGroup, type Group } from '@/features/items'
+
+/** What is typed. It is in a store, so that a keystroke redraws the field and the results and not the screen around them. */
+export type SearchStore = StoreApi<{ query: string; isTypedFormOverruled: boolean }>
 
 export const SORTS = ['best', 'cheapest', 'name', 'rising', 'falling'] as const
 export type Sort = (typeof SORTS)[number]

@@ -26,8 +26,12 @@ export default function ItemHeadline({ item, form }: { item: Item; form: Form })
           <Text testID="item-value" variant="figure" className="max-w-full text-3xl">
             {valueText(item.values[form])}
           </Text>
-          {change ? <ChangeArrow change={change} /> : null}
-          {change ? <Text variant="caption">{t('values.inAWeek')}</Text> : null}
+          {change ? (
+            <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1.5">
+              <ChangeArrow change={change} />
+              <Text variant="caption">{t('values.inAWeek')}</Text>
+            </View>
+          ) : null}
         </View>
         <Text variant="caption">{t('values.updated', { when: timeAgo(item.updatedAt) })}</Text>
       </View>
