@@ -104,7 +104,7 @@ export const moderation = {
   suspension: {
     badge: 'Suspended',
     title: 'Your account is suspended',
-    until: 'Suspended until {{time}}.',
+    until: 'Suspended until {{clock}} on {{day}}.',
     forGood: 'Suspended for good.',
     reason: 'Reason: {{reason}}',
     seeWhy: 'Your Profile says why.',

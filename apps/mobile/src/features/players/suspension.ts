@@ -1,13 +1,15 @@
 import type { Suspension } from '@pet-trade/core/api/users'
 import { useEffect } from 'react'
 import { confirm } from '@/lib/confirm'
-import { dayAndClockText } from '@/lib/dates'
+import { clockText, dayText } from '@/lib/dates'
 import { useIsBefore } from '@/lib/hooks/useIsBefore'
 import { i18n } from '@/lib/i18n'
 import { useMe } from '@/lib/session'
 
 export const suspendedUntilText = ({ endsAt }: Suspension): string =>
-  endsAt ? i18n.t('moderation.suspension.until', { time: dayAndClockText(endsAt) }) : i18n.t('moderation.suspension.forGood')
+  endsAt
+    ? i18n.t('moderation.suspension.until', { day: dayText(endsAt), clock: clockText(endsAt) })
+    : i18n.t('moderation.suspension.forGood')
 
 export const suspensionText = (suspension: Suspension): string =>
   `${suspendedUntilText(suspension)}\n${i18n.t('moderation.suspension.reason', { reason: suspension.reason })}`

@@ -9,14 +9,17 @@ import LineTile from './LineTile'
 import { sideText } from './sideText'
 import StatusBadge, { type Status } from './StatusBadge'
 
-/** Left at the end of a line, a code would seem to belong to the name before it. */
-const FORM_CODE = /(, [NMFR]{1,3}) /g
+/** The spaces after a form's code and before a count. On another line than its name, either seems to be a neighbour's. */
+const BINDING_SPACE = /(, [NMFR]{1,3}) | (?=×)/g
+
+/** At most three rows on the narrowest phone. */
+const tileSizeFor = (count: number): number => (count > 6 ? 37 : count > 2 ? 46 : 56)
 
 function Tiles({ lines }: { lines: TradeLine[] }): ReactElement {
   return (
     <View className="flex-1 flex-row flex-wrap content-center justify-center gap-x-1 gap-y-2 py-1.5">
       {lines.map((line, slot) => (
-        <LineTile key={slot} line={line} size={lines.length > 2 ? 46 : 56} />
+        <LineTile key={slot} line={line} size={tileSizeFor(lines.length)} />
       ))}
       {lines.length === 0 && (
         <View className="border-line-strong size-14 items-center justify-center rounded-xl border border-dashed">
@@ -63,7 +66,7 @@ export default function SidesSummary({ sides, appraisal, finished }: SidesSummar
               )}
             </View>
             <Text variant="meta" numberOfLines={2} className="text-ink text-center">
-              {sideText(sides[side], catalogue, finished).replace(FORM_CODE, '$1\u00a0')}
+              {sideText(sides[side], catalogue, finished).replace(BINDING_SPACE, '$1\u00a0')}
             </Text>
           </View>
         ))}

@@ -96,7 +96,8 @@ const PARENTS: Sections = {
   ],
 }
 
-const STYLE = ':root{color-scheme:light dark}body{font:1rem/1.5 system-ui,sans-serif;max-width:40rem;margin:auto;padding:1rem}'
+const STYLE =
+  ':root{color-scheme:light dark}body{font:1rem/1.5 system-ui,sans-serif;max-width:40rem;margin:auto;padding:1rem}h1{font-size:1.5rem}h2{font-size:1.125rem}'
 
 /** Every text is ours, or an address that passed the settings' check, so none needs escaping. */
 const pageOf = (title: string, sections: Sections): string =>

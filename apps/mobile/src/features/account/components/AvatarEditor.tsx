@@ -28,7 +28,7 @@ export default function AvatarEditor({ me }: { me: Me }): ReactElement {
 
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Avatar user={me} size={64} />
         <Button
           variant="soft"

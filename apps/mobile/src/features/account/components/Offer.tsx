@@ -45,14 +45,14 @@ export default function Offer(): ReactElement {
         labelOf={planOf}
         onChange={setChosenId}
       />
+      <Text variant="meta" className="text-center">
+        {t(chosen.isTest ? 'account.pro.test' : 'account.pro.renews')}
+      </Text>
       <Button
         label={t('account.pro.buy', { plan: planOf(chosen.id) })}
         isBusy={buying.isPending}
         onPress={() => whenSignedIn(() => buying.mutate(chosen.id))}
       />
-      <Text variant="meta" className="text-center">
-        {t(chosen.isTest ? 'account.pro.test' : 'account.pro.renews')}
-      </Text>
     </View>
   )
 }

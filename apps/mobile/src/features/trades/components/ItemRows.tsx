@@ -9,7 +9,7 @@ import { LineTile } from '@/features/sides'
 export default function ItemRows({ lines, hasValues = true }: { lines: TradeLine[]; hasValues?: boolean }): ReactElement {
   const catalogue = useCatalogue()
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       {lines.map((line, index) => (
         <View key={index} className="flex-row items-center gap-3">
           <LineTile line={line} size={44} />
