@@ -14,6 +14,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export default function TextField({ label, hint, error, limit, className, ...input }: TextFieldProps): ReactElement {
+  const palette = usePalette()
   const length = input.value?.length ?? 0
   return (
     <View className="gap-1">
@@ -25,7 +26,7 @@ export default function TextField({ label, hint, error, limit, className, ...inp
       </View>
       <TextInput
         aria-label={label}
-        placeholderTextColor={usePalette().subtle}
+        placeholderTextColor={palette.subtle}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={cn(
           'bg-sunken text-ink font-body min-h-12 rounded-lg border px-3 py-2 text-[1rem]',

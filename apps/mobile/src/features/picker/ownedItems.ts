@@ -41,6 +41,7 @@ const ownedItemsOf = (holdings: Holding[], { byId }: Catalogue): OwnedItem[] =>
 /** What the player has, most valuable first, with a search of it by name or nickname. */
 export const useOwnedItems = (): { owned: OwnedItem[]; findOwned: (query: string) => OwnedItem[] } => {
   const catalogue = useCatalogue()
-  const owned = ownedItemsOf(useHoldings(), catalogue)
+  const holdings = useHoldings()
+  const owned = ownedItemsOf(holdings, catalogue)
   return { owned, findOwned: createPetFilter(owned, { catalogue }) }
 }

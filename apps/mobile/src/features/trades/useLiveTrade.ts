@@ -1,4 +1,5 @@
 import type { TradeState, TradeSummary } from '@pet-trade/core/api/tradeSummary'
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { useWatch } from '@/lib/api/watch'
 import { useMe } from '@/lib/session'
 
@@ -7,6 +8,7 @@ export const useLiveTrade = (trade: TradeSummary): TradeSummary | null => {
   const state = useWatch(`card:${trade.id}`)?.news as TradeState | null | undefined
   const isOwnerGone = useWatch(`player:${trade.owner.id}`)?.news === null
   const isMine = useMe()?.id === trade.owner.id
-  if (state !== null && !isOwnerGone) return { ...trade, ...state }
+  // The server reports on every card that comes into view, and few have changed.
+  if (state !== null && !isOwnerGone) return replaceEqualDeep(trade, { ...trade, ...state })
   return isMine ? { ...trade, status: 'hidden', note: null, boostedUntil: null } : null
 }

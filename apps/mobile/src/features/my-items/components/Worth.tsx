@@ -7,7 +7,8 @@ import { useCatalogue } from '@/features/items'
 
 export default function Worth({ lines }: { lines: TradeLine[] }): ReactElement {
   const { t } = useTranslation()
-  const { give, unlisted } = appraise({ give: lines, get: [] }, useCatalogue())
+  const catalogue = useCatalogue()
+  const { give, unlisted } = appraise({ give: lines, get: [] }, catalogue)
   return (
     <View role="status" className="flex-row flex-wrap items-end justify-between gap-x-3">
       <View className="shrink">

@@ -24,7 +24,8 @@ export default function Fixes({ trade: { sides, reading, explanation }, onChange
   const { t } = useTranslation()
   const { shortfall, noVerdict } = explanation
   const [shown, setShown] = useState(SHOWN_AT_FIRST)
-  const owned = spareLinesOf(useHoldings())
+  const holdings = useHoldings()
+  const owned = spareLinesOf(holdings)
   if (!shortfall && noVerdict !== 'emptyGet') return null
 
   const fixes = suggestFixes(sides, reading.catalogue, { owned, valueSet: reading.valueSet })

@@ -21,7 +21,8 @@ interface OffersProps {
 
 function Offers({ wanted, reading, onChoose }: OffersProps & { reading: Reading }): ReactElement {
   const { t } = useTranslation()
-  const owned = spareLinesOf(useHoldings())
+  const holdings = useHoldings()
+  const owned = spareLinesOf(holdings)
   const { sides, explanation } = priceTrade({ give: [], get: wanted }, reading)
   const { offers, short } = buildOffers(sides, reading.catalogue, { owned, valueSet: reading.valueSet })
 
