@@ -1,3 +1,4 @@
+import { MAX_GROWTH_UNDOS } from '@pet-trade/core'
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { changeMyItems } from '@/features/my-items'
 import { goTo } from '@/lib/navigation'
@@ -6,6 +7,7 @@ import { refusal } from '@/testing/fakeApi'
 import { aPet, petsReply } from '@/testing/petSamples'
 import { press } from '@/testing/press'
 import { aPlayer, renderApp } from '@/testing/renderApp'
+import { logGrowth, undoGrowth } from './logGrowth'
 import { usePetQueue } from './store'
 import { syncPets } from './syncPets'
 
@@ -68,6 +70,17 @@ test('undoing a delete brings the pet back with its progress', async () => {
   expect(await screen.findByText(/^Junior · 4\//)).toBeOnTheScreen()
   const [[removal, undo]] = await send()
   expect(undo).toMatchObject({ undoes: removal.id, series: { id: removal.series.id, number: removal.series.number + 1 } })
+})
+
+test('the arrow offers no more undos than the server keeps', async () => {
+  await openHoot()
+  await screen.findByText(/^Junior · 4\//)
+  await act(async () => {
+    for (let tap = 0; tap <= MAX_GROWTH_UNDOS; tap++) logGrowth(HOOT.id, { type: 'log', petId: HOOT.id, tasks: 1 })
+    for (let tap = 0; tap < MAX_GROWTH_UNDOS; tap++) undoGrowth(HOOT.id)
+  })
+  expect(screen.getByText(/^Junior · 5\//)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled()
 })
 
 test('a pet that is set to Full Grown is no longer the one growing now', async () => {
