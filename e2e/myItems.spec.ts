@@ -61,7 +61,7 @@ test('a guest’s items join the account once, and offline edits on two devices 
     await page.context().setOffline(true)
     await button(page, /^FR Turtle/).click()
     await press(page, 'One more')
-    await press(page, 'Save')
+    await press(page, page === phone ? 'Done' : 'Close')
   }
   await lock(phone, 'FR Owl').click()
   await button(tablet, /^FR Crow/).click()

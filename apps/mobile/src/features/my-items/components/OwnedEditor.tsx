@@ -11,7 +11,7 @@ import { FormTable, type OwnedItem } from '@/features/picker'
 import { LineAmount } from '@/features/sides'
 import { toast } from '@/lib/toasts'
 
-/** Nothing changes before Save, since a new form may join another of the player's stacks. */
+/** Closing it in any way keeps the change, as with a slot. Nothing changes sooner, since a new form may join another stack. */
 export default function OwnedEditor({ owned, onClose }: { owned: OwnedItem; onClose: () => void }): ReactElement {
   const { t } = useTranslation()
   const { item, itemId, pets } = owned
@@ -36,13 +36,13 @@ export default function OwnedEditor({ owned, onClose }: { owned: OwnedItem; onCl
   return (
     <Sheet
       title={item.name}
-      onClose={onClose}
+      onClose={save}
       footer={
         <View className="flex-row flex-wrap gap-2">
           {pets.length === 0 && (
             <Button variant="danger" icon="trash-outline" label={t('trade.side.remove')} onPress={remove} className="grow" />
           )}
-          <Button label={t('common.save')} onPress={save} className="grow-2" />
+          <Button label={t('common.done')} onPress={save} className="grow-2" />
         </View>
       }
     >
