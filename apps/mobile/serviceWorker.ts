@@ -25,6 +25,10 @@ registerRoute(new NavigationRoute(pages, { denylist: [/^\/api\//] }))
 precacheAndRoute(SHELL)
 void self.skipWaiting()
 
+// These would wait for the worker to wake, only to be passed on. Not every browser has `addRoutes`.
+const DIRECT = ['/api/*', '/*.webp'].map((pathname) => ({ condition: { urlPattern: { pathname } }, source: 'network' }))
+self.addEventListener('install', (event: Event & { addRoutes?: (rules: object[]) => unknown }) => event.addRoutes?.(DIRECT))
+
 // A phone has the item pictures inside the app. Here they go into the browser's cache, once the first screen has had the network.
 const keep = (url: string): Promise<unknown> => fetch(url, { priority: 'low' }).then((reply) => reply.blob())
 self.addEventListener('activate', () => setTimeout(() => Promise.allSettled(PICTURES.map(keep)), PICTURES_AFTER_MS))
