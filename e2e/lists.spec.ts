@@ -74,16 +74,31 @@ test('a list survives a search that is typed and erased as fast as keys repeat',
   await expect(page.getByText('Pet 39', { exact: true })).toBeVisible()
 })
 
-test('a link to a screen above the tabs draws one screenful of the values under it', async ({ server, device }) => {
+test('a link to a screen above the tabs draws no values under it, and Back draws one screenful', async ({ server, device }) => {
   const [player, other] = [await server.addPlayer(), await server.addPlayer()]
   expect((await server.context.catalogue.current()).items.length).toBeGreaterThan(3000)
   for (const link of ['/post', `/chat/thread?userId=${other.id}`]) {
     const page = await device(player, link)
     await expect(page.getByRole('textbox')).toBeVisible()
     const rows = page.getByTestId('value-row')
-    await expect(rows.first()).toBeAttached()
-    expect(await rows.count()).toBeLessThan(30)
+    await expect(rows).toHaveCount(0)
     await page.getByRole('button', { name: 'Back', exact: true }).click()
     await expect(rows.first()).toBeVisible()
+    expect(await rows.count()).toBeLessThan(30)
   }
+})
+
+test('Tab goes on through rows that were not drawn, and a reused row opens the item that it shows', async ({ device }) => {
+  const page = await device()
+  const focused = page.locator('[data-testid=value-row]:focus')
+  await page.getByTestId('value-row').first().focus()
+  const names = new Set()
+  for (let row = 0; row < 25; row++) {
+    await expect(focused.locator('xpath=../following-sibling::*').first()).toBeAttached()
+    await page.keyboard.press('Tab')
+    names.add((await focused.innerText()).replace(/^FR\n/, '').split('\n')[0])
+  }
+  expect(names.size).toBe(25)
+  await page.keyboard.press('Enter')
+  await expect(page.getByRole('heading', { name: [...names].at(-1), exact: true })).toBeVisible()
 })

@@ -1,9 +1,11 @@
+import { statSync } from 'node:fs'
 import { basename } from 'node:path'
 import { WEB_BUILD_DIR } from '../apps/server/src/paths'
 import { filesUnder } from '../scripts/webBuild'
 import { expect, test } from './support/fixtures'
 
 const MAX_FIRST_SCRIPT_BYTES = 600_000
+const MAX_FONT_BYTES = 60_000
 const ACCOUNT_SCRIPT = '**/screens-*.js'
 const PENGUIN_PICTURE = '**/1f427.*.webp'
 
@@ -43,6 +45,16 @@ test('a guest opens every tab with one script, within its size', async ({ device
   expect(sizes).toHaveLength(1)
   expect(sizes[0]).toBeGreaterThan(0)
   expect(sizes[0]).toBeLessThanOrEqual(MAX_FIRST_SCRIPT_BYTES)
+})
+
+test('the fonts are cut down, and keep the icon of each tab, open or not', async ({ device }) => {
+  const page = await device()
+  for (const name of ['Calculator', 'Trades', 'Chat', 'Profile', 'Values']) {
+    await page.getByRole('tab', { name }).click()
+    await expect(page.getByRole('tab')).toHaveText(Array(5).fill(/^[\ue000-\uf8ff]/))
+  }
+  const fonts = filesUnder(WEB_BUILD_DIR).filter((file) => /\.[ot]tf$/.test(file))
+  expect(fonts.map((file) => statSync(file).size < MAX_FONT_BYTES)).toEqual([true, true, true, true])
 })
 
 test('after one visit the app opens with no network, gives a verdict and opens My items', async ({ device, server }) => {
