@@ -2,8 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react'
 import List from '@/components/List'
 
-/** Every row that is drawn beyond the screen is drawn again on each keystroke, so there are none until the list moves. */
+/** Every row that is drawn beyond the screen is drawn again on each keystroke, so few are until the list moves. */
 const DRAW_DISTANCE = 100
+/** Past the gap between rows, so that Tab and screen readers always have a next one to scroll to. */
+const DRAW_DISTANCE_AT_TOP = 8
 
 interface ItemListProps<Item> {
   items: Item[]
@@ -27,7 +29,7 @@ export default function ItemList<Item>(props: ItemListProps<Item>): ReactElement
       ref={list}
       data={items}
       numColumns={columns}
-      drawDistance={isAtTop ? 0 : DRAW_DISTANCE}
+      drawDistance={isAtTop ? DRAW_DISTANCE_AT_TOP : DRAW_DISTANCE}
       onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       renderItem={({ item }) => renderRow(item)}
       keyboardDismissMode="on-drag"

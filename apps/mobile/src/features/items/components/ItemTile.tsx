@@ -1,6 +1,6 @@
 import { partsOf, type Form, type Item, type Rarity } from '@pet-trade/core'
 import { Image } from 'expo-image'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { artOf, type Drawn } from '@/features/items/art/artOf'
 import { sourceOf } from '@/features/items/art/sourceOf'
@@ -36,10 +36,12 @@ interface ItemTileProps {
   size?: number
   /** For a Card's `picture`: square corners, and as tall as the card. */
   isFlush?: boolean
+  /** Drawn over it. */
+  children?: ReactNode
 }
 
 /** An item's picture, with its form. Decorative: the text beside it names the item. */
-export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: ItemTileProps): ReactElement {
+export default function ItemTile({ item, form = 'NP', size = 56, isFlush, children }: ItemTileProps): ReactElement {
   const { picture, emblem } = artOf(item)
   const { variant } = partsOf(form)
   const ground = item.rarity ? GROUNDS[item.rarity] : 'bg-sunken'
@@ -65,6 +67,7 @@ export default function ItemTile({ item, form = 'NP', size = 56, isFlush }: Item
           {form}
         </Text>
       )}
+      {children}
     </View>
   )
 }
