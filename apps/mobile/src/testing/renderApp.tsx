@@ -1,12 +1,14 @@
 import { encodeCatalogue } from '@pet-trade/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, render, screen, waitFor } from '@testing-library/react-native'
+import { Linking } from 'react-native'
 import App from '@/app/App'
 import { restoreDevice } from '@/app/restoreDevice'
+import { TABS } from '@/app/routes'
 import { queryClient } from '@/lib/api/queryClient'
 import { useQuestion } from '@/lib/confirm'
 import { useConnection } from '@/lib/connection'
-import { goTo, goToTab, navigationRef } from '@/lib/navigation'
+import { goTo, navigationRef } from '@/lib/navigation'
 import { startSession } from '@/lib/session'
 import { hideToast } from '@/lib/toasts'
 import { fakeApi } from './fakeApi'
@@ -41,7 +43,7 @@ const ITEMS = [anItem('Frost Dragon', 200), anItem('Owl', 100), anItem('Crow', 5
 beforeEach(() => AsyncStorage.clear())
 
 /**
- * Launches the whole app against a table of API answers, as `me` or as a guest, and opens a `tab` or a screen (`open: [name, params]`).
+ * Launches the whole app against a table of API answers, as `me` or as a guest, on a `tab`, and opens a screen (`open: [name, params]`).
  * Storage is cleared between tests and not between calls, so a second call is a restart. Returns the list of requests.
  */
 export const renderApp = async ({ me, items = ITEMS, api = {}, tab, open } = {}) => {
@@ -59,11 +61,11 @@ export const renderApp = async ({ me, items = ITEMS, api = {}, tab, open } = {})
   await restoreDevice()
   if (me) await startSession('token', me)
 
+  if (tab) jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`pettrade://${TABS[tab].path}`)
   render(<App />)
   await waitFor(() => expect(navigationRef.isReady()).toBe(true))
   // The tab navigator sets its state once more, on a short timer.
   await act(() => jest.advanceTimersByTimeAsync(50))
-  if (tab) await act(async () => goToTab(tab))
   if (open) await act(async () => goTo(...open))
   return requests
 }

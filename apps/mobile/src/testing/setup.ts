@@ -5,6 +5,9 @@ import '@/app/wording'
 
 fc.configureGlobal({ seed: 20270106 })
 
+// React records a stack for each element that it makes. Node keeps 10 frames, and Jest would keep 100.
+Error.stackTraceLimit = 10
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -29,6 +32,12 @@ jest.mock('expo-secure-store', () => {
 jest.mock('uniwind', () => {
   const colors = Array(100).fill('#000000')
   return { useCSSVariable: () => colors, withUniwind: (component) => component }
+})
+
+// Each launch would unpack and list thousands of items. A test of the real set calls `jest.unmock`.
+jest.mock('@pet-trade/core/data/starter.json', () => {
+  const { anItem } = require('../../../../packages/core/src/testing/items')
+  return require('@pet-trade/core').encodeCatalogue([anItem('Frost Dragon', 190)], { external: false })
 })
 
 jest.mock('@/features/items/art/sourceOf', () => ({ sourceOf: (uri) => ({ uri }) }))

@@ -6,6 +6,8 @@ import { endSession } from '@/lib/session'
 import { readLarge, writeLarge } from '@/lib/storage/largeRows'
 import { anItem, aPlayer, renderApp } from '@/testing/renderApp'
 
+jest.unmock('@pet-trade/core/data/starter.json')
+
 const items = [
   anItem('Frost Dragon', { FR: 200, NFR: 450 }, { weekAgoValues: { FR: 16_000_000 }, externalValues: { FR: 170_123 } }),
   anItem('Owl', { FR: 100, NFR: 500 }, { estimatedForms: ['FR'], weekAgoValues: { FR: 12_500_000 } }),

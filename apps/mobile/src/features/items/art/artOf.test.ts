@@ -7,6 +7,8 @@ import THINGS from './words/things.json'
 import TINTS from './words/tints.json'
 import VEHICLES from './words/vehicles.json'
 
+jest.unmock('@pet-trade/core/data/starter.json')
+
 const emojiOf = (item) => {
   const { picture, emblem = '' } = artOf(item)
   return picture.split('#')[0] + emblem
