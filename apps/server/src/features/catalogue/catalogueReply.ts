@@ -17,21 +17,25 @@ type Encoding = keyof typeof COMPRESSORS
 const ENCODINGS = Object.keys(COMPRESSORS) as Encoding[]
 
 interface Edition {
+  catalogue: Catalogue
   json: Buffer
   /** From the content, so every process gives the same tag, and a change to the other set alone keeps it. */
   tag: string
   compressed: Partial<Record<Encoding, Promise<Buffer>>>
 }
 
-const editions = { free: new WeakMap<Catalogue, Edition>(), pro: new WeakMap<Catalogue, Edition>() }
+/** The latest edition with external values, and the latest without. */
+const editions = new Map<boolean, Edition>()
 
 const editionOf = (catalogue: Catalogue, external: boolean): Edition => {
-  const made = external ? editions.pro : editions.free
-  if (!made.has(catalogue)) {
-    const json = Buffer.from(JSON.stringify(encodeCatalogue([...catalogue.byId.values()], { external })))
-    made.set(catalogue, { json, tag: `"${hashOf(json).slice(0, 22)}"`, compressed: {} })
-  }
-  return made.get(catalogue)!
+  const last = editions.get(external)
+  if (last?.catalogue === catalogue) return last
+  const json = Buffer.from(JSON.stringify(encodeCatalogue([...catalogue.byId.values()], { external })))
+  const tag = `"${hashOf(json).slice(0, 22)}"`
+  // Compressing takes half a second, so it is not done again for the same content.
+  const edition = { catalogue, json, tag, compressed: last?.tag === tag ? last.compressed : {} }
+  editions.set(external, edition)
+  return edition
 }
 
 const encodingFor = (acceptEncoding = ''): Encoding | undefined => {
