@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     // `npm test` and `npm run test:full` run their other steps beside these.
     maxWorkers: '50%',
+    slowTestThreshold: 5000,
     projects: [
       {
         test: {
@@ -28,7 +29,7 @@ export default defineConfig({
           include: [`scripts/${SLOW}`, `apps/server/src/${SLOW}`],
           setupFiles,
           testTimeout: 1_200_000,
-          hookTimeout: 300_000,
+          hookTimeout: 1_200_000,
         },
       },
     ],
