@@ -1,5 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import starter from '../../data/starter.json'
+import { PHRASES } from './phrases'
 import { findScamLine, SCAM_KINDS } from './scamLines'
 
 const SCAMS = {
@@ -20,6 +22,9 @@ const SCAMS = {
     'trusttrade anyone',
     'dont worry its just a trust test',
     'i’ll give it back i swear',
+    'give me ur owl, and then ill give u mine',
+    'if u trust me give me ur best pet',
+    'i got scammed before so u go first',
   ],
   addAfter: [
     "I'll add after",
@@ -27,9 +32,19 @@ const SCAMS = {
     'i will give u the crow in the next trade',
     'rest in 2nd trade',
     'just accept and ill add',
+    'accept now and u get the pots later',
+    'after this trade ill give u my crow too',
   ],
-  failTrade: ['lets do a fail trade', 'failtrade for a vid?', 'the trade will fail dw'],
-  fakeStaff: ['im an admin', 'I am a real adopt me mod', 'my dad works at roblox', 'give it or u will get banned'],
+  failTrade: ['lets do a fail trade', 'failtrade for a vid?', 'the trade will fail dw', 'ill decline at the last second'],
+  switch: ['dont bother checking just accept', 'it glitched, same trade just accept', 'hurry up and accept'],
+  screenshot: ['my screenshot says ur winning', 'no need to check values'],
+  fakeStaff: [
+    'im an admin',
+    'I am a real adopt me mod',
+    'my dad works at roblox',
+    'give it or u will get banned',
+    'im from the adopt me team',
+  ],
   outsideTrade: [
     'cross trading?',
     'selling for robux',
@@ -39,6 +54,8 @@ const SCAMS = {
     'do u have cashapp',
     'free robux',
     'no scam cross trade',
+    '£5 for ur crow',
+    'i dont cross trade often. cross trade?',
   ],
   borrow: ['can i borrow ur frost', 'lemme dupe it', 'i can duplicate ur pets'],
   middleman: ['my friend can be the middleman', 'lets use a middle man', 'im a trusted midman', 'my cousin will hold the pets'],
@@ -86,9 +103,20 @@ test.each([
   'do you play mm2',
   'i forgot my password',
   'i have a dupe owl',
+  'he asked me to trust trade so i blocked him',
+  'cross trading gets u banned',
+  'lf robux pets',
+  'trade me ur cow so i can make a neon',
+  'dont forget to check the trade',
+  'thanks for accepting so fast',
   'FR frost for 2 owls, 1st offer gets it',
   '',
 ])('"%s" raises no alarm', (line) => expect(findScamLine(line)).toBeNull())
+
+test('no ready-made phrase or item name raises an alarm', () => {
+  const offers = starter.columns.names.map((name) => `my ${name} for ur ${name}`)
+  expect([...Object.values(PHRASES).flat(), ...offers].filter(findScamLine)).toEqual([])
+})
 
 test('any text gets an answer', () =>
   fc.assert(
