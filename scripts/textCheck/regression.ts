@@ -3,10 +3,10 @@ import type { Dice } from '../sample/dice'
 
 /** The score at which a line is as likely unsafe as not. */
 const EVEN_ODDS = 4
-const PASSES = 4
+const PASSES = 8
 const STEP = 0.045
 /** Keeps the model's file small and quick to load. */
-const MAX_CLUES = 20_000
+const MAX_CLUES = 35_000
 
 export interface Example {
   /** The clues of each word. */

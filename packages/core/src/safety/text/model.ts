@@ -13,7 +13,7 @@ export interface Model {
 }
 
 /** These were chosen on lines that the model had not seen. */
-export const REFUSED_FROM = 4.6
+export const REFUSED_FROM = 4.4
 /** A name is too short to give its words a setting, as in "DeathStar". */
 export const NAME_REFUSED_FROM = 5.5
 export const SURE_FROM = 8

@@ -12,14 +12,18 @@ const SPACED_LETTERS = String.raw`(?<![a-z\d])[a-z]([^a-z\d]{1,3})[a-z\d@$](\1[a
 const USERNAME = String.raw`(?<!\w)[a-z\d]{1,18}_[a-z\d]{1,18}(?!\w)`
 const WORD = String.raw`(@(?=ss|\$)|[a-z\d$])([a-z\d$]|[@!*#]{1,4}(?=[a-z])|\*{2,4})*`
 const CLAUSE_END = String.raw`[.,!?;](?=\s|$)|\n`
-const PIECE = new RegExp(`${SPACED_LETTERS}|${USERNAME}|${WORD}|${CLAUSE_END}|[#:🖕🍆👻📸📷🤳]|@(?!\\w)`, 'gu')
+const PIECE = new RegExp(`${SPACED_LETTERS}|${USERNAME}|${WORD}|${CLAUSE_END}|[:🖕🍆👻📸📷🤳]|[#@](?![\\w"])`, 'gu')
+/** "<u>pig</u>" does not hold the word "u", and "**snap**" hides no letters. Longer tags are read, so that no word hides in one. */
+const STYLING = /<([a-z])>(?=.{0,200}<\/\1>)|<\/[a-z]>|\*\*(?<=\B\*\*\w[^*]{0,200}..)/g
 
 const LONGEST_PHRASE = 8
 const RUN_TOGETHER = /^[a-z]{6,30}$/
+/** With every abbreviation as a part, real words would fall apart too: "status" is not "st at us". */
+const PART = /...|^([aiu]|a[mnt]|[bmw]e|[dgnst]o|i[mnst]|my|o[fnr]|u[prs]|ru|dm|[bg]f|ig|sc)$/
 
 /** Only a word with a class may be a part, so that "assassin" holds no rude word. */
 const partOf = (typed: string): string | undefined => {
-  const word = /..|[aiu]/.test(typed) ? spell(typed) : undefined
+  const word = PART.test(typed) ? spell(typed) : undefined
   return word?.split(' ').every((one) => classOfWord(one) !== 'unknown') ? word : undefined
 }
 
@@ -63,7 +67,7 @@ const readFirst = (pieces: RegExpExecArray[]): [Word[], number] => {
 }
 
 export const wordsOf = (plain: string): Word[] => {
-  const pieces = [...plain.matchAll(PIECE)]
+  const pieces = [...plain.replace(STYLING, (mark) => ' '.repeat(mark.length)).matchAll(PIECE)]
   const words: Word[] = []
   for (let at = 0; at < pieces.length;) {
     const [next, taken] = readFirst(pieces.slice(at, at + LONGEST_PHRASE))

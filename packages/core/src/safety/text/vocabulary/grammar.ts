@@ -1,18 +1,19 @@
 /** Classes of the words that any talk is made of. An underscore joins words that are read as one. */
 export const GRAMMAR = {
   stop: '.',
-  you: 'you yall youve youd',
+  you: 'you yall youve youd you_guys u_guys',
   your: 'your yours urs',
   yourself: 'yourself ur_self your_self',
   i: 'i id ive',
-  me: 'me myself',
+  me: 'me',
+  myself: 'myself my_self',
   my: 'my mine',
   we: 'we us our ours lets ourselves each_other together',
   they: 'he she they him her them his their hes shes theyre theyll theyd',
   it: 'it itll this that these those one ones',
-  anyone: 'anyone everyone others people soul',
+  anyone: 'anyone everyone others people soul whoever person',
   nobody: 'nobody no_one',
-  anything: 'anything something everything nothing stuff thing way',
+  anything: 'anything something everything nothing stuff thing way whatever world origin original',
   be: 'am is are was were be been being',
   do: 'do does did doing',
   have: 'have has had having got own',
@@ -36,37 +37,52 @@ export const GRAMMAR = {
   and: 'and or but so if because then unless why n',
   very: `very really such super too kinda just actually literally still total totally complete completely absolute absolutely utter
     genuinely even only quite exactly roughly almost also all most more af asf freaking honestly`,
-  other: 'other another different else somewhere elsewhere anywhere easier',
+  much: 'much many lot lots loads bit few less least enough half whole plenty extra both same',
+  other: 'other another different else somewhere elsewhere anywhere easier everywhere',
   here: 'here there heres theres',
-  near: 'near nearby close closest nearest far around by next_to local miles km distance',
+  near: 'near nearby close closest nearest far around by next_to miles km distance',
   often: 'usually normally always often sometimes ever mostly',
   time: `now today tonight tomorrow yesterday later soon yet already again first next last time day week weekend weekday month night
-    morning afternoon evening hour minute min sec second monday tuesday wednesday thursday friday saturday sunday sometime someday
-    late early atm currently summer moment`,
+    morning afternoon evening monday tuesday wednesday thursday friday saturday sunday sometime someday late early atm currently
+    summer moment anytime anymore earlier lately recently ago forever midnight noon overnight holidays`,
+  timeUnit: 'hour minute min sec second hrs',
   month: 'january february march april june july august september october november december jan feb aug sept oct nov dec',
   zone: 'timezone time_zone tz est pst cst mst gmt bst cet utc aest eastern pacific central oclock',
   filler: `hi hey hello yo heya hiya ok yes yeah yea yep yup nah nope oh ah aw um uh hmm lol lmao haha hehe xd omg btw tho though
-    anyway anyways well wait please bro bruh dude man mate ngl tbh idk ikr sorry sry thanks thank thx ty tysm bye brb gtg gg wow oof
-    oops ugh maybe sure right nvm dw nty welcome sis bestie`,
+    anyway anyways well please bro bruh dude man mate ngl tbh idk ikr sorry sry thanks thank thx ty tysm bye brb gtg gg wow oof oops
+    ugh maybe sure right nvm dw nty welcome sis bestie smh imo imho iirc istg ong frfr lowkey highkey deadass ofc mb gl yw tyvm ttyl
+    g2g gn gm cya jk yay woah whoa huh yikes sheesh jeez geez gosh dang darn rip welp whoops ayo lmaoo hahaha fyi tbf idm idc wdym
+    basically probably prob`,
   andYou: 'wbu hbu',
   want: 'want need wish hope prefer wonder curious',
   tell: 'tell told say said mention ask share report snitch tattle blab explain answer admit spill describe reveal',
   know: 'know knew known find_out finds_out found_out finding_out notice understand hear heard realise realize suspect discover',
+  think: `think thought believe remember forget forgot decide decision agree disagree doubt reckon imagine assume consider idea
+    opinion reason question problem point plan`,
+  feel: 'feel felt worry mind',
   see: 'see saw seen look watch check read monitor view peek',
   seem: 'seem sound act bet guess',
   send: 'send sent show give gave drop post upload attach forward provide enter type',
   get: 'get take took make made put use try leave left turn open switch move bring let',
   keep: 'keep kept stay remain',
+  end: 'end quit finish give_up uninstall log_off log_out cease',
+  verb: `start begin ready done change fix build built save pick choose chose wait help pay paid spend spent cost owe learn happen
+    catch pass throw pull push sit stand fall fell ignore manage translate rotate`,
+  rest: 'sleep slept wake woke nap eat ate breathe breath bedtime',
+  jump: 'jump leap dive lay',
   go: 'go goes went gone come came walk drive travel attend run hop head',
   meet: 'meet met meetup visit hang hangout hang_out link_up sleepover sleep_over come_over playdate',
-  talk: 'talk chat speak message messages communicate write continue',
-  call: 'call text ring dial contact reach hmu in_touch voice mic vc voicemail sms',
+  talk: 'talk chat speak message messages communicate write continue spoke spoken',
+  call: 'call text ring dial voice mic vc voicemail sms otp phone_call voice_chat voice_call video_call video_chat',
+  reach: 'contact reach hmu in_touch',
   follow: 'add follow find search join invite friend ping subscribe sub',
   love: 'love luv care miss trust enjoy adore',
   promise: 'promise swear pinky',
   good: `good great nice cool awesome amazing best kind sweet lucky fun funny fine happy glad perfect generous smart helpful legend
     honest rich patient friendly lovely fav favorite favourite special`,
   cute: 'cute pretty beautiful gorgeous adorable handsome hot',
-  bad: `bad worse worst terrible awful horrible annoying lame weird boring rude mean unfair greedy silly crazy sad mad angry upset poor
-    wrong slow picky joke mistake`,
+  size: 'big biggest huge massive giant small little tiny long short high low new fast quick hard easy cheap expensive lil',
+  bad: `bad worse worst terrible awful horrible annoying lame weird boring rude mean unfair greedy silly crazy sad mad angry upset
+    poor wrong slow picky joke mistake waste`,
+  mood: 'tired sleepy hungry sick ill bored busy excited scared nervous confused jealous serious allowed able interested stuck',
 }

@@ -10,14 +10,14 @@ const CLASSED = Object.entries({ ...GRAMMAR, ...GAME, ...WORLD }).flatMap(([name
   words.split(/\s+/).map((word) => [word.replaceAll('_', ' '), name] as const)
 )
 const ITEMS = starter.columns.names.flatMap((name) => {
-  const words = name.toLowerCase().replaceAll("'", '').match(/\w+|#/g) ?? []
+  const words = name.toLowerCase().replaceAll("'", '').match(/\w+/g) ?? []
   return [words.join(' '), ...words.filter((word) => word.length > 2)].map((word) => [word, 'item'] as const)
 })
 const CLASSES = new Map<string, string>([...ITEMS, ...CLASSED])
 
 const SHAPES = Object.entries({
   childAge: /^([6-9]|1[0-8]|seven|eight|nine|ten|eleven|twelve|[a-z]{3,5}teen)$/,
-  ageTag: /^([7-9]|1[0-8])(f|m|yo|yrs?)$/,
+  ageTag: /^(([7-9]|1[0-8])(f|m|yo|yrs?)|(f|m|im|age)([7-9]|1[0-8])|(y|yr|year|gr|grade)1?\d)$/,
   ordinal: /^(\d\d?(st|nd|rd|th)|third|(four|fif|six|seven|eigh|nin|ten)th)$/,
   year: /^20[012]\d$/,
   amount: /^(x?\d+[kx]?|two|three|four|five|six|twenty|hundred)$/,
