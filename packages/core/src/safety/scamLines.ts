@@ -1,4 +1,4 @@
-import { SCAM_PATTERNS, SPELLINGS } from './scamPatterns'
+import { PARTS, SCAM_PATTERNS, SPELLINGS } from './scamPatterns'
 import { createSpeller } from './spellings'
 
 export type ScamKind = keyof typeof SCAM_PATTERNS
@@ -17,18 +17,23 @@ const wordsOf = (text: string): string =>
     .map((clause) => (clause.match(/[a-z0-9]+/g) ?? []).map((typed) => `${spell(typed) ?? typed} `).join(''))
     .join('_ ')
 
-const PATTERNS = SCAM_KINDS.map((kind) => ({ kind, pattern: new RegExp(`\\b(${SCAM_PATTERNS[kind].join('|')})\\b`, 'g') }))
+const withParts = (pattern: string): string => pattern.replace(/<(\w+)>/g, (_, name: string) => withParts(PARTS[name]!))
+const patternOf = (source: string, flags = ''): RegExp => new RegExp(withParts(source), flags)
+const PATTERNS = SCAM_KINDS.map((kind) => ({ kind, pattern: patternOf(`\\b(${SCAM_PATTERNS[kind].join('|')})\\b`, 'g') }))
 
 /** Honest traders name these scams too, to turn them down: "no trust trades", "I don't cross trade". */
-const REFUSAL_BEFORE =
-  /\b(not|never|dont|wont|cant|nobody|beware|avoid|hate|stop)\b(?! (worry|be scared|a scam|scam|lying|kidding|fit))( [a-z0-9]+){0,5} $|\bno ((trust|cross|fail) trade |or |and )*$/
+const REFUSAL_BEFORE = patternOf(
+  ' (not|never|dont|wont|cant|nobody|beware|avoid|hate|stop) (?!worry|be scared|a scam|scam|lying|kidding|fit)<word>{0,5}$| no ((trust|cross|fail) trade |or |and )*$'
+)
 /** They also tell of them, and ask what they are. */
-const STORY_BEFORE =
-  /\b((he|she|they|someone|anyone|who|guy|kid|scammers?) (said|says?|asked|asks|told|tried|wanted|offered)|scammed (me )?(by|in|with)|fell for|lost|watch out|whats an?|what is an?)( [a-z0-9]+){0,7} $/
-const WARNING_AFTER =
-  /^ ((is|are) (an? |always |all )?(scams?|banned|not allowed|against|bad|fake)|allowed|(can |will )?gets? you banned|scams?)\b/
+const STORY_BEFORE = patternOf(
+  ' ((he|she|they|someone|anyone|who|guy|kid|scammers?) (said|says?|asked|asks|told|tried|wanted|offered)|scammed (me )?(by|in|with)|fell for|lost|watch out|what(s| is) an?) <word>{0,7}$'
+)
+const WARNING_AFTER = patternOf(
+  '^ ((is|are) (an? |always |all )?(scams?|banned|not allowed|against|bad|fake)|allowed|(can |will )?gets? you banned|scams?) '
+)
 /** "I bought it for 500 robux" tells of a price, and offers nothing. */
-const PURCHASE_BEFORE = /\b(bought|got|paid|spent|was|costs?|saving|shop)( [a-z0-9]+){0,5} $/
+const PURCHASE_BEFORE = patternOf(' (bought|got|paid|spent|was|costs?|saving|shop) <word>{0,5}$')
 const ASKS_THE_OTHER = /^(you|give|send) /
 
 const isHarmless = ({ 0: line, index, input }: RegExpExecArray): boolean => {
