@@ -102,8 +102,8 @@ test.each([
 ])('"%s" passes', (text) => expect(findUnsafeText(text)).toBeNull())
 
 test('a close call is refused, but not surely unsafe', () => {
-  expect(findUnsafeText('u local?').kind).toBe('personal')
-  expect(findSurelyUnsafeText('u local?')).toBeNull()
+  expect(findUnsafeText('so ur 9?').kind).toBe('personal')
+  expect(findSurelyUnsafeText('so ur 9?')).toBeNull()
   expect(findSurelyUnsafeText('where do u live').kind).toBe('personal')
 })
 
