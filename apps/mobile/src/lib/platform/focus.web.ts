@@ -1,7 +1,21 @@
 import { useEffect, useState, type RefObject } from 'react'
 import type { View } from 'react-native'
 
-/** Moves keyboard focus into a dialog and back out of it, and closes it on Escape. */
+declare const CloseWatcher: (new () => { onclose: () => void; destroy: () => void }) | undefined
+
+/** Hears Escape and Android's Back, and returns the way to stop. Safari has neither the watcher nor that button. */
+const onCloseRequest = (close: () => void): (() => void) => {
+  if (typeof CloseWatcher !== 'undefined') {
+    const watcher = new CloseWatcher()
+    watcher.onclose = () => close()
+    return () => watcher.destroy()
+  }
+  const closeOnEscape = (event: KeyboardEvent): void => void (event.key === 'Escape' && close())
+  document.addEventListener('keyup', closeOnEscape, true)
+  return () => document.removeEventListener('keyup', closeOnEscape, true)
+}
+
+/** Moves keyboard focus into a dialog and back out of it, and closes it on Escape or Back. */
 export const useModalFocus = (panel: RefObject<View | null>, onClose: () => void, isOnTop: boolean): void => {
   const [opener] = useState(() => document.activeElement as HTMLElement | null)
 
@@ -12,12 +26,7 @@ export const useModalFocus = (panel: RefObject<View | null>, onClose: () => void
     return () => void setTimeout(() => document.activeElement === document.body && opener?.focus({ preventScroll: true }))
   }, [panel, opener])
 
-  useEffect(() => {
-    if (!isOnTop) return
-    const closeOnEscape = (event: KeyboardEvent): void => void (event.key === 'Escape' && onClose())
-    document.addEventListener('keyup', closeOnEscape, true)
-    return () => document.removeEventListener('keyup', closeOnEscape, true)
-  }, [onClose, isOnTop])
+  useEffect(() => (isOnTop ? onCloseRequest(onClose) : undefined), [onClose, isOnTop])
 }
 
 const isBefore = (one: Node, other: Node): boolean =>

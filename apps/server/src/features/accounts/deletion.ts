@@ -1,21 +1,18 @@
 import { DAY_MS, utcDayOf } from '@pet-trade/core'
-import { and, eq, lt, lte, sql, type SQL } from 'drizzle-orm'
-import { hasLeft, lockPerson, type Viewer } from '#features/players'
+import { eq, lt, lte, sql, type SQL } from 'drizzle-orm'
+import { lockPerson, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
-import { departedChildren, profileRemovals } from '#server/db/schema/people'
+import { departedChildren } from '#server/db/schema/people'
 import { dailyCounters } from '#server/db/schema/trades'
 import { announce } from '#server/plumbing/events'
 import { inTransaction } from '#server/plumbing/transaction'
 
-const KEPT_MS = 30 * DAY_MS
+const CHILD_KEPT_MS = 30 * DAY_MS
 
-/** Signing up again soon is no way to give another age, or to get back what a moderator removed. */
-const rememberForAWhile = async ({ db, clock }: Context, { personId, childUntil }: Viewer): Promise<void> => {
-  const keptUntil = new Date(clock.now().getTime() + KEPT_MS)
-  await db.update(profileRemovals).set({ keptUntil }).where(eq(profileRemovals.personId, personId))
+const rememberChild = async ({ db, clock }: Context, { personId, childUntil }: Viewer): Promise<void> => {
   if (!childUntil || childUntil <= clock.now()) return
-  const kept = { childUntil, keptUntil }
+  const kept = { childUntil, keptUntil: new Date(clock.now().getTime() + CHILD_KEPT_MS) }
   await db
     .insert(departedChildren)
     .values({ personId, ...kept })
@@ -33,7 +30,7 @@ export const deleteAccount = (outer: Context, viewer: Viewer): Promise<void> =>
     await lockPerson(context.db, personId)
     await announce(context, 'accountDeleting', { userId: id })
     await context.db.delete(users).where(eq(users.id, id))
-    await rememberForAWhile(context, viewer)
+    await rememberChild(context, viewer)
     await announce(context, 'forgetting', { personId })
     context.live.disconnect(id)
   })
@@ -41,5 +38,4 @@ export const deleteAccount = (outer: Context, viewer: Viewer): Promise<void> =>
 export const forgetPastDays = async ({ db, clock }: Context): Promise<void> => {
   await db.delete(dailyCounters).where(lt(dailyCounters.day, utcDayOf(clock.now())))
   await db.delete(departedChildren).where(lte(departedChildren.keptUntil, clock.now()))
-  await db.delete(profileRemovals).where(and(lte(profileRemovals.keptUntil, clock.now()), hasLeft(profileRemovals.personId)))
 }
