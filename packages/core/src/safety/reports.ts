@@ -55,3 +55,6 @@ export const NEW_ACCOUNT_DAYS = 3
 
 export const isNewAccount = (createdAt: Date, now: Date): boolean =>
   now.getTime() - createdAt.getTime() < NEW_ACCOUNT_DAYS * DAY_MS
+
+/** How long a player cannot put back what a moderator took off their profile. It ends, since the username may really be theirs. */
+export const REMOVED_FOR_DAYS = 30

@@ -1,3 +1,4 @@
+import { REMOVED_FOR_DAYS } from '@pet-trade/core'
 import type { PlayerRecord } from '@pet-trade/core/api/moderation'
 import type { UserSummary } from '@pet-trade/core/api/users'
 import { useQuery } from '@tanstack/react-query'
@@ -30,7 +31,7 @@ function AccountCard({ account }: { account: UserSummary }): ReactElement {
             <ActionButton
               key={reset}
               label={label}
-              question={{ ...question, message: t('moderation.record.forGood'), isDestructive: true }}
+              question={{ ...question, message: t('moderation.record.removal', { days: REMOVED_FOR_DAYS }), isDestructive: true }}
               act={() => resetProfile(account.id, reset)}
               done={done}
             />

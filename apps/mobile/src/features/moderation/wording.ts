@@ -82,7 +82,7 @@ export const moderation = {
       action: 'Remove',
       done: 'Picture and bio removed.',
     },
-    forGood: 'They are told, and cannot put it back. This cannot be undone.',
+    removal: 'They are told, and cannot put it back for {{days}} days. This cannot be undone.',
     suspension: 'Suspension',
     howLong: 'How long?',
     lengths: { day: '1 day', week: '7 days', month: '30 days', forGood: 'For good' },

@@ -34,8 +34,7 @@ export const profileRemovals = pgTable(
   {
     personId: person().notNull(),
     hash: text().notNull(),
-    /** Set when they delete an account. It counts only while they have none. */
-    keptUntil: time(),
+    keptUntil: time().notNull(),
   },
   (table) => [primaryKey({ columns: [table.personId, table.hash] })]
 )

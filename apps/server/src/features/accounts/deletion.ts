@@ -3,7 +3,7 @@ import { eq, lt, lte, sql, type SQL } from 'drizzle-orm'
 import { lockPerson, type Viewer } from '#features/players'
 import type { Context } from '#server/context'
 import { users } from '#server/db/schema/accounts'
-import { departedChildren } from '#server/db/schema/people'
+import { departedChildren, profileRemovals } from '#server/db/schema/people'
 import { dailyCounters } from '#server/db/schema/trades'
 import { announce } from '#server/plumbing/events'
 import { inTransaction } from '#server/plumbing/transaction'
@@ -37,5 +37,5 @@ export const deleteAccount = (outer: Context, viewer: Viewer): Promise<void> =>
 
 export const forgetPastDays = async ({ db, clock }: Context): Promise<void> => {
   await db.delete(dailyCounters).where(lt(dailyCounters.day, utcDayOf(clock.now())))
-  await db.delete(departedChildren).where(lte(departedChildren.keptUntil, clock.now()))
+  for (const table of [departedChildren, profileRemovals]) await db.delete(table).where(lte(table.keptUntil, clock.now()))
 }

@@ -1,4 +1,4 @@
-import { CHILD_UNDER_AGE, DAILY_POSTS, MESSAGES_BEFORE_REPLY } from '@pet-trade/core'
+import { CHILD_UNDER_AGE, DAILY_POSTS, MESSAGES_BEFORE_REPLY, REMOVED_FOR_DAYS } from '@pet-trade/core'
 import type { Api } from '#server/context'
 import type { AccountSettings } from './settings'
 
@@ -32,7 +32,7 @@ const PRIVACY: Sections = {
     'With an account: your e-mail address, your names and earlier game usernames, and your picture, bio and banner colour.',
     `We ask for your month and year of birth once. If you are under ${CHILD_UNDER_AGE}, we keep the month in which you turn ${CHILD_UNDER_AGE}, until it has passed. Otherwise we keep only that you are old enough.`,
     'A text that our safety check refuses is kept for a day. After three in a day, they go to the moderators as a case.',
-    'If a moderator removes a name, bio or picture of yours: a scrambled mark of it, so that it cannot be put back.',
+    `If a moderator removes a name, bio or picture of yours: a scrambled mark of it for ${REMOVED_FOR_DAYS} days, so that it cannot be put back.`,
     'What you do here: trades, offers, ratings, boosts, saved trades, messages, blocks, reports, My items and tracked pets.',
     'Your wish list, with the last hour in which you used the app. A trade’s owner sees only how many players wish for its items.',
     'To count how many people a trade reached, we keep a scrambled mark of your account or device for about a day. Its owner sees only the total.',
@@ -64,7 +64,7 @@ const PRIVACY: Sections = {
     'Blocks against you, until the other player unblocks you or leaves. A suspension and its reason, until it ends.',
     'Open cases about you, with the reported words, and your earlier cases while one is open or you are suspended.',
     'Today’s counts of posts, boosts and new chats, and refused texts, for up to a day.',
-    'A scrambled mark of any name, bio or picture that a moderator removed from your profile, for 30 days.',
+    `A scrambled mark of any name, bio or picture that a moderator removed from your profile in the last ${REMOVED_FOR_DAYS} days.`,
     'A game username you had, while a scam report about it is waiting or confirmed.',
     'That a scam report of yours was confirmed or rejected, for a year, without your words or pictures. That you reported a case, while it is kept. Stars you gave, while that player has an account.',
     `If you are under ${CHILD_UNDER_AGE}: the month in which you turn ${CHILD_UNDER_AGE}, for 30 days.`,

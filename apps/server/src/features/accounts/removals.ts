@@ -1,6 +1,7 @@
-import { likenessOf } from '@pet-trade/core'
+import { DAY_MS, likenessOf, REMOVED_FOR_DAYS } from '@pet-trade/core'
 import { and, eq } from 'drizzle-orm'
 import { lockAccount, updateAccount } from '#features/players'
+import type { Context } from '#server/context'
 import type { Db } from '#server/db/database'
 import type { UserRow } from '#server/db/schema/accounts'
 import { profileRemovals, type PersonId } from '#server/db/schema/people'
@@ -16,18 +17,23 @@ const markOf = (personId: PersonId, part: string | Buffer): string =>
   hashOf(`${personId}:${typeof part === 'string' ? likenessOf(part) : hashOf(part)}`)
 
 /** Puts a moderator's replacements in a profile, and remembers what they replace. Call it in a transaction. */
-export const removeFromProfile = async (tx: Db, userId: string, replacements: Texts & { avatarId?: null }): Promise<void> => {
+export const removeFromProfile = async (
+  { db: tx, clock }: Context,
+  userId: string,
+  replacements: Texts & { avatarId?: null }
+): Promise<void> => {
   const account = await lockAccount(tx, userId)
   const { personId, avatarId } = account
   const [picture] =
     avatarId && 'avatarId' in replacements ? await tx.delete(images).where(eq(images.id, avatarId)).returning() : []
   const texts = TEXTS.filter((field) => field in replacements).map((field) => account[field])
+  const keptUntil = new Date(clock.now().getTime() + REMOVED_FOR_DAYS * DAY_MS)
   for (const part of [...texts, picture?.data])
     if (part)
       await tx
         .insert(profileRemovals)
-        .values({ personId, hash: markOf(personId, part) })
-        .onConflictDoNothing()
+        .values({ personId, hash: markOf(personId, part), keptUntil })
+        .onConflictDoUpdate({ target: [profileRemovals.personId, profileRemovals.hash], set: { keptUntil } })
   await updateAccount(tx, userId, replacements)
 }
 

@@ -173,13 +173,16 @@ test('a removed bio and picture cannot be put back', async () => {
   expect(await refusalOf(pest, { bio: 'I like owls' })).toBeUndefined()
 })
 
-test('a removed name is refused to the next account for as long as that lasts', async () => {
+test('a removed name is refused to the next account too, for 30 days', async () => {
   const pest = await server.addPlayer({ displayName: 'Big Meanie' })
   await call(moderator, `POST /users/${pest.id}/reset-name`)
   const again = await comeBack(pest)
-  server.clock.advance(31 * DAY_MS)
-  await server.runJobs()
-  expect(await refusalOf(again, { displayName: 'big meanie' })).toBe(removed('displayName'))
+  const refusalAfter = async (days) => {
+    server.clock.advance(days * DAY_MS)
+    await server.runJobs()
+    return refusalOf(again, { displayName: 'big meanie' })
+  }
+  expect([await refusalAfter(29), await refusalAfter(1)]).toEqual([removed('displayName'), undefined])
 })
 
 test('nothing is kept of someone who has left, once none of it applies', async () => {

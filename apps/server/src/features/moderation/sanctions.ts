@@ -69,7 +69,7 @@ const removal =
   (userId: string): Sanction =>
   async (context) => {
     await requirePlayer(context.db, userId)
-    await removeFromProfile(context.db, userId, replacements())
+    await removeFromProfile(context, userId, replacements())
     await notify(context, [userId], { kind: 'profile_moderated' })
     return { action, detail }
   }
