@@ -10,7 +10,8 @@ const REASONS: Record<UnsafeKind, string> = {
   pictures: 'Asking for pictures is not allowed here.',
   secrecy: 'Asking someone to keep a secret is not allowed here.',
   sexual: 'That kind of talk is not allowed here.',
-  abuse: 'Please be kind.',
+  // The words may be about the writer.
+  abuse: 'Hurtful words are not allowed here. If you feel sad or unsafe, please tell an adult you trust.',
   swearing: 'Rude words are not allowed here.',
   reserved: 'Names that look like staff or a deleted account are not allowed.',
 }
