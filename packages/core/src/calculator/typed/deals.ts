@@ -98,9 +98,14 @@ export const firstSideOf = (deal: Deal, parts: Part[]): { side: Side; isUnsure: 
   const side = !isAnchored ? 'give' : first.firmness >= second.firmness ? first.side : otherSide(second.side)
   const overruled = deal.filter((group) => group.firmness > 0 && (group.side === side) !== (group === first))
   const labels = deal.flatMap((group) => group.labels)
-  const isIntroduced = holds(first.lead, ['they', 'their', 'friend']) || (!first.isHeaded && holds(first.lead, ['colon']))
-  const isQuoted =
-    holds(parts.slice(0, parts.indexOf(second.mentions[0]!)), ['speaker']) || (isIntroduced && holds(labels, ['you', 'your']))
+  const intro = since(first.lead, ['stop', 'ask']).filter((part) => !labels.includes(part))
+  // Two of these make a message of it: "he posted: trading owl", "saw this: my owl for your crow".
+  const signs = [
+    holds(intro, ['they', 'their', 'friend']),
+    !first.isHeaded && holds(intro, ['colon']),
+    holds(labels, ['you', 'your']),
+  ]
+  const isQuoted = signs.filter(Boolean).length > 1 || holds(parts.slice(0, parts.indexOf(second.mentions[0]!)), ['speaker'])
 
   const doubts = [
     deal.some((group) => group.isUnsure),

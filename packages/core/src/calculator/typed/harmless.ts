@@ -8,6 +8,8 @@ export interface Reading {
   used: Set<Part>
   /** Each mention of an item that is all its side has. No talk can take it out and leave a trade. */
   alone: Set<Part>
+  /** One item for one: nothing can be taken out at all. */
+  isOneForOne: boolean
 }
 
 const BEFORE_OBJECTS: PartType[] = ['i', 'filler', ...OWNERS]
@@ -20,29 +22,38 @@ const namesItem = (word: Part | undefined): boolean => isKnown(word)
 const refers = (word: Part | undefined): boolean => isPronoun(word) || picksItems(word) || namesItem(word)
 
 /** Words that pick or compare. What they pick must be harmless: "second opinion", "worth more". */
-const isRelative = wordTest(`more less most enough left right top bottom first second 2nd last other different else way order
+const isRelative = wordTest(`more less most left right top bottom first second 2nd last other different else way order
   anything something things anymore again true correct accurate make made`)
 
 /** These are harmless unless they are done to an item: "i lost it". */
-const isAct = wordTest('trading offer was_offered being_offered lost upgrade downgrade finish complete')
+const isAct = wordTest('trading offer was_offered being_offered lost upgrade downgrade finish')
 const isAuxiliary = wordTest('do does did will be been being am what here but')
 const isParticle = wordTest('up away back side another')
 const isGetting = wordTest('get got')
-const isLimit = wordTest('just only')
+const isLimit = wordTest('just only enough')
 const isDecision = wordTest('accept decline reject')
 const isCounted = wordTest('people ppl friends players votes comments opinions offers trades sites')
 const opensQuestion = wordTest('should shld shud wyd need_to needs_to is_it is_this is_that was_it was_this was_that')
+const isSubject = wordTest('i we you u he she they anyone someone')
 const mayAsk = wordTest('do does did would wld can could am are were was')
+
+/** Words that could only take an item out: "keep it", "i dont want one". */
+const isTaking = (word: Part, earlier: Part[]): boolean =>
+  word.type === 'not' || (holds(earlier, ['not', 'gets', 'has', 'wants']) && ['it', 'one'].includes(word.keys.join()))
 
 /** Where a question starts, in which a verb states nothing: "should they add", "do I take it". */
 const questionAt = (words: Part[]): number => {
-  const isSubject = (word: Part | undefined): boolean => isOne(word, PEOPLE) && !/^(?:me|them|him)$/.test(word!.keys[0]!)
-  const at = words.findIndex((word, index) => opensQuestion(word) || (mayAsk(word) && isSubject(words[index + 1])))
+  const at = words.findIndex(
+    (word, index) => opensQuestion(word) || (mayAsk(word) && isSubject(words[index + 1]) && !isSubject(words[index - 1]))
+  )
   return at < 0 ? words.length : at
 }
 
 /** Whether every word of a clause has a reason to be passed over. A word that no rule names has none. */
-export const isHarmless = ({ words, follows, leadsItem, touchesItem, isOpening }: Clause, { used, alone }: Reading): boolean => {
+export const isHarmless = (
+  { words, follows, leadsItem, touchesItem, isOpening }: Clause,
+  { used, alone, isOneForOne }: Reading
+): boolean => {
   const weighs = (word: Part | undefined): boolean => (isMention(word) ? alone.has(word) : isOpinion(word))
   const isTalk = (word: Part | undefined): boolean => weighs(word) || isChat(word) || isDecision(word)
   const stated = words.slice(0, questionAt(words))
@@ -59,6 +70,7 @@ export const isHarmless = ({ words, follows, leadsItem, touchesItem, isOpening }
     const isUnreal = isAsked || holds(earlier, ['hedge', 'wants'])
 
     if (namesItem(word)) return (isAsked || (isWeighing && !isOfOthers) || earlier.some(isOwn)) && !words.some(isLimit)
+    if (isOneForOne && !words.some(namesItem) && isTaking(word, earlier)) return true
     if (picksItems(word)) return isAsked || isOpening || isWeighing
     if (isPronoun(word))
       return (
@@ -67,16 +79,17 @@ export const isHarmless = ({ words, follows, leadsItem, touchesItem, isOpening }
     if (isRelative(word))
       return (object?.type === 'remark' && isTalk(stated[at + 1])) || (!touchesItem && (isUnreal || weighs(before)))
     if (isAct(word) || isOne(word, VERBS)) {
-      if (isOpening || isAsked || isOwn(word)) return true
-      if (refers(object)) return word.type !== 'adds' && alone.has(object!)
+      if (isOpening || isAsked || (isOwn(word) && words.length > 1)) return true
+      if (refers(object)) return word.type !== 'adds' && (alone.has(object!) || (isOneForOne && !isAct(word)))
       return isUnreal || word.type === 'wants' || (isAct(word) && (topics > 0 || leadsItem))
     }
     if (isAuxiliary(word) || isOne(word, [...PEOPLE, 'copula', 'says'])) return hasPoint
     if (isParticle(word)) return isFrame || (isWeighing && word.keys[0] === 'side')
-    if (isOne(word, [...OWNERS, 'link', 'remark', 'plus', 'or'])) return isFrame || isAsked || at < words.length - 1
+    if (isOne(word, [...OWNERS, 'link', 'remark', 'plus', 'or']))
+      return isFrame || isAsked || (at < words.length - 1 && !(word.type === 'plus' && isAuxiliary(object)))
     if (word.type === 'not') return isFrame || isAsked || ((isTalk(object) || isAct(object)) && !refers(object))
     if (word.type === 'count') return isCounted(object) || (isWeighing && before?.keys[0] === 'by')
-    if (word.type === 'form') return /^fr?$/.test(word.keys[0]!) && isTalk(before) && !leadsItem
+    if (word.type === 'form') return /^fr?$/.test(word.keys[0]!) && weighs(before) && at === words.length - 1
     return isMention(word) && isUnreal && word.keys[0]!.startsWith('add')
   }
 
@@ -88,7 +101,8 @@ export const isHarmless = ({ words, follows, leadsItem, touchesItem, isOpening }
       (!isOpening && (isOne(word, ['they', 'friend']) || word.keys.some((key) => isPronoun({ keys: [key] }))))
     const isApart = !touchesItem && (!follows || holds(words.slice(0, words.indexOf(loose)), PEOPLE))
     const needed = (isOpening || holds(words, ['i', 'my']) ? 1 : 2) + words.filter(({ keys }) => keys[0] === 'talk').length
-    return isApart && topics >= needed && !words.some(mayPick)
+    const isDeed = !isOpening && stated.includes(loose) && loose.keys.join().endsWith('ed')
+    return isApart && !isDeed && topics >= needed && !words.some(mayPick)
   }
 
   // What comes straight after one of several items is said of that item, unless it weighs the trade up.

@@ -2,6 +2,7 @@ import { formFor, type Catalogue, type Item } from '../../catalogue/item'
 import { formBeside } from '../../search/createSearch'
 import { formOfMarks } from '../../search/formWords'
 import { FIT } from '../../search/matching'
+import { isNear } from '../../search/spelling'
 import { lineOf, type TradeLine } from '../../trades/lines'
 import type { Form } from '../../values/forms'
 import { question, type QuestionReason, type TypedEntry } from './entries'
@@ -9,6 +10,7 @@ import { isModifier, textOf, type Mention, type Token, type TokenOf } from './pa
 import { matchesOf } from './phrases'
 
 const MAX_OPTIONS = 5
+const OFTEN_MISTYPED = ['neon', 'mega', 'ride', 'fly', 'nfr', 'mfr', 'fr']
 
 /** A doubtful word within this many characters of an item is quoted with it. */
 const NEARBY = 12
@@ -85,6 +87,8 @@ export const entryOf = (mention: Mention, text: string, catalogue: Catalogue, do
   if (mention.items.length === 0) {
     const formKeys = modifiers.flatMap((token) => (token.type === 'form' ? token.keys : []))
     const { items, fit } = matchesOf(tokens.every(isModifier) ? { keys: formKeys } : mention, catalogue)
+    // "Nfe cow" is a slip in the form, since no name comes near it.
+    if (items.length === 0) formKeys.push(...OFTEN_MISTYPED.filter((word) => isNear(mention.keys[0]!, word)).slice(0, 1))
     const near =
       items.length > 0
         ? items.slice(0, MAX_OPTIONS)

@@ -61,7 +61,7 @@ const wordsOf = (deal: Deal): Span[] => [
 export const placeMentions = ({ parts, groups, deals }: Layout, text: string): Placing => {
   const [deal, ...others] = tradesOf(deals)
   const lists = deal ?? [groups.find(namesItems) ?? groups[0] ?? []].flat()
-  if (!lists[0]) return { placed: [], isUnsure: false, others: [], used: new Set(), alone: new Set() }
+  if (!lists[0]) return { placed: [], isUnsure: false, others: [], used: new Set(), alone: new Set(), isOneForOne: false }
 
   const first = deal ? firstSideOf(deal, parts) : { side: lists[0].side, isUnsure: false }
   const sideOf = (list: CuedGroup): Side => (list === lists[0] ? first.side : otherSide(first.side))
@@ -106,5 +106,6 @@ export const placeMentions = ({ parts, groups, deals }: Layout, text: string): P
     .filter(({ mentions }) => mentions.some((mention) => listed.includes(mention)))
     .flatMap(({ labels, tag }) => [...labels, ...tag.filter(({ type }) => type !== 'copula')])
   const speakers = placing.isUnsure ? parts.filter(({ type }) => type === 'speaker') : []
-  return { ...placing, used: new Set([...listed, ...labels, ...speakers]), alone }
+  const isOneForOne = placing.placed.every(({ mention }) => alone.has(mention) && !holds(mention.modifiers, ['count']))
+  return { ...placing, isOneForOne, used: new Set([...listed, ...labels, ...speakers]), alone }
 }

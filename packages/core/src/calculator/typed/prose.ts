@@ -10,7 +10,10 @@ const BETWEEN_ITEMS: PartType[] = ['plus', 'pivot', 'arrow']
 const mayBeItem = (run: Token[], tokens: Token[], at: number, catalogue: Catalogue): boolean => {
   const [before, after] = [tokens[at - 1], tokens[at + run.length]]
   const fit = (): number => matchesOf({ keys: run.flatMap(({ keys }) => keys) }, catalogue).fit
-  if (holds(run, ['name'])) return run.at(-1)!.type === 'name' || fit() < FIT.none
+  const last = run.at(-1)!
+  // "Rainbow cow" may be a pet that the catalogue lacks. "Remove the cow" is about one that is known.
+  const isNamedAgain = last.isDefinite || tokens.some((token) => token !== last && token.keys.join() === last.keys.join())
+  if (holds(run, ['name'])) return (last.type === 'name' && !isNamedAgain) || fit() < FIT.none
 
   const isQualified = isOne(before, MODIFIERS) && before!.keys[0] !== 'one'
   const opens = isQualified || isBreak(before) || isOne(before, ['colon', 'number', ...LABELS])

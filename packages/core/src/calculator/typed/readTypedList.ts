@@ -28,5 +28,5 @@ export const readTypedList = (typed: string, catalogue: Catalogue): TypedEntry[]
   })
   // A list has no verdict to get wrong, and is often decorated line by line.
   const words = parts.filter(({ type, keys }) => type !== 'prose' || keys.length > 0)
-  return [...entries, ...unreadIn(words, { used, alone: used }, text)]
+  return [...entries, ...unreadIn(words, { used, alone: used, isOneForOne: false }, text)]
 }

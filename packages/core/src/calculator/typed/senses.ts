@@ -68,10 +68,11 @@ const shortHeadings: Sense = (place) => {
 /** Digits and letters that stand for words: "want 2 trade", "owl 4 ur crow", "r u", "n they add". */
 const textSpeak: Sense = ({ key, before, after, tokens, at }) => {
   if (key.length > 1 || holds(beside(tokens, at, 1, [...CONTENT, ...BREAKS]), ['colon'])) return false
-  const isAmidTalk = !isOne(before, CONTENT) && isOne(after, [...LABELS, 'remark', 'hedge', 'link'])
+  const leadsTalk = isOne(after, [...LABELS, 'remark', 'hedge', 'link'])
+  const isAmidTalk = leadsTalk && !isOne(before, CONTENT)
   if (key === '4') return (isAmidTalk || isOne(after, OWNERS) || ['a', 'an', 'the'].includes(after?.keys[0] ?? '')) && 'pivot'
   if (key === '2') return isAmidTalk && !isOne(before, ['gives', 'gets', 'has', 'adds', 'plus', 'pivot']) && 'link'
-  if (key === 'n') return isAmidTalk && 'plus'
+  if (key === 'n') return (isAmidTalk || (leadsTalk && tokens[at - 2]?.type === 'form')) && 'plus'
   return (
     key === 'r' && (isAmidTalk || after?.type === 'you' ? CHAT : before?.keys[0] === 'they' && after?.type !== 'name' && 'copula')
   )

@@ -27,5 +27,5 @@ export const TALK = {
   hedge: 'should shld shud would would_be wld could can may might shall if whether wyd',
 
   /** Talk about the trade. It ends what was being said, so "they think owl" does not make the owl theirs. See `remarks.ts`. */
-  remark: `${HARMLESS_PHRASES} it this_one about than as since after lost upgrade upgraded downgrade downgraded finished completed`,
+  remark: `${HARMLESS_PHRASES} it this_one about than as since after lost upgrade upgraded downgrade downgraded finished`,
 }

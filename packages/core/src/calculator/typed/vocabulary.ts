@@ -37,9 +37,8 @@ const TRADE_WORDS = {
   vague: 'extra extras pets items stuff things others etc legendaries legs robux rbx bucks money cash',
 
   /** These put in doubt whether the item beside them is in the trade. */
-  not: `no not non never without wo except excluding minus dont doesnt didnt wont isnt arent wasnt havent hasnt couldnt shouldnt cannot aint cant wouldnt nft keep keeping kept
-    maybe mby possibly perhaps optional unless forget drop skip leave_out almost either any_of pick choose
-    used_to worth_of in_value`,
+  not: `no not non never without wo except minus dont doesnt didnt wont isnt arent wasnt havent hasnt couldnt shouldnt cannot aint cant wouldnt nft keep keeping kept
+    maybe either any_of pick choose worth_of`,
   or: 'or instead rather what_about how_about otherwise replace replaced replacing',
 }
 
@@ -59,5 +58,17 @@ const NUMBERS = `zero one two three four five six seven eight nine ten eleven tw
 /** A count of 0 is asked about. */
 export const COUNT_WORDS: ReadonlyMap<string, number> = new Map([
   ...NUMBERS.split(/\s+/).map((word, count) => [word, count] as const),
-  ...Object.entries({ pair: 2, double: 2, twice: 2, triple: 3, dozen: 12, couple: 0, few: 0, several: 0, multiple: 0, half: 0 }),
+  ...Object.entries({
+    pair: 2,
+    double: 2,
+    doubled: 2,
+    twice: 2,
+    triple: 3,
+    dozen: 12,
+    couple: 0,
+    few: 0,
+    several: 0,
+    multiple: 0,
+    half: 0,
+  }),
 ])
