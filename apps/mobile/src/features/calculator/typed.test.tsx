@@ -72,6 +72,15 @@ describe('a typed trade', () => {
     expect(currentDraft()).toEqual({ give: [fr('crow'), fr('turtle')], get: [fr('owl')] })
   })
 
+  test('gets no verdict until words that were not understood are answered, in one tap', async () => {
+    await typeTrade('me: fr owl, fr turtle\nthem: fr crow\nthe last one is sold')
+    expect(screen.getByText(/“the last one is sold”/)).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Verdict so far')).toBeNull()
+    await tap('Take out FR Turtle')
+    await tap('Check this trade')
+    expect(currentDraft()).toEqual({ give: [fr('owl')], get: [fr('crow')] })
+  })
+
   test('that the grid cannot hold still gets its verdict', async () => {
     await typeTrade(`${FORMS.map((form) => `${form} dog`)} for fr owl`)
     expect(inside('Verdict so far').getByText('Win')).toBeOnTheScreen()

@@ -56,7 +56,7 @@ export const roleOf = (mention: Mention, { group, isTitle, runsOn }: Aside, isTr
   if (isTraded && (isDefinite(mention) || mention.isUnsure || isSubject || (isRemark && !isListed))) return 'repeat'
   if (
     mention.items.length === 0 &&
-    (isAdded ? isHedged(group) : isRemark || isTitle) &&
+    (!isAdded || isHedged(group)) &&
     !holds([...mention.tokens, ...mention.modifiers], ['name', 'form'])
   )
     return 'talk'

@@ -5,7 +5,7 @@ import { formOf } from '../../values/forms'
 import { isQuestion, type Clue, type TypedTrade } from './entries'
 import { marksAfter } from './mentionEntry'
 
-const MAX_CHANGES = 5
+const MAX_CHANGES = 4
 
 /** The line at `index` becomes another, or is taken out. */
 export interface TypedChange {
@@ -15,10 +15,9 @@ export interface TypedChange {
   to: TradeLine | null
 }
 
-/** What unread words could most simply mean, to offer as answers. The items that they name come first. */
+/** What unread words could most simply mean, to offer as answers. Of many, only those to items that the words name. */
 export const changesFor = (trade: TypedTrade, { itemIds, marks, count }: Clue, catalogue: Catalogue): TypedChange[] => {
-  const isNamed = ({ from }: TypedChange): number => Number(itemIds.includes(from.itemId))
-  return SIDES.flatMap((side) => {
+  const changes = SIDES.flatMap((side) => {
     const lines = trade[side].flatMap((entry, index) => (isQuestion(entry) ? [] : { side, index, from: entry.line }))
     return lines.flatMap((line): TypedChange[] => {
       const { from } = line
@@ -32,6 +31,5 @@ export const changesFor = (trade: TypedTrade, { itemIds, marks, count }: Clue, c
       return lines.length > 1 ? [{ ...line, to: null }] : []
     })
   })
-    .sort((a, b) => isNamed(b) - isNamed(a))
-    .slice(0, MAX_CHANGES)
+  return changes.length > MAX_CHANGES ? changes.filter(({ from }) => itemIds.includes(from.itemId)) : changes
 }

@@ -1,4 +1,3 @@
-import { formWordAt } from '../../search/formWords'
 import { VERDICT_LINE } from '../share/tradeText'
 import { withoutTable } from './tables'
 
@@ -26,7 +25,7 @@ const NUMBERED_TITLE =
 /** What says nothing about the trade, though it holds digits or letters that would read as counts and forms. */
 const NOISE = anyOf(
   /~~[^~]*~~/,
-  /https?:\/\/\S+|<[@#][!&]?\d+>|@[\w.]+|\b[ru]\/(?!ride\b|fly\b)[\w-]{4,}/,
+  /https?:\/\/\S+|<[@#][!&]?\d+>|@[\w.]+|#(?!(?:neon|mega|[nm]?fr)\b)[a-z]\w+|\b[ru]\/(?!ride\b|fly\b)[\w-]{4,}/,
   /^(?:ign|user(?:name)?|roblox) ?: ?\S+|\bmy (?:ign|user(?:name)?) is \S+|^pov\b:?/,
   TIME,
   DATE,
@@ -79,6 +78,6 @@ export const cleanText = (typed: string, isTradeWord: (word: string) => boolean)
       .replace(NUMBERED_TITLE, `?${NUMBER_MARK}`)
       .replace(NUMBERING, NUMBER_MARK)
       .replace(NOISE, (noise) => (noise.startsWith('\n') ? '\n' : ' '))
-      .replace(/#([a-z]\w+)/gi, (_, tag: string) => (formWordAt([tag.toLowerCase()], 0) ? `\n${tag}\n` : ' '))
+      .replace(/#(?=[a-z])/gi, '\n')
       .replace(/\bw\//gi, 'with ')
   )

@@ -1,4 +1,3 @@
-import type { Clause } from './clauses'
 import { holds, isKnown, isMention, isOne, OWNERS, PEOPLE, VERBS, type Part, type PartType } from './parts'
 import { isChat, isOpinion, wordTest } from './remarks'
 
@@ -10,6 +9,19 @@ export interface Reading {
   alone: Set<Part>
   /** One item for one: nothing can be taken out at all. */
   isOneForOne: boolean
+}
+
+/** The words between one item or mark and the next. */
+export interface Clause {
+  words: Part[]
+  /** The item that it comes straight after: "cow (sold)". */
+  follows: Part | undefined
+  /** An item comes next, perhaps past a colon or a new line. */
+  leadsItem: boolean
+  /** An item comes next, as it would in a list. */
+  touchesItem: boolean
+  /** No item has been named yet, so there is nothing for it to take back. */
+  isOpening: boolean
 }
 
 const BEFORE_OBJECTS: PartType[] = ['i', 'filler', ...OWNERS]
@@ -32,7 +44,6 @@ const isParticle = wordTest('up away back side another')
 const isGetting = wordTest('get got')
 const isLimit = wordTest('just only enough')
 const isDecision = wordTest('accept decline reject')
-const isCounted = wordTest('people ppl friends players votes comments opinions offers trades sites')
 const opensQuestion = wordTest('should shld shud wyd need_to needs_to is_it is_this is_that was_it was_this was_that')
 const isSubject = wordTest('i we you u he she they anyone someone')
 const mayAsk = wordTest('do does did would wld can could am are were was')
@@ -88,7 +99,6 @@ export const isHarmless = (
     if (isOne(word, [...OWNERS, 'link', 'remark', 'plus', 'or']))
       return isFrame || isAsked || (at < words.length - 1 && !(word.type === 'plus' && isAuxiliary(object)))
     if (word.type === 'not') return isFrame || isAsked || ((isTalk(object) || isAct(object)) && !refers(object))
-    if (word.type === 'count') return isCounted(object) || (isWeighing && before?.keys[0] === 'by')
     if (word.type === 'form') return /^fr?$/.test(word.keys[0]!) && weighs(before) && at === words.length - 1
     return isMention(word) && isUnreal && word.keys[0]!.startsWith('add')
   }
@@ -100,9 +110,16 @@ export const isHarmless = (
       picksItems(word) ||
       (!isOpening && (isOne(word, ['they', 'friend']) || word.keys.some((key) => isPronoun({ keys: [key] }))))
     const isApart = !touchesItem && (!follows || holds(words.slice(0, words.indexOf(loose)), PEOPLE))
-    const needed = (isOpening || holds(words, ['i', 'my']) ? 1 : 2) + words.filter(({ keys }) => keys[0] === 'talk').length
-    const isDeed = !isOpening && stated.includes(loose) && loose.keys.join().endsWith('ed')
-    return isApart && !isDeed && topics >= needed && !words.some(mayPick)
+    const own = stated.includes(loose) ? stated : words.slice(stated.length)
+    const points = own.filter((word) => isTalk(word) && word.keys[0] !== 'talk').length + Number(own !== stated)
+    const isDeed = !isOpening && own === stated && loose.keys.join().endsWith('ed')
+    return (
+      isApart &&
+      !isDeed &&
+      loose.type !== 'plus' &&
+      points > (isOpening || holds(own, ['i', 'my']) ? 0 : 1) &&
+      !words.some(mayPick)
+    )
   }
 
   // What comes straight after one of several items is said of that item, unless it weighs the trade up.

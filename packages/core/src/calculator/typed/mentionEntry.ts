@@ -62,7 +62,9 @@ const quantitiesOf = ({ modifiers, doubtful, plural, end }: Mention): number[] =
 /** The forms that the words could mean, likeliest first. */
 const formsOf = ({ modifiers, doubtful }: Mention): Form[] => {
   const [marks, loose] = [marksOf(modifiers), marksOf(doubtful)]
-  const readings = contradicts(marks) ? [marksAfter('', marks.join('')), ...marks] : [marks.join('')]
+  const readings = contradicts(marks)
+    ? [marksAfter('', marks.join('')), ...marks.filter((mark) => /[A-Z]/.test(mark))]
+    : [marks.join('')]
   if (loose.length > 0) readings.unshift(marks.join('') + loose.join(''))
   // A lone F beside "fr owl" is no correction, as "r owl" or "no pot" would be.
   if (loose.length > 0 && loose.join('') !== 'F') readings.push(loose.join(''))

@@ -8,7 +8,7 @@ import { splitWords, type Word } from './words'
 
 /** Faces, hands, hearts, shapes and the like. Any other emoji may stand for a form or an item. */
 const DECORATION =
-  /[\u{1f600}-\u{1f64f}\u{1f90c}-\u{1f937}\u{1f970}-\u{1f97a}\u{1fae0}-\u{1faf8}\u{1f3fb}-\u{1f3ff}\u{1f440}-\u{1f447}\u{1f44a}-\u{1f451}\u{1f493}-\u{1f49f}\u{1fa75}-\u{1fa77}\u{1f534}-\u{1f53b}\u{1f7e0}-\u{1f7eb}💀🔥🎉🎊💯💫💥💪💅🌟🌸🌷🎀🧡🧐🗿🚨📈📉🏆🥀]/u
+  /[\u{1f600}-\u{1f64f}\u{1f90c}-\u{1f937}\u{1f970}-\u{1f97a}\u{1fae0}-\u{1faf8}\u{1f3fb}-\u{1f447}\u{1f44a}-\u{1f49f}\u{1f534}-\u{1f53b}🔥🎉💯🌸🎀📈]/u
 
 const MARKS: [MarkType | WordType | 'prose', RegExp][] = [
   ['paragraph', /\n\s*\n/],

@@ -1,10 +1,39 @@
-import { clausesOf, type Clause } from './clauses'
 import { question, type QuestionEntry } from './entries'
-import { isHarmless, type Reading } from './harmless'
-import { isKnown, isMention, type Part } from './parts'
+import { isHarmless, type Clause, type Reading } from './harmless'
+import { groupBy, isKnown, isMention, isOne, type Part, type PartType } from './parts'
 
 /** A question quotes about this many characters at most. */
 const QUOTE_LENGTH = 100
+
+const AFTER_ITEMS: PartType[] = ['dash', 'colon', 'bar', 'arrow']
+const BEFORE_ITEMS: PartType[] = [...AFTER_ITEMS, 'line', 'paragraph', 'number']
+const MARKS: PartType[] = [...BEFORE_ITEMS, 'comma', 'slash', 'stop', 'ask']
+
+/** Everything that a text says besides the items in `used`. */
+const clausesOf = (parts: Part[], used: Set<Part>): Clause[] => {
+  const isItem = (part: Part | undefined): boolean => isMention(part) && used.has(part)
+  const isWord = (part: Part): boolean => !isItem(part) && !isOne(part, part.keys.length > 0 ? MARKS : [...MARKS, 'speaker'])
+  const runs = groupBy(parts, (a, b) =>
+    isWord(a)
+      ? isWord(b) && (a.bracketed === b.bracketed || !a.keys[0] || !b.keys[0])
+      : isOne(a, BEFORE_ITEMS) && isOne(b, BEFORE_ITEMS)
+  )
+  const firstItem = runs.findIndex((run) => run.some((part) => isKnown(part) || isItem(part)))
+
+  return runs.flatMap((words, at) => {
+    if (!isWord(words[0]!)) return []
+    const past = (step: number, marks: PartType[]): Part | undefined =>
+      runs[at + (runs[at + step]?.every((part) => isOne(part, marks)) ? 2 * step : step)]?.[0]
+    const before = past(-1, AFTER_ITEMS)
+    return {
+      words,
+      follows: isItem(before) ? before : undefined,
+      leadsItem: isItem(past(1, BEFORE_ITEMS)),
+      touchesItem: isItem(past(1, ['comma'])),
+      isOpening: firstItem < 0 || at < firstItem,
+    }
+  })
+}
 
 /** A clause as it was typed, with the articles and the like at its ends. A short one takes the item that it follows along. */
 const quoteOf = ({ words, follows }: Clause, parts: Part[], text: string): string => {
@@ -21,7 +50,7 @@ const questionOn = (clauses: Clause[], quote: string): QuestionEntry => {
   const clue = {
     itemIds: said.filter(isKnown).flatMap(({ items }) => items.map(({ id }) => id)),
     marks: said.map((part) => (part.type === 'form' ? part.marks : '')).join(''),
-    count: said.findLast((part) => part.type === 'count')?.count,
+    count: said.filter((part) => part.type === 'count').findLast(({ keys }) => keys[0] !== 'one')?.count,
   }
   return question('unread', quote, { clue })
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 import { hasQuestions, lineTextOf, readTypedTrade, typedLinesOf } from '../../index'
 import { catalogue } from '../../testing/typed'
 
-// Model-written and model-labelled texts, one a line. Each stands under its reading, or under "?" if it has no single one.
+// Model-written and model-labelled texts, one a line. Each stands under its reading, or under "?" if it must be asked about.
 const samples = readFileSync(new URL('wording.txt', import.meta.url), 'utf8')
   .split(/^## /m)
   .flatMap((block) => {

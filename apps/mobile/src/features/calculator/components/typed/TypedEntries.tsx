@@ -77,7 +77,7 @@ export default function TypedEntries({ entries, onChange, move }: TypedEntriesPr
       {entries.map((entry, at) =>
         !isQuestion(entry) ? (
           <Understood key={at} entry={entry} onPress={() => open(at)} />
-        ) : entry.text ? (
+        ) : entry.text && !entry.clue ? (
           <Waiting key={at} text={entry.text} />
         ) : null
       )}

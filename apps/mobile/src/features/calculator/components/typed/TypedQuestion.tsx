@@ -33,8 +33,12 @@ export default function TypedQuestion({ entry, onAnswer, answers }: TypedQuestio
   const isKeyboardUp = useIsKeyboardUp()
   const [isPicking, setIsPicking] = useState(false)
   const { reason, text, options, form, qty } = entry
+  // Unread words are often mere talk, so no change is made to look like the answer.
+  const isUnread = reason === 'unread'
 
   const labelOf = (line: TradeLine): string => {
+    if (reason === 'maybe') return t('calculator.typed.yes')
+    if (reason === 'howMany' && options.every((other) => other === line || other.qty !== line.qty)) return String(line.qty)
     const item = shownItem(line.itemId, catalogue)
     const others = options.filter(({ itemId }) => itemId !== line.itemId)
     const sharesName = others.some(({ itemId }) => shownItem(itemId, catalogue).name === item.name)
@@ -55,16 +59,17 @@ export default function TypedQuestion({ entry, onAnswer, answers }: TypedQuestio
         className="-my-1"
         contentContainerClassName={cn('flex-row gap-x-1.5', !isKeyboardUp && 'flex-wrap')}
       >
+        {isUnread && <Chip icon="checkmark" label={t('calculator.typed.leave.unread')} onPress={() => onAnswer(null)} />}
         {offered.map(({ label, run }, at) => (
-          <Chip isOn key={at} label={label} onPress={run} className="max-w-full" />
+          <Chip isOn={!isUnread} key={at} label={label} onPress={run} className="max-w-full" />
         ))}
         {SEARCHABLE.includes(reason) && (
           <Chip icon="search-outline" label={t('calculator.typed.find')} onPress={() => setIsPicking(true)} />
         )}
-        {reason !== 'whichWay' && (
+        {!isUnread && reason !== 'whichWay' && (
           <Chip
-            icon={reason === 'unread' ? 'checkmark' : 'close'}
-            label={t(`calculator.typed.leave.${reason === 'noSides' || reason === 'unread' ? reason : 'out'}`)}
+            icon="close"
+            label={t(`calculator.typed.leave.${reason === 'noSides' ? reason : 'out'}`)}
             onPress={() => onAnswer(null)}
           />
         )}
