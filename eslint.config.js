@@ -3,7 +3,7 @@ import expo from 'eslint-config-expo/flat.js'
 import prettier from 'eslint-config-prettier'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import typescript from 'typescript-eslint'
-import { ZOD_NAMES } from './apps/mobile/build/libraries.js'
+import { TRANSLATION_NAMES, ZOD_NAMES } from './apps/mobile/build/libraries.js'
 
 const APP = 'apps/mobile/src'
 const SERVER = 'apps/server/src'
@@ -17,12 +17,18 @@ const foldersIn = (path) =>
 const forbid = (files, ...patterns) => ({
   files,
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: patterns.map(([regex, message]) => ({ regex, message })) }] },
+  rules: {
+    'no-restricted-imports': ['error', { patterns: patterns.map(([regex, message, more]) => ({ regex, message, ...more })) }],
+  },
 })
 
 const BY_INDEX = 'Use another feature through its index.ts.'
 const NO_PARENTS = ['^\\.\\./', 'Import from another folder by its alias.']
-const APP_RULES = [NO_PARENTS, ['^(date-fns|@expo/vector-icons)$', 'Import the one module: Metro bundles all that is imported.']]
+const APP_RULES = [
+  NO_PARENTS,
+  ['^(date-fns|@expo/vector-icons)$', 'Import the one module: Metro bundles all that is imported.'],
+  ['^react-i18next$', 'List it in build/libraries.js first.', { allowImportNames: TRANSLATION_NAMES }],
+]
 
 /** Imports point one way: app, then features, then the shared folders, then core. A feature uses another through its index.ts. */
 const boundaries = [

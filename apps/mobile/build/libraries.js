@@ -5,6 +5,9 @@ const { build } = require('esbuild')
 exports.ZOD_NAMES = `NEVER array boolean coerce custom discriminatedUnion enum int int32 iso literal looseObject number object
   partialRecord record regexes strictObject string stringbool union uuid`.split(/\s+/)
 
+/** The same for react-i18next. */
+exports.TRANSLATION_NAMES = ['initReactI18next', 'useTranslation']
+
 /** Each file stands in for the modules that it names. */
 const LIBRARIES = {
   forms: {
@@ -13,6 +16,7 @@ const LIBRARIES = {
       export * from 'react-hook-form'
       export * from '@hookform/resolvers/zod'`,
   },
+  translation: { modules: ['react-i18next'], contents: `export { ${exports.TRANSLATION_NAMES} } from 'react-i18next'` },
   // Uniwind reads colours with it, and all our tokens are RGB.
   colors: {
     modules: ['culori'],
@@ -35,7 +39,7 @@ exports.writeLibraries = () =>
       build({
         stdin: { contents, resolveDir: __dirname },
         bundle: true,
-        external: ['react'],
+        external: ['i18next', 'react', 'use-sync-external-store'],
         format: 'esm',
         minifyIdentifiers: true,
         outfile: fileOf(name),
