@@ -9,6 +9,7 @@ export interface KnownNames {
   /** Items by name and by nickname, as words with single spaces. */
   byPhrase: Map<string, Item[]>
   words: Set<string>
+  firstWords: Set<string>
   /** The words that come after each word in some name. */
   followers: Map<string, string[]>
   mostWords: number
@@ -31,7 +32,8 @@ export const knownNamesOf: (catalogue: Catalogue) => KnownNames = perCatalogue((
     vocabulary.map(({ word, names }) => [word, names.flatMap(({ words }) => words[words.indexOf(word) + 1] ?? [])])
   )
   const words = new Set([...followers.keys(), ...[...names, ...nicknames].map(({ key }) => key)])
-  return { byPhrase, words, followers, mostWords }
+  const firstWords = new Set([...byPhrase.keys()].map((phrase) => phrase.split(' ', 1)[0]!))
+  return { byPhrase, words, firstWords, followers, mostWords }
 })
 
 export interface FoundName {
@@ -49,7 +51,7 @@ const spansGaps = ({ name }: Item, words: Word[]): boolean =>
   (name.includes('&') || words.slice(1).every(({ gap }) => !gap.includes('&')))
 
 /** The longest name or nickname that starts at a word. */
-export const nameAt = ({ byPhrase, mostWords }: KnownNames, words: Word[], at: number): FoundName | null => {
+export const nameAt = ({ byPhrase, firstWords, mostWords }: KnownNames, words: Word[], at: number): FoundName | null => {
   let found: FoundName | null = null
   let typed = ''
   let spelledOut = ''
@@ -61,7 +63,7 @@ export const nameAt = ({ byPhrase, mostWords }: KnownNames, words: Word[], at: n
       found = { items, length: count + 1, plural: last !== key }
       break
     }
-    if (!key) break
+    if (!key || (count === 0 && !firstWords.has(key) && !firstWords.has(inFull(key)))) break
     typed += `${key} `
     spelledOut += `${inFull(key)} `
   }

@@ -3,7 +3,7 @@ import { nameKeyOf } from '../../catalogue/names'
 import { nameIndexOf } from '../../search/catalogueSearch'
 import { FIT, matchWords, type Matches } from '../../search/matching'
 import { WELL_KNOWN } from '../../search/nicknames'
-import { groupBy, holds, isBreak, isOne, LABELS, MODIFIERS, PEOPLE, WORDING } from './parts'
+import { groupBy, holds, isBreak, isOne, LABELS, MODIFIERS, WORDING } from './parts'
 import type { Mention, PartType, Token, TokenOf } from './parts'
 
 /** No name is longer, so longer runs of words are not looked up. */
@@ -63,8 +63,9 @@ const mayBeItem = (run: Token[], tokens: Token[], at: number, catalogue: Catalog
   const isQualified = isOne(before, MODIFIERS) && before!.keys[0] !== 'one'
   const opens = isQualified || isBreak(before) || isOne(before, ['colon', 'number', ...LABELS])
   const closes = isBreak(after) || (isOne(after, MODIFIERS) && (isQualified || isBreak(tokens[at + run.length + 1])))
-  if (!opens || !closes || isOne(before, PEOPLE)) return run[0]!.keys[0]!.length > 4 && fit() === FIT.misspeltName
-  return isQualified || isOne(before, BETWEEN_ITEMS) || isOne(after, BETWEEN_ITEMS) || fit() < FIT.inside
+  const isInPlace = isQualified || isOne(before, BETWEEN_ITEMS) || isOne(after, BETWEEN_ITEMS)
+  if (opens && closes) return isInPlace || fit() < FIT.inside
+  return isInPlace && last.keys[0]!.length > 4 && fit() === FIT.misspeltName
 }
 
 /** Tells unknown words that are part of a sentence from those that may name an item. Both are asked about, in different ways. */

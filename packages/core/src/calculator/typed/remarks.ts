@@ -37,6 +37,7 @@ const CHAT = `abc above account adoptme advance age ago agree alot always amvgg 
 export const HARMLESS_PHRASES = `${OPINIONS} ${CHAT}`.match(/\S+_\S+/g)!.join(' ')
 
 const ENDINGS = 's es ed ing ings in er ers est ied ies ier iest ion ions ly fully'.split(' ')
+const ANY_ENDING = new RegExp(`...(?:${ENDINGS.join('|')})$`)
 
 /** Tests for one of some words, with any ending: "loves", "lovin", "happier", "spamming". */
 export const wordTest = (list: string): ((word: { keys: string[] } | undefined) => boolean) => {
@@ -45,7 +46,9 @@ export const wordTest = (list: string): ((word: { keys: string[] } | undefined) 
     stem.length > 2 && [stem, `${stem}e`, `${stem}y`, stem.replace(/(.)\1$/, '$1')].some((spelling) => known.has(spelling))
   return (word) => {
     const key = word?.keys.join('_') ?? ''
-    return known.has(key) || ENDINGS.some((ending) => key.endsWith(ending) && isStem(key.slice(0, -ending.length)))
+    return (
+      known.has(key) || (ANY_ENDING.test(key) && ENDINGS.some((end) => key.endsWith(end) && isStem(key.slice(0, -end.length))))
+    )
   }
 }
 
