@@ -136,6 +136,7 @@ export default defineConfig(
           allowProperties: ZOD_NAMES,
           message: 'Add it to apps/mobile/build/libraries.js, or the app will lack it.',
         },
+        { property: 'toSorted', message: 'Hermes lacks it, so it would crash on a phone alone.' },
       ],
     },
   },
