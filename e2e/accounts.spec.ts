@@ -6,6 +6,7 @@ import { startMockService } from '../apps/server/src/testing/mockServices'
 import { startTestServer } from '../apps/server/src/testing/testServer'
 import { expect, test } from './support/fixtures'
 import { press, signInOnScreen } from './support/signIn'
+import { expectToast } from './support/toasts'
 
 const NAMES = { displayName: 'Owl Fan', gameUsername: 'owl_fan' }
 const SIDES = { give: [lineOf('frost-dragon', 'FR')], get: [lineOf('owl', 'NFR')] }
@@ -39,7 +40,7 @@ test('check 10: a purchase removes the ads and adds the badge, and Restore works
   await press(cleared, 'Restore purchases')
   await press(cleared, 'Sign in')
   await signInOnScreen(cleared, player.email)
-  await expect(cleared.getByText('Pro is restored')).toBeVisible()
+  await expectToast(cleared, 'Pro is restored')
   await press(cleared, 'Done')
   await expect(proBadgeOn(cleared, 'Owl Fan')).toBeVisible()
   await expect(adOn(cleared)).toBeHidden()
@@ -131,13 +132,13 @@ test('a Pro player’s picture, bio and banner show on the page that others see'
     .toBuffer()
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a picture')])
   await chooser.setFiles({ name: 'owl.png', mimeType: 'image/png', buffer })
-  await expect(page.getByText('Picture saved')).toBeVisible()
+  await expectToast(page, 'Picture saved')
   await press(page, 'Save')
   await expect(page.getByText('Take out “owls.com”')).toBeVisible()
   await page.getByLabel('Bio').fill('<b>Owls</b> wanted')
   await page.getByRole('radio', { name: 'Mint' }).click()
   await press(page, 'Save')
-  await expect(page.getByText('Profile saved')).toBeVisible()
+  await expectToast(page, 'Profile saved')
 
   const visitor = await device(await server.addPlayer(), `/players/${player.id}`)
   await expect(visitor.getByText('<b>Owls</b> wanted')).toBeVisible()

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { importSheet } from '../apps/server/src/features/catalogue/importSheet'
 import { expect, test } from './support/fixtures'
+import { expectToast } from './support/toasts'
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 } }
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] }
@@ -139,7 +140,7 @@ test('a link waits for the server’s values, even with a full stop after it, an
   await expect(verdict(sender)).toHaveText('Win')
   await button(sender, 'Share').tap()
   await button(sender, 'Link').tap()
-  await expect(sender.getByText('Copied')).toBeVisible()
+  await expectToast(sender, 'Copied')
   const link = await sender.evaluate(() => navigator.clipboard.readText())
 
   await storeValues(server, { Crow: 101 })

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { expect, test } from './support/fixtures'
+import { expectToast } from './support/toasts'
 
 const itemOn = async (server, itemId) => (await server.context.catalogue.current()).byId.get(itemId)
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
@@ -30,7 +31,7 @@ test('a moderator changes a value, confirms the size of the change, and an open 
   await expect(page.getByText(/^FR value: .* to 9,999$/)).toBeVisible()
   const refetch = player.waitForResponse((response) => response.url().endsWith('/api/items') && response.status() === 200)
   await press(page, 'Yes, change')
-  await expect(page.getByText('Frost Dragon is saved.')).toBeVisible()
+  await expectToast(page, 'Frost Dragon is saved.')
   await refetch
 
   const { values, externalValues, estimatedForms } = await itemOn(server, 'frost-dragon')
@@ -48,7 +49,7 @@ test('a moderator adds an item with a picture', async ({ server, device }) => {
   await chooseFile(page, 'Choose a picture', { name: 'scooter.png', mimeType: 'image/png', buffer })
   await expect(page.getByRole('button', { name: 'Remove picture' })).toBeVisible()
   await press(page, 'Save')
-  await expect(page.getByText('Moon Scooter is saved.')).toBeVisible()
+  await expectToast(page, 'Moon Scooter is saved.')
 
   const item = await itemOn(server, 'moon-scooter')
   expect(item).toMatchObject({ category: 'vehicle', values: { NP: 25_000 } })
@@ -74,7 +75,7 @@ test('a sheet is refused, then asked about, previewed, applied, exported and und
 
   await press(page, 'Apply changes')
   await press(page, 'Yes, change')
-  await expect(page.getByText('The sheet is imported.')).toBeVisible()
+  await expectToast(page, 'The sheet is imported.')
   expect((await itemOn(server, 'moon-moth')).values).toEqual({ FR: 200_000 })
 
   await page.goto('/moderation/import')
@@ -82,7 +83,7 @@ test('a sheet is refused, then asked about, previewed, applied, exported and und
   expect(await readFile(await download.path(), 'utf8')).toContain('Moon Moth,pet,,,,,2,')
   await press(page, 'Undo this import')
   await press(page, 'Yes, undo')
-  await expect(page.getByText('The import is undone.')).toBeVisible()
+  await expectToast(page, 'The import is undone.')
   await expect(page.getByText('Last import', { exact: true })).toBeHidden()
 
   await page.goto('/moderation/item')
@@ -91,6 +92,6 @@ test('a sheet is refused, then asked about, previewed, applied, exported and und
   await page.getByRole('radio', { name: 'High' }).click()
   await page.getByRole('switch', { name: 'Retired' }).click()
   await press(page, 'Save')
-  await expect(page.getByText('Moon Moth is saved.')).toBeVisible()
+  await expectToast(page, 'Moon Moth is saved.')
   expect(await itemOn(server, 'moon-moth')).toMatchObject({ isRetired: false, demand: 'high' })
 })

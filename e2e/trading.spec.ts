@@ -2,6 +2,7 @@ import { DAY_MS, lineOf, nextUtcMidnight } from '@pet-trade/core'
 import { trades } from '../apps/server/src/db/schema/trades'
 import { tradingOn } from '../apps/server/src/testing/trading'
 import { expect, test } from './support/fixtures'
+import { expectToast } from './support/toasts'
 
 const TRADE = { give: [lineOf('frost-dragon', 'FR')], get: [lineOf('owl', 'FR')] }
 
@@ -136,7 +137,7 @@ test('a Pro player saves a trade, and shares a link that a guest can open', asyn
   await button(page, 'Save').click()
   await expect(button(page, 'Remove from Saved')).toBeVisible()
   await button(page, 'Share').click()
-  await expect(page.getByText('Copied.')).toBeVisible()
+  await expectToast(page, 'Copied.')
 
   const link = (await page.evaluate(() => navigator.clipboard.readText())).split(' ').at(-1)
   await expect((await device(await server.addPlayer(), link)).getByText('<b>No rush</b>')).toBeVisible()

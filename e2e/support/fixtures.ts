@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test'
 import { startTestServer } from '../../apps/server/src/testing/testServer'
 import { WEB_BUILD_DIR } from '../../apps/server/src/paths'
 import { signedInDevice } from '../../scripts/signedInDevice'
+import { recordToasts } from './toasts'
 
 /** Follows real time, and can be moved ahead of it. */
 const runningClock = () => {
@@ -27,6 +28,7 @@ export const test = base.extend({
       const storageState = player ? await signedInDevice(server.url, player.token) : undefined
       const context = await browser.newContext({ storageState, ...options })
       contexts.push(context)
+      await recordToasts(context)
       const page = await context.newPage()
       page.on('pageerror', (error) => crashes.push(error.stack))
       await page.goto(path)
