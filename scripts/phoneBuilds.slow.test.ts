@@ -1,39 +1,49 @@
+import { execFile } from 'node:child_process'
 import { cpSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs'
 import { join } from 'node:path'
-import { expect, test } from 'vitest'
+import { promisify } from 'node:util'
+import { beforeAll, describe, expect, test } from 'vitest'
 import { MOBILE_DIR, runExpo } from './expo'
 import { loadPhoneBundle } from './testing/loadPhoneBundle'
 import { filesUnder } from './webBuild'
 
 const MAX_BYTECODE_BYTES = 6_000_000
 const RELEASE = { EXPO_PUBLIC_SERVER_URL: 'https://trade.example.com' }
+const EXPORT = ['export', '-p', 'android', '-p', 'ios', '--output-dir', 'dist/phones']
+
 /** The Hermes compiler ships for x86-64 Linux but not for Arm Linux. */
 const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64')
+const COMPILERS = { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' }
 
-const exportBundles = async (...options) => {
-  const folder = join(MOBILE_DIR, 'dist/phones')
-  await runExpo(['export', '-p', 'android', '-p', 'ios', '--output-dir', folder, ...options], RELEASE)
-  const bundles = filesUnder(join(folder, '_expo/static/js')).filter((file) => !file.endsWith('.map'))
-  expect(bundles).toHaveLength(2)
-  return bundles
-}
+// A release build takes the same two steps: it bundles without minifying, and then compiles the bundle.
+describe('the Android and iOS bundles', () => {
+  let bundles
+  beforeAll(async () => {
+    await runExpo([...EXPORT, '--no-bytecode', '--no-minify'], RELEASE)
+    bundles = filesUnder(join(MOBILE_DIR, 'dist/phones/_expo/static/js'))
+    expect(bundles).toHaveLength(2)
+  })
 
-test('every module of the Android and iOS bundles loads', async () => {
-  for (const bundle of await exportBundles('--no-bytecode')) {
-    const { modules, errors } = loadPhoneBundle(bundle)
-    expect(errors).toEqual([])
-    expect(modules).toBeGreaterThan(1000)
-  }
-})
+  test('load every module', () => {
+    for (const bundle of bundles) {
+      const { modules, errors } = loadPhoneBundle(bundle)
+      expect(errors).toEqual([])
+      expect(modules).toBeGreaterThan(1000)
+    }
+  })
 
-test.skipIf(!hasCompiler)('both compile to Hermes bytecode, within their size', async () => {
-  // As in a release build, where the debug data goes in a source map and not in the app.
-  for (const bundle of await exportBundles('--source-maps')) expect(statSync(bundle).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
+  test.skipIf(!hasCompiler)('compile to Hermes bytecode, within their size', async () => {
+    const compiler = join(MOBILE_DIR, '../../node_modules/hermes-compiler/hermesc', COMPILERS[process.platform])
+    for (const bundle of bundles) {
+      // The debug data goes in a source map and not in the app.
+      await promisify(execFile)(compiler, ['-w', '-O', '-emit-binary', '-output-source-map', '-out', `${bundle}.hbc`, bundle])
+      expect(statSync(`${bundle}.hbc`).size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES)
+    }
+  })
 })
 
 test('a release without a server address fails to build', async () => {
-  const args = ['export', '-p', 'android', '--output-dir', join(MOBILE_DIR, 'dist/phones')]
-  await expect(runExpo(args, { EXPO_PUBLIC_SERVER_URL: '' })).rejects.toThrow('expo export failed')
+  await expect(runExpo(EXPORT, { EXPO_PUBLIC_SERVER_URL: '' })).rejects.toThrow('A release for phones needs its server.')
 })
 
 /** Generates a platform's native project, and reads some files of it. */
