@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto'
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { closeSync, existsSync, mkdirSync, openSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { dirname, join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
+import { waitForLock } from 'fs-native-extensions'
 import { WEB_BUILD_DIR } from '../apps/server/src/paths'
 import { MOBILE_DIR, runExpo } from './expo'
 import { buildServiceWorker } from './serviceWorkerBuild'
@@ -46,10 +47,10 @@ const precompress = async (file: string): Promise<void> => {
   writeFileSync(`${file}.gz`, await promisify(gzip)(data))
 }
 
-/** Builds the web app, unless the last build was made from the same sources. */
-export const ensureWebBuild = async (): Promise<void> => {
+const buildIfChanged = async (): Promise<void> => {
   const sources = fingerprint()
   if (existsSync(WEB_BUILD_DIR) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return
+  console.log('Building the web app. The first build takes a few minutes.')
   await runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIR])
   for (const file of filesUnder(WEB_BUILD_DIR)) if (file.endsWith('.js')) hintEagerCompile(file)
   await buildServiceWorker(filesUnder(WEB_BUILD_DIR), sources)
@@ -59,4 +60,12 @@ export const ensureWebBuild = async (): Promise<void> => {
       .map(precompress)
   )
   writeFileSync(STAMP, sources)
+}
+
+/** Builds the web app, unless the last build was made from the same sources. It waits for a build that is under way. */
+export const ensureWebBuild = async (): Promise<void> => {
+  mkdirSync(dirname(STAMP), { recursive: true })
+  const lock = openSync(`${STAMP}.lock`, 'a+')
+  await waitForLock(lock)
+  await buildIfChanged().finally(() => closeSync(lock))
 }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { afterAll, expect, test } from 'vitest'
 import { PATIENTLY, postgresForTests, processForTest } from '#server/testing/processes'
+import { startedDataDir } from '#server/testing/templateDatabase'
 import { createPostgresDatabase } from '#server/testing/testDatabase'
 import { expectTrafficToSurvive } from '#server/testing/traffic'
 
@@ -21,7 +22,7 @@ test('kill -9 in mid-traffic loses and doubles nothing on the embedded database'
 })
 
 test('on a full disk the embedded database exits, and with room again has lost and doubled nothing', async () => {
-  const settings = { DATA_DIR: join(DATA_DIR, 'full'), LOG_LEVEL: 'silent' }
+  const settings = { DATA_DIR: await startedDataDir(join(DATA_DIR, 'full')), LOG_LEVEL: 'silent' }
   const server = await processForTest({
     ...settings,
     NODE_OPTIONS: `--import ${new URL('../testing/fullDisk.js', import.meta.url)}`,

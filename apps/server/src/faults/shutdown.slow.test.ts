@@ -9,6 +9,7 @@ import { SHUTDOWN_GRACE_MS } from '#server/server'
 import { connectChat } from '#server/testing/chatClient'
 import { SIDES } from '#server/testing/ownedThings'
 import { PATIENTLY, postgresForTests, processForTest, signUp } from '#server/testing/processes'
+import { startedDataDir } from '#server/testing/templateDatabase'
 import { createPostgresDatabase } from '#server/testing/testDatabase'
 
 const postgres = postgresForTests()
@@ -24,7 +25,7 @@ const beginPost = async ({ url }, { token }) => {
 }
 
 test.for([
-  ['the embedded database', async () => ({ DATA_DIR })],
+  ['the embedded database', async () => ({ DATA_DIR: await startedDataDir(DATA_DIR) })],
   ['PostgreSQL', async () => ({ DATABASE_URL: await createPostgresDatabase(postgres.url) })],
 ])('SIGTERM lets a request finish, closes sockets and exits with 0 on %s', async ([, makeSettings]) => {
   const settings = await makeSettings()
