@@ -48,8 +48,8 @@ export const rowPerEntry = <Field extends string, Entry>(
     read: (key) => {
       const rows = deviceStorage.keysUnder(key).flatMap((rowKey) => parsed<Placed>(rowKey) ?? [])
       known = new Map(rows.sort((one, other) => one.place - other.place).map((row) => [`${key}/${idOf(row.entry)}`, row]))
-      const saved = head.read(key)
-      if (!saved) return null
+      // Another tab's first entry arrives before its head row. Left out here, it would be removed by the next write.
+      const saved = head.read(key) ?? { state: { [field]: [] as Entry[] } as Record<Field, Entry[]> }
       // Format 1 has the whole list in the head row.
       const entries = new Map([...saved.state[field], ...rows.map(({ entry }) => entry)].map((entry) => [idOf(entry), entry]))
       return { ...saved, state: { ...saved.state, [field]: [...entries.values()] } }

@@ -59,3 +59,11 @@ test('an entry and a head row that met a full disk are written with the next cha
   await restartWith()
   expect(queue.getState().jobs).toEqual([{ id: 'a' }, { id: 'b' }])
 })
+
+test('an entry whose head row has not arrived outlives the next change', async () => {
+  await restartWith({ 'queue/a': JSON.stringify({ place: 1, entry: { id: 'a' } }) })
+  queue.setState(({ jobs }) => ({ jobs: [...jobs, { id: 'b' }] }))
+  await queue.written()
+  await restartWith()
+  expect(queue.getState().jobs).toEqual([{ id: 'a' }, { id: 'b' }])
+})
