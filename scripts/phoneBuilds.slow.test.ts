@@ -1,11 +1,17 @@
 import { execFile } from 'node:child_process'
 import { cpSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs'
-import { join } from 'node:path'
+import { join, sep } from 'node:path'
 import { promisify } from 'node:util'
 import { beforeAll, describe, expect, test } from 'vitest'
 import { MOBILE_DIR, runExpo } from './expo'
-import { loadPhoneBundle } from './testing/loadPhoneBundle'
+import { fillWithSamples } from './sample/fill'
+import { faultsIn, textOf } from './testing/nativeViews'
+import { openSampleWorld } from './testing/sampleWorld'
+import { startPhone } from './testing/startPhone'
 import { filesUnder } from './webBuild'
+import { removeFolder, temporaryFolder } from '../apps/server/src/testing/folders'
+import { startedDataDir } from '../apps/server/src/testing/templateDatabase'
+import { stopsOf } from '../e2e/support/stops'
 
 const MAX_BYTECODE_BYTES = 6_000_000
 const RELEASE = { EXPO_PUBLIC_SERVER_URL: 'https://trade.example.com' }
@@ -15,21 +21,46 @@ const EXPORT = ['export', '-p', 'android', '-p', 'ios', '--output-dir', 'dist/ph
 const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64')
 const COMPILERS = { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' }
 
+const PLATFORMS = ['android', 'ios']
+const VISITS = PLATFORMS.flatMap((platform) => ['guest', 'free', 'pro'].map((visitor) => [platform, visitor]))
+
 // A release build takes the same two steps: it bundles without minifying, and then compiles the bundle.
 describe('the Android and iOS bundles', () => {
-  let bundles
+  let bundles, world
+  const start = (platform, player) =>
+    startPhone(
+      bundles.find((file) => file.includes(`js${sep}${platform}`)),
+      world.server.url,
+      player
+    )
+
   beforeAll(async () => {
     await runExpo([...EXPORT, '--no-bytecode', '--no-minify'], RELEASE)
     bundles = filesUnder(join(MOBILE_DIR, 'dist/phones/_expo/static/js'))
     expect(bundles).toHaveLength(2)
   })
+  beforeAll(async () => {
+    const dataDir = await startedDataDir(temporaryFolder())
+    await fillWithSamples(dataDir)
+    world = await openSampleWorld(dataDir)
+    return () => world.server.stop().then(() => removeFolder(dataDir))
+  })
 
-  test('load every module', () => {
-    for (const bundle of bundles) {
-      const { modules, errors } = loadPhoneBundle(bundle)
-      expect(errors).toEqual([])
-      expect(modules).toBeGreaterThan(1000)
+  test.each(VISITS)('start on %s, and draw every screen for %s', async (platform, visitor) => {
+    const phone = await start(platform, world[visitor])
+    for (const [link, ...presses] of stopsOf(world)[visitor]) {
+      await phone.open(link)
+      for (const name of presses) await phone.press(name)
+      expect.soft([...phone.errors.splice(0), ...faultsIn(phone.shown())], [link, ...presses].join(' > ')).toEqual([])
+      if (link === '/profile') expect(textOf(phone.shown())).toContain(world[visitor]?.displayName ?? 'You are a guest')
     }
+  })
+
+  test.each(PLATFORMS)('load every module on %s', async (platform) => {
+    const phone = await start(platform)
+    expect(textOf(phone.shown())).toContain('Bat Dragon')
+    expect(phone.loadEveryModule()).toBeGreaterThan(1000)
+    expect(phone.errors).toEqual([])
   })
 
   test.skipIf(!hasCompiler)('compile to Hermes bytecode, within their size', async () => {
