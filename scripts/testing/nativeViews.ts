@@ -14,8 +14,8 @@ export const textOf = (views) =>
     .filter(Boolean)
     .join(' ')
 
-/** A crash, a wait that never ends, or a value that only a browser understands. */
-const FAULT = /^(Something went wrong|Loading)$|\bNaN\b|\b(var|calc|min|max)\(|^-?[\d.]+(px|r?em|v[hw])$/
+/** A crash, a wait that never ends, a missing icon, or a value that only a browser understands. */
+const FAULT = /^(Something went wrong|Loading|\?)$|\bNaN\b|\b(var|calc|min|max)\(|^-?[\d.]+(px|r?em|v[hw])$/
 
 export const faultsIn = (views) =>
   views.flatMap(({ name, props }) =>
