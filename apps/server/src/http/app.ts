@@ -22,7 +22,9 @@ const MAX_JSON_BYTES = 100_000
 
 const sendError = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
   const { status, body } = replyFor(error)
-  if (status >= 500) request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, 'request failed')
+  // A request that is cut off, as when a phone loses its network, is no fault of the server's.
+  if (status >= 500 && error !== request.raw.errored)
+    request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, 'request failed')
   void reply.status(status).send(body)
 }
 
