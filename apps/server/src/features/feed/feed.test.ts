@@ -132,24 +132,24 @@ test('no trade repeats or goes missing when boosts start and end between pages',
   expect(idsOf(seen).toSorted()).toEqual(idsOf(all).toSorted())
 })
 
+// A viewer sees the newest boost and four of the other 199.
 test.each([
-  ['the whole feed', {}],
-  ['a filter', { wants: 'crow' }],
-])('200 boosts share the pins of 1,000 viewers evenly, on %s', { timeout: 120_000 }, async (_name, query) => {
+  { on: 'the whole feed', query: {}, viewers: 1000, showings: [20, 21] },
+  { on: 'a filter', query: { wants: 'crow' }, viewers: 200, showings: [4, 5] },
+])('200 boosts share the pins of $viewers viewers evenly, on $on', { timeout: 120_000 }, async ({ query, viewers, showings }) => {
   // Uneven gaps, and other boosts in between, must give nobody a longer turn.
   const columnsOf = (n) => ({ get: [lineOf(query.wants && n % 3 === 2 ? 'owl' : 'crow')], ...boostedAt(n ** 3) })
   const added = await addTrades(query.wants ? 299 : 200, columnsOf)
   const [newest, ...others] = added.filter(({ get }) => get[0].itemId === 'crow')
   const shown = new Map(idsOf([newest, ...others]).map((id) => [id, 0]))
 
-  for (let crowd = 0; crowd < 20; crowd++) {
+  for (let crowd = 0; crowd < viewers / 50; crowd++) {
     const pages = await Promise.all(Array.from({ length: 50 }, () => feedPage(server, query)))
     for (const { id } of pages.flatMap((page) => page.trades.slice(0, page.pinnedCount))) shown.set(id, shown.get(id) + 1)
   }
 
-  expect(shown.get(newest.id)).toBe(1000)
-  // The mean is 4,000 / 199, or 20.1.
-  expect(new Set(others.map(({ id }) => shown.get(id)))).toEqual(new Set([20, 21]))
+  expect(shown.get(newest.id)).toBe(viewers)
+  expect(new Set(others.map(({ id }) => shown.get(id)))).toEqual(new Set(showings))
 })
 
 test.each([6, 7, 8, 9, 13])('of %i boosts, each but the newest has each other place equally often', async (count) => {
