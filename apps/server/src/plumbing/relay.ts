@@ -1,14 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND_MS } from '@pet-trade/core'
 import { createAdapter } from '@socket.io/postgres-adapter'
-import fastq from 'fastq'
 import type { Pool, PoolClient, QueryResult } from 'pg'
 import type { Context } from '#server/context'
 
 const CHANNEL_PREFIX = 'socket.io'
 const QUERY_TRIES = 3
-/** A burst of events leaves the pool's other connections to requests. */
-const QUERIES_AT_ONCE = 4
 export const PING_MS = 10 * SECOND_MS
 
 /**
@@ -56,17 +53,12 @@ export const relaySockets = ({ live: { io }, log }: Context, pool: Pool): (() =>
 
   const errorHandler = (error: Error): void => log.warn({ err: error }, 'socket relay failed')
   let connecting: Promise<PoolClient> | undefined
-  const queue = fastq.promise((asked: Parameters<typeof query>) => query(...asked), QUERIES_AT_ONCE)
-  const lender = {
-    query: (text: string, values?: unknown[]) => queue.push([text, values]),
-    connect: () => (connecting = connect()),
-  } as Pool
+  const lender = { query, connect: () => (connecting = connect()) } as Pool
   io.adapter(createAdapter(lender, { channelPrefix: CHANNEL_PREFIX, errorHandler }))
 
   return async () => {
     // Closed before its LISTEN is answered, the adapter keeps the connection and the pool never ends. This query waits behind it.
     await connecting?.then((listener) => listener.query('select 1')).catch(errorHandler)
     await io.sockets.adapter.close()
-    await queue.drained()
   }
 }
