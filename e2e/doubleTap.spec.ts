@@ -4,16 +4,21 @@ import { addPets } from './support/pets'
 
 const button = (page, name) => page.getByRole('button', { name, exact: true })
 
-/** Taps one spot, whatever is there by then. Playwright's own `tap` would wait for the control. */
-const tapSpot = async (control, gaps, across = 0.5) => {
+/**
+ * Taps one spot, whatever is there by then. Playwright's own `tap` would wait for the control.
+ * As on a phone, a tap carries the time when it was made, however late the app hears of it.
+ */
+const tapSpot = async (control, gaps, { across = 0.5, lateMs = 0 } = {}) => {
   const page = control.page()
   await control.tap({ trial: true })
   const { x, y, width, height } = await control.boundingBox()
   const touch = await page.context().newCDPSession(page)
   const sent = []
+  let madeAt = Date.now()
   for (const [n, gap] of [0, ...gaps].entries()) {
-    await new Promise((resolve) => setTimeout(resolve, gap))
-    const point = { x: x + width * across + n, y: y + height / 2, button: 'left', clickCount: 1 }
+    await new Promise((resolve) => setTimeout(resolve, gap && gap + lateMs))
+    madeAt += gap
+    const point = { x: x + width * across + n, y: y + height / 2, button: 'left', clickCount: 1, timestamp: madeAt / 1000 }
     for (const type of ['mousePressed', 'mouseReleased']) sent.push(touch.send('Input.dispatchMouseEvent', { type, ...point }))
   }
   await Promise.all(sent)
@@ -28,7 +33,7 @@ test('in the tracker, a double tap on Save or Yes is one action, and +1 takes ev
 
   for (const gap of [120, 250]) {
     await button(page, 'Edit').tap()
-    await tapSpot(button(page, 'Save'), [gap], 0.2)
+    await tapSpot(button(page, 'Save'), [gap], { across: 0.2 })
     await expect(page).toHaveURL(`/pets/${pet.id}`)
   }
 
@@ -41,16 +46,16 @@ test('in the tracker, a double tap on Save or Yes is one action, and +1 takes ev
   await expect.poll(async () => (await stored()).filter(({ stage }) => stage === 'pre_teen')).toHaveLength(2)
 })
 
-test('a double tap on Dismiss leaves the next case waiting', async ({ server, device }) => {
+test('a double tap on Dismiss leaves the next case waiting, on a busy phone too', async ({ server, device }) => {
   const reporter = await server.addPlayer()
-  for (let n = 0; n < 3; n++) {
+  for (let n = 0; n < 4; n++) {
     const trade = (await server.call('POST /trades', { as: await server.addPlayer(), body: SIDES })).body
     await server.call('POST /flags', { as: reporter, body: { kind: 'trade', targetId: trade.id, reason: 'scam' } })
   }
   const page = await device(await server.addPlayer({ moderator: true }), '/moderation/reported', {
     viewport: { width: 390, height: 1400 },
   })
-  await tapSpot(button(page, 'Dismiss').first(), [250])
+  for (const lateMs of [0, 600]) await tapSpot(button(page, 'Dismiss').first(), [250], { lateMs })
   await page.reload()
   await expect(button(page, 'Dismiss')).toHaveCount(2)
 })
@@ -62,7 +67,7 @@ test('a double tap on a fix opens no slot, and one that opens a sheet leaves it 
   await button(page, 'Check this trade').tap()
   const fix = page.getByRole('button', { name: /^Ask them to add/ }).first()
   await fix.evaluate((node) => node.scrollIntoView({ block: 'center' }))
-  await tapSpot(fix, [200], 0.2)
+  await tapSpot(fix, [200], { across: 0.2 })
   await expect(page.getByTestId('verdict')).toHaveText('Fair')
   await expect(page.getByRole('dialog')).toHaveCount(0)
 })

@@ -7,15 +7,16 @@ const DOUBLE_TAP_MS = 350
 const REACH = 24
 
 /** `repeater` is the id of the control that was tapped, if it takes more taps. */
-const useLastTap = create<{ x: number; y: number; time: number; repeater?: string } | null>(() => null)
+const useLastTap = create<{ x: number; y: number; time: number; repeater?: string; isLifted?: boolean } | null>(() => null)
 
 /** Whether a press counts. One from a key or a screen reader has no place, and always does. */
 const admitTap = (event: GestureResponderEvent | undefined, repeater: string | undefined): boolean => {
   if (!event?.nativeEvent?.pageX) return true
   const { pageX: x, pageY: y, timestamp: time = event.timeStamp } = event.nativeEvent
   const last = useLastTap.getState()
-  // A busy phone can take the second tap before the shield is drawn.
-  if (last && !last.repeater && time - last.time < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < REACH) return false
+  // A busy phone can take the second tap before the shield is drawn, or after it is lifted.
+  const isSoon = last && !last.repeater && Math.abs(time - last.time) < DOUBLE_TAP_MS
+  if (isSoon && Math.hypot(x - last.x, y - last.y) < REACH) return false
   useLastTap.setState({ x, y, time, repeater }, true)
   return true
 }
@@ -32,10 +33,13 @@ export const useTapGuard = (repeats = false): ((event?: GestureResponderEvent) =
 
 /** Covers the spot of the last tap for a moment, so that a second one cannot land on whatever has slid under the finger. */
 export default function TapShield(): ReactElement | null {
-  const tap = useLastTap((last) => (last?.repeater ? null : last))
+  const tap = useLastTap((last) => (last?.repeater || last?.isLifted ? null : last))
   useEffect(() => {
     if (!tap) return
-    const timer = setTimeout(() => useLastTap.setState(null, true), DOUBLE_TAP_MS)
+    const timer = setTimeout(
+      () => useLastTap.setState((last) => (last === tap ? { ...tap, isLifted: true } : last), true),
+      DOUBLE_TAP_MS
+    )
     return () => clearTimeout(timer)
   }, [tap])
   if (!tap) return null
