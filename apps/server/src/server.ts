@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND_MS } from '@pet-trade/core'
 import type { FastifyInstance } from 'fastify'
 import { isLoopback, OperatorError, type Config } from './config'
-import type { Context } from './context'
+import type { Context, Job } from './context'
 import { features } from './features'
 import { buildApp } from './http/app'
 import { openContext, type Overrides } from './openContext'
@@ -38,7 +38,7 @@ const drain = async (app: FastifyInstance): Promise<void> => {
   app.server.closeAllConnections()
 }
 
-export const startServer = async (config: Config, overrides?: Overrides): Promise<RunningServer> => {
+export const startServer = async (config: Config, overrides?: Overrides & { timedJobs?: Job[] }): Promise<RunningServer> => {
   const { context, database } = await openContext(config, overrides)
   const { io } = context.live
   context.log.info(`The data is in ${database.place}.`)
@@ -48,7 +48,7 @@ export const startServer = async (config: Config, overrides?: Overrides): Promis
     const stopRelay = database.pool && relaySockets(context, database.pool)
     acceptSockets(context, features)
     io.attach(app.server)
-    const stopJobs = scheduleJobs(context, jobs)
+    const stopJobs = scheduleJobs(context, overrides?.timedJobs ?? jobs)
 
     const stop = async (): Promise<void> => {
       io.engine.close()

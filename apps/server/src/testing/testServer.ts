@@ -16,7 +16,10 @@ const testClock = () => {
 let players = 0
 
 /** The real server on a free loopback port, with a fresh database that holds the starter catalogue, and a clock that stands still. */
-export const startTestServer = async (settings = {}, { clock = testClock(), log } = {}) => {
+export const startTestServer = async (settings = {}, { clock: givenClock, log } = {}) => {
+  const clock = givenClock ?? testClock()
+  // While the clock stands still, a job that the server's own timer had run would not be due for `runJobs`.
+  const timedJobs = givenClock ? jobs : []
   const database = settings.DATABASE_URL || settings.DATA_DIR ? {} : await startedDatabase()
   const config = readConfig({
     PORT: '0',
@@ -26,7 +29,7 @@ export const startTestServer = async (settings = {}, { clock = testClock(), log 
     ...database.settings,
     ...settings,
   })
-  const { url, app, context, stop } = await startServer(config, { clock, log, open: database.open })
+  const { url, app, context, stop } = await startServer(config, { clock, log, timedJobs, open: database.open })
   const { db } = context
 
   const call = callerAt(url)
